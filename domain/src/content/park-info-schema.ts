@@ -1,0 +1,63 @@
+import { z } from "zod";
+import { latLngSchema } from "../geo/lat-lng";
+import { clockTimeSchema, parkDateSchema } from "../time/time-schema";
+
+const openDaySchema = z.object({
+  date: parkDateSchema,
+  open: z.literal(true),
+  openTime: clockTimeSchema,
+  closeTime: clockTimeSchema,
+});
+export type OpenDay = z.infer<typeof openDaySchema>;
+
+const dayHoursSchema = z.discriminatedUnion("open", [
+  openDaySchema,
+  z.object({ date: parkDateSchema, open: z.literal(false), openTime: z.null(), closeTime: z.null() }),
+]);
+export type DayHours = z.infer<typeof dayHoursSchema>;
+
+const ringSchema = z.array(latLngSchema);
+
+const parkPathSchema = z.object({
+  /** `safari` is the drive through the reserve; `road` is any other way for vehicles. */
+  kind: z.enum(["path", "steps", "road", "safari"]),
+  walkable: z.boolean(),
+  stepFree: z.boolean(),
+  name: z.string().optional(),
+  points: z.array(latLngSchema),
+});
+export type ParkPath = z.infer<typeof parkPathSchema>;
+
+const parkAreaSchema = z.object({
+  kind: z.enum(["zone", "woods", "grass", "sand", "water", "enclosure", "plaza", "playground", "parking", "building"]),
+  name: z.string().optional(),
+  /** The outline, then any holes. */
+  rings: z.array(ringSchema),
+});
+export type ParkArea = z.infer<typeof parkAreaSchema>;
+
+const paymentSetupSchema = z.discriminatedUnion("processor", [
+  z.object({ processor: z.literal("local") }),
+  z.object({ processor: z.literal("stripe"), publishableKey: z.string() }),
+]);
+export type PaymentSetup = z.infer<typeof paymentSetupSchema>;
+
+export const parkInfoSchema = z.object({
+  name: z.string(),
+  timeZone: z.string(),
+  address: z.string().optional(),
+  phone: z.string().optional(),
+  attribution: z.string().optional(),
+  notice: z.object({ text: z.string(), until: parkDateSchema }).optional(),
+  socialLinks: z.array(z.object({ network: z.string(), url: z.string() })),
+  /** In date order. */
+  openDays: z.array(dayHoursSchema),
+  /** The largest part of the grounds. */
+  boundary: ringSchema,
+  /** Any further parts, such as those across a public road. */
+  boundaryAnnexes: z.array(ringSchema),
+  paths: z.array(parkPathSchema),
+  areas: z.array(parkAreaSchema),
+  payment: paymentSetupSchema,
+});
+export type ParkInfo = z.infer<typeof parkInfoSchema>;

@@ -1,0 +1,46 @@
+import { z } from "zod";
+import { timestampSchema } from "../time/time-schema";
+import {
+  aboutPageSchema,
+  attractionSchema,
+  boothFrameSchema,
+  guideSectionSchema,
+  mapPointSchema,
+  parkEventSchema,
+  scheduleItemSchema,
+  showSchema,
+  speciesSchema,
+  ticketTypeSchema,
+} from "./content-schema";
+import { parkInfoSchema } from "./park-info-schema";
+
+/** Rows come in no promised order: whoever shows them sorts them. */
+const collectionsSchema = z.object({
+  species: z.array(speciesSchema),
+  mapPoints: z.array(mapPointSchema),
+  attractions: z.array(attractionSchema),
+  shows: z.array(showSchema),
+  schedule: z.array(scheduleItemSchema),
+  events: z.array(parkEventSchema),
+  guide: z.array(guideSectionSchema),
+  ticketTypes: z.array(ticketTypeSchema),
+  boothFrames: z.array(boothFrameSchema),
+});
+export type Collections = z.infer<typeof collectionsSchema>;
+export type CollectionName = keyof Collections;
+
+const collectionNameSchema = collectionsSchema.keyof();
+export const COLLECTION_NAMES = collectionNameSchema.options;
+
+/** Everything that the park has published, at one version. */
+export const parkContentSchema = collectionsSchema.extend({ about: aboutPageSchema, parkInfo: parkInfoSchema });
+export type ParkContent = z.infer<typeof parkContentSchema>;
+
+export const syncAnswerSchema = collectionsSchema.extend({
+  syncedAt: timestampSchema,
+  full: z.boolean(),
+  about: aboutPageSchema.nullable(),
+  parkInfo: parkInfoSchema.nullable(),
+  deleted: z.record(collectionNameSchema, z.array(z.string())),
+});
+export type SyncAnswer = z.infer<typeof syncAnswerSchema>;

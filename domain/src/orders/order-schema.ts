@@ -1,0 +1,78 @@
+import { z } from "zod";
+import { ticketTypeSchema } from "../content/content-schema";
+import { apiErrorSchema } from "../http/api-error-schema";
+import { emailSchema, personNameSchema } from "../people/contact-schema";
+import { parkDateSchema } from "../time/time-schema";
+
+export const MAX_TICKETS_PER_TYPE = 10;
+
+export const buyerSchema = z.object({ name: personNameSchema.min(1, "nameMissing"), email: emailSchema });
+export type Buyer = z.infer<typeof buyerSchema>;
+
+const requestedLineSchema = z.object({
+  ticketTypeId: z.string().min(1).max(200),
+  qty: z.int().min(0).max(MAX_TICKETS_PER_TYPE),
+});
+export type RequestedLine = z.infer<typeof requestedLineSchema>;
+
+export const orderRequestSchema = z.object({
+  id: z.uuid(),
+  visitDate: parkDateSchema,
+  lines: z
+    .array(requestedLineSchema)
+    .refine((lines) => lines.some((line) => line.qty > 0), "Choose at least one ticket")
+    .refine(
+      (lines) => new Set(lines.map((line) => line.ticketTypeId)).size === lines.length,
+      "List each ticket type once",
+    ),
+  buyer: buyerSchema,
+  expectedTotalMinor: z.int().nonnegative(),
+  /** Absent only when there is nothing to pay. */
+  paymentToken: z.string().min(1).max(255).optional(),
+});
+export type OrderRequest = z.infer<typeof orderRequestSchema>;
+
+/** A line keeps its own name and price, so that a later price list cannot rewrite a sale. */
+export const orderLineSchema = z.object({
+  ticketTypeId: z.string(),
+  name: z.string(),
+  qty: z.int(),
+  priceMinor: z.int(),
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const orderStatusSchema = z.enum(["pending", "paid", "failed", "refunded"]);
+export type OrderStatus = z.infer<typeof orderStatusSchema>;
+
+export const failureReasonSchema = z.enum([
+  "card_declined",
+  "insufficient_funds",
+  "expired_card",
+  "incorrect_details",
+  "authentication_failed",
+  "cancelled",
+]);
+export type FailureReason = z.infer<typeof failureReasonSchema>;
+
+/** The bank wants the buyer to confirm the payment (3-D Secure). */
+const nextActionSchema = z.object({ type: z.literal("authenticate"), clientSecret: z.string() });
+export type NextAction = z.infer<typeof nextActionSchema>;
+
+export const orderAnswerSchema = z.object({
+  id: z.uuid(),
+  orderNumber: z.string(),
+  status: orderStatusSchema,
+  totalMinor: z.int(),
+  /** Null for an id that was cancelled before its order arrived. */
+  visitDate: parkDateSchema.nullable(),
+  lines: z.array(orderLineSchema),
+  codePayload: z.string().nullable(),
+  reason: failureReasonSchema.optional(),
+  nextAction: nextActionSchema.optional(),
+});
+export type OrderAnswer = z.infer<typeof orderAnswerSchema>;
+
+export const priceChangedSchema = apiErrorSchema.extend({
+  code: z.literal("price_changed"),
+  ticketTypes: z.array(ticketTypeSchema),
+});
