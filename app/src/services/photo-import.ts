@@ -1,0 +1,28 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { PHOTO_LONG_EDGE, PHOTO_QUALITY } from "@/constants/photo";
+import { limitLongEdge, type Size } from "@/utils/size";
+
+/** An upright picture of at most 2048 px with no EXIF, in a temporary file. */
+export interface Photo extends Size {
+  uri: string;
+}
+
+/** Decoding applies the EXIF orientation, and encoding afresh drops the rest. Rejects if `uri` is not a picture. */
+export async function importPhoto(uri: string, format: "jpeg" | "png"): Promise<Photo> {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    // Measured once upright: the size that a picker or camera reports may be the sensor's, lying on its side.
+    const upright = await context.renderAsync();
+    const size = limitLongEdge(upright, PHOTO_LONG_EDGE);
+    upright.release();
+
+    const resized = await context.resize(size).renderAsync();
+    const saved = await resized
+      .saveAsync({ format: format === "png" ? SaveFormat.PNG : SaveFormat.JPEG, compress: PHOTO_QUALITY })
+      .finally(() => resized.release());
+    return { uri: saved.uri, ...size };
+  } finally {
+    // A 48 MP bitmap is 190 MB, too much to leave to the garbage collector.
+    context.release();
+  }
+}
