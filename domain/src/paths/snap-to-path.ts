@@ -1,0 +1,50 @@
+import type { LatLng } from "../geo/lat-lng";
+import { closestOnSegment, distanceBetween, type Point } from "../geo/plane";
+import type { Segment, WalkingNetwork } from "./walking-network";
+
+/** Farther than this from every path, a position has no route: the way to it would be a guess. */
+const MAX_GAP_METERS = 150;
+/** How much farther than the very nearest path a better-connected one may lie. */
+const MAX_DETOUR_METERS = 15;
+const ROUNDING_METERS = 0.01;
+
+/** Where a walk joins or leaves the paths. */
+export interface PathAccess {
+  segment: Segment;
+  point: Point;
+  /** From the position itself to `point`. */
+  gapMeters: number;
+}
+
+/**
+ * A position on a path belongs to that path. One between paths takes the nearest, unless that is steps to be avoided
+ * or an unconnected stub, and a proper path is nearly as close.
+ */
+export function snapToPath(network: WalkingNetwork, position: LatLng): PathAccess | null {
+  const nearby = findNearbyPaths(network, network.plane.toPoint(position));
+  const nearestGap = nearby[0]?.gapMeters ?? Infinity;
+  if (nearestGap > MAX_GAP_METERS) return null;
+
+  const reach = nearestGap + Math.min(nearestGap, MAX_DETOUR_METERS) + ROUNDING_METERS;
+  const candidates = nearby.filter(({ segment, gapMeters }) => segment.usable && gapMeters <= reach);
+  return candidates.find(({ segment }) => segment.start.onMainNetwork) ?? candidates[0] ?? null;
+}
+
+/** Nearest first, and complete as far as `MAX_DETOUR_METERS` past the nearest. */
+function findNearbyPaths({ segments, segmentIndex }: WalkingNetwork, from: Point): PathAccess[] {
+  if (!segmentIndex) return [];
+  const measure = (indexes: number[]) =>
+    indexes.flatMap((index) => {
+      const segment = segments[index];
+      if (!segment) return [];
+      const point = closestOnSegment(from, segment.start, segment.end);
+      return { segment, point, gapMeters: distanceBetween(from, point) };
+    });
+
+  // The nearest box need not hold the nearest segment, but it bounds the search.
+  const [bound] = measure(segmentIndex.neighbors(from.x, from.y, 1, MAX_GAP_METERS));
+  if (!bound) return [];
+  const radius = bound.gapMeters + MAX_DETOUR_METERS + ROUNDING_METERS;
+  const indexes = segmentIndex.search(from.x - radius, from.y - radius, from.x + radius, from.y + radius);
+  return measure(indexes).sort((a, b) => a.gapMeters - b.gapMeters);
+}

@@ -1,0 +1,108 @@
+import Flatbush from "flatbush";
+import createGraph, { type Graph } from "ngraph.graph";
+import type { ParkPath } from "../content/park-info-schema";
+import type { LatLng } from "../geo/lat-lng";
+import { createPlane, distanceBetween, type Plane, type Point } from "../geo/plane";
+
+/** A coordinate of a path. Paths that share one are joined there. */
+export interface Junction extends Point {
+  id: number;
+  segments: Segment[];
+  /** Whether it lies in the largest connected set of paths, as opposed to a stub or a pavement outside. */
+  onMainNetwork: boolean;
+}
+
+/** A straight piece of path. */
+export interface Segment {
+  start: Junction;
+  end: Junction;
+  meters: number;
+  stepFree: boolean;
+  /** False for the steps of a step-free network: they are known, so that nobody is routed as if beside them. */
+  usable: boolean;
+}
+
+export interface WalkingNetwork {
+  plane: Plane;
+  junctions: Junction[];
+  segments: Segment[];
+  /** The segments' bounding boxes; null when the park has no paths. */
+  segmentIndex: Flatbush | null;
+  /** The usable segments, for A*. */
+  graph: Graph<Point, Pick<Segment, "meters" | "stepFree">>;
+}
+
+/** Takes milliseconds, so build it once for each content version and setting. */
+export function createWalkingNetwork(paths: ParkPath[], { stepFree }: { stepFree: boolean }): WalkingNetwork {
+  const walkable = paths.filter((path) => path.walkable);
+  const plane = createPlane(walkable[0]?.points[0] ?? { lat: 0, lng: 0 });
+  const junctionsByPosition = new Map<string, Junction>();
+  const segments: Segment[] = [];
+
+  function junctionAt(position: LatLng): Junction {
+    const key = `${position.lat},${position.lng}`;
+    let junction = junctionsByPosition.get(key);
+    if (!junction) {
+      const { x, y } = plane.toPoint(position);
+      junction = { x, y, id: junctionsByPosition.size, segments: [], onMainNetwork: false };
+      junctionsByPosition.set(key, junction);
+    }
+    return junction;
+  }
+
+  for (const path of walkable) {
+    let start: Junction | undefined;
+    for (const end of path.points.map(junctionAt)) {
+      if (start && start !== end) {
+        const usable = path.stepFree || !stepFree;
+        const segment = { start, end, meters: distanceBetween(start, end), stepFree: path.stepFree, usable };
+        segments.push(segment);
+        start.segments.push(segment);
+        end.segments.push(segment);
+      }
+      start = end;
+    }
+  }
+
+  const junctions = [...junctionsByPosition.values()];
+  for (const junction of findLargestComponent(junctions)) junction.onMainNetwork = true;
+  return { plane, junctions, segments, segmentIndex: indexSegments(segments), graph: createSearchGraph(segments) };
+}
+
+function findLargestComponent(junctions: Junction[]): Set<Junction> {
+  const unvisited = new Set(junctions);
+  let largest = { component: new Set<Junction>(), meters: 0 };
+  for (const seed of unvisited) {
+    const component = new Set([seed]);
+    let meters = 0;
+    for (const junction of component) {
+      unvisited.delete(junction);
+      for (const segment of junction.segments) {
+        component.add(segment.start).add(segment.end);
+        meters += segment.meters;
+      }
+    }
+    if (meters > largest.meters) largest = { component, meters };
+  }
+  return largest.component;
+}
+
+function indexSegments(segments: Segment[]): Flatbush | null {
+  if (segments.length === 0) return null;
+  const index = new Flatbush(segments.length);
+  for (const { start, end } of segments) {
+    index.add(Math.min(start.x, end.x), Math.min(start.y, end.y), Math.max(start.x, end.x), Math.max(start.y, end.y));
+  }
+  index.finish();
+  return index;
+}
+
+function createSearchGraph(segments: Segment[]): WalkingNetwork["graph"] {
+  const graph: WalkingNetwork["graph"] = createGraph();
+  for (const segment of segments.filter(({ usable }) => usable)) {
+    graph.addNode(segment.start.id, segment.start);
+    graph.addNode(segment.end.id, segment.end);
+    graph.addLink(segment.start.id, segment.end.id, segment);
+  }
+  return graph;
+}
