@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+import { existsSync, openAsBlob } from "node:fs";
+import { mkdir, rename, writeFile } from "node:fs/promises";
+import { dirname } from "node:path";
+import { fileURLToPath } from "node:url";
+import { PGlite } from "@electric-sql/pglite";
+import pg from "pg";
+import type { DatabaseConnection } from "../../db/database";
+import { openPglite } from "../../db/open-pglite";
+import { openPostgres } from "../../db/open-postgres";
+
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+const EMPTY_CLUSTER = fileURLToPath(new URL("../../../../node_modules/.cache/empty-pglite.tar", import.meta.url));
+
+/** A new, migrated database: on the PostgreSQL at TEST_DATABASE_URL when that is set, else in memory. */
+export async function openTestDatabase(): Promise<DatabaseConnection> {
+  if (!POSTGRES_URL) return openPglite({ loadDataDir: await emptyCluster() });
+  const { url, drop } = await createThrowawayDatabase(POSTGRES_URL);
+  const { db, close } = await openPostgres(url);
+  return { db, close: () => close().then(drop) };
+}
+
+export async function createThrowawayDatabase(serverUrl: string) {
+  const name = `park_${randomUUID().replaceAll("-", "")}`;
+  const run = async (statement: string) => {
+    const client = new pg.Client(serverUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  };
+  await run(`create database ${name}`);
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  return { url: url.href, drop: () => run(`drop database ${name} with (force)`) };
+}
+
+/** Most of PGlite's start-up is initdb, so its result is kept between runs. */
+async function emptyCluster(): Promise<Blob> {
+  if (!existsSync(EMPTY_CLUSTER)) {
+    const client = await PGlite.create();
+    const dump = await client.dumpDataDir("none");
+    await client.close();
+    const draft = `${EMPTY_CLUSTER}.${randomUUID()}`;
+    await mkdir(dirname(draft), { recursive: true });
+    await writeFile(draft, Buffer.from(await dump.arrayBuffer()));
+    await rename(draft, EMPTY_CLUSTER);
+  }
+  return openAsBlob(EMPTY_CLUSTER);
+}

@@ -1,0 +1,49 @@
+import { publishFolder } from "../../publishing/publish-folder";
+import { createLogger } from "../../server/logger";
+import { type ServerSettings, startServer } from "../../server/start-server";
+import { openTestDatabase } from "./test-database";
+
+export const STAFF_TOKEN = "staff-token-for-tests";
+export const GATE_TOKEN = "gate-token-for-tests";
+export const asStaff = { authorization: `Bearer ${STAFF_TOKEN}` };
+export const asGate = { authorization: `Bearer ${GATE_TOKEN}` };
+
+interface TestServerOptions extends Partial<Omit<ServerSettings, "now">> {
+  /** Where the clock stands until `setNow` moves it. */
+  now?: string;
+  /** A park folder to publish first. */
+  park?: string;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server on a free loopback port, with a new database unless it is given another server's `db`. */
+export async function startTestServer({ now = "2027-06-15T17:00:00Z", park, ...settings }: TestServerOptions = {}) {
+  const connection = settings.db ? undefined : await openTestDatabase();
+  const logs: string[] = [];
+  let clock = Date.parse(now);
+  const server = await startServer({
+    db: connection?.db,
+    log: createLogger("info", { write: (line) => logs.push(line) }),
+    now: () => clock,
+    host: "127.0.0.1",
+    port: 0,
+    staffToken: STAFF_TOKEN,
+    gateToken: GATE_TOKEN,
+    writeRateLimit: 100_000,
+    prepare: park ? (context) => publishFolder(context, park) : undefined,
+    ...settings,
+  });
+  return {
+    ...server,
+    db: server.context.db,
+    logs,
+    setNow(instant: string) {
+      clock = Date.parse(instant);
+    },
+    async stop() {
+      await server.stop();
+      await connection?.close();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER(publish)
+import { Command } from "commander";
+
+export const publishCommand = () => new Command("publish");

@@ -1,0 +1,4 @@
+// PLACEHOLDER(publish)
+import { Command } from "commander";
+
+export const subscribersCommand = () => new Command("subscribers");

@@ -1,0 +1,34 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import { OperatorError } from "../operator-error";
+import { MIGRATIONS_DIR } from "../package-paths";
+import type { DatabaseConnection } from "./database";
+
+const CONNECT_TIMEOUT_MS = 5_000;
+const QUERY_TIMEOUT_MS = 30_000;
+
+// A lost connection also fails the query that needs it, which is where it is handled. Unheard, it ends the process.
+const ignoreLostConnection = () => {};
+
+export async function openPostgres(connectionString: string): Promise<DatabaseConnection> {
+  const settings = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  await migrateOneAtATime(new pg.Client(settings));
+
+  const pool = new pg.Pool({ ...settings, query_timeout: QUERY_TIMEOUT_MS });
+  pool.on("error", ignoreLostConnection);
+  pool.on("connect", (client) => client.on("error", ignoreLostConnection));
+  return { db: drizzle(pool), close: () => pool.end() };
+}
+
+async function migrateOneAtATime(client: pg.Client): Promise<void> {
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot connect to the database: ${error.message || error.code}`);
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('wildlife-park migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    await client.end();
+  }
+}

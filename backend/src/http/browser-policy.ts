@@ -1,0 +1,42 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import type { FastifyInstance } from "fastify";
+
+/** The hosts that Stripe's card fields and 3-D Secure need, from its integration security guide. */
+const STRIPE_SCRIPTS = ["https://js.stripe.com", "https://*.js.stripe.com"];
+
+/** Security headers, and CORS for a web app that is served from elsewhere, such as Expo's dev server. */
+export async function applyBrowserPolicy(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...STRIPE_SCRIPTS],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", "blob:", "data:"],
+        fontSrc: ["'self'", "data:"],
+        mediaSrc: ["'self'", "blob:"],
+        workerSrc: ["'self'", "blob:"],
+        connectSrc: ["'self'", "blob:", "data:", "https://api.stripe.com"],
+        frameSrc: [...STRIPE_SCRIPTS, "https://hooks.stripe.com"],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  // There are no cookies to ride on, and without Authorization no other site's page can call a staff route.
+  await app.register(cors, { methods: ["GET", "POST", "PUT"], allowedHeaders: ["content-type"], maxAge: 7200 });
+}
+
+/** The part of that policy which matters for public JSON, at a fraction of the cost. */
+export function applyPublicDataPolicy(app: FastifyInstance): void {
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("access-control-allow-origin", "*").header("x-content-type-options", "nosniff");
+    done();
+  });
+}

@@ -1,0 +1,20 @@
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import type { Logger } from "pino";
+import type { ContentService } from "../content/content-service";
+import type { Database } from "../db/database";
+
+/** What every job's routes are built from. */
+export interface ServerContext {
+  db: Database;
+  log: Logger;
+  /** The clock that decides the park's date and time, in epoch milliseconds. A demo can start it anywhere. */
+  now(): number;
+  /** Where visitors reach this server, with no trailing slash. A demo knows it only once it listens. */
+  publicUrl(): string;
+  content: ContentService;
+  webBuildDir: string;
+  /** For a job that reads settings of its own. */
+  env: NodeJS.ProcessEnv;
+}
+
+export type Routes = FastifyPluginAsyncZod<ServerContext>;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(publish)
+import type { Routes } from "../server/server-context";
+
+export const subscriptionRoutes: Routes = async () => {};
