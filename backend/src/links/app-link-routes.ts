@@ -1,0 +1,29 @@
+import { APP_SECTIONS } from "@park/domain/sharing/app-sections";
+import type { Routes } from "../server/server-context";
+import { readAppLinkSettings } from "./app-link-settings";
+
+/** The files that iOS and Android fetch to learn that the installed app may open this server's links. */
+export const appLinkRoutes: Routes = async (app, { env }) => {
+  const { iosAppId, android } = readAppLinkSettings(env);
+
+  if (iosAppId) {
+    // Other addresses, such as an unsubscribe link, must stay in the browser.
+    const paths = ["/", ...APP_SECTIONS.flatMap((section) => [`/${section}`, `/${section}/*`])];
+    app.get("/.well-known/apple-app-site-association", () => ({
+      applinks: { details: [{ appIDs: [iosAppId], components: paths.map((path) => ({ "/": path })) }] },
+    }));
+  }
+
+  if (android) {
+    app.get("/.well-known/assetlinks.json", () => [
+      {
+        relation: ["delegate_permission/common.handle_all_urls"],
+        target: {
+          namespace: "android_app",
+          package_name: android.packageName,
+          sha256_cert_fingerprints: android.certFingerprints,
+        },
+      },
+    ]);
+  }
+};

@@ -1,0 +1,26 @@
+import { CONTENT_SECTIONS } from "./content-address";
+
+/** Where a link from a friend leads. What it carries follows the `#`. */
+export const SHARED_SECTION = "shared";
+
+/** The first part of every address that opens the app. Any other address is the API's, or a file's. */
+export const APP_SECTIONS = [
+  ...CONTENT_SECTIONS,
+  SHARED_SECTION,
+  "about",
+  "booth",
+  "checkout",
+  "guide",
+  "itinerary",
+  "map",
+  "more",
+  "my-tickets",
+  "parking",
+  "plan",
+  "recap",
+  "scan",
+  "schedule",
+  "social",
+  "subscribe",
+  "tickets",
+];
