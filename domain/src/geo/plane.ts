@@ -36,3 +36,31 @@ export function closestOnSegment(point: Point, start: Point, end: Point): Point 
   const share = Math.min(1, Math.max(0, along));
   return { x: start.x + share * dx, y: start.y + share * dy };
 }
+
+/** How near a line comes to a point: where, how far off, and on the segment that starts at which index. */
+export function closestOnLine(point: Point, line: Point[]): { point: Point; distance: number; index: number } {
+  let closest = { point, distance: Infinity, index: 0 };
+  line.forEach((start, index) => {
+    const candidate = closestOnSegment(point, start, line[index + 1] ?? start);
+    const distance = distanceBetween(point, candidate);
+    if (distance < closest.distance) closest = { point: candidate, distance, index };
+  });
+  return closest;
+}
+
+export function lengthOf(line: Point[]): number {
+  return line.reduce((sum, point, index) => sum + distanceBetween(point, line[index + 1] ?? point), 0);
+}
+
+/** The even-odd rule, so that a ring inside another is a hole. */
+export function isInsideRings({ x, y }: Point, rings: Point[][]): boolean {
+  let inside = false;
+  for (const ring of rings) {
+    let a = ring[ring.length - 1];
+    for (const b of ring) {
+      if (a && a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x)) inside = !inside;
+      a = b;
+    }
+  }
+  return inside;
+}

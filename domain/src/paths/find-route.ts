@@ -9,6 +9,8 @@ export interface Route {
   points: LatLng[];
   /** The whole walk, gaps included. */
   meters: number;
+  /** From the end of the line to the destination itself. */
+  endGapMeters: number;
   stepFree: boolean;
 }
 
@@ -46,6 +48,7 @@ export function findRoute(network: WalkingNetwork, from: LatLng, to: LatLng): Ro
   return {
     points: nodes.map(({ data }) => plane.toLatLng(data)),
     meters: legs.reduce((sum, leg) => sum + leg.meters, start.gapMeters + end.gapMeters),
+    endGapMeters: end.gapMeters,
     stepFree: legs.every((leg) => leg.stepFree || leg.meters === 0),
   };
 }

@@ -1,3 +1,4 @@
+import { boxAround } from "../geo/box";
 import type { LatLng } from "../geo/lat-lng";
 import { closestOnSegment, distanceBetween, type Point } from "../geo/plane";
 import type { Segment, WalkingNetwork } from "./walking-network";
@@ -30,21 +31,15 @@ export function snapToPath(network: WalkingNetwork, position: LatLng): PathAcces
   return candidates.find(({ segment }) => segment.start.onMainNetwork) ?? candidates[0] ?? null;
 }
 
-/** Nearest first, and complete as far as `MAX_DETOUR_METERS` past the nearest. */
-function findNearbyPaths({ segments, segmentIndex }: WalkingNetwork, from: Point): PathAccess[] {
-  if (!segmentIndex) return [];
-  const measure = (indexes: number[]) =>
-    indexes.flatMap((index) => {
-      const segment = segments[index];
-      if (!segment) return [];
+/** Nearest first, and complete as far as `MAX_DETOUR_METERS` past the nearest. Most positions need one small search. */
+function findNearbyPaths(network: WalkingNetwork, from: Point, gapLimit = 10): PathAccess[] {
+  const nearby = network.segments
+    .search(boxAround(from, gapLimit + MAX_DETOUR_METERS))
+    .map((segment) => {
       const point = closestOnSegment(from, segment.start, segment.end);
       return { segment, point, gapMeters: distanceBetween(from, point) };
-    });
-
-  // The nearest box need not hold the nearest segment, but it bounds the search.
-  const [bound] = measure(segmentIndex.neighbors(from.x, from.y, 1, MAX_GAP_METERS));
-  if (!bound) return [];
-  const radius = bound.gapMeters + MAX_DETOUR_METERS + ROUNDING_METERS;
-  const indexes = segmentIndex.search(from.x - radius, from.y - radius, from.x + radius, from.y + radius);
-  return measure(indexes).sort((a, b) => a.gapMeters - b.gapMeters);
+    })
+    .sort((a, b) => a.gapMeters - b.gapMeters);
+  const isComplete = gapLimit >= MAX_GAP_METERS || (nearby[0] && nearby[0].gapMeters <= gapLimit);
+  return isComplete ? nearby : findNearbyPaths(network, from, gapLimit * 4);
 }

@@ -1,6 +1,7 @@
-import Flatbush from "flatbush";
 import createGraph, { type Graph } from "ngraph.graph";
+import RBush from "rbush";
 import type { ParkPath } from "../content/park-info-schema";
+import { boxOf, type Box } from "../geo/box";
 import type { LatLng } from "../geo/lat-lng";
 import { createPlane, distanceBetween, type Plane, type Point } from "../geo/plane";
 
@@ -13,7 +14,7 @@ export interface Junction extends Point {
 }
 
 /** A straight piece of path. */
-export interface Segment {
+export interface Segment extends Box {
   start: Junction;
   end: Junction;
   meters: number;
@@ -25,9 +26,7 @@ export interface Segment {
 export interface WalkingNetwork {
   plane: Plane;
   junctions: Junction[];
-  segments: Segment[];
-  /** The segments' bounding boxes; null when the park has no paths. */
-  segmentIndex: Flatbush | null;
+  segments: RBush<Segment>;
   /** The usable segments, for A*. */
   graph: Graph<Point, Pick<Segment, "meters" | "stepFree">>;
 }
@@ -55,7 +54,8 @@ export function createWalkingNetwork(paths: ParkPath[], { stepFree }: { stepFree
     for (const end of path.points.map(junctionAt)) {
       if (start && start !== end) {
         const usable = path.stepFree || !stepFree;
-        const segment = { start, end, meters: distanceBetween(start, end), stepFree: path.stepFree, usable };
+        const meters = distanceBetween(start, end);
+        const segment = { ...boxOf([start, end]), start, end, meters, stepFree: path.stepFree, usable };
         segments.push(segment);
         start.segments.push(segment);
         end.segments.push(segment);
@@ -66,7 +66,7 @@ export function createWalkingNetwork(paths: ParkPath[], { stepFree }: { stepFree
 
   const junctions = [...junctionsByPosition.values()];
   for (const junction of findLargestComponent(junctions)) junction.onMainNetwork = true;
-  return { plane, junctions, segments, segmentIndex: indexSegments(segments), graph: createSearchGraph(segments) };
+  return { plane, junctions, segments: new RBush<Segment>().load(segments), graph: createSearchGraph(segments) };
 }
 
 function findLargestComponent(junctions: Junction[]): Set<Junction> {
@@ -85,16 +85,6 @@ function findLargestComponent(junctions: Junction[]): Set<Junction> {
     if (meters > largest.meters) largest = { component, meters };
   }
   return largest.component;
-}
-
-function indexSegments(segments: Segment[]): Flatbush | null {
-  if (segments.length === 0) return null;
-  const index = new Flatbush(segments.length);
-  for (const { start, end } of segments) {
-    index.add(Math.min(start.x, end.x), Math.min(start.y, end.y), Math.max(start.x, end.x), Math.max(start.y, end.y));
-  }
-  index.finish();
-  return index;
 }
 
 function createSearchGraph(segments: Segment[]): WalkingNetwork["graph"] {

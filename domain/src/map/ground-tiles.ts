@@ -1,0 +1,68 @@
+import { centerOf, growBox, heightOf, widthOf, type Box } from "../geo/box";
+import type { Point } from "../geo/plane";
+import { findAreas, type GroundArea, type GroundLine, type ParkGround } from "./park-ground";
+import { plantScenery, type SceneryKind } from "./scenery";
+
+/** A tile's side in its own drawing units, which are about one dp each on screen. */
+export const TILE_UNITS = 256;
+/** Strokes and trees reach this far into a tile from outside it. */
+const BLEED_UNITS = 24;
+
+/** A square of the park, named by its north-west corner. */
+export interface Tile extends Point {
+  meters: number;
+}
+
+/** All in the tile's units; the strings are SVG path data. */
+export interface TileDrawing {
+  unitsPerMeter: number;
+  grounds: string;
+  areas: { kind: GroundArea["kind"]; layer: number; outline: string }[];
+  lines: Record<GroundLine["kind"], string>;
+  scenery: (Point & { kind: SceneryKind })[];
+}
+
+/** Tiles halve with each doubling of the scale, so small zooms and all pans keep the ones already drawn. */
+export function findTiles(box: Box, scale: number): Tile[] {
+  const meters = TILE_UNITS / 2 ** Math.round(Math.log2(scale));
+  const tiles: Tile[] = [];
+  for (let row = Math.floor(box.minY / meters); row * meters < box.maxY; row++) {
+    for (let column = Math.floor(box.minX / meters); column * meters < box.maxX; column++) {
+      tiles.push({ x: column * meters, y: row * meters, meters });
+    }
+  }
+  return tiles;
+}
+
+/** One coarse tile of the whole park, to show wherever a fast gesture outruns the fine ones. */
+export function findOverviewTile({ bounds }: ParkGround): Tile {
+  const meters = 1.1 * Math.max(widthOf(bounds), heightOf(bounds));
+  const { x, y } = centerOf(bounds);
+  return { x: x - meters / 2, y: y - meters / 2, meters };
+}
+
+export function drawTile(ground: ParkGround, tile: Tile): TileDrawing {
+  const unitsPerMeter = TILE_UNITS / tile.meters;
+  const square = { minX: tile.x, minY: tile.y, maxX: tile.x + tile.meters, maxY: tile.y + tile.meters };
+  const reach = growBox(square, BLEED_UNITS / unitsPerMeter);
+
+  const toUnits = ({ x, y }: Point) => ({ x: (x - tile.x) * unitsPerMeter, y: (y - tile.y) * unitsPerMeter });
+  const trace = (points: Point[]) => toPathData(points.map(toUnits));
+  const outline = (rings: Point[][]) => rings.map((ring) => `${trace(ring)}Z`).join("");
+
+  const lines = { path: "", steps: "", road: "", safari: "" };
+  for (const { kind, points } of ground.lines.search(reach)) lines[kind] += trace(points);
+
+  return {
+    unitsPerMeter,
+    grounds: outline(ground.grounds),
+    areas: findAreas(ground, reach).map(({ kind, layer, rings }) => ({ kind, layer, outline: outline(rings) })),
+    lines,
+    scenery: plantScenery(ground, reach, unitsPerMeter).map(({ kind, ...point }) => ({ kind, ...toUnits(point) })),
+  };
+}
+
+export function toPathData(points: Point[]): string {
+  const tenths = (value: number) => Math.round(value * 10) / 10;
+  return points.map(({ x, y }, index) => `${index === 0 ? "M" : "L"}${tenths(x)} ${tenths(y)}`).join("");
+}

@@ -1,0 +1,103 @@
+import RBush from "rbush";
+import { boxAround, centerOf, heightOf, widthOf, type Box } from "../geo/box";
+import { isInsideRings, type Point } from "../geo/plane";
+import type { GroundArea } from "./park-ground";
+import type { PinKind, PlacedPin } from "./pin-layout";
+
+/** Text tied to a point of the park. */
+export interface MapLabel extends Point {
+  id: string;
+  kind: "place" | "zone" | "water";
+  lines: string[];
+  align: "start" | "middle" | "end";
+  /** Where the text lies, in dp from the point. */
+  box: Box;
+}
+
+export const LABEL_LINE_HEIGHT = 13;
+const LINE_LETTERS = 15;
+/** Generous averages for Inter at 11 dp; zones are set in spaced capitals. */
+const LETTER_WIDTH = { place: 6.5, water: 6.5, zone: 9.4, ideograph: 12 };
+/** These pins explain themselves, so their names wait until there is room to spare. */
+const FACILITIES: PinKind[] = ["restroom", "firstaid", "parking", "exit"];
+const FACILITY_LABEL_SCALE = 2;
+/** Where an area's name is tried, as shares of its box from the middle outward. */
+const AREA_SPOTS = [0, -0.1, 0.1, -0.2, 0.2, -0.3, 0.3, -0.4, 0.4]
+  .flatMap((x, _, shares) => shares.map((y) => ({ x, y })))
+  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+
+/** Gives each name the first free spot, or none: emphasized pins, then zones and lakes, then the other pins. */
+export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: number): MapLabel[] {
+  const toDp = ({ x, y }: Point) => ({ x: x * scale, y: y * scale });
+  const taken = new RBush<Box>().load(pins.map((pin) => boxAround(toDp(pin), pin.size / 2 + 1)));
+
+  function placeFirstFree(candidates: MapLabel[]): MapLabel[] {
+    for (const label of candidates) {
+      const { x, y } = toDp(label);
+      const { minX, minY, maxX, maxY } = label.box;
+      const box = { minX: x + minX, minY: y + minY, maxX: x + maxX, maxY: y + maxY };
+      if (!taken.collides(box)) {
+        taken.insert(box);
+        return [label];
+      }
+    }
+    return [];
+  }
+
+  const named = pins.filter(
+    ({ kind, emphasis, landmark }) =>
+      emphasis || landmark || scale >= FACILITY_LABEL_SCALE || !FACILITIES.includes(kind),
+  );
+  return [
+    ...named.filter(({ emphasis }) => emphasis).map(proposeForPin),
+    ...areas.map((area) => proposeForArea(area, scale)),
+    ...named.filter(({ emphasis }) => !emphasis).map(proposeForPin),
+  ].flatMap(placeFirstFree);
+}
+
+function proposeForPin({ id, name, x, y, size, emphasis }: PlacedPin): MapLabel[] {
+  const { lines, halfWidth, halfHeight } = setText(name, "place");
+  const gap = size / 2 + (emphasis === "selected" ? 7 : 3);
+  const at = (dx: number, dy: number, align: MapLabel["align"]): MapLabel => {
+    const box = boxAround({ x: dx * (gap + halfWidth), y: dy * (gap + halfHeight) }, halfWidth, halfHeight);
+    return { id, kind: "place", x, y, lines, align, box };
+  };
+  return [at(0, 1, "middle"), at(1, 0, "start"), at(-1, 0, "end"), at(0, -1, "middle")];
+}
+
+function proposeForArea(area: GroundArea, scale: number): MapLabel[] {
+  const { kind, name, rings, layer } = area;
+  if (!name || (kind !== "zone" && kind !== "water")) return [];
+  const { lines, halfWidth, halfHeight } = setText(kind === "zone" ? name.toUpperCase() : name, kind);
+  if (widthOf(area) * scale < 1.5 * halfWidth) return [];
+
+  const center = centerOf(area);
+  const box = boxAround({ x: 0, y: 0 }, halfWidth, halfHeight);
+  return AREA_SPOTS.map(({ x, y }) => ({ x: center.x + x * widthOf(area), y: center.y + y * heightOf(area) }))
+    .filter((spot) => isInsideRings(spot, rings))
+    .map((spot) => ({ ...spot, id: `area ${layer}`, kind, lines, align: "middle", box }));
+}
+
+/** Breaks a name into at most two short lines. Its width is estimated, as measuring text would take a render. */
+function setText(name: string, kind: MapLabel["kind"]) {
+  const limit = kind === "zone" ? 10 : LINE_LETTERS;
+  const [first = "", ...rest] = name.match(new RegExp(`\\S.{0,${limit - 1}}(?=\\s|$)|\\S+`, "gu")) ?? [];
+  const lines = [first, rest.join(" ")].filter(Boolean).map(shorten);
+  const measure = (line: string) =>
+    [...line].reduce((width, letter) => width + LETTER_WIDTH[letter >= "\u2E80" ? "ideograph" : kind], 0);
+  return {
+    lines,
+    halfWidth: Math.max(0, ...lines.map(measure)) / 2 + 2,
+    halfHeight: (lines.length * LABEL_LINE_HEIGHT) / 2 + 1,
+  };
+}
+
+function shorten(line: string): string {
+  const letters = [...line];
+  return letters.length > LINE_LETTERS + 4
+    ? `${letters
+        .slice(0, LINE_LETTERS + 2)
+        .join("")
+        .trimEnd()}…`
+    : line;
+}

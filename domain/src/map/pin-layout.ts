@@ -1,0 +1,82 @@
+import RBush from "rbush";
+import type { MapCategory } from "../content/content-schema";
+import { boxAround, type Box } from "../geo/box";
+import { distanceBetween, type Point } from "../geo/plane";
+
+export type PinKind = MapCategory | "car" | "meeting" | "dropped" | "stop";
+
+export interface Pin extends Point {
+  id: string;
+  name: string;
+  kind: PinKind;
+  imageUrl?: string;
+  /** An itinerary stop's place in the day. */
+  number?: string;
+  /** Either keeps the pin out of clusters: `selected` also rings it. */
+  emphasis?: "selected" | "prominent";
+  /** Leads its cluster, as the main entrance should. */
+  landmark?: boolean;
+}
+
+/** A pin as it shows at one scale. */
+export interface PlacedPin extends Pin {
+  /** Its diameter in dp. */
+  size: number;
+  /** The pins too close to show beside it. With any, it stands for a cluster. */
+  others: Pin[];
+}
+
+export const PIN_SIZE = { icon: 30, picture: 44 };
+const PIN_GAP = 8;
+/** From this many dp a meter, an animal shows its picture. */
+const PICTURE_SCALE = 0.5;
+
+/** Who leads a cluster, and who is labeled first. */
+const PRECEDENCE: PinKind[] = ["animal", "attraction", "show", "food", "firstaid", "restroom", "parking", "exit"];
+
+/** Layouts change in steps of a quarter of a doubling, and hold for every scale up to the next step. */
+export function toLayoutScale(scale: number): number {
+  return 2 ** (Math.floor(Math.log2(scale) * 4 + 1e-6) / 4);
+}
+
+/**
+ * Clusters greedily, the most important pin first. A cluster stays on its leading pin instead of moving to its
+ * members' centroid, so each pin marks a real place and no two overlap.
+ */
+export function layOutPins(pins: Pin[], scale: number): PlacedPin[] {
+  const placed: PlacedPin[] = [];
+  const index = new RBush<Box & { pin: PlacedPin }>();
+
+  for (const pin of [...pins].sort((a, b) => rank(a) - rank(b))) {
+    const imageUrl = scale >= PICTURE_SCALE || pin.emphasis ? pin.imageUrl : undefined;
+    const size = imageUrl ? PIN_SIZE.picture : PIN_SIZE.icon;
+    const box = boxAround(pin, (size + PIN_GAP) / 2 / scale);
+    const inTheWay = pin.emphasis ? [] : index.search(box).map((entry) => entry.pin);
+
+    if (inTheWay.length === 0) {
+      const shown = { ...pin, imageUrl, size, others: [] };
+      placed.push(shown);
+      index.insert({ ...box, pin: shown });
+    } else {
+      // One that lies only under an emphasized pin waits for a closer zoom.
+      const leaders = inTheWay.filter(({ emphasis }) => !emphasis);
+      findNearestPin(leaders, pin)?.others.push(pin);
+    }
+  }
+  return placed;
+}
+
+/** A thumb covers 44 dp, even where the pin is smaller. */
+export function findPinAt(pins: PlacedPin[], point: Point, scale: number): PlacedPin | undefined {
+  const pin = findNearestPin(pins, point);
+  return pin && distanceBetween(pin, point) * scale <= PIN_SIZE.picture / 2 + 2 ? pin : undefined;
+}
+
+function findNearestPin(pins: PlacedPin[], point: Point): PlacedPin | undefined {
+  return [...pins].sort((a, b) => distanceBetween(a, point) - distanceBetween(b, point))[0];
+}
+
+function rank({ emphasis, landmark, kind }: Pin): number {
+  if (emphasis) return emphasis === "selected" ? -3 : -2;
+  return landmark ? -1 : PRECEDENCE.indexOf(kind);
+}

@@ -1,0 +1,52 @@
+import type { MapCategory, MapPoint, Species } from "../content/content-schema";
+import type { LatLng } from "../geo/lat-lng";
+import { measureBeeline } from "../geo/whereabouts";
+import { findWalkTarget } from "../paths/places";
+import { createDistanceFinder } from "../paths/walking-distances";
+import type { WalkingNetwork } from "../paths/walking-network";
+import { createSearchMatcher, foldForSearch } from "../text/search-text";
+
+export interface NearbyPlace {
+  place: MapPoint;
+  /** On foot; Infinity when no path leads there. */
+  meters: number;
+}
+
+/** Nearest on foot first, then those that no path reaches, by their straight distance. */
+export function rankByWalk(network: WalkingNetwork, places: MapPoint[], from: LatLng): NearbyPlace[] {
+  const targets = places.map((place) => findWalkTarget(place, places));
+  const distances = createDistanceFinder(network, targets)(from);
+  const straight = ({ place }: NearbyPlace) => measureBeeline(from, place).meters;
+  return places
+    .map((place, index) => ({ place, meters: distances[index] ?? Infinity }))
+    .sort((a, b) => (a.meters === b.meters ? straight(a) - straight(b) : a.meters - b.meters));
+}
+
+export interface PlaceMatch {
+  /** The species that the query found there, when the place's own name did not match. */
+  speciesName?: string;
+}
+
+/** Finds a place by its name, by what its category is called, or by a species that lives there. */
+export function createPlaceSearch(places: MapPoint[], species: Species[], categoryWords: Record<MapCategory, string>) {
+  const entries = [
+    ...places.map(({ id, name, category }) => ({
+      id,
+      text: foldForSearch(name) + " " + foldForSearch(categoryWords[category]),
+      speciesName: undefined,
+    })),
+    ...species.flatMap(({ commonName, scientificName, mapPointIds }) => {
+      const text = foldForSearch(commonName) + " " + foldForSearch(scientificName);
+      return mapPointIds.map((id) => ({ id, text, speciesName: commonName }));
+    }),
+  ];
+
+  return (query: string): Map<string, PlaceMatch> => {
+    const matches = createSearchMatcher(query);
+    const found = new Map<string, PlaceMatch>();
+    for (const { id, text, speciesName } of entries) {
+      if (!found.has(id) && matches(text)) found.set(id, { speciesName });
+    }
+    return found;
+  };
+}
