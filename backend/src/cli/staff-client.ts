@@ -54,7 +54,7 @@ export function createStaffClient(
       }).catch(() => {
         throw new ServerUnreachable(`No answer from ${server}. Check that it is running, or name it with --server.`);
       });
-      if (response.status === 401) throw new OperatorError(`The server refused ${tokenName}.`);
+      if (response.status === 401) throw new OperatorError(`The server refused ${tokenName} (401 unauthorized).`);
 
       const answer: unknown = await response.json().catch(() => undefined);
       if (response.ok) {

@@ -3,7 +3,8 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { OperatorError } from "../operator-error";
 import { MIGRATIONS_DIR } from "../package-paths";
-import type { DatabaseConnection } from "./database";
+import type { Database, DatabaseConnection } from "./database";
+import { isDatabaseDown } from "./database-errors";
 
 const CONNECT_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 30_000;
@@ -18,7 +19,22 @@ export async function openPostgres(connectionString: string): Promise<DatabaseCo
   const pool = new pg.Pool({ ...settings, query_timeout: QUERY_TIMEOUT_MS });
   pool.on("error", ignoreLostConnection);
   pool.on("connect", (client) => client.on("error", ignoreLostConnection));
-  return { db: drizzle(pool), close: () => pool.end() };
+  return { db: Object.assign(drizzle(pool), { transaction: transactionOn(pool) }), close: () => pool.end() };
+}
+
+/** Drizzle's own never gives its connection back when `begin` fails, so a few outages would empty the pool for good. */
+function transactionOn(pool: pg.Pool): Database["transaction"] {
+  return async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const result = await drizzle(client).transaction(work, config);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(isDatabaseDown(error));
+      throw error;
+    }
+  };
 }
 
 async function migrateOneAtATime(client: pg.Client): Promise<void> {

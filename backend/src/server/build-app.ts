@@ -1,27 +1,60 @@
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { contentRoutes, syncRoutes } from "../content/content-routes";
+import { gateRoutes } from "../gate/gate-routes";
 import { applyBrowserPolicy, applyPublicDataPolicy } from "../http/browser-policy";
 import { answerWithError, refuseUnknownRoute } from "../http/error-handler";
 import { registerOpenApi } from "../http/openapi";
 import { type AccessSettings, guardRoutes } from "../http/route-access";
 import { linkRoutes } from "../links/link-routes";
+import { officeRoutes } from "../office/office-routes";
+import { orderRoutes } from "../orders/order-routes";
+import { webhookRoutes } from "../payments/webhook-routes";
 import { publishingRoutes } from "../publishing/publishing-routes";
+import type { StandIn } from "../stand-in/stand-in";
 import { subscriptionRoutes } from "../subscriptions/subscription-routes";
+import { healthRoutes } from "./health-routes";
 import type { ServerContext } from "./server-context";
 
 const BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
 
-export async function buildApp(context: ServerContext, settings: AccessSettings): Promise<FastifyInstance> {
+const GUARDED_ROUTES = [
+  healthRoutes,
+  contentRoutes,
+  publishingRoutes,
+  orderRoutes,
+  webhookRoutes,
+  gateRoutes,
+  officeRoutes,
+  subscriptionRoutes,
+  linkRoutes,
+];
+
+export interface AppSettings extends AccessSettings {
+  /** The proxies whose X-Forwarded-For is believed, as addresses or ranges. */
+  trustProxy?: string;
+  standIn?: StandIn;
+}
+
+export async function buildApp(context: ServerContext, settings: AppSettings): Promise<FastifyInstance> {
+  const { trustProxy, standIn } = settings;
   const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
     loggerInstance,
-    disableRequestLogging: true,
+    // Fastify's own request log holds URLs, and an order's URL is its secret.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy,
+    return503OnClosing: false,
+    // The stand-in may be holding answers back for good.
+    forceCloseConnections: standIn !== undefined,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: answerWithError,
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerWithError).setNotFoundHandler(refuseUnknownRoute);
+  standIn?.withholdAnswers(app);
   await registerOpenApi(app);
 
   // Every phone in the park polls sync, so it skips the hooks that the other routes share.
@@ -32,9 +65,12 @@ export async function buildApp(context: ServerContext, settings: AccessSettings)
   await app.register(async (scope) => {
     await applyBrowserPolicy(scope);
     await guardRoutes(scope, settings);
-    for (const routes of [contentRoutes, publishingRoutes, subscriptionRoutes, linkRoutes]) {
-      await scope.register(routes, context);
-    }
+    scope.addHook("onResponse", ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+      log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, "answered");
+      done();
+    });
+    for (const routes of GUARDED_ROUTES) await scope.register(routes, context);
+    if (standIn) await scope.register(standIn.routes, context);
   });
   return app;
 }

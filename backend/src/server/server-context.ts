@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type { Logger } from "pino";
 import type { ContentService } from "../content/content-service";
 import type { Database } from "../db/database";
+import type { OrderServices } from "../orders/order-services";
 
 /** What every job's routes are built from. */
 export interface ServerContext {
@@ -12,9 +13,13 @@ export interface ServerContext {
   /** Where visitors reach this server, with no trailing slash. A demo knows it only once it listens. */
   publicUrl(): string;
   content: ContentService;
+  orders: OrderServices;
   webBuildDir: string;
   /** For a job that reads settings of its own. */
   env: NodeJS.ProcessEnv;
 }
+
+/** Nothing is sold before the first publish, so until then any zone will do. */
+export const parkTimeZone = (content: ContentService) => content.current()?.parkInfo.timeZone ?? "UTC";
 
 export type Routes = FastifyPluginAsyncZod<ServerContext>;

@@ -1,14 +1,20 @@
-import type { AddressInfo } from "node:net";
+import { type AddressInfo, isIPv6 } from "node:net";
 import type { FastifyInstance } from "fastify";
 import type { Logger } from "pino";
 import { startContentService } from "../content/content-service";
 import type { Database } from "../db/database";
-import type { AccessSettings } from "../http/route-access";
+import { OperatorError } from "../operator-error";
+import { createOrderServices, type OrderSettings } from "../orders/order-services";
 import { WEB_BUILD_DIR } from "../package-paths";
-import { buildApp } from "./build-app";
+import { type AppSettings, buildApp } from "./build-app";
+import { repeatJob } from "./repeat-job";
 import type { ServerContext } from "./server-context";
 
-export interface ServerSettings extends AccessSettings {
+/** Under the 30 seconds that most process managers allow before they kill. */
+const DRAIN_MS = 25_000;
+const LOCAL_HOSTS = ["127.0.0.1", "0.0.0.0", "::"];
+
+export interface ServerSettings extends AppSettings, OrderSettings {
   db: Database;
   log: Logger;
   now(): number;
@@ -24,33 +30,51 @@ export interface ServerSettings extends AccessSettings {
 export interface RunningServer {
   app: FastifyInstance;
   context: ServerContext;
+  /** Its address from this machine. */
   url: string;
   stop(): Promise<void>;
 }
 
 export async function startServer(settings: ServerSettings): Promise<RunningServer> {
-  const { db, log, now, host, port, webBuildDir = WEB_BUILD_DIR, env = process.env } = settings;
-  const content = await startContentService({ db, log, now, payment: { processor: "local" } });
-  const ownUrl = () => `http://${host}:${(app.server.address() as AddressInfo).port}`;
-  const context: ServerContext = {
-    db,
-    log,
-    now,
-    content,
-    webBuildDir,
-    env,
-    publicUrl: () => settings.publicUrl ?? ownUrl(),
-  };
-  await settings.prepare?.(context);
-  const app = await buildApp(context, settings);
-  await app.listen({ host, port });
-  return {
-    app,
-    context,
-    url: ownUrl(),
-    async stop() {
-      await app.close();
-      await content.stop();
+  const { db, log, now, host, port, processor, standIn, webBuildDir = WEB_BUILD_DIR, env = process.env } = settings;
+  const content = await startContentService({ db, log, now, payment: processor.setup });
+  const orders = createOrderServices({
+    ...settings,
+    currentOffer() {
+      const offer = content.current();
+      return offer && standIn ? { ...offer, ticketTypes: standIn.adjustPrices(offer.ticketTypes) } : offer;
     },
-  };
+  });
+  let url = "";
+  const context = { db, log, now, content, orders, webBuildDir, env, publicUrl: () => settings.publicUrl ?? url };
+
+  try {
+    await settings.prepare?.(context);
+    const app = await buildApp(context, settings);
+    url = await listen(app, host, port);
+    const stopSweep = repeatJob(orders.sweepIntervalMs, orders.sweep, (err) => log.error({ err }, "the sweep failed"));
+    return { app, context, url, stop: () => Promise.all([drain(app), stopSweep()]).then(() => content.stop()) };
+  } catch (error) {
+    await content.stop();
+    throw error;
+  }
+}
+
+async function listen(app: FastifyInstance, host: string, port: number): Promise<string> {
+  await app.ready();
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    const problem = error.code === "EADDRINUSE" ? "it is in use. Choose another with --port" : error.code;
+    throw new OperatorError(`Cannot listen on port ${port} of ${host}: ${problem}.`);
+  });
+  const name = LOCAL_HOSTS.includes(host) ? "localhost" : isIPv6(host) ? `[${host}]` : host;
+  return `http://${name}:${(app.server.address() as AddressInfo).port}`;
+}
+
+/** Lets running requests finish. Node closes only the connections that are idle at the start, not those idle later. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(closeIdle);
+  clearTimeout(deadline);
 }

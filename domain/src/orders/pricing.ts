@@ -35,3 +35,7 @@ const dollars = new Intl.NumberFormat("en-US", { style: "currency", currency: "U
 export function formatMoney(amountMinor: number): string {
   return dollars.format(amountMinor / 100);
 }
+
+export function countTickets(lines: readonly { qty: number }[]): number {
+  return lines.reduce((count, line) => count + line.qty, 0);
+}

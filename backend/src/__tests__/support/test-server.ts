@@ -1,6 +1,8 @@
 import { publishFolder } from "../../publishing/publish-folder";
 import { createLogger } from "../../server/logger";
 import { type ServerSettings, startServer } from "../../server/start-server";
+import { createLocalProcessor } from "../../stand-in/local-processor";
+import { createStandIn } from "../../stand-in/stand-in";
 import { openTestDatabase } from "./test-database";
 
 export const STAFF_TOKEN = "staff-token-for-tests";
@@ -20,10 +22,14 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The real server on a free loopback port, with a new database unless it is given another server's `db`. */
 export async function startTestServer({ now = "2027-06-15T17:00:00Z", park, ...settings }: TestServerOptions = {}) {
   const connection = settings.db ? undefined : await openTestDatabase();
+  const db = settings.db ?? connection!.db;
   const logs: string[] = [];
   let clock = Date.parse(now);
   const server = await startServer({
-    db: connection?.db,
+    db,
+    processor: createLocalProcessor(db),
+    standIn: createStandIn(),
+    authenticationTimeoutMs: 15 * 60_000,
     log: createLogger("info", { write: (line) => logs.push(line) }),
     now: () => clock,
     host: "127.0.0.1",
@@ -36,7 +42,7 @@ export async function startTestServer({ now = "2027-06-15T17:00:00Z", park, ...s
   });
   return {
     ...server,
-    db: server.context.db,
+    db,
     logs,
     setNow(instant: string) {
       clock = Date.parse(instant);

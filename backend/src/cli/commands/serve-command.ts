@@ -1,0 +1,12 @@
+import { Command } from "commander";
+import { hostOption, type ListenOptions, portOption } from "../listen-options";
+
+export const serveCommand = () =>
+  new Command("serve")
+    .description("run in production, on PostgreSQL and Stripe; settings come from the environment")
+    .addOption(portOption().env("PORT"))
+    .addOption(hostOption().env("HOST"))
+    .action(async (options: ListenOptions) => {
+      const { runLive } = await import("../../server/run-live");
+      await runLive(options);
+    });

@@ -1,0 +1,30 @@
+import { desc, eq } from "drizzle-orm";
+import type { Database } from "../db/database";
+import { type Order, orders } from "../orders/order-tables";
+import { type Admission, admissions } from "./gate-tables";
+
+export interface LockedOrder {
+  order: Order;
+  /** Latest first. */
+  admitted: Admission[];
+  admit(admission: Admission): Promise<unknown>;
+}
+
+/** Holds the order's row while `decide` runs, so that another gate or a refund waits for the decision. */
+export function withLockedOrder<Result>(
+  db: Database,
+  key: "orderNumber" | "ticketCode",
+  value: string,
+  decide: (locked: LockedOrder) => Promise<Result>,
+): Promise<Result | undefined> {
+  return db.transaction(async (tx) => {
+    const [order] = await tx.select().from(orders).where(eq(orders[key], value)).for("update");
+    if (!order) return undefined;
+    const admitted = await tx
+      .select()
+      .from(admissions)
+      .where(eq(admissions.orderId, order.id))
+      .orderBy(desc(admissions.at));
+    return decide({ order, admitted, admit: (admission) => tx.insert(admissions).values(admission) });
+  });
+}

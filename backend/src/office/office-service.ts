@@ -1,0 +1,36 @@
+import type { OfficeOrder, OrderSearch } from "@park/domain/orders/office-schema";
+import { addDays, toEpochMs, toParkMoment } from "@park/domain/time/park-time";
+import { ApiError } from "../http/api-error";
+import { readOrderNumber } from "../orders/order-codes";
+import { parkTimeZone, type ServerContext } from "../server/server-context";
+import { createOfficeStore } from "./office-store";
+
+export function createOfficeService({ db, now, content, orders: { store, settlement } }: ServerContext) {
+  const office = createOfficeStore(db);
+
+  async function search(query: OrderSearch): Promise<OfficeOrder[]> {
+    if (query.by === "email") return office.boughtBy(query.email);
+    if (query.by === "number") {
+      const orderNumber = readOrderNumber(query.orderNumber);
+      return orderNumber ? office.withNumber(orderNumber) : [];
+    }
+    const timeZone = parkTimeZone(content);
+    const { date = toParkMoment(now(), timeZone).date } = query;
+    if (query.by === "visitDate") return office.visitingOn(date);
+    const midnight = (days: number) => new Date(toEpochMs({ date: addDays(date, days), time: "00:00" }, timeZone));
+    return office.soldBetween(midnight(0), midnight(1));
+  }
+
+  async function refund(typedNumber: string): Promise<OfficeOrder> {
+    const [listed] = await search({ by: "number", orderNumber: typedNumber });
+    const order = listed && (await store.findByNumber(listed.orderNumber));
+    if (!order) throw new ApiError(404, "not_found", "No order has that number.");
+    if (order.status === "pending" || order.status === "failed") {
+      throw new ApiError(409, "not_paid", `That order is ${order.status}, so there is nothing to refund.`);
+    }
+    const { status, refundStatus } = order.refundStatus === "succeeded" ? order : await settlement.refund(order);
+    return { ...listed, status, refundStatus };
+  }
+
+  return { search, refund };
+}

@@ -1,0 +1,91 @@
+import type { OrderRequest } from "@park/domain/orders/order-schema";
+import { formatMoney } from "@park/domain/orders/pricing";
+import { ApiError } from "../http/api-error";
+import type { Sale } from "../payments/card-processor";
+import type { DeclineBrake } from "./decline-brake";
+import { createKeyedQueue } from "./keyed-queue";
+import { isSamePurchase, type Offer, quoteOrder } from "./order-quote";
+import type { OrderDraft, OrderStore } from "./order-store";
+import type { Order } from "./order-tables";
+import { asFailed, asPaid } from "./order-transitions";
+import type { SettledOrder, SettlementService } from "./settlement-service";
+
+export type CheckoutService = ReturnType<typeof createCheckoutService>;
+
+interface Dependencies {
+  store: OrderStore;
+  settlement: SettlementService;
+  brake: DeclineBrake;
+  currentOffer(): Offer | undefined;
+  minimumMinor: number;
+  now(): number;
+  nextSweep(): Date;
+}
+
+export function createCheckoutService(dependencies: Dependencies) {
+  const { store, settlement, brake, currentOffer, minimumMinor, now, nextSweep } = dependencies;
+  // Nothing's safety rests on this queue. It lets a double tap see the first tap's result in place of "pending".
+  const enqueue = createKeyedQueue();
+
+  async function draftOrder(request: OrderRequest, address: string): Promise<OrderDraft> {
+    const offer = currentOffer();
+    if (!offer) throw new ApiError(422, "date_closed", "The park has not published any open days.");
+    const { id, visitDate, buyer, expectedTotalMinor: totalMinor } = request;
+    const lines = quoteOrder(request, offer, now());
+    const draft = { id, visitDate, lines, totalMinor, buyerName: buyer.name, buyerEmail: buyer.email };
+    const createdAt = new Date(now());
+    if (totalMinor === 0) return { ...draft, createdAt, ...asPaid() };
+
+    if (!request.paymentToken) throw new ApiError(400, "invalid", "This order needs a paymentToken.");
+    if (totalMinor < minimumMinor) {
+      throw new ApiError(400, "invalid", `Card payments start at ${formatMoney(minimumMinor)}.`);
+    }
+    await brake.check(address);
+    return { ...draft, createdAt, status: "pending", sweepAt: nextSweep() };
+  }
+
+  async function findOrCreate(request: OrderRequest, address: string) {
+    try {
+      return await store.insert(await draftOrder(request, address));
+    } catch (refusal) {
+      // An order that was taken earlier stands, whatever has changed since.
+      const order = refusal instanceof ApiError && (await store.find(request.id));
+      if (!order) throw refusal;
+      return { order, created: false };
+    }
+  }
+
+  function describeSale({ orderNumber, totalMinor, buyerEmail }: Order, { visitDate }: OrderRequest): Sale {
+    const description = `${currentOffer()?.parkInfo.name ?? "Park"} tickets for ${visitDate}, order ${orderNumber}`;
+    return { orderNumber, amountMinor: totalMinor, description, visitDate, receiptEmail: buyerEmail };
+  }
+
+  return {
+    place: (request: OrderRequest, address: string): Promise<{ order: SettledOrder; created: boolean }> =>
+      enqueue(request.id, async () => {
+        const { order, created } = await findOrCreate(request, address);
+        const cancelledBeforeArrival = order.visitDate === null;
+        if (!cancelledBeforeArrival && !isSamePurchase(order, request)) {
+          throw new ApiError(409, "order_conflict", "This id belongs to another purchase.");
+        }
+        if (order.status !== "pending" || !request.paymentToken) return { order, created };
+
+        const settled = await settlement.collect(order, describeSale(order, request), request.paymentToken);
+        if (settled.status === "failed" && settled.failureReason !== "cancelled") await brake.record(address);
+        return { order: settled, created };
+      }),
+
+    async find(id: string): Promise<SettledOrder | undefined> {
+      const order = await store.find(id);
+      return order?.status === "pending" ? settlement.refresh(order) : order;
+    },
+
+    /** Ends a pending order. An id that has not arrived is stored as failed, so that a late request cannot charge. */
+    cancel: (id: string): Promise<SettledOrder> =>
+      enqueue(id, async () => {
+        const blank = { id, lines: [], totalMinor: 0, buyerName: "", buyerEmail: "", createdAt: new Date(now()) };
+        const { order } = await store.insert({ ...blank, ...asFailed("cancelled") });
+        return order.status === "pending" ? settlement.abandon(order) : order;
+      }),
+  };
+}

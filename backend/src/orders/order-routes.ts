@@ -1,0 +1,75 @@
+import { normalizeIP } from "@fastify/rate-limit";
+import { z } from "zod";
+import { apiErrorSchema } from "@park/domain/http/api-error-schema";
+import {
+  type OrderAnswer,
+  orderAnswerSchema,
+  orderRequestSchema,
+  priceChangedSchema,
+} from "@park/domain/orders/order-schema";
+import { ApiError } from "../http/api-error";
+import type { Routes } from "../server/server-context";
+import type { SettledOrder } from "./settlement-service";
+
+const orderIdSchema = orderRequestSchema.shape.id;
+
+export const orderRoutes: Routes = async (app, { orders: { checkout } }) => {
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
+
+  app.post(
+    "/orders",
+    {
+      schema: {
+        summary: "Buy tickets. Safe to repeat with the same id.",
+        body: orderRequestSchema,
+        response: {
+          200: orderAnswerSchema,
+          201: orderAnswerSchema,
+          409: z.union([priceChangedSchema, apiErrorSchema]),
+          422: apiErrorSchema,
+        },
+      },
+    },
+    async (request, reply) => {
+      const { order, created } = await checkout.place(request.body, normalizeIP(request.ip));
+      return reply.code(created ? 201 : 200).send(toAnswer(order));
+    },
+  );
+
+  app.get(
+    "/orders/:id",
+    {
+      schema: {
+        summary: "Read an order's current status",
+        params: z.object({ id: z.string() }),
+        response: { 200: orderAnswerSchema, 404: apiErrorSchema },
+      },
+    },
+    async ({ params: { id } }) => {
+      const order = orderIdSchema.safeParse(id).success && (await checkout.find(id));
+      if (!order) throw new ApiError(404, "not_found", "There is no such order.");
+      return toAnswer(order);
+    },
+  );
+
+  app.post(
+    "/orders/:id/cancel",
+    {
+      schema: {
+        summary: "Make sure that an order which is not paid yet never will be",
+        params: z.object({ id: orderIdSchema }),
+        response: { 200: orderAnswerSchema },
+      },
+    },
+    async (request) => toAnswer(await checkout.cancel(request.params.id)),
+  );
+};
+
+function toAnswer(order: SettledOrder): OrderAnswer {
+  const { id, orderNumber, status, totalMinor, visitDate, lines, ticketCode, failureReason, nextAction } = order;
+  const reason = failureReason ?? undefined;
+  return { id, orderNumber, status, totalMinor, visitDate, lines, codePayload: ticketCode, reason, nextAction };
+}

@@ -1,0 +1,48 @@
+import type { Logger } from "pino";
+import type { Database } from "../db/database";
+import type { CardProcessor } from "../payments/card-processor";
+import { createCheckoutService } from "./checkout-service";
+import { createDeclineBrake } from "./decline-brake";
+import type { Offer } from "./order-quote";
+import { createOrderStore } from "./order-store";
+import { createSettlementService } from "./settlement-service";
+import { createSweep } from "./sweep-service";
+
+/** Longer than a purchase takes when the card processor is slow and has to be asked twice. */
+const LONGEST_PURCHASE_MS = 60_000;
+
+export interface OrderSettings {
+  processor: CardProcessor;
+  writeRateLimit: number;
+  /** How long a buyer has to finish 3-D Secure. */
+  authenticationTimeoutMs: number;
+}
+
+interface Dependencies extends OrderSettings {
+  db: Database;
+  log: Logger;
+  now(): number;
+  currentOffer(): Offer | undefined;
+}
+
+export type OrderServices = ReturnType<typeof createOrderServices>;
+
+export function createOrderServices(dependencies: Dependencies) {
+  const { db, now, processor, writeRateLimit, authenticationTimeoutMs } = dependencies;
+  const graceMs = Math.min(LONGEST_PURCHASE_MS, authenticationTimeoutMs);
+  const shared = {
+    ...dependencies,
+    store: createOrderStore(db),
+    brake: createDeclineBrake(db, now, writeRateLimit),
+    nextSweep: () => new Date(now() + graceMs),
+  };
+  const settlement = createSettlementService(shared);
+  return {
+    store: shared.store,
+    processor,
+    settlement,
+    checkout: createCheckoutService({ ...shared, settlement, minimumMinor: processor.minimumMinor }),
+    sweep: createSweep({ ...shared, settlement }),
+    sweepIntervalMs: graceMs / 4,
+  };
+}

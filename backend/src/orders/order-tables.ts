@@ -1,0 +1,41 @@
+import { isNotNull, sql } from "drizzle-orm";
+import { date, index, integer, jsonb, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import type { RefundStatus } from "@park/domain/orders/office-schema";
+import type { FailureReason, OrderLine, OrderStatus } from "@park/domain/orders/order-schema";
+
+export const orders = pgTable(
+  "orders",
+  {
+    id: uuid("id").primaryKey(),
+    orderNumber: text("order_number").notNull().unique(),
+    status: text("status").$type<OrderStatus>().notNull(),
+    /** Null for an id that was cancelled before its order arrived. */
+    visitDate: date("visit_date"),
+    lines: jsonb("lines").$type<OrderLine[]>().notNull(),
+    totalMinor: integer("total_minor").notNull(),
+    buyerName: text("buyer_name").notNull(),
+    buyerEmail: text("buyer_email").notNull(),
+    /** Set once. It is the only payment that may ever be confirmed for this order. */
+    paymentId: text("payment_id").unique(),
+    ticketCode: text("ticket_code").unique(),
+    failureReason: text("failure_reason").$type<FailureReason>(),
+    refundStatus: text("refund_status").$type<RefundStatus>(),
+    createdAt: timestamp("created_at", { withTimezone: true }).notNull(),
+    /** When the sweep should next look at it. Null while no payment or refund is open. */
+    sweepAt: timestamp("sweep_at", { withTimezone: true }),
+  },
+  (table) => [
+    index("orders_visit_date").on(table.visitDate),
+    index("orders_created_at").on(table.createdAt),
+    index("orders_buyer_email").on(sql`lower(${table.buyerEmail})`),
+    index("orders_sweep_at").on(table.sweepAt).where(isNotNull(table.sweepAt)),
+  ],
+);
+export type Order = typeof orders.$inferSelect;
+
+/** Kept only for as long as the decline brake looks back. */
+export const declines = pgTable(
+  "declines",
+  { address: text("address").notNull(), at: timestamp("at", { withTimezone: true }).notNull() },
+  (table) => [index("declines_address_at").on(table.address, table.at)],
+);

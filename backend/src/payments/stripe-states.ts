@@ -1,0 +1,37 @@
+import type Stripe from "stripe";
+import type { FailureReason } from "@park/domain/orders/order-schema";
+import type { PaymentState } from "./card-processor";
+
+/** Any other code is a plain decline. Stripe asks that lost, stolen and fraudulent cards be reported as just that. */
+const REASONS: Partial<Record<string, FailureReason>> = {
+  insufficient_funds: "insufficient_funds",
+  card_velocity_exceeded: "insufficient_funds",
+  expired_card: "expired_card",
+  incorrect_cvc: "incorrect_details",
+  incorrect_number: "incorrect_details",
+  incorrect_zip: "incorrect_details",
+  invalid_cvc: "incorrect_details",
+  invalid_expiry_month: "incorrect_details",
+  invalid_expiry_year: "incorrect_details",
+  invalid_number: "incorrect_details",
+  authentication_required: "authentication_failed",
+  payment_intent_authentication_failure: "authentication_failed",
+};
+
+export function readIntent({ status, client_secret, last_payment_error: error }: Stripe.PaymentIntent): PaymentState {
+  if (status === "succeeded") return { status: "paid" };
+  if (status === "requires_action" && client_secret) return { status: "authenticating", clientSecret: client_secret };
+  if (status !== "requires_payment_method" && status !== "canceled") return { status: "processing" };
+  if (error) {
+    const reason = REASONS[error.decline_code ?? ""] ?? REASONS[error.code ?? ""] ?? "card_declined";
+    return { status: "failed", reason };
+  }
+  return status === "canceled" ? { status: "failed", reason: "cancelled" } : { status: "unconfirmed" };
+}
+
+/** A part refund, which only Stripe's dashboard can make, leaves the order paid. */
+export function readRefunds(refunds: Stripe.Refund[], amountMinor: number): PaymentState {
+  const standing = refunds.filter(({ status }) => status !== "failed" && status !== "canceled");
+  if (standing.reduce((sum, { amount }) => sum + amount, 0) < amountMinor) return { status: "paid" };
+  return { status: "refunded", settled: standing.every(({ status }) => status === "succeeded") };
+}

@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { ApiError } from "../http/api-error";
+import type { Routes } from "../server/server-context";
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+
+/** Webhooks repeat and overtake each other, so each is only a hint to ask the processor how a payment stands. */
+export const webhookRoutes: Routes = async (app, { log, orders: { processor, store, settlement } }) => {
+  const { readWebhook } = processor;
+  if (!readWebhook) return;
+
+  // The signature covers the exact bytes.
+  app.addContentTypeParser("application/json", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
+
+  app.post(
+    "/webhooks/stripe",
+    {
+      config: { access: "processor" },
+      bodyLimit: BODY_LIMIT_BYTES,
+      schema: { hide: true, headers: z.looseObject({ "stripe-signature": z.string() }), body: z.instanceof(Buffer) },
+    },
+    async (request, reply) => {
+      const paymentId = readWebhook(request.body, request.headers["stripe-signature"]);
+      const order = paymentId && (await store.findByPayment(paymentId));
+      if (paymentId && !order) log.warn({ paymentId }, "a webhook named a payment that no order has");
+      if (order && (await settlement.refresh(order)).unanswered) {
+        throw new ApiError(503, "unavailable", "The payment could not be read. Send this again.");
+      }
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,67 @@
+import { z } from "zod";
+import { OperatorError } from "../operator-error";
+
+const required = { error: (issue: { input: unknown }) => (issue.input === undefined ? "is missing" : undefined) };
+const text = z.string(required);
+const positiveInt = z.coerce.number("must be a number").int("must be a whole number").positive("must be above zero");
+const webAddress = text
+  .pipe(z.url({ protocol: /^https?$/, error: "must be an address such as https://tickets.example.org" }))
+  .refine((url) => !URL.canParse(url) || new URL(url).pathname === "/", "must not have a path")
+  .transform((url) => new URL(url).origin);
+const token = text.regex(/^[!-~]{16,}$/, "must be 16 or more characters with no spaces: try `openssl rand -hex 24`");
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "linklocal", "uniquelocal"])]);
+const logLevel = z.enum(["info", "warn", "error", "silent"], "must be info, warn, error or silent");
+
+const sharedSchema = z.object({
+  WRITE_RATE_LIMIT: positiveInt.default(120),
+  AUTHENTICATION_TIMEOUT_SECONDS: positiveInt.default(900),
+  TRUST_PROXY: text
+    .refine(
+      (list) => list.split(",").every((entry) => proxy.safeParse(entry.trim()).success),
+      'must list the addresses or ranges of your proxies, such as "loopback" or "10.0.0.0/8"',
+    )
+    .optional(),
+});
+
+export const demoSettingsSchema = sharedSchema.extend({
+  PUBLIC_URL: webAddress.optional(),
+  STAFF_TOKEN: text.optional(),
+  GATE_TOKEN: text.optional(),
+  LOG_LEVEL: logLevel.default("warn"),
+});
+
+export const liveSettingsSchema = sharedSchema
+  .extend({
+    DATABASE_URL: text.regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+    PUBLIC_URL: webAddress,
+    STAFF_TOKEN: token,
+    GATE_TOKEN: token,
+    STRIPE_SECRET_KEY: text.regex(/^[sr]k_/, "must start with sk_ or rk_"),
+    // This one is sent to every phone, so a secret key here by mistake must not pass.
+    STRIPE_PUBLISHABLE_KEY: text.regex(/^pk_/, "must start with pk_"),
+    STRIPE_WEBHOOK_SECRET: text.regex(/^whsec_/, "must start with whsec_"),
+    STRIPE_API_URL: webAddress.default("https://api.stripe.com"),
+    LOG_LEVEL: logLevel.default("info"),
+  })
+  .refine((env) => env.GATE_TOKEN !== env.STAFF_TOKEN, { path: ["GATE_TOKEN"], error: "must differ from STAFF_TOKEN" })
+  .refine((env) => env.STRIPE_SECRET_KEY.includes("_live_") === env.STRIPE_PUBLISHABLE_KEY.includes("_live_"), {
+    path: ["STRIPE_PUBLISHABLE_KEY"],
+    error: "and STRIPE_SECRET_KEY must both be live keys or both be test keys",
+  });
+
+/** Reads settings from the environment, where blank means unset. Names every problem at once, and never a value. */
+export function readSettings<Settings>(schema: z.ZodType<Settings>, env: NodeJS.ProcessEnv): Settings {
+  const result = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => `  ${path.join(".")} ${message}`);
+  throw new OperatorError(["Fix these settings:", ...problems].join("\n"));
+}
+
+export function toSharedSettings(settings: z.infer<typeof sharedSchema> & { PUBLIC_URL?: string }) {
+  return {
+    publicUrl: settings.PUBLIC_URL,
+    trustProxy: settings.TRUST_PROXY,
+    writeRateLimit: settings.WRITE_RATE_LIMIT,
+    authenticationTimeoutMs: settings.AUTHENTICATION_TIMEOUT_SECONDS * 1000,
+  };
+}
