@@ -1,6 +1,66 @@
-// PLACEHOLDER(publish)
+import { extname } from "node:path";
+import { setTimeout } from "node:timers/promises";
+import { negotiate } from "@fastify/accept-negotiator";
+import { syncAnswerSchema } from "@park/domain/content/sync-schema";
+import { apiErrorSchema } from "@park/domain/http/api-error-schema";
+import type { FastifyReply } from "fastify";
+import { LRUCache } from "lru-cache";
+import { z } from "zod";
+import { ApiError } from "../http/api-error";
 import type { Routes } from "../server/server-context";
+import { IMAGE_PATH } from "./image-address";
+import { ENCODINGS, type Encoding } from "./sync-answers";
 
-export const syncRoutes: Routes = async () => {};
+const CATCH_UP_WAIT_MS = 500;
 
-export const contentRoutes: Routes = async () => {};
+const encodings = new LRUCache<string, Encoding>({
+  max: 100,
+  memoMethod: (accepted) => negotiate(accepted, [...ENCODINGS]) ?? "identity",
+});
+
+export const syncRoutes: Routes = async (app, { content }) => {
+  function sendAnswer(reply: FastifyReply, since: string | undefined): void {
+    const answers = content.answers();
+    if (!answers) throw new ApiError(503, "not_published", "The park has not published its guide yet.");
+    const encoding = encodings.memo(reply.request.headers["accept-encoding"] ?? "");
+    if (encoding !== "identity") reply.header("content-encoding", encoding);
+    void reply
+      .header("content-type", "application/json; charset=utf-8")
+      .header("cache-control", "no-store")
+      .send(answers.bodySince(since, encoding));
+  }
+
+  app.get(
+    "/content/sync",
+    {
+      schema: {
+        summary: "Everything that the park has published, or what has changed since a version",
+        querystring: z.object({ since: z.string().optional().describe("The `syncedAt` of the last answer applied") }),
+        response: { 200: syncAnswerSchema, 503: apiErrorSchema },
+      },
+    },
+    ({ query: { since } }, reply) => {
+      const held = content.answers()?.syncedAt;
+      if (held && (since ?? "") <= held) return sendAnswer(reply, since);
+      // The phone may have this cursor from a server that saw a publish first, and must not be sent back in time.
+      Promise.race([content.refresh(), setTimeout(CATCH_UP_WAIT_MS)])
+        .then(() => sendAnswer(reply, since))
+        .catch((error) => reply.send(error));
+    },
+  );
+};
+
+export const contentRoutes: Routes = async (app, { content }) => {
+  app.get(
+    `${IMAGE_PATH}/:file`,
+    { schema: { summary: "A picture named in the content", params: z.object({ file: z.string() }) } },
+    async ({ params: { file } }, reply) => {
+      const bytes = await content.image(file);
+      if (!bytes) throw new ApiError(404, "not_found", "There is no such picture.");
+      return reply
+        .type(`image/${extname(file).slice(1)}`)
+        .header("cache-control", "public, max-age=31536000, immutable")
+        .send(bytes);
+    },
+  );
+};

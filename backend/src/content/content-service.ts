@@ -1,16 +1,77 @@
-// PLACEHOLDER(publish)
-import type { PaymentSetup } from "@park/domain/content/park-info-schema";
 import type { ParkContent } from "@park/domain/content/sync-schema";
-import type { ServerContext } from "../server/server-context";
+import { toParkMoment } from "@park/domain/time/park-time";
+import { LRUCache } from "lru-cache";
+import type { Logger } from "pino";
+import type { ParkSource, PublishResult } from "../publishing/park-source";
+import { publishSource, rollForward, type PublishingSettings } from "../publishing/publishing-service";
+import { readHead, readHistory } from "./content-store";
+import { imageKeyOf } from "./image-address";
+import { readImage } from "./image-store";
+import { createRefresher } from "./refresher";
+import { createSyncAnswers, type SyncAnswers } from "./sync-answers";
+
+const POLL_MS = 1_000;
+const IMAGE_CACHE_BYTES = 64 * 2 ** 20;
 
 export interface ContentService {
   /** The newest content that this process has, or undefined before the first publish. Never queries. */
   current(): ParkContent | undefined;
+  /** That content as answers to a sync. Never queries. */
+  answers(): SyncAnswers | undefined;
+  /** The bytes behind a root-relative URL in the content. */
+  image(url: string): Promise<Buffer | undefined>;
+  publish(source: ParkSource): Promise<PublishResult>;
+  /** Catches up with other servers and with the park's date, as happens every second anyway. Never rejects. */
+  refresh(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export async function startContentService(
-  _settings: Pick<ServerContext, "db" | "log" | "now"> & { payment: PaymentSetup },
-): Promise<ContentService> {
-  return { current: () => undefined, stop: async () => {} };
+/** Holds the content in memory, so that it is served at the same speed whatever happens to the database. */
+export async function startContentService(settings: PublishingSettings & { log: Logger }): Promise<ContentService> {
+  const { db, log, now } = settings;
+  let held: { content: ParkContent; answers: SyncAnswers } | undefined;
+
+  async function catchUp(): Promise<void> {
+    let head = await readHead(db);
+    if (head && held && head.date < toParkMoment(now(), held.content.parkInfo.timeZone).date) {
+      await rollForward(settings);
+      head = await readHead(db);
+    }
+    if (head?.syncedAt === held?.answers.syncedAt) return;
+    const history = await readHistory(db);
+    if (history) held = { content: history.content, answers: createSyncAnswers(history) };
+  }
+
+  // The payment settings, and the code that builds the content, may have changed since the last start.
+  await rollForward(settings);
+  await catchUp();
+
+  const refresher = createRefresher(catchUp, (err) => log.warn({ err }, "cannot check for new content"));
+  const { refresh } = refresher;
+  const poll = setInterval(refresh, POLL_MS).unref();
+  const images = new LRUCache<string, Buffer>({
+    maxSize: IMAGE_CACHE_BYTES,
+    sizeCalculation: (bytes) => bytes.length || 1,
+    ignoreFetchAbort: true,
+    fetchMethod: (key) => readImage(db, key),
+  });
+
+  return {
+    current: () => held?.content,
+    answers: () => held?.answers,
+    async image(url) {
+      const key = imageKeyOf(url);
+      return key ? images.fetch(key) : undefined;
+    },
+    async publish(source) {
+      const result = await publishSource(settings, source);
+      await refresh();
+      return result;
+    },
+    refresh,
+    async stop() {
+      clearInterval(poll);
+      await refresher.settled();
+    },
+  };
 }

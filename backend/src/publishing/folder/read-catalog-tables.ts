@@ -1,0 +1,119 @@
+import { conservationStatusSchema, speciesGroupSchema } from "@park/domain/content/content-schema";
+import { z } from "zod";
+import { date, time } from "./calendar-cells";
+import { id, list, minutes, oneOf, optionalText, price, reference, text, yesOrNo, type KnownIds } from "./cells";
+import type { ParkFolder } from "./park-folder";
+import type { Pictures } from "./pictures";
+import { readTable, type Table } from "./read-table";
+import { datesInOrder, timesInOrder } from "./row-rules";
+
+/** What the rows of a file can refer to. */
+export interface Catalog {
+  folder: ParkFolder;
+  pictures: Pictures;
+  places: KnownIds;
+}
+
+function mapRows<Row, Result>(table: Table<Row>, convert: (row: Row, index: number) => Result): Table<Result> {
+  return { ...table, rows: table.rows.map(convert) };
+}
+
+const withImageUrl = <Row extends { image?: string }>({ image, ...row }: Row) => ({ ...row, imageUrl: image });
+
+export async function readSpecies({ folder, pictures, places }: Catalog) {
+  const schema = z.object({
+    id,
+    commonName: text,
+    scientificName: optionalText,
+    group: oneOf(speciesGroupSchema.options),
+    description: optionalText,
+    habitat: optionalText,
+    diet: optionalText,
+    conservationStatus: oneOf(conservationStatusSchema.options),
+    facts: list(text),
+    images: list(pictures.photo),
+    mapPointIds: list(reference(places)),
+  });
+  return mapRows(await readTable(folder, "species.csv", schema), ({ images, ...row }) => ({
+    ...row,
+    imageUrls: images,
+  }));
+}
+
+export async function readAttractions({ folder, pictures, places }: Catalog) {
+  const schema = z
+    .object({
+      id,
+      name: text,
+      description: optionalText,
+      openTime: time.optional(),
+      closeTime: time.optional(),
+      durationMin: minutes.optional(),
+      accessibility: optionalText,
+      image: pictures.photo.optional(),
+      mapPointId: reference(places),
+    })
+    .superRefine(timesInOrder("openTime", "closeTime"));
+  return mapRows(await readTable(folder, "attractions.csv", schema), withImageUrl);
+}
+
+export async function readShows({ folder, pictures, places }: Catalog) {
+  const schema = z.object({
+    id,
+    title: text,
+    description: optionalText,
+    durationMin: minutes,
+    image: pictures.photo.optional(),
+    mapPointId: reference(places),
+  });
+  return mapRows(await readTable(folder, "shows.csv", schema), withImageUrl);
+}
+
+export async function readTickets({ folder }: Catalog) {
+  const schema = z
+    .object({
+      id,
+      name: text,
+      price,
+      validFrom: date.optional(),
+      validTo: date.optional(),
+      active: yesOrNo.default(true),
+      description: text.optional(),
+    })
+    .superRefine(datesInOrder("validFrom", "validTo"));
+  return mapRows(await readTable(folder, "tickets.csv", schema), ({ price: priceMinor, ...row }, order) => ({
+    ...row,
+    order,
+    priceMinor,
+    currency: "USD" as const,
+  }));
+}
+
+export async function readEvents({ folder, pictures }: Catalog, tickets: KnownIds) {
+  const schema = z
+    .object({
+      id,
+      title: text,
+      description: optionalText,
+      startDate: date,
+      endDate: date.optional(),
+      yearly: yesOrNo.default(false),
+      image: pictures.photo.optional(),
+      ticketTypeIds: list(reference(tickets)),
+    })
+    .superRefine(datesInOrder("startDate", "endDate"));
+  return mapRows(await readTable(folder, "events.csv", schema), (row) => ({
+    ...withImageUrl(row),
+    endDate: row.endDate ?? row.startDate,
+  }));
+}
+
+export async function readFrames({ folder, pictures }: Catalog) {
+  const schema = z.object({ id, name: text, image: pictures.overlay, stickers: list(pictures.sticker) });
+  return mapRows(await readTable(folder, "frames.csv", schema), ({ image: { url, ...size }, stickers, ...row }) => ({
+    ...row,
+    ...size,
+    overlayUrl: url,
+    stickerUrls: stickers,
+  }));
+}

@@ -1,0 +1,86 @@
+import moment from "moment-timezone";
+import { isNode, parseDocument } from "yaml";
+import { z } from "zod";
+import { calendarDay } from "./calendar-cells";
+import { cell, text } from "./cells";
+import type { ParkFolder } from "./park-folder";
+import { lineAt } from "./problems";
+
+const FILE = "park.yaml";
+
+// Abbreviations such as EST are in the database too, but ignore daylight saving time.
+const timeZone = cell(
+  (written) => (/\/|^UTC$/i.test(written) ? moment.tz.zone(written)?.name : undefined),
+  "is not a time zone. Use a name such as America/New_York, America/Chicago or America/Los_Angeles.",
+);
+
+const webAddress = cell(
+  (written) => (/^https?:\/\/\S+$/i.test(written) && URL.canParse(written) ? written : undefined),
+  "is not a web address. Write it in full, starting with https://.",
+);
+
+const settingsSchema = z.object(
+  {
+    name: text,
+    timeZone,
+    address: text.optional(),
+    phone: text.optional(),
+    attribution: text.optional(),
+    notice: z.object({ text, until: calendarDay }, 'needs "text:" and "until:" on indented lines below it.').optional(),
+    socialLinks: z
+      .array(
+        z.object({ network: text, url: webAddress }, 'needs both "network:" and "url:".'),
+        'must be a list, with each link as "- network:" and "url:".',
+      )
+      .default([]),
+  },
+  'must hold lines such as "name: Our Park".',
+);
+
+export async function readSettings(folder: ParkFolder): Promise<z.output<typeof settingsSchema> | undefined> {
+  const { problems } = folder;
+  const yaml = await folder.readText(FILE);
+  if (yaml === undefined) return undefined;
+
+  // With the failsafe schema every value stays as typed, so a phone number keeps its leading zero.
+  const document = parseDocument(yaml, {
+    schema: "failsafe",
+    customTags: ["null"],
+    prettyErrors: false,
+    logLevel: "error",
+  });
+  const [syntaxError] = document.errors;
+  if (syntaxError) {
+    const fix = "Indent with spaces, and put quotes around text that has a colon.";
+    problems.add(
+      { file: FILE, line: lineAt(yaml, syntaxError.pos[0]) },
+      `is not valid YAML (${syntaxError.message}). ${fix}`,
+    );
+    return undefined;
+  }
+
+  const lineOf = (path: PropertyKey[]): number | undefined => {
+    const node = document.getIn(path, true);
+    if (isNode(node) && node.range) return lineAt(yaml, node.range[0]);
+    return path.length > 1 ? lineOf(path.slice(0, -1)) : undefined;
+  };
+  const values: unknown = document.toJS({
+    reviver: (_key, value) => (typeof value === "string" ? value.trim() : value) || undefined,
+  });
+  const keys = Object.keys(z.looseObject({}).catch({}).parse(values));
+  const known = Object.keys(settingsSchema.shape);
+  for (const key of keys.filter((name) => !known.includes(name))) {
+    const absent = known.filter((name) => !keys.includes(name));
+    problems.addUnknownName({ file: FILE, line: lineOf([key]), value: key }, "setting", absent);
+  }
+
+  const { data, error } = settingsSchema.safeParse(values, { reportInput: true });
+  for (const { path, input, message } of error?.issues ?? []) {
+    const column = path.filter((key) => typeof key === "string").join(".");
+    problems.add(
+      { file: FILE, line: lineOf(path), column, value: typeof input === "string" ? input : undefined },
+      message,
+    );
+  }
+  return data;
+}

@@ -1,0 +1,54 @@
+import { listImageUrls } from "@park/domain/content/image-urls";
+import type { PaymentSetup } from "@park/domain/content/park-info-schema";
+import { toParkMoment } from "@park/domain/time/park-time";
+import { findChanges } from "../content/content-changes";
+import { readPublishedPark, savePublishedPark, saveVersion, withContentLock } from "../content/content-store";
+import { imageKeyOf } from "../content/image-address";
+import { findMissingImages, keepOnlyUsedImages } from "../content/image-store";
+import type { Database } from "../db/database";
+import { ApiError } from "../http/api-error";
+import { buildContent } from "./build-content";
+import type { ParkSource, PublishResult } from "./park-source";
+
+export interface PublishingSettings {
+  db: Database;
+  now(): number;
+  payment: PaymentSetup;
+}
+
+type PublishedPark = Awaited<ReturnType<typeof readPublishedPark>>;
+
+export function publishSource(settings: PublishingSettings, source: ParkSource): Promise<PublishResult> {
+  return withContentLock(settings.db, async (db) => commit({ ...settings, db }, source, await readPublishedPark(db)));
+}
+
+/** Makes today's content from the stored source. When several servers do so at once, all but one find no change. */
+export function rollForward(settings: PublishingSettings): Promise<void> {
+  return withContentLock(settings.db, async (db) => {
+    const park = await readPublishedPark(db);
+    if (park) await commit({ ...settings, db }, park.source, park);
+  });
+}
+
+async function commit({ db, now, payment }: PublishingSettings, source: ParkSource, previous: PublishedPark) {
+  const today = toParkMoment(now(), source.info.timeZone).date;
+  // Real time, not the park's clock, which a demo can set back. It rises even if this machine's clock is behind.
+  const nextVersion = new Date(Math.max(Date.now(), previous ? Date.parse(previous.syncedAt) + 1 : 0)).toISOString();
+  const content = buildContent(source, { today, payment, updatedAt: nextVersion, previous: previous?.content });
+
+  const imageKeys = listImageUrls(content).map((url) => imageKeyOf(url) ?? url);
+  const missing = await findMissingImages(db, imageKeys);
+  if (missing.length > 0) {
+    throw new ApiError(409, "images_missing", "Some pictures have not been uploaded. Publish again.", { missing });
+  }
+  await keepOnlyUsedImages(db, imageKeys);
+
+  // No phone has a version before the first, so that one needs no list of changes.
+  const changes = previous ? findChanges(previous.content, content) : {};
+  const changed = !previous || Object.keys(changes).length > 0;
+  const syncedAt = changed ? nextVersion : previous.syncedAt;
+  if (changed) await saveVersion(db, { syncedAt, changes });
+  // Kept even with no change, since the source may differ about days that are still more than a year away.
+  await savePublishedPark(db, { syncedAt, date: today, source, content: changed ? content : previous.content });
+  return { syncedAt, changed };
+}
