@@ -1,6 +1,7 @@
 import escapeHtml from "escape-html";
 import { pictureVersion, type Preview } from "./preview";
 import { PREVIEW_SIZE } from "./preview-picture";
+import { shorten } from "./shorten";
 
 /** Chat apps show about two lines. */
 const MAX_DESCRIPTION_LENGTH = 200;
@@ -13,7 +14,7 @@ interface PageAddress {
 
 /** The web build's page, retitled, with Open Graph tags, and with the same words for a reader that runs no scripts. */
 export function addPreview(page: string, preview: Preview, { parkName, publicUrl, path }: PageAddress): string {
-  const description = shorten(preview.description);
+  const description = shorten(preview.description, MAX_DESCRIPTION_LENGTH);
   const properties = {
     "og:type": "website",
     "og:site_name": parkName,
@@ -42,10 +43,4 @@ export function addPreview(page: string, preview: Preview, { parkName, publicUrl
   return page
     .replace(/<title>.*?<\/title>/s, () => head.join("\n"))
     .replace("<noscript>", (tag) => tag + summary.join(""));
-}
-
-function shorten(text: string): string {
-  const characters = [...text.replace(/\s+/g, " ")];
-  const start = characters.slice(0, MAX_DESCRIPTION_LENGTH).join("");
-  return characters.length > MAX_DESCRIPTION_LENGTH ? `${start.replace(/ \S*$/, "")}…` : start;
 }

@@ -2,10 +2,12 @@ import { createRequire } from "node:module";
 import escapeHtml from "escape-html";
 import sharp, { type OverlayOptions } from "sharp";
 import type { PreviewPicture } from "./preview";
+import { shorten } from "./shorten";
 
 export const PREVIEW_SIZE = { width: 1200, height: 630 };
 
 const MARGIN = 56;
+const MAX_LINE_LENGTH = 60;
 const PARK_GREEN = "#1D5138";
 const SAND = "#EFE3CD";
 
@@ -43,7 +45,7 @@ export async function drawPreviewPicture(
 
 /** One line of text, made smaller if it would not fit. */
 async function drawLine(text: string, style: { size: number; color: string; middle: number }): Promise<OverlayOptions> {
-  const markup = `<span foreground="${style.color}">${escapeHtml(text)}</span>`;
+  const markup = `<span foreground="${style.color}">${escapeHtml(shorten(text, MAX_LINE_LENGTH))}</span>`;
   const { data, info } = await sharp({
     text: { text: markup, font: `Inter Semi-Bold ${style.size}`, fontfile: FONT_FILE, rgba: true },
   })

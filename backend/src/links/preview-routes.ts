@@ -16,7 +16,7 @@ export const previewRoutes: Routes = async (app, { content }) => {
     sizeCalculation: (jpeg) => jpeg.length,
     ignoreFetchAbort: true,
     async fetchMethod(_version, _stale, { context: picture }) {
-      const photo = undefined;
+      const photo = picture.photoUrl ? await content.image(picture.photoUrl) : undefined;
       return drawPreviewPicture(picture, photo);
     },
   });
