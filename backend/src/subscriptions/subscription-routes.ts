@@ -1,4 +1,77 @@
-// PLACEHOLDER(publish)
+import { apiErrorSchema } from "@park/domain/http/api-error-schema";
+import {
+  subscriberListSchema,
+  subscriptionAnswerSchema,
+  subscriptionRequestSchema,
+} from "@park/domain/subscriptions/subscription-schema";
+import type { FastifyReply } from "fastify";
+import { z } from "zod";
 import type { Routes } from "../server/server-context";
+import { createSubscriptionService, UNSUBSCRIBE_PATH } from "./subscription-service";
+import { unsubscribePage, type UnsubscribeStep } from "./unsubscribe-page";
 
-export const subscriptionRoutes: Routes = async () => {};
+export const subscriptionRoutes: Routes = async (app, context) => {
+  const subscriptions = createSubscriptionService(context);
+
+  app.post(
+    "/subscriptions",
+    {
+      schema: {
+        summary: "Join the park's mailing list",
+        body: subscriptionRequestSchema,
+        response: { 201: subscriptionAnswerSchema, 409: apiErrorSchema },
+      },
+    },
+    async ({ body }, reply) => {
+      await subscriptions.subscribe(body);
+      return reply.code(201).header("cache-control", "no-store").send({ status: "subscribed" });
+    },
+  );
+
+  app.get(
+    "/staff/subscribers",
+    {
+      config: { access: "staff" },
+      schema: { summary: "List the subscribers", response: { 200: subscriberListSchema } },
+    },
+    async () => ({ subscribers: await subscriptions.list() }),
+  );
+
+  await app.register(unsubscribeRoutes, context);
+};
+
+const unsubscribeRoutes: Routes = async (app, context) => {
+  const subscriptions = createSubscriptionService(context);
+  const url = `${UNSUBSCRIBE_PATH}/:token`;
+  const params = z.object({ token: z.string() });
+  const isWhole = (token: string) => z.uuid().safeParse(token).success;
+  const sendPage = (reply: FastifyReply, step: UnsubscribeStep) =>
+    reply
+      .code(step === "broken" ? 404 : 200)
+      .type("text/html; charset=utf-8")
+      .header("cache-control", "no-store")
+      .send(unsubscribePage(step, context.content.current()?.parkInfo.name));
+
+  // The page's form, or a mail program's one-click button. Neither body says anything that the link does not.
+  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
+
+  // Mail scanners open every link, so opening one changes nothing.
+  app.get(
+    url,
+    { schema: { summary: "Show the page that asks to confirm unsubscribing", params } },
+    async ({ params: { token } }, reply) => {
+      if (!isWhole(token)) return sendPage(reply, "broken");
+      return sendPage(reply, (await subscriptions.isSubscribed(token)) ? "confirm" : "done");
+    },
+  );
+
+  app.post(
+    url,
+    { schema: { summary: "Unsubscribe. Safe to repeat.", params } },
+    async ({ params: { token } }, reply) => {
+      if (!isWhole(token)) return sendPage(reply, "broken");
+      await subscriptions.unsubscribe(token);
+      return sendPage(reply, "done");
+    },
+  );
+};

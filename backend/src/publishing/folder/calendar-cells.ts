@@ -39,6 +39,7 @@ export const calendarDay = text.transform((written, context) => {
 export const time = text.transform((written, context) => {
   if (/^[1-6]:\d\d(:00)?$/.test(written))
     return refuse(context, written, "could be morning or afternoon. Add AM or PM.");
+  if (written.startsWith("24:")) return refuse(context, written, "is in the next day. Write 23:59 for midnight.");
   const clock = moment.utc(written.replace(/\s*([ap])\.?m\.?$/i, "$1m"), TIME_FORMATS, true);
   return clock.isValid()
     ? clock.format("HH:mm")

@@ -1,6 +1,6 @@
 import { foldForSearch } from "@park/domain/text/search-text";
 import { z } from "zod";
-import { suggest } from "./problems";
+import { createSuggester } from "./problems";
 
 const MAX_TEXT_LENGTH = 5_000;
 
@@ -64,9 +64,8 @@ export interface KnownIds {
 }
 
 export function reference({ file, ids }: KnownIds) {
+  const suggest = createSuggester(ids ?? [], "Add it there, or correct it.");
   return text.transform((written, context) =>
-    !ids || ids.has(written)
-      ? written
-      : refuse(context, written, `is not an id in ${file}. ${suggest(written, ids, "Add it there, or correct it.")}`),
+    !ids || ids.has(written) ? written : refuse(context, written, `is not an id in ${file}. ${suggest(written)}`),
   );
 }

@@ -2,7 +2,7 @@ import { readdir, readFile, realpath, stat } from "node:fs/promises";
 import { join, sep } from "node:path";
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { OperatorError } from "../../operator-error";
-import { lineAt, Problems } from "./problems";
+import { createLineFinder, Problems } from "./problems";
 
 export const MAX_FILE_MB = 25;
 
@@ -55,7 +55,10 @@ export class ParkFolder {
       const garbled = text.search(/[\uFFFD\0]/);
       if (garbled < 0) return text.normalize();
       const fix = file.endsWith(".csv") ? 'Save it again as "CSV UTF-8".' : "Save it again with the UTF-8 encoding.";
-      this.problems.add({ file, line: lineAt(text, garbled) }, `has a character that is not UTF-8 text. ${fix}`);
+      this.problems.add(
+        { file, line: createLineFinder(text)(garbled) },
+        `has a character that is not UTF-8 text. ${fix}`,
+      );
     } catch (error) {
       if (!(error instanceof UnusableFile)) throw error;
       this.problems.add({ file }, error.message);

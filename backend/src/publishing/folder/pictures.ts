@@ -5,7 +5,7 @@ import { imageUrlOf } from "../../content/image-address";
 import { refuse, text } from "./cells";
 import { UnusableFile, type ParkFolder } from "./park-folder";
 import { encodePicture, planPicture, type PicturePlan, type PictureUse } from "./picture-encoding";
-import { suggest } from "./problems";
+import { createSuggester } from "./problems";
 
 /** Where finished pictures go: a database, or a server. */
 export interface PictureDestination {
@@ -21,6 +21,7 @@ export type Pictures = Awaited<ReturnType<typeof openPictures>>;
 export async function openPictures(folder: ParkFolder) {
   // Looking names up in the listing keeps them inside images/, and makes case count the same on every system.
   const files = new Map((await folder.list("images")).map((name) => [name.normalize(), `images/${name}`]));
+  const suggest = createSuggester(files.keys(), "Put the picture there, and write its name.");
   const limit = pLimit(availableParallelism());
   const plans = new Map<string, Promise<PicturePlan>>();
   const wanted = new Map<string, { file: string; plan: PicturePlan }>();
@@ -28,10 +29,7 @@ export async function openPictures(folder: ParkFolder) {
   async function find(written: string, use: PictureUse) {
     const name = posix.normalize(written.replaceAll("\\", "/"));
     const file = files.get(name) ?? files.get(name.replace(/^(\.\.\/|\/)?images\//, ""));
-    if (!file) {
-      const fix = suggest(name, files.keys(), "Put the picture there, and write its name.");
-      throw new UnusableFile(`is not a file in the images folder. ${fix}`);
-    }
+    if (!file) throw new UnusableFile(`is not a file in the images folder. ${suggest(name)}`);
     const planned = plans.get(`${use} ${file}`) ?? limit(async () => planPicture(await folder.readBytes(file), use));
     plans.set(`${use} ${file}`, planned);
     const plan = await planned;

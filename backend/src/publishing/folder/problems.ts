@@ -1,6 +1,9 @@
 import didYouMean from "didyoumean2";
+import { LineCounter } from "yaml";
 
 const LONGEST_VALUE_SHOWN = 60;
+/** Past this, the same slip is on every row of a file. */
+const MOST_SHOWN_PER_FILE = 100;
 
 export interface Location {
   file: string;
@@ -16,14 +19,14 @@ export type ReportAt = (path: PropertyKey[], message: string) => void;
 /** Everything wrong with a park folder. A message continues the sentence that its value starts, and gives the fix. */
 export class Problems {
   readonly warnings: string[] = [];
-  private readonly errors: { at: Location; message: string }[] = [];
-
-  get count(): number {
-    return this.errors.length;
-  }
+  count = 0;
+  private readonly byFile = new Map<string, { line: number; text: string }[]>();
 
   add(at: Location, message: string): void {
-    this.errors.push({ at, message });
+    const found = this.byFile.get(at.file) ?? [];
+    found.push({ line: at.line ?? 0, text: describe(at, message) });
+    this.byFile.set(at.file, found);
+    this.count += 1;
   }
 
   /** Worth a look, but no reason to hold back a publish. */
@@ -32,17 +35,26 @@ export class Problems {
   }
 
   /** A name close to an absent one is a slip that would lose content. Any other is the team's own business. */
-  addUnknownName(at: Location & { value: string }, kind: string, absentNames: readonly string[]): void {
+  addUnknownName(
+    at: Location & { value: string },
+    kind: "file" | "column" | "setting",
+    absentNames: readonly string[],
+  ): void {
     const meant = didYouMean(at.value, absentNames, { threshold: 0.65 });
-    if (meant) this.add(at, `is not a ${kind} that we read. Rename it to "${meant}".`);
+    if (meant)
+      this.add(at, `is not a ${kind} that we read. ${kind === "file" ? "Save it as" : "Rename it to"} "${meant}".`);
     else this.warn(at, `is not a ${kind} that we read, so it is ignored.`);
   }
 
   /** One line each, in the order of files and lines. */
   list(): string[] {
-    return this.errors
-      .toSorted((a, b) => a.at.file.localeCompare(b.at.file) || (a.at.line ?? 0) - (b.at.line ?? 0))
-      .map(({ at, message }) => describe(at, message));
+    return [...this.byFile]
+      .sort(([a], [b]) => a.localeCompare(b))
+      .flatMap(([file, found]) => {
+        const lines = found.toSorted((a, b) => a.line - b.line).map(({ text }) => text);
+        const unshown = lines.splice(MOST_SHOWN_PER_FILE).length;
+        return unshown > 0 ? [...lines, `${file} has ${unshown} more.`] : lines;
+      });
   }
 }
 
@@ -52,10 +64,19 @@ function describe({ file, line, column, value }: Location, message: string): str
   return shown ? `${place}: ${JSON.stringify(shown)} ${message}` : `${place} ${message}`;
 }
 
-/** The fix for a name that is not among the known ones. */
-export function suggest(name: string, known: Iterable<string>, otherwise: string): string {
-  const meant = didYouMean(name, [...known], { threshold: 0.6 });
-  return meant ? `Did you mean "${meant}"?` : otherwise;
+/** Words the fix for a name that is not among the known ones. Searching is slow, so only the first few get one. */
+export function createSuggester(known: Iterable<string>, otherwise: string): (name: string) => string {
+  const names = [...known];
+  let searchesLeft = MOST_SHOWN_PER_FILE;
+  return (name) => {
+    const meant = searchesLeft-- > 0 && didYouMean(name, names, { threshold: 0.6 });
+    return meant ? `Did you mean "${meant}"?` : otherwise;
+  };
 }
 
-export const lineAt = (text: string, offset: number) => text.slice(0, offset).split("\n").length;
+/** Finds the line of an offset in a text. */
+export function createLineFinder(text: string): (offset: number) => number {
+  const lines = new LineCounter();
+  for (const { index } of text.matchAll(/(?<=^|\n)/g)) lines.addNewLine(index);
+  return (offset) => lines.linePos(offset).line;
+}

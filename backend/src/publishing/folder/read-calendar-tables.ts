@@ -70,7 +70,10 @@ export function readChanges(folder: ParkFolder, timetable: Table<ParkSource["tim
       if (seen.has(`${timetableId} ${date}`)) {
         addProblem(context, "date", `has two changes to ${timetableId}. Keep one of them.`);
       } else if (!isYearly(date) && !recursOn(usual, date)) {
-        folder.problems.warn({ file: "changes.csv", value: date }, `is not a day on which ${timetableId} runs.`);
+        folder.problems.warn(
+          { file: "changes.csv", column: "date", value: date },
+          `is not a day on which ${timetableId} runs.`,
+        );
       }
       seen.add(`${timetableId} ${date}`);
     });

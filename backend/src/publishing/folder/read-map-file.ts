@@ -4,7 +4,7 @@ import { readParkMap, type ParkMap } from "../map/read-park-map";
 import { reference, type KnownIds } from "./cells";
 import type { ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
-import { lineAt, type ReportAt } from "./problems";
+import { createLineFinder, type ReportAt } from "./problems";
 
 const FILE = "map.geojson";
 
@@ -17,7 +17,7 @@ export async function readMapFile(folder: ParkFolder, pictures: Pictures): Promi
   const syntaxErrors: ParseError[] = [];
   const geojson: unknown = parse(json, syntaxErrors, { allowTrailingComma: true });
   if (syntaxErrors[0]) {
-    const line = lineAt(json, syntaxErrors[0].offset);
+    const line = createLineFinder(json)(syntaxErrors[0].offset);
     problems.add(
       { file: FILE, line },
       "is not valid JSON. Look for a missing comma, quote or bracket, or export it again.",
@@ -34,6 +34,7 @@ export async function readMapFile(folder: ParkFolder, pictures: Pictures): Promi
   }
 
   const known = { file: FILE, ids: new Set(map.places.map((place) => place.id)) };
+  const placeId = reference(known).optional();
   const reachedDirectly = new Set(map.places.filter((place) => !place.seenFrom).map((place) => place.id));
 
   async function completePlace(place: MapPoint): Promise<MapPoint> {
@@ -41,7 +42,7 @@ export async function readMapFile(folder: ParkFolder, pictures: Pictures): Promi
     if (!feature) return place;
     const reportTag = (tag: string, message: string) => report(["features", feature.index, "properties", tag], message);
 
-    const [unknownId] = reference(known).optional().safeParse(place.seenFrom).error?.issues ?? [];
+    const [unknownId] = placeId.safeParse(place.seenFrom).error?.issues ?? [];
     if (unknownId) reportTag("seenFrom", unknownId.message);
     else if (place.seenFrom && !reachedDirectly.has(place.seenFrom)) {
       reportTag("seenFrom", "is itself seen from a place. Name the place that visitors walk to.");
@@ -59,10 +60,10 @@ export async function readMapFile(folder: ParkFolder, pictures: Pictures): Promi
 }
 
 function reportIn(json: string, { problems }: ParkFolder): ReportAt {
-  let tree: Node | undefined;
+  let positions: { tree: Node | undefined; lineAt(offset: number): number } | undefined;
   return (path, message) => {
     // Positions cost a second parse, which a map without problems never pays for.
-    tree ??= parseTree(json);
+    const { tree, lineAt } = (positions ??= { tree: parseTree(json), lineAt: createLineFinder(json) });
     const steps = path.filter((key) => typeof key !== "symbol");
     const node = tree && steps.length > 0 ? findNodeAtLocation(tree, steps) : undefined;
     const [, index] = steps;
@@ -71,6 +72,6 @@ function reportIn(json: string, { problems }: ParkFolder): ReportAt {
         ? `feature ${index + 1} ${steps.findLast((key) => typeof key === "string")}`
         : undefined;
     const value = node?.value === undefined ? undefined : String(node.value);
-    problems.add({ file: FILE, line: node && lineAt(json, node.offset), column, value }, message);
+    problems.add({ file: FILE, line: node && lineAt(node.offset), column, value }, message);
   };
 }

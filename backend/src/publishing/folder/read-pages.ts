@@ -4,7 +4,7 @@ import { marked } from "marked";
 import { replacePictures } from "../rich-text";
 import type { ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
-import { lineAt } from "./problems";
+import { createLineFinder } from "./problems";
 
 const MAX_PAGE_LENGTH = 50_000;
 const GUIDE_FILE = /^(?:(\d{1,6})[-_ .]+)?([\p{L}\p{N}][\p{L}\p{N} _-]*)\.md$/iu;
@@ -64,7 +64,7 @@ async function render(markdown: string, file: string, folder: ParkFolder, pictur
     const value = unescape(source);
     const { data: url, error } = await pictures.photo.safeParseAsync(value);
     if (url) urls.set(source, url);
-    const line = lineAt(markdown, Math.max(markdown.indexOf(value), markdown.indexOf(source), 0));
+    const line = createLineFinder(markdown)(Math.max(markdown.indexOf(value), markdown.indexOf(source), 0));
     for (const { message } of error?.issues ?? []) folder.problems.add({ file, line, value }, message);
   }
   return { html, urls };

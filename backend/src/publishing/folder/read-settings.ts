@@ -4,7 +4,7 @@ import { z } from "zod";
 import { calendarDay } from "./calendar-cells";
 import { cell, text } from "./cells";
 import type { ParkFolder } from "./park-folder";
-import { lineAt } from "./problems";
+import { createLineFinder } from "./problems";
 
 const FILE = "park.yaml";
 
@@ -49,11 +49,12 @@ export async function readSettings(folder: ParkFolder): Promise<z.output<typeof 
     prettyErrors: false,
     logLevel: "error",
   });
+  const lineAt = createLineFinder(yaml);
   const [syntaxError] = document.errors;
   if (syntaxError) {
     const fix = "Indent with spaces, and put quotes around text that has a colon.";
     problems.add(
-      { file: FILE, line: lineAt(yaml, syntaxError.pos[0]) },
+      { file: FILE, line: lineAt(syntaxError.pos[0]) },
       `is not valid YAML (${syntaxError.message}). ${fix}`,
     );
     return undefined;
@@ -61,7 +62,7 @@ export async function readSettings(folder: ParkFolder): Promise<z.output<typeof 
 
   const lineOf = (path: PropertyKey[]): number | undefined => {
     const node = document.getIn(path, true);
-    if (isNode(node) && node.range) return lineAt(yaml, node.range[0]);
+    if (isNode(node) && node.range) return lineAt(node.range[0]);
     return path.length > 1 ? lineOf(path.slice(0, -1)) : undefined;
   };
   const values: unknown = document.toJS({

@@ -6,6 +6,8 @@ import type { ParkFolder } from "./park-folder";
 import type { Problems } from "./problems";
 
 const MAX_ROWS = 10_000;
+/** Complete files often lack these, so their absence casts no doubt on a column of the team's own. */
+const SELDOM_USED_COLUMNS = ["description", "durationMin", "yearly"];
 
 export interface Table<Row> extends KnownIds {
   /** The rows that have no problems. */
@@ -86,10 +88,13 @@ function splitRecords(text: string, file: string, maxRows: number, problems: Pro
   return undefined;
 }
 
-/** The schema's name for each column of the file, whatever its case and spacing. */
+/** "Common Name" is commonName, and image, images and imageUrls are one column. */
+const stemOf = (heading: string) => foldForSearch(heading).replace(/(url)?s?$/, "");
+
+/** The schema's name for each column of the file. */
 async function matchColumns({ line, cells }: CsvRecord, schema: z.ZodObject, file: string, problems: Problems) {
   const known = Object.keys(schema.shape);
-  const columns = cells.map((heading) => known.find((name) => foldForSearch(name) === foldForSearch(heading)));
+  const columns = cells.map((heading) => known.find((name) => stemOf(name) === stemOf(heading)));
   const absent = known.filter((name) => !columns.includes(name));
   const countBefore = problems.count;
 
@@ -100,11 +105,18 @@ async function matchColumns({ line, cells }: CsvRecord, schema: z.ZodObject, fil
     );
     return undefined;
   }
+  // "validUntil" in a file with no validTo must not be passed over like a column of notes.
+  const lacking = absent.filter((name) => !SELDOM_USED_COLUMNS.includes(name));
   cells.forEach((value, index) => {
     const name = columns[index];
-    if (value && !name) problems.addUnknownName({ file, line, value }, "column", absent);
-    else if (name && columns.indexOf(name) < index)
-      problems.add({ file, line, value }, "names two columns. Remove one.");
+    const at = { file, line, value };
+    if (name) {
+      if (columns.indexOf(name) < index) problems.add(at, "names two columns. Remove one.");
+    } else if (value && !value.startsWith("#")) {
+      const fix = `Rename it to one of: ${absent.join(", ")}. If it is for your own notes, start its name with #.`;
+      if (lacking.length > 0) problems.add(at, `is not a column that we read. ${fix}`);
+      else problems.addUnknownName(at, "column", absent);
+    }
   });
   for (const name of problems.count > countBefore ? [] : absent) {
     const { success: optional } = await schema.shape[name].safeParseAsync(undefined);

@@ -1,67 +1,53 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
+import { closestOnSegment, createPlane, distanceBetween, type Plane } from "@park/domain/geo/plane";
 import { polygonArea, polygonHull } from "d3-polygon";
 import polylabel from "polylabel";
 import type { Polygon } from "./map-features";
 
-const METERS_PER_DEGREE = 111_195;
+/** About a centimeter. */
+const DECIMALS = 7;
+const LABEL_PRECISION_METERS = 0.5;
 
-type Meters = [east: number, north: number];
+type Pair = [x: number, y: number];
 
-/** A flat view of the land around one point, which is exact enough across a park. */
-function planeAround(origin: LatLng) {
-  const metersPerLng = METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
-  return {
-    toMeters: ({ lat, lng }: LatLng): Meters => [
-      (lng - origin.lng) * metersPerLng,
-      (lat - origin.lat) * METERS_PER_DEGREE,
-    ],
-    toLatLng: ([east = 0, north = 0]: number[]): LatLng => ({
-      lat: Number((origin.lat + north / METERS_PER_DEGREE).toFixed(7)),
-      lng: Number((origin.lng + east / metersPerLng).toFixed(7)),
-    }),
-  };
+const toPairs = (ring: LatLng[], plane: Plane) => ring.map(plane.toPoint).map(({ x, y }): Pair => [x, y]);
+
+function toPosition([x = 0, y = 0]: number[], plane: Plane): LatLng {
+  const { lat, lng } = plane.toLatLng({ x, y });
+  return { lat: Number(lat.toFixed(DECIMALS)), lng: Number(lng.toFixed(DECIMALS)) };
 }
 
 export function squareMeters([outline]: Polygon): number {
-  const [origin] = outline;
-  return origin ? Math.abs(polygonArea(outline.map(planeAround(origin).toMeters))) : 0;
+  return outline[0] ? Math.abs(polygonArea(toPairs(outline, createPlane(outline[0])))) : 0;
 }
 
 /** The point deepest inside. A centroid can fall outside a curved enclosure. */
 export function innermostPoint(polygon: Polygon): LatLng | undefined {
   const [[origin]] = polygon;
   if (!origin) return undefined;
-  const { toMeters, toLatLng } = planeAround(origin);
-  return toLatLng(
-    polylabel(
-      polygon.map((ring) => ring.map(toMeters)),
-      0.5,
-    ),
-  );
+  const plane = createPlane(origin);
+  const rings = polygon.map((ring) => toPairs(ring, plane));
+  return toPosition(polylabel(rings, LABEL_PRECISION_METERS), plane);
 }
 
-export function metersToRing(point: LatLng, ring: LatLng[]): number {
-  const corners = ring.map(planeAround(point).toMeters);
-  return corners.reduce((nearest, [x, y], index) => {
-    const [previousX, previousY] = corners.at(index - 1) ?? [x, y];
-    const [dx, dy] = [previousX - x, previousY - y];
-    const along = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
-    return Math.min(nearest, Math.hypot(x + along * dx, y + along * dy));
+export function metersToRing(position: LatLng, ring: LatLng[]): number {
+  const here = { x: 0, y: 0 };
+  const corners = ring.map(createPlane(position).toPoint);
+  return corners.reduce((nearest, corner, index) => {
+    const closest = closestOnSegment(here, corners.at(index - 1) ?? corner, corner);
+    return Math.min(nearest, distanceBetween(here, closest));
   }, Infinity);
 }
 
 /** A closed outline around all the points, a margin away from them. */
 export function outlineAround(points: LatLng[], marginMeters: number): LatLng[] {
-  const [origin] = points;
-  if (!origin) return [];
-  const { toMeters, toLatLng } = planeAround(origin);
+  if (!points[0]) return [];
+  const plane = createPlane(points[0]);
   const angles = Array.from({ length: 8 }, (_, eighth) => (eighth * Math.PI) / 4);
-  const padded = points
-    .map(toMeters)
-    .flatMap(([x, y]) =>
-      angles.map((angle): Meters => [x + marginMeters * Math.cos(angle), y + marginMeters * Math.sin(angle)]),
-    );
-  const hull = (polygonHull(padded) ?? []).map(toLatLng);
+  const padded = toPairs(points, plane).flatMap(([x, y]) =>
+    angles.map((angle): Pair => [x + marginMeters * Math.cos(angle), y + marginMeters * Math.sin(angle)]),
+  );
+  const hull = (polygonHull(padded) ?? []).map((corner) => toPosition(corner, plane));
   return [...hull, ...hull.slice(0, 1)];
 }
 

@@ -1,0 +1,31 @@
+import type { Subscriber, SubscriptionRequest } from "@park/domain/subscriptions/subscription-schema";
+import { ApiError } from "../http/api-error";
+import type { ServerContext } from "../server/server-context";
+import { deleteSubscriber, hasSubscriber, insertSubscriber, selectSubscribers } from "./subscription-store";
+
+export const UNSUBSCRIBE_PATH = "/subscriptions/unsubscribe";
+
+export function createSubscriptionService({ db, now, publicUrl }: ServerContext) {
+  return {
+    async subscribe({ email, firstName }: SubscriptionRequest): Promise<void> {
+      const subscriber = { email: email.toLowerCase(), firstName: firstName || null, consentedAt: new Date(now()) };
+      if (!(await insertSubscriber(db, subscriber))) {
+        throw new ApiError(409, "already_subscribed", "You're already on the list.");
+      }
+    },
+
+    async list(): Promise<Subscriber[]> {
+      return (await selectSubscribers(db)).map(({ email, firstName, consentedAt, unsubscribeToken }) => ({
+        email,
+        firstName,
+        consentedAt: consentedAt.toISOString(),
+        unsubscribeUrl: `${publicUrl()}${UNSUBSCRIBE_PATH}/${unsubscribeToken}`,
+      }));
+    },
+
+    isSubscribed: (token: string) => hasSubscriber(db, token),
+
+    /** Forgets the person altogether, so signing up again records a new consent. */
+    unsubscribe: (token: string) => deleteSubscriber(db, token),
+  };
+}
