@@ -50,7 +50,8 @@ export function createStripeProcessor(settings: StripeSettings): CardProcessor {
       const params = { payment_method: token, use_stripe_sdk: true };
       return await settle(await stripe.paymentIntents.confirm(id, params, { idempotencyKey: `confirm-${id}` }));
     } catch (error) {
-      if (error instanceof StripeInvalidRequestError && error.param === "payment_method") {
+      // The token is unknown to Stripe, or was used before.
+      if (error instanceof StripeInvalidRequestError && error.code !== "payment_intent_unexpected_state") {
         const state = await cancel({ id });
         return state.status === "failed" ? { status: "failed", reason: "incorrect_details" } : state;
       }

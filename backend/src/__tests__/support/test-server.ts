@@ -4,15 +4,16 @@ import { type ServerSettings, startServer } from "../../server/start-server";
 import { createLocalProcessor } from "../../stand-in/local-processor";
 import { createStandIn } from "../../stand-in/stand-in";
 import { openTestDatabase } from "./test-database";
+import { GATE_TOKEN, STAFF_TOKEN } from "./test-tokens";
 
-export const STAFF_TOKEN = "staff-token-for-tests";
-export const GATE_TOKEN = "gate-token-for-tests";
-export const asStaff = { authorization: `Bearer ${STAFF_TOKEN}` };
-export const asGate = { authorization: `Bearer ${GATE_TOKEN}` };
+export { asGate, asStaff, GATE_TOKEN, STAFF_TOKEN } from "./test-tokens";
+
+/** 10:00 in Los Angeles. */
+export const TEST_NOW = "2027-06-15T17:00:00Z";
 
 interface TestServerOptions extends Partial<Omit<ServerSettings, "now">> {
-  /** Where the clock stands until `setNow` moves it. */
-  now?: string;
+  /** Where the clock stands until `setNow` moves it, or a clock that runs. */
+  now?: string | (() => number);
   /** A park folder to publish first. */
   park?: string;
 }
@@ -20,18 +21,18 @@ interface TestServerOptions extends Partial<Omit<ServerSettings, "now">> {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on a free loopback port, with a new database unless it is given another server's `db`. */
-export async function startTestServer({ now = "2027-06-15T17:00:00Z", park, ...settings }: TestServerOptions = {}) {
+export async function startTestServer({ now = TEST_NOW, park, ...settings }: TestServerOptions = {}) {
   const connection = settings.db ? undefined : await openTestDatabase();
   const db = settings.db ?? connection!.db;
   const logs: string[] = [];
-  let clock = Date.parse(now);
+  let clock = typeof now === "string" ? () => Date.parse(now) : now;
   const server = await startServer({
     db,
     processor: createLocalProcessor(db),
     standIn: createStandIn(),
     authenticationTimeoutMs: 15 * 60_000,
     log: createLogger("info", { write: (line) => logs.push(line) }),
-    now: () => clock,
+    now: () => clock(),
     host: "127.0.0.1",
     port: 0,
     staffToken: STAFF_TOKEN,
@@ -45,7 +46,7 @@ export async function startTestServer({ now = "2027-06-15T17:00:00Z", park, ...s
     db,
     logs,
     setNow(instant: string) {
-      clock = Date.parse(instant);
+      clock = () => Date.parse(instant);
     },
     async stop() {
       await server.stop();

@@ -1,0 +1,2 @@
+name: Ticket Park
+timeZone: America/Los_Angeles

@@ -1,0 +1,226 @@
+import { randomUUID } from "node:crypto";
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from "vitest";
+import { ordersApi, purchase, TICKET_PARK } from "../../__tests__/support/purchases";
+import { startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
+import * as codes from "../order-codes";
+
+let server: TestServer;
+let api: ReturnType<typeof ordersApi>;
+
+beforeAll(async () => {
+  server = await startTestServer({ park: TICKET_PARK });
+  api = ordersApi(server.app);
+});
+afterAll(() => server.stop());
+afterEach(async () => {
+  server.setNow(TEST_NOW);
+  await setSwitches({ priceMismatch: false, timeout: false });
+});
+
+const setSwitches = (payload: object) => server.app.inject({ method: "PUT", url: "/stand-in", payload });
+const chargesFor = async (id: string) =>
+  (await server.app.inject("/stand-in/charges")).json().filter(({ orderId }) => orderId === id);
+
+describe("buying", () => {
+  it("charges the total once and answers with a ticket that holds nothing personal", async () => {
+    const request = purchase();
+    const response = await api.post(request);
+
+    expect(response.statusCode).toBe(201);
+    expect(response.headers["cache-control"]).toBe("no-store");
+    expect(response.json()).toEqual({
+      id: request.id,
+      orderNumber: expect.stringMatching(/^\w{4}-\w{4}$/),
+      status: "paid",
+      totalMinor: 7500,
+      visitDate: "2027-06-15",
+      lines: [
+        { ticketTypeId: "adult", name: "Adult", qty: 2, priceMinor: 3000 },
+        { ticketTypeId: "child", name: "Child", qty: 1, priceMinor: 1500 },
+      ],
+      codePayload: expect.stringMatching(/^\w{28}$/),
+    });
+    expect(await api.get(request.id)).toEqual(response.json());
+    expect(await chargesFor(request.id)).toEqual([{ orderId: request.id, amountMinor: 7500 }]);
+  });
+
+  it("keeps a declined order failed, even when it is sent again with a good card", async () => {
+    const { id, ...declined } = await api.buy({ paymentToken: "decline" });
+    expect(declined).toMatchObject({ status: "failed", reason: "card_declined", codePayload: null });
+    expect(await api.buy({ id })).toEqual({ id, ...declined });
+    expect(await chargesFor(id)).toEqual([]);
+  });
+
+  it("gives free tickets without a card or a charge", async () => {
+    const lines = [{ ticketTypeId: "infant", qty: 1 }];
+    const order = await api.buy({ lines, expectedTotalMinor: 0, paymentToken: undefined });
+    expect(order).toMatchObject({ status: "paid", totalMinor: 0, codePayload: expect.any(String) });
+    expect(await chargesFor(order.id)).toEqual([]);
+  });
+
+  it("draws another order number when the first is taken", async () => {
+    const { orderNumber } = await api.buy();
+    const draw = vi.spyOn(codes, "newOrderNumber").mockReturnValueOnce(orderNumber);
+    expect(await api.buy()).toMatchObject({ status: "paid" });
+    expect(draw).toHaveBeenCalledTimes(2);
+    draw.mockRestore();
+  });
+
+  it("sells today until the park closes, by the park's clock", async () => {
+    server.setNow("2027-06-15T16:59:00-07:00");
+    expect((await api.post(purchase())).statusCode).toBe(201);
+    server.setNow("2027-06-15T17:00:00-07:00");
+    expect((await api.post(purchase())).json().code).toBe("date_closed");
+  });
+
+  const one = (ticketTypeId: string, qty = 1) => ({ ticketTypeId, qty });
+  it.each([
+    ["a closed day", { visitDate: "2027-06-20" }, 422, "date_closed"],
+    ["yesterday", { visitDate: "2027-06-14" }, 422, "date_closed"],
+    ["day 366", { visitDate: "2028-06-15" }, 422, "date_closed"],
+    ["a ticket for another month", { lines: [one("july")] }, 422, "ticket_unavailable"],
+    ["a retired ticket", { lines: [one("retired")] }, 422, "ticket_unavailable"],
+    ["an unknown ticket", { lines: [one("\0")] }, 422, "ticket_unavailable"],
+    ["a wrong total", { expectedTotalMinor: 100 }, 409, "price_changed"],
+    ["no tickets", { lines: [one("adult", 0)] }, 400, "invalid"],
+    ["eleven of a kind", { lines: [one("adult", 11)] }, 400, "invalid"],
+    ["a kind listed twice", { lines: [one("adult"), one("adult")] }, 400, "invalid"],
+    ["a bad e-mail address", { buyer: { name: "Ada", email: "ada" } }, 400, "invalid"],
+    ["no card", { paymentToken: undefined }, 400, "invalid"],
+    ["a body over 16 KB", { paymentToken: "x".repeat(17_000) }, 413, "too_large"],
+  ])("refuses %s, and stores and charges nothing", async (_, overrides, statusCode, code) => {
+    const request = purchase(overrides);
+    const response = await api.post(request);
+    expect([response.statusCode, response.json()]).toMatchObject([statusCode, { code, message: expect.any(String) }]);
+    expect(await api.get(request.id)).toMatchObject({ code: "not_found" });
+    expect(await chargesFor(request.id)).toEqual([]);
+  });
+});
+
+describe("repeating", () => {
+  it("makes one charge of 50 simultaneous posts to two servers", async () => {
+    const other = await startTestServer({ db: server.db });
+    const request = purchase();
+    const apis = [api, ordersApi(other.app)];
+    const responses = await Promise.all(Array.from({ length: 50 }, (_, index) => apis[index % 2].post(request)));
+    await other.stop();
+
+    expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([...Array(49).fill(200), 201]);
+    expect(new Set(responses.map((response) => response.json().orderNumber)).size).toBe(1);
+    expect(await api.get(request.id)).toMatchObject({ status: "paid" });
+    expect(await chargesFor(request.id)).toHaveLength(1);
+  });
+
+  it("answers the same purchase again after prices have risen and the day has passed", async () => {
+    const request = purchase();
+    const first = await api.post(request);
+    await setSwitches({ priceMismatch: true });
+    server.setNow("2027-06-17T12:00:00Z");
+
+    const again = await api.post({
+      ...request,
+      lines: [{ ticketTypeId: "infant", qty: 0 }, ...request.lines.reverse()],
+    });
+    expect([again.statusCode, again.json()]).toEqual([200, first.json()]);
+    expect(await chargesFor(request.id)).toHaveLength(1);
+  });
+
+  it.each([{ visitDate: "2027-06-16" }, { expectedTotalMinor: 1 }, { lines: [{ ticketTypeId: "child", qty: 5 }] }])(
+    "refuses a used id for another purchase: %j",
+    async (difference) => {
+      const { id } = await api.buy();
+      const response = await api.post(purchase({ id, ...difference }));
+      expect([response.statusCode, response.json().code]).toEqual([409, "order_conflict"]);
+    },
+  );
+});
+
+describe("cancelling", () => {
+  it("stops a request that arrives late from charging", async () => {
+    const id = randomUUID();
+    expect(await api.cancel(id)).toMatchObject({ id, status: "failed", reason: "cancelled" });
+    const late = await api.post(purchase({ id }));
+    expect([late.statusCode, late.json().status]).toEqual([200, "failed"]);
+    expect(await chargesFor(id)).toEqual([]);
+  });
+
+  it("leaves a paid order paid", async () => {
+    const order = await api.buy();
+    expect(await api.cancel(order.id)).toEqual(order);
+  });
+});
+
+describe("the stand-in", () => {
+  it("raises every price by a dollar, and takes the corrected total", async () => {
+    await setSwitches({ priceMismatch: true });
+    const { code, ticketTypes } = (await api.post(purchase())).json();
+    expect(code).toBe("price_changed");
+    expect(ticketTypes).toContainEqual(expect.objectContaining({ id: "adult", priceMinor: 3100 }));
+    expect(await api.buy({ expectedTotalMinor: 7800 })).toMatchObject({ status: "paid", totalMinor: 7800 });
+  });
+
+  it("does the work and never answers while timeout is on", async () => {
+    await setSwitches({ timeout: true });
+    const request = purchase();
+    const answered = vi.fn();
+    void api.post(request).then(answered);
+    void server.app.inject("/content/sync").then(answered);
+    await expect.poll(() => chargesFor(request.id), { timeout: 10_000 }).toHaveLength(1);
+
+    await setSwitches({ timeout: false });
+    expect(await api.buy({ id: request.id })).toMatchObject({ status: "paid" });
+    expect(answered).not.toHaveBeenCalled();
+  });
+});
+
+describe("addresses", () => {
+  let limited: TestServer;
+  beforeAll(async () => {
+    limited = await startTestServer({ db: server.db, writeRateLimit: 20, trustProxy: "loopback" });
+  });
+  afterAll(() => limited.stop());
+
+  const postFrom = (address: string, payload: object, remoteAddress = "127.0.0.1") =>
+    limited.app.inject({
+      method: "POST",
+      url: "/orders",
+      payload,
+      remoteAddress,
+      headers: { "x-forwarded-for": address },
+    });
+
+  it("limits writes by the address behind a trusted proxy, and never limits reads", async () => {
+    for (let sent = 0; sent < 20; sent++) expect((await postFrom("203.0.113.1", {})).statusCode).toBe(400);
+    expect((await postFrom("203.0.113.1", {})).json().code).toBe("rate_limited");
+    expect((await postFrom("203.0.113.2", {})).statusCode).toBe(400);
+    expect((await postFrom("203.0.113.2", {}, "203.0.113.1")).statusCode).toBe(429);
+    expect((await limited.app.inject({ url: "/orders/x", remoteAddress: "203.0.113.1" })).statusCode).toBe(404);
+  });
+
+  it("makes an address pause between cards after ten declines, and no other address", async () => {
+    const paid = purchase();
+    await postFrom("2001:db8::1", paid);
+    for (let host = 1; host <= 10; host++) await postFrom(`2001:db8::${host}`, purchase({ paymentToken: "decline" }));
+
+    expect((await postFrom("2001:db8::99", purchase())).statusCode).toBe(429);
+    expect((await postFrom("2001:db8::1", paid)).statusCode).toBe(200);
+    expect((await postFrom("203.0.113.3", purchase())).statusCode).toBe(201);
+    limited.setNow("2027-06-15T17:00:30Z");
+    expect((await postFrom("2001:db8::1", purchase())).statusCode).toBe(201);
+  });
+});
+
+it("logs no name, e-mail address, id, order number or code, even when a query fails", async () => {
+  const { id, orderNumber, codePayload } = await api.buy();
+  await api.get(id);
+  await api.cancel(id);
+  await server.db.execute("alter table orders add constraint broken check (total_minor < 0) not valid");
+  const failing = purchase();
+  expect((await api.post(failing)).json()).toEqual({ code: "internal", message: expect.any(String) });
+  await server.db.execute("alter table orders drop constraint broken");
+
+  const log = server.logs.join("");
+  expect(log).toContain("request failed");
+  for (const secret of [id, failing.id, orderNumber, codePayload, "Lovelace", "ada@"])
+    expect(log).not.toContain(secret);
+});
