@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { existsSync, openAsBlob } from "node:fs";
-import { mkdir, rename, writeFile } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { fileURLToPath } from "node:url";
 import { PGlite } from "@electric-sql/pglite";
@@ -45,5 +45,5 @@ async function emptyCluster(): Promise<Blob> {
     await writeFile(draft, Buffer.from(await dump.arrayBuffer()));
     await rename(draft, EMPTY_CLUSTER);
   }
-  return openAsBlob(EMPTY_CLUSTER);
+  return new Blob([await readFile(EMPTY_CLUSTER)]);
 }

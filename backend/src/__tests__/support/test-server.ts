@@ -4,9 +4,11 @@ import { type ServerSettings, startServer } from "../../server/start-server";
 import { createLocalProcessor } from "../../stand-in/local-processor";
 import { createStandIn } from "../../stand-in/stand-in";
 import { openTestDatabase } from "./test-database";
-import { GATE_TOKEN, STAFF_TOKEN } from "./test-tokens";
 
-export { asGate, asStaff, GATE_TOKEN, STAFF_TOKEN } from "./test-tokens";
+export const STAFF_TOKEN = "staff-token-for-tests";
+export const GATE_TOKEN = "gate-token-for-tests";
+export const asStaff = { authorization: `Bearer ${STAFF_TOKEN}` };
+export const asGate = { authorization: `Bearer ${GATE_TOKEN}` };
 
 /** 10:00 in Los Angeles. */
 export const TEST_NOW = "2027-06-15T17:00:00Z";
