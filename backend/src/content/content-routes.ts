@@ -33,6 +33,8 @@ export const syncRoutes: Routes = async (app, { content }) => {
   app.get(
     "/content/sync",
     {
+      // Nothing is logged about a sync that succeeds, so it need not pay for a logger of its own.
+      childLoggerFactory: (logger) => logger,
       schema: {
         summary: "Everything that the park has published, or what has changed since a version",
         querystring: z.object({ since: z.string().optional().describe("The `syncedAt` of the last answer applied") }),

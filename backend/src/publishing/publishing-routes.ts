@@ -1,11 +1,9 @@
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import { z } from "zod";
-import { imageKeySchema } from "../content/image-address";
+import { imageKeySchema, imageKeysSchema } from "../content/image-address";
 import { findMissingImages, saveImage } from "../content/image-store";
 import type { Routes } from "../server/server-context";
 import { MAX_SOURCE_MB, parkSourceSchema, publishResultSchema } from "./park-source";
-
-const imageKeysSchema = z.object({ keys: z.array(imageKeySchema) });
 
 export const publishingRoutes: Routes = async (app, { db, content }) => {
   const staffUpload = { config: { access: "staff" }, bodyLimit: MAX_SOURCE_MB * 2 ** 20 } as const;

@@ -1,5 +1,4 @@
 import { Command } from "commander";
-import { z } from "zod";
 import { createStaffClient, serverOption } from "../staff-client";
 
 export const publishCommand = () =>
@@ -8,23 +7,11 @@ export const publishCommand = () =>
     .argument("<dir>", "the park folder")
     .addOption(serverOption())
     .action(async (dir: string, { server }: { server: string }) => {
-      const { request } = createStaffClient(server);
-      const { readParkFolder } = await import("../../publishing/folder/read-park-folder");
-      const { publishResultSchema } = await import("../../publishing/park-source");
+      const client = createStaffClient(server);
+      const { sendFolder } = await import("../../publishing/send-folder");
       const { summarize } = await import("../../publishing/park-summary");
-
-      const { source, warnings } = await readParkFolder(dir, {
-        findMissing: async (keys) =>
-          (await request("/staff/images/missing", z.object({ keys: z.array(z.string()) }), { json: { keys } })).keys,
-        save: (key, bytes) =>
-          request(`/staff/images/${key}`, z.unknown(), { method: "PUT", bytes: new Uint8Array(bytes) }),
-      });
+      const { changed, syncedAt, source, warnings } = await sendFolder(client, dir);
       for (const warning of warnings) console.error(warning);
-
-      const { changed, syncedAt } = await request("/staff/content", publishResultSchema, {
-        method: "PUT",
-        json: source,
-      });
       console.log(
         changed
           ? `Published ${source.info.name} as version ${syncedAt}: ${summarize(source)}.`

@@ -46,8 +46,9 @@ export const time = text.transform((written, context) => {
     : refuse(context, written, "is not a time. Write it like 14:30 or 2:30 PM.");
 });
 
-function weekdayNumber(name: string): number {
-  return name.length < 2 ? -1 : moment.weekdays().findIndex((day) => day.toLowerCase().startsWith(name.toLowerCase()));
+function weekdayNumber(written: string): number {
+  const name = written.toLowerCase().replace(/\.$/, "");
+  return name.length < 2 ? -1 : moment.weekdays().findIndex((day) => day.toLowerCase().startsWith(name));
 }
 
 const weekdayRange = cell((written) => {

@@ -26,9 +26,19 @@ export function refuse(context: z.RefinementCtx, written: string, message: strin
   return z.NEVER;
 }
 
-export function oneOf<Option extends string>(options: readonly Option[]) {
-  const read = (written: string) => options.find((option) => foldForSearch(option) === foldForSearch(written));
-  return cell(read, `is not one of the choices. Use one of: ${options.join(", ")}.`);
+/** One of the options, in any case, singular or plural, or else by its name in words. */
+export function oneOf<Option extends string>(
+  options: readonly Option[],
+  inWords: Partial<Record<Option, string>> = {},
+) {
+  const stemOf = (word: string) => foldForSearch(word).replace(/s$/, "");
+  const byStem = new Map(
+    options.flatMap((option) => [option, inWords[option] ?? option].map((word) => [stemOf(word), option])),
+  );
+  return cell(
+    (written) => byStem.get(stemOf(written)),
+    `is not one of the choices. Use one of: ${options.join(", ")}.`,
+  );
 }
 
 /** Several values in one cell. */

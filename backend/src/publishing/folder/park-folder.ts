@@ -4,7 +4,9 @@ import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { OperatorError } from "../../operator-error";
 import { createLineFinder, Problems } from "./problems";
 
-export const MAX_FILE_MB = 25;
+const MAX_FILE_MB = 25;
+/** It comes with text pasted from the web, and breaks Markdown and YAML where nobody can see it. */
+const NO_BREAK_SPACE = "\u00A0";
 
 /** Why a file cannot be used, as the end of a sentence about it. */
 export class UnusableFile extends Error {}
@@ -53,7 +55,7 @@ export class ParkFolder {
     try {
       const text = legacyHookDecode(await this.readBytes(file)).replace(/\r\n?/g, "\n");
       const garbled = text.search(/[\uFFFD\0]/);
-      if (garbled < 0) return text.normalize();
+      if (garbled < 0) return text.normalize().replaceAll(NO_BREAK_SPACE, " ");
       const fix = file.endsWith(".csv") ? 'Save it again as "CSV UTF-8".' : "Save it again with the UTF-8 encoding.";
       this.problems.add(
         { file, line: createLineFinder(text)(garbled) },

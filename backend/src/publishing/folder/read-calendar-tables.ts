@@ -5,7 +5,7 @@ import type { ParkSource, Recurrence } from "../park-source";
 import { calendarDay, time, weekdays } from "./calendar-cells";
 import { id, oneOf, reference, text, yesOrNo, type KnownIds } from "./cells";
 import type { ParkFolder } from "./park-folder";
-import { readTable, type Table } from "./read-table";
+import { mapRows, readTable, type Table } from "./read-table";
 import { addProblem, bothOrNeither, datesInOrder, timesInOrder } from "./row-rules";
 
 /** Each row can become 366 items that every phone stores. */
@@ -46,24 +46,24 @@ export async function readTimetable(folder: ParkFolder, places: KnownIds, shows:
     .superRefine(timesInOrder("start", "end"));
   const table = await readTable(folder, "timetable.csv", schema, MAX_TIMETABLE_ROWS);
   const stages = new Map<string | undefined, string>(shows.rows.map((show) => [show.id, show.mapPointId]));
-  return {
-    ...table,
-    rows: table.rows.map((row) => ({ ...row, mapPointId: row.mapPointId ?? stages.get(row.showId) })),
-  };
+  return mapRows(table, (row) => ({ ...row, mapPointId: row.mapPointId ?? stages.get(row.showId) }));
 }
 
-export function readChanges(folder: ParkFolder, timetable: Table<ParkSource["timetable"][number]>) {
+export async function readChanges(folder: ParkFolder, timetable: Table<ParkSource["timetable"][number]>) {
   const seen = new Set<string>();
   const schema = z
     .object({
       timetableId: reference(timetable),
       date: calendarDay,
-      cancelled: yesOrNo.default(false),
+      cancelled: yesOrNo.optional(),
       start: time.optional(),
       end: time.optional(),
     })
     .superRefine((change, context) => {
       const { timetableId, date } = change;
+      if (change.cancelled === undefined && !change.start && !change.end) {
+        addProblem(context, "cancelled", "is empty, and there is no new time. Write true, or a new start.");
+      }
       const usual = timetable.rows.find((row) => row.id === timetableId);
       if (!usual) return;
       timesInOrder("start", "end")(changedTimes(usual, change), context);
@@ -77,5 +77,8 @@ export function readChanges(folder: ParkFolder, timetable: Table<ParkSource["tim
       }
       seen.add(`${timetableId} ${date}`);
     });
-  return readTable(folder, "changes.csv", schema);
+  return mapRows(await readTable(folder, "changes.csv", schema), (row) => ({
+    ...row,
+    cancelled: row.cancelled ?? false,
+  }));
 }

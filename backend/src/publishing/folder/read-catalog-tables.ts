@@ -4,18 +4,26 @@ import { date, time } from "./calendar-cells";
 import { id, list, minutes, oneOf, optionalText, price, reference, text, yesOrNo, type KnownIds } from "./cells";
 import type { ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
-import { readTable, type Table } from "./read-table";
+import { mapRows, readTable } from "./read-table";
 import { datesInOrder, timesInOrder } from "./row-rules";
+
+const RED_LIST_NAMES = {
+  LC: "Least Concern",
+  NT: "Near Threatened",
+  VU: "Vulnerable",
+  EN: "Endangered",
+  CR: "Critically Endangered",
+  EW: "Extinct in the Wild",
+  EX: "Extinct",
+  DD: "Data Deficient",
+  NE: "Not Evaluated",
+};
 
 /** What the rows of a file can refer to. */
 export interface Catalog {
   folder: ParkFolder;
   pictures: Pictures;
   places: KnownIds;
-}
-
-function mapRows<Row, Result>(table: Table<Row>, convert: (row: Row, index: number) => Result): Table<Result> {
-  return { ...table, rows: table.rows.map(convert) };
 }
 
 const withImageUrl = <Row extends { image?: string }>({ image, ...row }: Row) => ({ ...row, imageUrl: image });
@@ -29,7 +37,7 @@ export async function readSpecies({ folder, pictures, places }: Catalog) {
     description: optionalText,
     habitat: optionalText,
     diet: optionalText,
-    conservationStatus: oneOf(conservationStatusSchema.options),
+    conservationStatus: oneOf(conservationStatusSchema.options, RED_LIST_NAMES),
     facts: list(text),
     images: list(pictures.photo),
     mapPointIds: list(reference(places)),

@@ -48,7 +48,7 @@ it("needs only park.yaml and map.geojson", async () => {
 
 it("lends a place the text and picture of the species that lives there", async () => {
   const { source } = await read({
-    "species.csv": `${SPECIES}lion,Lion,Mammal,vu,Roars.,Big Cat.jpg,lion-rock`,
+    "species.csv": `${SPECIES}lion,Lion,Mammals,vulnerable,Roars.,Big Cat.jpg,lion-rock`,
     "images/Big Cat.jpg": await picture(40, 30).jpeg().toBuffer(),
   });
   expect(source.mapPoints.find(({ id }) => id === "lion-rock")).toMatchObject({
@@ -65,6 +65,7 @@ describe("a table as people save it", () => {
     ["with a byte order mark and CRLF", `\uFEFF${TICKETS.replaceAll("\n", "\r\n")}`],
     ["with semicolons", semicolons],
     ["with Excel's separator hint", `sep=;\n${semicolons}`],
+    ["with a title above it", `Prices, "final"\n\n${semicolons}`],
     ["as UTF-16", Buffer.from(`\uFEFF${TICKETS}`, "utf16le")],
     ["with blank rows and columns", `\n${TICKETS.replaceAll("\n", ",,\n,,,,,,,\n")}`],
     ["with headings in words", TICKETS.replace(/.*/, "ID, Name ,Price,Valid From,valid_to,ACTIVE")],
@@ -121,9 +122,9 @@ describe("problems", () => {
     ["map.geojson", mapWith({ id: "a", category: "animal", seenFrom: "a" }), /is itself seen from a place/],
     ["Tickets.csv", TICKETS, /Save it as "tickets.csv"/],
     ["tickets.xlsx", "", /Save it as "tickets.csv"/],
-    ["tickets.csv", "", /tickets.csv is empty/],
+    ["tickets.csv", "", /has no row of column names/],
     ["tickets.csv", Buffer.from(TICKETS, "latin1"), /line 2 .* Save it again as "CSV UTF-8"/],
-    ["tickets.csv", `Prices 2027\n${TICKETS}`, /line 1: "Prices 2027" is where the column names belong/],
+    ["tickets.csv", "adult,Adult,30", /has no row of column names. Start it with: id,name,price/],
     ["tickets.csv", TICKETS.replace("validTo", "until"), /"until" is not a column .* one of: validTo/],
     ["tickets.csv", "id,name\na,A", /has no "price" column/],
     ["tickets.csv", "id,name,price\na,A,19,99", /line 2: "99" is under no column name/],
