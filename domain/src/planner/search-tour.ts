@@ -6,6 +6,7 @@ const EXPLORE = { from: 1.5, to: 0.15, fresh: true };
 const ROUNDS = [EXPLORE, EXPLORE, EXPLORE, { from: 0.2, to: 0.005, fresh: false }];
 /** How much the time spent traveling counts against a tour, next to what that time could score. */
 const TRAVEL_WEIGHT = 0.3;
+const ALL_FIT_COOLING = 0.05;
 const MAX_CUTS = 3;
 const MAX_CUT_LENGTH = 5;
 /** Passing over some calls lets in those that a greedy choice would always crowd out. */
@@ -37,14 +38,16 @@ export function* searchTour<V extends Visit>(problem: TourProblem<V>, iterations
   for (const { from, to, fresh } of ROUNDS) {
     let current = fresh ? { tour: emptyTour, score: -Infinity, length: 0 } : best;
     for (let step = 0; step < steps; step++) {
-      const tour = recreate(ruin(current.tour, random), calls, random);
+      // Once everything fits, only the length is left to improve, and that takes finer steps.
+      const allFit = best.tour.length - emptyTour.length === scores.length;
+      const tour = recreate(ruin(current.tour, random), calls, allFit ? 0 : SKIP_CHANCE, random);
       const { score, length } = timeTour(tour);
       const candidate = { tour, score, length };
       if (score > best.score || (score === best.score && length < best.length)) best = candidate;
 
       const scorePerTime = (typicalScore * best.tour.length) / (end.time - start.time);
       const gain = score - current.score - TRAVEL_WEIGHT * scorePerTime * (length - current.length);
-      const temperature = typicalScore * from * (to / from) ** (step / steps);
+      const temperature = typicalScore * (allFit ? ALL_FIT_COOLING : 1) * from * (to / from) ** (step / steps);
       if (gain > temperature * Math.log(random())) current = candidate;
       yield;
     }
@@ -64,17 +67,17 @@ function ruin(whole: Tour, random: () => number): Tour {
 }
 
 /** Fills the tour with whatever fits, favoring high scores that take little time. */
-function recreate(tour: Tour, calls: Call[], random: () => number): Tour {
+function recreate(tour: Tour, calls: Call[], skipChance: number, random: () => number): Tour {
   for (const call of calls) call.group.taken = false;
   for (const call of tour) call.group.taken = true;
   timeTour(tour);
 
-  const waiting = calls.filter((call) => !call.group.taken && random() > SKIP_CHANCE && findGap(tour, call));
+  const waiting = calls.filter((call) => !call.group.taken && random() >= skipChance && findGap(tour, call, random));
   for (const call of waiting) {
     call.priority = (call.score ** 2 / (call.detour + call.duration + 1)) * (1 + PRIORITY_NOISE * random());
   }
   for (const call of waiting.sort((a, b) => b.priority - a.priority)) {
-    if (call.group.taken || !findGap(tour, call)) continue;
+    if (call.group.taken || !findGap(tour, call, random)) continue;
     tour.splice(call.gap, 0, call);
     call.group.taken = true;
     timeTour(tour);

@@ -43,6 +43,8 @@ export type Tour = Call[];
 
 /** Waiting counts half: it is lost only if no other visit comes to fill it. */
 const WAIT_WEIGHT = 0.5;
+/** Now and then a gap is overlooked, because some best tours have a call where it is not cheapest. */
+const BLINK_CHANCE = 0.1;
 
 export function createCall({ place, score, duration, opens, closes }: Omit<Visit, "group">, travel: number[][]): Call {
   const times = { leaves: opens, latest: closes, gap: 0, detour: 0, priority: 0 };
@@ -72,7 +74,7 @@ export function timeTour(tour: Tour): { score: number; length: number } {
 }
 
 /** Notes on the call the cheapest gap in which it fits, if there is one. Nearly all of a search is spent here. */
-export function findGap(tour: Tour, call: Call): boolean {
+export function findGap(tour: Tour, call: Call, random: () => number): boolean {
   const { lengths, legs, duration, opens, closes } = call;
   call.detour = Infinity;
   let previous = tour[0]!;
@@ -85,7 +87,7 @@ export function findGap(tour: Tour, call: Call): boolean {
 
     const extraLength = lengths[previous.place]! + lengths[next.place]! - previous.lengths[next.place]!;
     const detour = extraLength + WAIT_WEIGHT * (begins - arrives);
-    if (detour < call.detour) {
+    if (detour < call.detour && random() > BLINK_CHANCE) {
       call.detour = detour;
       call.gap = gap;
     }
