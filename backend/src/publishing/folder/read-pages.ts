@@ -33,7 +33,7 @@ export async function readGuide(folder: ParkFolder, pictures: Pictures): Promise
     if (markdown === undefined) continue;
 
     const heading = TITLE.exec(markdown);
-    const title = heading?.[1] ?? heading?.[2] ?? "";
+    const title = (heading?.[1] ?? heading?.[2] ?? "").replaceAll("*", "");
     if (!title) problems.add({ file, line: 1 }, 'has no title. Start it with a line such as "# Opening hours".');
     if (sections.some((section) => section.id === id)) {
       problems.add({ file, value: id }, "is the name of another page too. Rename one of them.");

@@ -1,5 +1,5 @@
 import moment from "moment-timezone";
-import { isNode, parseDocument } from "yaml";
+import { isNode, parseDocument, visit, type Document } from "yaml";
 import { z } from "zod";
 import { calendarDay } from "./calendar-cells";
 import { cell, text } from "./cells";
@@ -50,13 +50,9 @@ export async function readSettings(folder: ParkFolder): Promise<z.output<typeof 
     logLevel: "error",
   });
   const lineAt = createLineFinder(yaml);
-  const [syntaxError] = document.errors;
-  if (syntaxError) {
-    const fix = "Indent with spaces, and put quotes around text that has a colon.";
-    problems.add(
-      { file: FILE, line: lineAt(syntaxError.pos[0]) },
-      `is not valid YAML (${syntaxError.message}). ${fix}`,
-    );
+  const slip = findSlip(document);
+  if (slip) {
+    problems.add({ file: FILE, line: lineAt(slip.offset) }, slip.message);
     return undefined;
   }
 
@@ -84,4 +80,26 @@ export async function readSettings(folder: ParkFolder): Promise<z.output<typeof 
     );
   }
   return data;
+}
+
+/** The first place where YAML cannot read the text, or would read it as something that nobody meant. */
+function findSlip(document: Document): { offset: number; message: string } | undefined {
+  const slips = document.errors.map(({ pos, message }) => ({
+    offset: pos[0],
+    message: `is not valid YAML (${message}). Indent with spaces, and put quotes around text that has a colon.`,
+  }));
+  visit(document, {
+    Alias(_key, { range }) {
+      slips.push({ offset: range?.[0] ?? 0, message: "starts its text with *. Put quotes around the text." });
+    },
+    Scalar(_key, { range, type, comment }) {
+      // "Lot #4" would lose its number, while a remark is written "# like this".
+      if (type !== "PLAIN" || !/^\S/.test(comment ?? "")) return;
+      slips.push({
+        offset: range?.[0] ?? 0,
+        message: "would lose everything after its #. Put quotes around the text.",
+      });
+    },
+  });
+  return slips[0];
 }

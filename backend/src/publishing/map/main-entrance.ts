@@ -60,7 +60,7 @@ function largestNetwork(paths: ParkPath[], grounds: Grounds): LatLng[] {
       unvisited.delete(path);
       for (const neighbour of path.points.flatMap((point) => pathsAt.get(keyOf(point)) ?? [])) joined.add(neighbour);
     }
-    networks.push([...joined].flatMap((path) => path.points).filter((point) => grounds.metersOutside(point) === 0));
+    networks.push([...joined].flatMap((path) => path.points).filter((point) => grounds.isWithin(0, point)));
   }
   return rankBy(networks, (points) => -points.length)[0] ?? [];
 }

@@ -1,8 +1,8 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
 import { z } from "zod";
 import type { ReportAt } from "../folder/problems";
+import { categoryOf, type Tags } from "./osm-tags";
 
-export type Tags = Partial<Record<string, string>>;
 /** An outline, then any holes. */
 export type Polygon = [LatLng[], ...LatLng[][]];
 
@@ -68,12 +68,15 @@ export function readFeatures(geojson: unknown, report: ReportAt): MapFeature[] {
   });
 }
 
-function toFeature({ id, properties, geometry }: z.output<typeof featureSchema>, index: number): MapFeature {
+function toFeature({ id: rawId, properties, geometry }: z.output<typeof featureSchema>, index: number): MapFeature {
   const tags = toTags({ ...properties, ...properties?.tags });
-  const featureId = id?.toString() ?? tags["@id"];
+  const featureId = rawId?.toString() ?? tags["@id"];
   // Exporters copy OpenStreetMap's own id into the properties, some without its "node/".
   const idIsCopied = tags.id !== undefined && featureId?.endsWith(`/${tags.id}`) === true;
   const ownId = idIsCopied ? undefined : tags.id;
+  const id = ownId ?? featureId;
+  // OpenStreetMap has a `category` tag too, with meanings of its own.
+  if (id?.includes("/") && OSM_ID.test(id) && !categoryOf(tags)) delete tags.category;
 
   const geometries = geometry?.type === "GeometryCollection" ? geometry.geometries : geometry ? [geometry] : [];
   const shapes = geometries.map(toShapes);
@@ -83,7 +86,7 @@ function toFeature({ id, properties, geometry }: z.output<typeof featureSchema>,
 
   return {
     index,
-    id: ownId ?? featureId,
+    id,
     tags,
     chosen: tags.category !== undefined || (ownId !== undefined && !OSM_ID.test(ownId)),
     points: shapes.flatMap((shape) => shape.points ?? []),

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { mapCategorySchema, type MapCategory, type MapPoint } from "@park/domain/content/content-schema";
 import type { LatLng } from "@park/domain/geo/lat-lng";
+import { getDistance } from "geolib";
 import type { ReportAt } from "../folder/problems";
 import type { MapFeature } from "./map-features";
 import { innermostPoint, rankBy, squareMeters } from "./map-geometry";
@@ -35,6 +36,10 @@ export function readPlaces(features: MapFeature[], grounds: Grounds, report: Rep
       places.set(point.id, { point, feature });
     } else if (point && feature.chosen) {
       reportTag("id", "is the id of another place too. Give each place its own id.");
+    } else if (point && getDistance(point, places.get(point.id)?.point ?? point) > 0) {
+      // Some tools number each layer's features from the start.
+      const id = derivedId(point.category, point, point.name);
+      places.set(id, { point: { ...point, id }, feature });
     }
   }
   return [...places.values()];
@@ -62,8 +67,8 @@ function belongsToPark({ tags }: MapFeature, category: MapCategory, position: La
   if (category !== "animal" && isClosedToVisitors(tags)) return false;
   // Every door of every animal house is an `entrance` too.
   const mustBeOnEdge = category === "exit" && tags.entrance !== "main";
-  const meters = mustBeOnEdge ? grounds.metersToEdge(position) : grounds.metersOutside(position);
-  return meters <= CATEGORIES[category].reachMeters;
+  const { reachMeters } = CATEGORIES[category];
+  return mustBeOnEdge ? grounds.metersToEdge(position) <= reachMeters : grounds.isWithin(reachMeters, position);
 }
 
 export function positionOf({ points, lines, polygons }: MapFeature): LatLng | undefined {

@@ -1,6 +1,7 @@
 import { mapCategorySchema, type MapCategory } from "@park/domain/content/content-schema";
 import type { ParkArea, ParkPath } from "@park/domain/content/park-info-schema";
-import type { Tags } from "./map-features";
+
+export type Tags = Partial<Record<string, string>>;
 
 /** What a tag means. Without values, any value but "no" counts. The first rule that fits wins. */
 type Rule<Meaning> = [meaning: Meaning, key: string, values?: string[]];

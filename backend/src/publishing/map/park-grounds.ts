@@ -1,5 +1,5 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
-import { isPointInPolygon } from "geolib";
+import { getDistance, isPointInPolygon } from "geolib";
 import { verticesOf, type MapFeature } from "./map-features";
 import { metersToRing, outlineAround, rankBy, squareMeters } from "./map-geometry";
 import { categoryOf, pathTraitsOf } from "./osm-tags";
@@ -10,17 +10,24 @@ export interface Grounds {
   /** The outline of each part, largest first. */
   parts: LatLng[][];
   metersToEdge(point: LatLng): number;
-  /** Zero for a point inside. */
-  metersOutside(point: LatLng): number;
+  /** Whether a point is inside, or at most this far outside. */
+  isWithin(meters: number, point: LatLng): boolean;
 }
 
 export function findGrounds(features: MapFeature[]): Grounds {
   const parts = mappedParts(features) ?? [outlineAround(visitedPoints(features), DRAWN_BOUNDARY_MARGIN_METERS)];
   const metersToEdge = (point: LatLng) => Math.min(...parts.map((ring) => metersToRing(point, ring)));
+  const corners = parts.flat();
+  const [origin = { lat: 0, lng: 0 }] = corners;
+  const span = corners.reduce((longest, corner) => Math.max(longest, getDistance(origin, corner)), 0);
   return {
     parts,
     metersToEdge,
-    metersOutside: (point) => (parts.some((ring) => isPointInPolygon(point, ring)) ? 0 : metersToEdge(point)),
+    isWithin(meters, point) {
+      // An export can hold a whole town, most of which this rules out at once.
+      if (getDistance(origin, point) > 2 * span + meters) return false;
+      return parts.some((ring) => isPointInPolygon(point, ring)) || metersToEdge(point) <= meters;
+    },
   };
 }
 

@@ -64,5 +64,5 @@ function toAreas({ tags, polygons, chosen }: MapFeature, grounds: Grounds): Park
 }
 
 function comesWithin(meters: number, points: LatLng[], grounds: Grounds): boolean {
-  return points.some((point) => grounds.metersOutside(point) <= meters);
+  return points.some((point) => grounds.isWithin(meters, point));
 }

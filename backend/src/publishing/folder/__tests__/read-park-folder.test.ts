@@ -58,6 +58,21 @@ it("lends a place the text and picture of the species that lives there", async (
   });
 });
 
+it("gives a show its stage, and is strict about changes to the timetable", async () => {
+  const files = {
+    "shows.csv": "id,title,durationMin,mapPointId\nbirds,Birds,20,stage",
+    "timetable.csv": "id,title,type,start,end,weekdays,showId\nam,Birds,show,11:00,11:20,Sun,birds",
+  };
+  const withChanges = (rows: string) => ({ ...files, "changes.csv": `timetableId,date,cancelled,end\n${rows}` });
+
+  const { source, warnings } = await read(withChanges("am,2027-06-21,true,"));
+  expect(source.timetable[0].mapPointId).toBe("stage");
+  expect(warnings.join()).toContain('"2027-06-21" is not a day on which am runs');
+  expect(await problemsIn(withChanges("am,2027-06-20,,"))).toContain("cancelled is empty, and there is no new time");
+  expect(await problemsIn(withChanges("am,2027-06-20,,10:00"))).toContain("is not after start, 11:00");
+  expect(await problemsIn(withChanges("am,06-20,true,\nam,06-20,false,"))).toMatch(/line 3, date: .* two changes/);
+});
+
 describe("a table as people save it", () => {
   const semicolons =
     'id;name;price;validFrom;validTo;active\nadult;"Café, tour; more";30,00;;31.12.2027;TRUE\nchild;Child;15;;;FALSE';
@@ -105,6 +120,8 @@ describe("problems", () => {
   const mapWith = (...tags: object[]) =>
     JSON.stringify(mapOf(BOUNDARY, ...tags.map((t) => feature("Point", at(5, 5), t))), null, 1);
   it.each<[string, string | Buffer | undefined, RegExp]>([
+    ["park.yaml", "name: *Park", /line 1 starts its text with \*/],
+    ["park.yaml", "name: A\naddress: Lot #4", /line 2 would lose everything after its #/],
     ["park.yaml", undefined, /park.yaml cannot be read/],
     ["park.yaml", "name: A: B\n", /line 1 is not valid YAML/],
     ["park.yaml", "name: A\ntimezone: UTC", /line 2: "timezone" .* Rename it to "timeZone"/],

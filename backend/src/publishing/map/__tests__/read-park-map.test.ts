@@ -124,6 +124,11 @@ describe("places", () => {
     expect([...areas, ...paths]).toEqual([]);
   });
 
+  it("survive an export's repeated ids and OpenStreetMap's own category tag", () => {
+    const toilets = (east: number) => point({ amenity: "toilets", category: "public" }, east, 5, "node/1");
+    expect(placesIn(toilets(5), toilets(5), toilets(90))).toMatchObject([position(5, 5), position(90, 5)]);
+  });
+
   it("are found in a GeometryCollection", () => {
     const geometry = { type: "GeometryCollection", geometries: [{ type: "Point", coordinates: at(5, 5) }] };
     expect(placesIn({ geometry, properties: { amenity: "toilets" } })).toMatchObject([position(5, 5)]);
