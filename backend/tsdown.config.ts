@@ -5,5 +5,5 @@ export default defineConfig({
   platform: "node",
   dts: false,
   // Only our own code is bundled. Libraries are the installed package's dependencies.
-  deps: { neverBundle: [/^(?!@park\/)[@a-z](?!:)/] },
+  deps: { alwaysBundle: [/^@park\//], neverBundle: [/^(?!@park\/)[@a-z](?!:)/] },
 });
