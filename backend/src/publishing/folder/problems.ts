@@ -5,7 +5,7 @@ const LONGEST_VALUE_SHOWN = 60;
 /** Past this, the same slip is on every row of a file. */
 const MOST_SHOWN_PER_FILE = 100;
 
-export interface Location {
+interface Location {
   file: string;
   line?: number;
   /** A CSV column, or a key in YAML or JSON. */

@@ -20,7 +20,7 @@ const RED_LIST_NAMES = {
 };
 
 /** What the rows of a file can refer to. */
-export interface Catalog {
+interface Catalog {
   folder: ParkFolder;
   pictures: Pictures;
   places: KnownIds;
