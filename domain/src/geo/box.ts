@@ -34,3 +34,7 @@ export const centerOf = (box: Box): Point => ({ x: (box.minX + box.maxX) / 2, y:
 export function isInBox({ x, y }: Point, box: Box): boolean {
   return x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
 }
+
+export function doBoxesTouch(a: Box, b: Box): boolean {
+  return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
+}

@@ -1,4 +1,4 @@
-import { centerOf, growBox, heightOf, widthOf, type Box } from "../geo/box";
+import { boxOf, centerOf, doBoxesTouch, growBox, heightOf, widthOf, type Box } from "../geo/box";
 import type { Point } from "../geo/plane";
 import { findAreas, type GroundArea, type GroundLine, type ParkGround } from "./park-ground";
 import { plantScenery, type SceneryKind } from "./scenery";
@@ -6,7 +6,7 @@ import { plantScenery, type SceneryKind } from "./scenery";
 /** A tile's side in its own drawing units, which are about one dp each on screen. */
 export const TILE_UNITS = 256;
 /** Strokes and trees reach this far into a tile from outside it. */
-const BLEED_UNITS = 24;
+const BLEED_UNITS = 16;
 
 /** A square of the park, named by its north-west corner. */
 export interface Tile extends Point {
@@ -43,11 +43,8 @@ export function findOverviewTile({ bounds }: ParkGround): Tile {
 
 export function drawTile(ground: ParkGround, tile: Tile): TileDrawing {
   const unitsPerMeter = TILE_UNITS / tile.meters;
-  const square = { minX: tile.x, minY: tile.y, maxX: tile.x + tile.meters, maxY: tile.y + tile.meters };
-  const reach = growBox(square, BLEED_UNITS / unitsPerMeter);
-
-  const toUnits = ({ x, y }: Point) => ({ x: (x - tile.x) * unitsPerMeter, y: (y - tile.y) * unitsPerMeter });
-  const trace = (points: Point[]) => toPathData(points.map(toUnits));
+  const reach = reachOf(tile);
+  const trace = (points: Point[]) => toPathData(points.map((point) => toUnits(tile, point)));
   const outline = (rings: Point[][]) => rings.map((ring) => `${trace(ring)}Z`).join("");
 
   const lines = { path: "", steps: "", road: "", safari: "" };
@@ -58,8 +55,26 @@ export function drawTile(ground: ParkGround, tile: Tile): TileDrawing {
     grounds: outline(ground.grounds),
     areas: findAreas(ground, reach).map(({ kind, layer, rings }) => ({ kind, layer, outline: outline(rings) })),
     lines,
-    scenery: plantScenery(ground, reach, unitsPerMeter).map(({ kind, ...point }) => ({ kind, ...toUnits(point) })),
+    scenery: plantScenery(ground, reach, unitsPerMeter).map((item) => ({ ...item, ...toUnits(tile, item) })),
   };
+}
+
+/** The segments of a line that touch the tile. As a walk shortens, most tiles thus have nothing to redraw. */
+export function traceInTile(tile: Tile, line: Point[]): string {
+  const reach = reachOf(tile);
+  return line
+    .map((_, index) => line.slice(index, index + 2))
+    .filter((segment) => doBoxesTouch(boxOf(segment), reach))
+    .map((segment) => toPathData(segment.map((point) => toUnits(tile, point))))
+    .join("");
+}
+
+function reachOf({ x, y, meters }: Tile): Box {
+  return growBox({ minX: x, minY: y, maxX: x + meters, maxY: y + meters }, (BLEED_UNITS / TILE_UNITS) * meters);
+}
+
+function toUnits(tile: Tile, { x, y }: Point): Point {
+  return { x: ((x - tile.x) / tile.meters) * TILE_UNITS, y: ((y - tile.y) / tile.meters) * TILE_UNITS };
 }
 
 export function toPathData(points: Point[]): string {

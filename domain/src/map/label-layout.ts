@@ -57,7 +57,7 @@ export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: numb
 
 function proposeForPin({ id, name, x, y, size, emphasis }: PlacedPin): MapLabel[] {
   const { lines, halfWidth, halfHeight } = setText(name, "place");
-  const gap = size / 2 + (emphasis === "selected" ? 7 : 3);
+  const gap = size / 2 + (emphasis ? 7 : 3);
   const at = (dx: number, dy: number, align: MapLabel["align"]): MapLabel => {
     const box = boxAround({ x: dx * (gap + halfWidth), y: dy * (gap + halfHeight) }, halfWidth, halfHeight);
     return { id, kind: "place", x, y, lines, align, box };

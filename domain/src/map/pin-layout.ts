@@ -12,8 +12,8 @@ export interface Pin extends Point {
   imageUrl?: string;
   /** An itinerary stop's place in the day. */
   number?: string;
-  /** Either keeps the pin out of clusters: `selected` also rings it. */
-  emphasis?: "selected" | "prominent";
+  /** Any of these keeps the pin out of clusters; the first two also ring it. */
+  emphasis?: "selected" | "highlighted" | "prominent";
   /** Leads its cluster, as the main entrance should. */
   landmark?: boolean;
 }
@@ -64,6 +64,11 @@ export function layOutPins(pins: Pin[], scale: number): PlacedPin[] {
     }
   }
   return placed;
+}
+
+/** Whether a cluster comes apart by the time that the map is zoomed in this far. */
+export function canPart(members: Pin[], scale: number): boolean {
+  return layOutPins(members, scale).length > 1;
 }
 
 /** A thumb covers 44 dp, even where the pin is smaller. */

@@ -1,4 +1,4 @@
-import type { MapCategory, MapPoint, Species } from "../content/content-schema";
+import type { MapPoint, Species } from "../content/content-schema";
 import type { LatLng } from "../geo/lat-lng";
 import { measureBeeline } from "../geo/whereabouts";
 import { findWalkTarget } from "../paths/places";
@@ -6,37 +6,33 @@ import { createDistanceFinder } from "../paths/walking-distances";
 import type { WalkingNetwork } from "../paths/walking-network";
 import { createSearchMatcher, foldForSearch } from "../text/search-text";
 
-export interface NearbyPlace {
-  place: MapPoint;
-  /** On foot; Infinity when no path leads there. */
-  meters: number;
-}
+type Findable = Pick<MapPoint, "id" | "name" | "lat" | "lng" | "seenFrom">;
 
-/** Nearest on foot first, then those that no path reaches, by their straight distance. */
-export function rankByWalk(network: WalkingNetwork, places: MapPoint[], from: LatLng): NearbyPlace[] {
+/** Nearest on foot first, then those that no path reaches (Infinity meters), by their straight distance. */
+export function rankByWalk<Place extends Findable>(network: WalkingNetwork, places: Place[], from: LatLng) {
   const targets = places.map((place) => findWalkTarget(place, places));
   const distances = createDistanceFinder(network, targets)(from);
-  const straight = ({ place }: NearbyPlace) => measureBeeline(from, place).meters;
+  const straight = ({ place }: { place: Place }) => measureBeeline(from, place).meters;
   return places
     .map((place, index) => ({ place, meters: distances[index] ?? Infinity }))
     .sort((a, b) => (a.meters === b.meters ? straight(a) - straight(b) : a.meters - b.meters));
 }
 
-export interface PlaceMatch {
+interface PlaceMatch {
   /** The species that the query found there, when the place's own name did not match. */
   speciesName?: string;
 }
 
 /** Finds a place by its name, by what its category is called, or by a species that lives there. */
-export function createPlaceSearch(places: MapPoint[], species: Species[], categoryWords: Record<MapCategory, string>) {
+export function createPlaceSearch(places: MapPoint[], species: Species[], categoryWords: Record<string>) {
   const entries = [
-    ...places.map(({ id, name, category }) => ({
-      id,
-      text: foldForSearch(name) + " " + foldForSearch(categoryWords[category]),
+    ...places.map((place) => ({
+      id: place.id,
+      text: foldWords(`${place.name} ${categoryWords(place)}`),
       speciesName: undefined,
     })),
     ...species.flatMap(({ commonName, scientificName, mapPointIds }) => {
-      const text = foldForSearch(commonName) + " " + foldForSearch(scientificName);
+      const text = foldWords(`${commonName} ${scientificName}`);
       return mapPointIds.map((id) => ({ id, text, speciesName: commonName }));
     }),
   ];
@@ -50,3 +46,6 @@ export function createPlaceSearch(places: MapPoint[], species: Species[], catego
     return found;
   };
 }
+
+/** Word by word, so that "ape" is not found across "Alpaca pen". */
+const foldWords = (text: string) => text.split(" ").map(foldForSearch).join(" ");

@@ -6,6 +6,6 @@ export function findMainEntrance(places: MapPoint[]): MapPoint | undefined {
 }
 
 /** The place that a visitor walks to in order to see this one: for a safari animal, the start of the drive. */
-export function findWalkTarget(place: MapPoint, places: MapPoint[]): MapPoint {
+export function findWalkTarget<Place extends Pick<MapPoint, "id" | "seenFrom">>(place: Place, places: Place[]): Place {
   return (place.seenFrom && places.find(({ id }) => id === place.seenFrom)) || place;
 }

@@ -7,6 +7,7 @@ import type { Segment, WalkingNetwork } from "./walking-network";
 const MAX_GAP_METERS = 150;
 /** How much farther than the very nearest path a better-connected one may lie. */
 const MAX_DETOUR_METERS = 15;
+const ON_PATH_METERS = 0.5;
 const ROUNDING_METERS = 0.01;
 
 /** Where a walk joins or leaves the paths. */
@@ -26,9 +27,14 @@ export function snapToPath(network: WalkingNetwork, position: LatLng): PathAcces
   const nearestGap = nearby[0]?.gapMeters ?? Infinity;
   if (nearestGap > MAX_GAP_METERS) return null;
 
-  const reach = nearestGap + Math.min(nearestGap, MAX_DETOUR_METERS) + ROUNDING_METERS;
-  const candidates = nearby.filter(({ segment, gapMeters }) => segment.usable && gapMeters <= reach);
-  return candidates.find(({ segment }) => segment.start.onMainNetwork) ?? candidates[0] ?? null;
+  const firstWithin = (detour: number, accesses: PathAccess[]) =>
+    accesses.find(({ segment, gapMeters }) => segment.usable && gapMeters <= nearestGap + detour + ROUNDING_METERS);
+
+  // What is right beside steps is probably reached by them, so the nearer they are, the smaller the detour.
+  const nearest = firstWithin(Math.min(nearestGap, MAX_DETOUR_METERS), nearby);
+  if (!nearest || nearestGap < ON_PATH_METERS) return nearest ?? null;
+  const connected = nearby.filter(({ segment }) => segment.start.onMainNetwork);
+  return firstWithin(MAX_DETOUR_METERS, connected) ?? nearest;
 }
 
 /** Nearest first, and complete as far as `MAX_DETOUR_METERS` past the nearest. Most positions need one small search. */

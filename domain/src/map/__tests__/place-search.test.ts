@@ -38,7 +38,7 @@ describe("search", () => {
       place("wc", 0, 0),
     ],
     [{ commonName: "African lion", scientificName: "Panthera leo", mapPointIds: ["rock"] }],
-    { food: "Food", animal: "Animal", restroom: "Restroom toilet" },
+    ({ category }) => (category === "restroom" ? "toilets" : ""),
   );
 
   it("forgives case and accents", () => {
