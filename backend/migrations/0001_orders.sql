@@ -5,11 +5,6 @@ CREATE TABLE "admissions" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "declines" (
-	"address" text NOT NULL,
-	"at" timestamp with time zone NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"order_number" text NOT NULL,
@@ -40,7 +35,6 @@ CREATE TABLE "local_payments" (
 --> statement-breakpoint
 ALTER TABLE "admissions" ADD CONSTRAINT "admissions_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admissions_order_id" ON "admissions" USING btree ("order_id");--> statement-breakpoint
-CREATE INDEX "declines_address_at" ON "declines" USING btree ("address","at");--> statement-breakpoint
 CREATE INDEX "orders_visit_date" ON "orders" USING btree ("visit_date");--> statement-breakpoint
 CREATE INDEX "orders_created_at" ON "orders" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "orders_buyer_email" ON "orders" USING btree (lower("buyer_email"));--> statement-breakpoint

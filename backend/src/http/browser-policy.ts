@@ -1,13 +1,14 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 /** The hosts that Stripe's card fields and 3-D Secure need, from its integration security guide. */
 const STRIPE_SCRIPTS = ["https://js.stripe.com", "https://*.js.stripe.com"];
 
 /** Security headers, and CORS for a web app that is served from elsewhere, such as Expo's dev server. */
 export async function applyBrowserPolicy(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+  // Fastify's helmet plugin would parse this policy again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -29,6 +30,7 @@ export async function applyBrowserPolicy(app: FastifyInstance): Promise<void> {
     crossOriginResourcePolicy: { policy: "cross-origin" },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   // There are no cookies to ride on, and without Authorization no other site's page can call a staff route.
   await app.register(cors, { methods: ["GET", "POST", "PUT"], allowedHeaders: ["content-type"], maxAge: 7200 });
 }

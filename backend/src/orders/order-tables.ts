@@ -32,10 +32,3 @@ export const orders = pgTable(
   ],
 );
 export type Order = typeof orders.$inferSelect;
-
-/** Kept only for as long as the decline brake looks back. */
-export const declines = pgTable(
-  "declines",
-  { address: text("address").notNull(), at: timestamp("at", { withTimezone: true }).notNull() },
-  (table) => [index("declines_address_at").on(table.address, table.at)],
-);

@@ -1,4 +1,3 @@
-import type { DeclineBrake } from "./decline-brake";
 import type { OrderStore } from "./order-store";
 import type { Order } from "./order-tables";
 import type { SettlementService } from "./settlement-service";
@@ -9,14 +8,13 @@ const BATCH_SIZE = 10;
 interface Dependencies {
   store: OrderStore;
   settlement: SettlementService;
-  brake: DeclineBrake;
   authenticationTimeoutMs: number;
   now(): number;
   nextSweep(): Date;
 }
 
 /** Returns the job that ends what a crash, an outage or an abandoned 3-D Secure left open. */
-export function createSweep({ store, settlement, brake, authenticationTimeoutMs, now, nextSweep }: Dependencies) {
+export function createSweep({ store, settlement, authenticationTimeoutMs, now, nextSweep }: Dependencies) {
   async function settle(order: Order): Promise<unknown> {
     if (order.refundStatus === "requested") return settlement.refund(order);
     const current = await settlement.refresh(order);
@@ -26,7 +24,6 @@ export function createSweep({ store, settlement, brake, authenticationTimeoutMs,
   }
 
   return async function sweep(signal?: AbortSignal): Promise<void> {
-    await brake.forgetOld();
     const startedAt = new Date(now());
     let batch: Order[];
     do {
