@@ -14,7 +14,7 @@ import { searchTour } from "./search-tour";
 import type { Steps } from "./steps";
 import { latestStart, stayMinutes } from "./timeline";
 
-export const DAY_ITERATIONS = 1000;
+export const DAY_ITERATIONS = 800;
 /** No number of wishes outweighs lunch, and nothing outweighs a star or a meeting point. */
 const SCORES: Record<Want["kind"], number> = { wish: 1, lunch: 1_000, appointment: 10_000 };
 

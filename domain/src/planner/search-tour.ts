@@ -1,5 +1,5 @@
 import type { Steps } from "./steps";
-import { createCall, findGap, timeTour, type Call, type Tour, type TourProblem, type Visit } from "./tour";
+import { createCall, findGap, rateTour, timeTour, type Call, type Tour, type TourProblem, type Visit } from "./tour";
 
 /** Temperatures are in typical visits' scores. Three fresh starts explore; a cold round then polishes the best. */
 const EXPLORE = { from: 1.5, to: 0.15, fresh: true };
@@ -33,7 +33,8 @@ export function* searchTour<V extends Visit>(problem: TourProblem<V>, iterations
   const scores = [...new Map(visits.map(({ group, score }) => [group, score])).values()].sort((a, b) => a - b);
   const typicalScore = scores[scores.length >> 1] ?? 0;
   const steps = Math.ceil(iterations / ROUNDS.length);
-  let best = { tour: emptyTour, ...timeTour(emptyTour) };
+  timeTour(emptyTour);
+  let best = rateTour(emptyTour);
 
   for (const { from, to, fresh } of ROUNDS) {
     let current = fresh ? { tour: emptyTour, score: -Infinity, length: 0 } : best;
@@ -41,8 +42,8 @@ export function* searchTour<V extends Visit>(problem: TourProblem<V>, iterations
       // Once everything fits, only the length is left to improve, and that takes finer steps.
       const allFit = best.tour.length - emptyTour.length === scores.length;
       const tour = recreate(ruin(current.tour, random), calls, allFit ? 0 : SKIP_CHANCE, random);
-      const { score, length } = timeTour(tour);
-      const candidate = { tour, score, length };
+      const candidate = rateTour(tour);
+      const { score, length } = candidate;
       if (score > best.score || (score === best.score && length < best.length)) best = candidate;
 
       const scorePerTime = (typicalScore * best.tour.length) / (end.time - start.time);
@@ -80,7 +81,7 @@ function recreate(tour: Tour, calls: Call[], skipChance: number, random: () => n
     if (call.group.taken || !findGap(tour, call, random)) continue;
     tour.splice(call.gap, 0, call);
     call.group.taken = true;
-    timeTour(tour);
+    timeTour(tour, call.gap);
   }
   return tour;
 }

@@ -41,6 +41,12 @@ export interface Call extends Omit<Visit, "group"> {
 /** The calls in order, between two that stand for the start and the end. */
 export type Tour = Call[];
 
+interface RatedTour {
+  tour: Tour;
+  score: number;
+  length: number;
+}
+
 /** Waiting counts half: it is lost only if no other visit comes to fill it. */
 const WAIT_WEIGHT = 0.5;
 /** Now and then a gap is overlooked, because some best tours have a call where it is not cheapest. */
@@ -53,24 +59,31 @@ export function createCall({ place, score, duration, opens, closes }: Omit<Visit
   return { place, score, duration, opens, closes, lengths, legs, group: { taken: false }, ...times };
 }
 
-/** Works out every call's times, and sums the tour up. One that misses a window scores -Infinity. */
-export function timeTour(tour: Tour): { score: number; length: number } {
+/** Works out the calls' times: all of them, or only those that a call just inserted at that index can have moved. */
+export function timeTour(tour: Tour, inserted?: number): void {
+  const last = tour.length - 1;
+  for (let index = inserted ?? 1, previous = tour[index - 1]!; index <= last; previous = tour[index++]!) {
+    const call = tour[index]!;
+    const arrives = previous.leaves + previous.legs[call.place]!;
+    call.leaves = (arrives > call.opens ? arrives : call.opens) + call.duration;
+  }
+  for (let index = inserted ?? last - 1, next = tour[index + 1]!; index > 0; next = tour[index--]!) {
+    const call = tour[index]!;
+    const latest = next.latest - call.legs[next.place]! - call.duration;
+    call.latest = latest < call.closes ? latest : call.closes;
+  }
+}
+
+/** Sums up a tour that has been timed. One that misses a window scores -Infinity. */
+export function rateTour(tour: Tour): RatedTour {
   let score = 0;
   let length = 0;
   for (let index = 1; index < tour.length; index++) {
-    const previous = tour[index - 1]!;
     const call = tour[index]!;
-    const begins = Math.max(previous.leaves + previous.legs[call.place]!, call.opens);
-    call.leaves = begins + call.duration;
-    score += begins > call.closes ? -Infinity : call.score;
-    length += previous.lengths[call.place]!;
+    score += call.leaves - call.duration > call.closes ? -Infinity : call.score;
+    length += tour[index - 1]!.lengths[call.place]!;
   }
-  for (let index = tour.length - 2; index > 0; index--) {
-    const call = tour[index]!;
-    const next = tour[index + 1]!;
-    call.latest = Math.min(call.closes, next.latest - call.legs[next.place]! - call.duration);
-  }
-  return { score, length };
+  return { tour, score, length };
 }
 
 /** Notes on the call the cheapest gap in which it fits, if there is one. Nearly all of a search is spent here. */
