@@ -24,7 +24,11 @@ interface PlaceMatch {
 }
 
 /** Finds a place by its name, by what its category is called, or by a species that lives there. */
-export function createPlaceSearch(places: MapPoint[], species: Species[], categoryWords: Record<string>) {
+export function createPlaceSearch<Place extends Findable>(
+  places: Place[],
+  species: Species[],
+  categoryWords: (place: Place) => string,
+) {
   const entries = [
     ...places.map((place) => ({
       id: place.id,
