@@ -10,8 +10,8 @@ export type Offer = Pick<ParkContent, "parkInfo" | "ticketTypes">;
 
 /** Prices a request by what is on offer now, or throws the reason why it cannot be sold. */
 export function quoteOrder(request: OrderRequest, { parkInfo, ticketTypes }: Offer, now: number): OrderLine[] {
-  const days = visitableDays(parkInfo.openDays, toParkMoment(now, parkInfo.timeZone));
-  if (!findOpenDay(days, request.visitDate)) {
+  const day = findOpenDay(parkInfo.openDays, request.visitDate);
+  if (!day || visitableDays([day], toParkMoment(now, parkInfo.timeZone)).length === 0) {
     throw new ApiError(422, "date_closed", `Tickets are not on sale for ${request.visitDate}.`);
   }
   const { lines, unavailableIds } = priceLines(request.lines, ticketTypes, request.visitDate);

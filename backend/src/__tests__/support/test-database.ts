@@ -23,15 +23,16 @@ export async function openTestDatabase(): Promise<DatabaseConnection> {
 
 export async function createThrowawayDatabase(serverUrl: string) {
   const name = `park_${randomUUID().replaceAll("-", "")}`;
-  const run = async (statement: string) => {
-    const client = new pg.Client(serverUrl);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  };
-  await run(`create database ${name}`);
+  await runSql(serverUrl, `create database ${name}`);
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => run(`drop database ${name} with (force)`) };
+  return { url: url.href, drop: () => runSql(serverUrl, `drop database ${name} with (force)`) };
+}
+
+export async function runSql(databaseUrl: string, statements: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(statements).finally(() => client.end());
 }
 
 /** Most of PGlite's start-up is initdb, so its result is kept between runs. */
