@@ -1,4 +1,5 @@
 import { normalizeIP } from "@fastify/rate-limit";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import {
@@ -9,6 +10,7 @@ import {
 } from "@park/domain/orders/order-schema";
 import { ApiError } from "../http/api-error";
 import type { Routes } from "../server/server-context";
+import type { CheckoutService } from "./checkout-service";
 import type { SettledOrder } from "./settlement-service";
 
 const orderIdSchema = orderRequestSchema.shape.id;
@@ -54,6 +56,14 @@ export const orderRoutes: Routes = async (app, { orders: { checkout } }) => {
       return toAnswer(order);
     },
   );
+
+  await app.register(cancelRoute, { checkout });
+};
+
+/** It takes no body, so it accepts whatever content type a client names for an empty one. */
+const cancelRoute: FastifyPluginAsyncZod<{ checkout: CheckoutService }> = async (app, { checkout }) => {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
 
   app.post(
     "/orders/:id/cancel",

@@ -144,9 +144,12 @@ describe("cancelling", () => {
     expect(await chargesFor(id)).toEqual([]);
   });
 
-  it("leaves a paid order paid", async () => {
+  it("leaves a paid order paid, whatever type its empty body claims", async () => {
     const order = await api.buy();
-    expect(await api.cancel(order.id)).toEqual(order);
+    for (const type of ["application/json", "application/x-www-form-urlencoded"]) {
+      const request = { method: "POST", url: `/orders/${order.id}/cancel`, headers: { "content-type": type } };
+      expect((await server.app.inject(request)).json()).toEqual(order);
+    }
   });
 });
 
