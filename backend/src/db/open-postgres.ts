@@ -7,7 +7,8 @@ import type { Database, DatabaseConnection } from "./database";
 import { isDatabaseDown } from "./database-errors";
 
 const CONNECT_TIMEOUT_MS = 5_000;
-const QUERY_TIMEOUT_MS = 30_000;
+/** A database that hangs becomes a 503 before the app's own 15 seconds are up. */
+const QUERY_TIMEOUT_MS = 10_000;
 
 // A lost connection also fails the query that needs it, which is where it is handled. Unheard, it ends the process.
 const ignoreLostConnection = () => {};
