@@ -1,4 +1,4 @@
-import { boxAround, centerOf, growBox, heightOf, widthOf, type Box } from "../geo/box";
+import { boxAround, boxOf, centerOf, growBox, heightOf, widthOf, type Box } from "../geo/box";
 import type { Point } from "../geo/plane";
 
 /** The point of the park's plane at the middle of the view, and how many dp a meter takes. */
@@ -28,10 +28,17 @@ const MAX_SCALE = 8;
 /** Room around what is framed, for a pin and its label. */
 const FRAME_PADDING = 44;
 
-/** The camera may roam over `bounds`, and pull back until they fill half of the view. */
-export function limitCamera(bounds: Box, { width, height }: Viewport): CameraLimits {
+/** Past the last place, for those who park along the road. */
+const ROAMING_METERS = 100;
+
+/** The camera may pull back until the park fills half of the view, and roam over it and out to any pin beyond. */
+export function limitCamera(bounds: Box, pins: Point[], { width, height }: Viewport): CameraLimits {
   const fitScale = Math.min(width / widthOf(bounds), height / heightOf(bounds), MAX_SCALE);
-  return { bounds: growBox(bounds, 150), minScale: fitScale / 2, maxScale: MAX_SCALE };
+  const corners = [
+    { x: bounds.minX, y: bounds.minY },
+    { x: bounds.maxX, y: bounds.maxY },
+  ];
+  return { bounds: growBox(boxOf([...corners, ...pins]), ROAMING_METERS), minScale: fitScale / 2, maxScale: MAX_SCALE };
 }
 
 export function clampScale(scale: number, { minScale, maxScale }: CameraLimits): number {

@@ -26,10 +26,20 @@ const AREA_SPOTS = [0, -0.1, 0.1, -0.2, 0.2, -0.3, 0.3, -0.4, 0.4]
   .flatMap((x, _, shares) => shares.map((y) => ({ x, y })))
   .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
 
-/** Gives each name the first free spot, or none: emphasized pins, then zones and lakes, then the other pins. */
-export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: number): MapLabel[] {
+/**
+ * Gives each name the first free spot, or none: emphasized pins, then zones and lakes, then the other pins. With
+ * `sides`, no label but an emphasized one reaches past the left or right of that box.
+ */
+export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: number, sides?: Box): MapLabel[] {
   const toDp = ({ x, y }: Point) => ({ x: x * scale, y: y * scale });
-  const taken = new RBush<Box>().load(pins.map((pin) => boxAround(toDp(pin), pin.size / 2 + 1)));
+  const taken = new RBush<Box>().load(
+    pins.flatMap((pin) => {
+      const { x, y } = toDp(pin);
+      const radius = pin.size / 2;
+      const count = pin.others.length > 0 ? [boxAround({ x: x + radius - 4, y: y - radius + 3 }, 12, 8)] : [];
+      return [boxAround({ x, y }, radius + 1), ...count];
+    }),
+  );
 
   function placeFirstFree(candidates: MapLabel[]): MapLabel[] {
     for (const label of candidates) {
@@ -48,16 +58,19 @@ export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: numb
     ({ kind, emphasis, landmark }) =>
       emphasis || landmark || scale >= FACILITY_LABEL_SCALE || !FACILITIES.includes(kind),
   );
+  const staysInside = ({ x, box }: MapLabel) =>
+    !sides || (x + box.minX / scale >= sides.minX && x + box.maxX / scale <= sides.maxX);
+
   return [
     ...named.filter(({ emphasis }) => emphasis).map(proposeForPin),
-    ...areas.map((area) => proposeForArea(area, scale)),
-    ...named.filter(({ emphasis }) => !emphasis).map(proposeForPin),
+    ...areas.map((area) => proposeForArea(area, scale).filter(staysInside)),
+    ...named.filter(({ emphasis }) => !emphasis).map((pin) => proposeForPin(pin).filter(staysInside)),
   ].flatMap(placeFirstFree);
 }
 
 function proposeForPin({ id, name, x, y, size, emphasis }: PlacedPin): MapLabel[] {
   const { lines, halfWidth, halfHeight } = setText(name, "place");
-  const gap = size / 2 + (emphasis ? 7 : 3);
+  const gap = size / 2 + (emphasis ? 6 : 2);
   const at = (dx: number, dy: number, align: MapLabel["align"]): MapLabel => {
     const box = boxAround({ x: dx * (gap + halfWidth), y: dy * (gap + halfHeight) }, halfWidth, halfHeight);
     return { id, kind: "place", x, y, lines, align, box };

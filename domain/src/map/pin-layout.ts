@@ -1,7 +1,7 @@
 import RBush from "rbush";
 import type { MapCategory } from "../content/content-schema";
 import { boxAround, type Box } from "../geo/box";
-import { distanceBetween, type Point } from "../geo/plane";
+import { closestOnLine, distanceBetween, type Point } from "../geo/plane";
 
 export type PinKind = MapCategory | "car" | "meeting" | "dropped" | "stop";
 
@@ -26,10 +26,16 @@ export interface PlacedPin extends Pin {
   others: Pin[];
 }
 
-export const PIN_SIZE = { icon: 30, picture: 44 };
-const PIN_GAP = 8;
-/** From this many dp a meter, an animal shows its picture. */
-const PICTURE_SCALE = 0.5;
+export const ICON_PIN_SIZE = 30;
+const PIN_GAP = 5;
+/** An animal's picture grows as the map comes closer, from nothing but an icon when the park is far away. */
+const PICTURE_SIZES = [
+  { fromScale: 2.3, size: 60 },
+  { fromScale: 1.1, size: 48 },
+  { fromScale: 0.25, size: 38 },
+];
+/** A thumb covers this many dp around its middle, even where the pin is smaller. */
+const THUMB_RADIUS = 24;
 
 /** Who leads a cluster, and who is labeled first. */
 const PRECEDENCE: PinKind[] = ["animal", "attraction", "show", "food", "firstaid", "restroom", "parking", "exit"];
@@ -44,12 +50,13 @@ export function toLayoutScale(scale: number): number {
  * members' centroid, so each pin marks a real place and no two overlap.
  */
 export function layOutPins(pins: Pin[], scale: number): PlacedPin[] {
+  const pictureSize = PICTURE_SIZES.find(({ fromScale }) => scale >= fromScale)?.size;
   const placed: PlacedPin[] = [];
   const index = new RBush<Box & { pin: PlacedPin }>();
 
   for (const pin of [...pins].sort((a, b) => rank(a) - rank(b))) {
-    const imageUrl = scale >= PICTURE_SCALE || pin.emphasis ? pin.imageUrl : undefined;
-    const size = imageUrl ? PIN_SIZE.picture : PIN_SIZE.icon;
+    const imageUrl = pictureSize ? pin.imageUrl : undefined;
+    const size = imageUrl && pictureSize ? pictureSize : ICON_PIN_SIZE;
     const box = boxAround(pin, (size + PIN_GAP) / 2 / scale);
     const inTheWay = pin.emphasis ? [] : index.search(box).map((entry) => entry.pin);
 
@@ -66,15 +73,19 @@ export function layOutPins(pins: Pin[], scale: number): PlacedPin[] {
   return placed;
 }
 
+/** Whether an ordinary pin would hide part of a line. */
+export function coversLine(pin: PlacedPin, line: Point[], scale: number): boolean {
+  return !pin.emphasis && closestOnLine(pin, line).distance * scale < pin.size / 2 + PIN_GAP;
+}
+
 /** Whether a cluster comes apart by the time that the map is zoomed in this far. */
 export function canPart(members: Pin[], scale: number): boolean {
   return layOutPins(members, scale).length > 1;
 }
 
-/** A thumb covers 44 dp, even where the pin is smaller. */
 export function findPinAt(pins: PlacedPin[], point: Point, scale: number): PlacedPin | undefined {
   const pin = findNearestPin(pins, point);
-  return pin && distanceBetween(pin, point) * scale <= PIN_SIZE.picture / 2 + 2 ? pin : undefined;
+  return pin && distanceBetween(pin, point) * scale <= Math.max(pin.size / 2, THUMB_RADIUS) ? pin : undefined;
 }
 
 function findNearestPin(pins: PlacedPin[], point: Point): PlacedPin | undefined {

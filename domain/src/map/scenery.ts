@@ -10,14 +10,14 @@ type Surface = GroundArea["kind"] | "grounds" | "outside";
 /** Each planting spot draws one entry of its surface's list; null leaves it bare. */
 const PLANTING: Partial<Record<Surface, (SceneryKind | null)[]>> = {
   woods: ["oak", "pine", "oak", "pine", "oak"],
-  grounds: ["oak", "oak", "pine", "oak", "bush", "tuft", null, null],
+  grounds: ["oak", "oak", "pine", "oak", "bush", "tuft", null, null, null, null, null, null],
   zone: ["oak", "oak", "bush", "bush", "tuft", null, null, null],
-  grass: ["tuft", "tuft", "acacia", null, null, null, null],
+  grass: ["tuft", "tuft", "bush", null, null, null, null],
   clearing: ["tuft", null, null, "rock", null],
   enclosure: ["tuft", "tuft", "rock", "bush", "acacia", null, null, null, null, null, null],
   sand: ["rock", "acacia", "tuft", null, null, null, null, null],
   water: ["wave", null, null],
-  outside: ["oak", "pine", null, null, null, null, null, null, null],
+  outside: ["oak", "pine", null, null, null, null, null, null, null, null, null, null],
 };
 
 /** In drawing units, so that scenery is as dense and as large at every zoom, as on an illustrated map. */
