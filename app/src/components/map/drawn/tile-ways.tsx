@@ -1,0 +1,34 @@
+import type { TileDrawing } from "@park/domain/map/ground-tiles";
+import { Path } from "react-native-svg";
+import type { MapPalette } from "@/constants/map-palette";
+
+interface TileWaysProps {
+  drawing: TileDrawing;
+  palette: MapPalette;
+}
+
+/** Roads, the safari drive, paths and steps: each a wide edge under a narrower surface, so that junctions merge. */
+export function TileWays({ drawing: { lines, unitsPerMeter }, palette }: TileWaysProps) {
+  // Wider than life from afar and narrower from close up, so they neither vanish nor swamp the map.
+  const pathWidth = 4.2 * unitsPerMeter ** 0.65;
+  const roadWidth = 1.5 * pathWidth;
+  const footways = lines.path + lines.steps;
+
+  return (
+    <>
+      <Path d={lines.road} stroke={palette.roadEdge} strokeWidth={roadWidth + 1.5} />
+      <Path d={lines.road} stroke={palette.road} strokeWidth={roadWidth} />
+      <Path d={lines.safari} stroke={palette.safariEdge} strokeWidth={roadWidth + 1.5} />
+      <Path d={lines.safari} stroke={palette.safari} strokeWidth={roadWidth} />
+      <Path
+        d={lines.safari}
+        stroke={palette.path}
+        strokeWidth={roadWidth / 7}
+        strokeDasharray={[roadWidth, roadWidth]}
+      />
+      <Path d={footways} stroke={palette.pathEdge} strokeWidth={pathWidth + 1.5} />
+      <Path d={footways} stroke={palette.path} strokeWidth={pathWidth} />
+      <Path d={lines.steps} stroke={palette.steps} strokeWidth={pathWidth} strokeDasharray="1 2" strokeLinecap="butt" />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Dispatch } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GAP, GUTTER, RADIUS, TOUCH_SIZE } from "@/constants/layout";
+import type { MapAction, MapState } from "@/hooks/map/map-state";
+import { useFloatingStyle } from "@/hooks/map/use-floating-style";
+import { Icon } from "../icon";
+import { IconButton } from "../icon-button";
+import { MutedText } from "../muted-text";
+import { Notice } from "../notice";
+import { Tappable } from "../tappable";
+import { FilterChips } from "./filter-chips";
+
+interface Props {
+  state: MapState;
+  isWalking: boolean;
+  isOutside: boolean;
+  dispatch: Dispatch<MapAction>;
+  onHeight: (height: number) => void;
+}
+
+/** Search and filters, which make way for the route during a walk. */
+export function MapTopBar({ state, isWalking, isOutside, dispatch, onHeight }: Props) {
+  const { t } = useTranslation();
+  const floating = useFloatingStyle();
+  const onlyIds = state.highlightedIds.length > 0 ? state.highlightedIds : undefined;
+  const openList = (purpose: "search" | "browse") => dispatch({ type: "openList", list: { purpose, onlyIds } });
+
+  return (
+    <View style={styles.bar} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+      {!isWalking && (
+        <>
+          <View style={[styles.box, floating]}>
+            <Tappable label={t("map.list.search")} onPress={() => openList("search")} style={styles.search}>
+              <Icon name="magnify" />
+              <MutedText variant="bodyLarge" numberOfLines={1} style={styles.prompt}>
+                {t("map.list.search")}
+              </MutedText>
+            </Tappable>
+            <IconButton icon="format-list-bulleted" label={t("map.list.open")} onPress={() => openList("browse")} />
+          </View>
+          {!state.list && <FilterChips filters={state.filters} dispatch={dispatch} />}
+        </>
+      )}
+      <View aria-live="polite" style={styles.banner}>
+        {isOutside && <Notice icon="map-marker-off-outline" tone="accent" text={t("map.outside")} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It comes before the map for a screen reader, and so must be lifted above it.
+  bar: {
+    position: "absolute",
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingTop: GAP.small,
+    paddingHorizontal: GUTTER,
+    gap: 2,
+    pointerEvents: "box-none",
+  },
+  box: { flexDirection: "row", alignItems: "center", borderRadius: RADIUS },
+  search: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP.small,
+    paddingLeft: GAP.medium,
+  },
+  prompt: { flex: 1 },
+  banner: { pointerEvents: "none" },
+});

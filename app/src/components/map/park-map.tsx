@@ -1,0 +1,124 @@
+import type { LatLng } from "@park/domain/geo/lat-lng";
+import type { Cover, Viewport } from "@park/domain/map/camera";
+import { createParkGround } from "@park/domain/map/park-ground";
+import { canPart, type PlacedPin } from "@park/domain/map/pin-layout";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { GAP, GUTTER, RADIUS } from "@/constants/layout";
+import { useParkContent } from "@/hooks/content/use-content";
+import { useMapCamera, type Shot } from "@/hooks/map/use-map-camera";
+import { useMapProvider } from "@/hooks/map/use-map-provider";
+import { useMapScene, type MapContent } from "@/hooks/map/use-map-scene";
+import { useColors } from "@/hooks/use-colors";
+import { MutedText } from "../muted-text";
+import { DrawnMapView } from "./drawn/drawn-map-view";
+import { GoogleMapView } from "./google/google-map-native-view";
+import { MapButton } from "./map-button";
+import type { MapViewProps } from "./map-view-props";
+
+interface Props {
+  content: MapContent;
+  shot: Shot | null;
+  cover?: Cover;
+  hasZoomButtons?: boolean;
+  /** More round buttons, beneath the zoom buttons. */
+  buttons?: ReactNode;
+  /** The visitor has moved the map, so `shot` should be let go. */
+  onMove?: () => void;
+  onPressPin?: (id: string) => void;
+  /** A cluster whose places are too close together for any zoom to part. */
+  onPressStack?: (ids: string[]) => void;
+  onPressGround?: (position: LatLng) => void;
+  onLongPress?: (position: LatLng) => void;
+}
+
+const UNCOVERED = { top: 0, bottom: 0 };
+
+/** The park's map, on Google Maps where that works and drawn from the park's own content everywhere else. */
+export function ParkMap(props: Props) {
+  const [viewport, setViewport] = useState<Viewport>();
+  // A hidden screen measures nothing, and should come back as it was.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.height > 0 && setViewport(layout);
+
+  return (
+    <View testID="park-map" style={styles.map} onLayout={measure}>
+      {viewport && <MeasuredMap {...props} viewport={viewport} />}
+    </View>
+  );
+}
+
+function MeasuredMap({
+  content,
+  shot,
+  cover = UNCOVERED,
+  viewport,
+  hasZoomButtons,
+  buttons,
+  ...on
+}: Props & { viewport: Viewport }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { parkInfo, mapPoints } = useParkContent();
+  const ground = createParkGround(parkInfo, mapPoints);
+  const { usesGoogle, onGoogleFail } = useMapProvider();
+  const { view, camera, limits, report, zoomBy, zoomInto } = useMapCamera(ground, content.pins, viewport, cover, shot);
+  const scene = useMapScene(ground, content, camera, viewport);
+
+  function zoom(factor: number) {
+    on.onMove?.();
+    zoomBy(factor);
+  }
+
+  function pressPin(pin: PlacedPin) {
+    const members = [pin, ...pin.others];
+    if (members.length === 1) return on.onPressPin?.(pin.id);
+    if (!canPart(members, limits.maxScale)) return on.onPressStack?.(members.map(({ id }) => id));
+    on.onMove?.();
+    zoomInto(members);
+  }
+
+  const viewProps: Omit<MapViewProps, "ref"> = {
+    ground,
+    scene,
+    viewport,
+    cover,
+    camera,
+    limits,
+    onCameraChange: report,
+    onGesture: () => on.onMove?.(),
+    onPressPin: pressPin,
+    onPressGround: (point) => on.onPressGround?.(ground.plane.toLatLng(point)),
+    onLongPress: (point) => on.onLongPress?.(ground.plane.toLatLng(point)),
+  };
+
+  return (
+    <>
+      {usesGoogle ? (
+        <GoogleMapView ref={view} {...viewProps} onFail={onGoogleFail} />
+      ) : (
+        <DrawnMapView ref={view} {...viewProps} />
+      )}
+      <View style={[styles.corner, { bottom: cover.bottom + GAP.tiny }]}>
+        <View style={styles.buttons}>
+          {hasZoomButtons && <MapButton icon="plus" label={t("map.zoomIn")} onPress={() => zoom(2)} />}
+          {hasZoomButtons && <MapButton icon="minus" label={t("map.zoomOut")} onPress={() => zoom(1 / 2)} />}
+          {buttons}
+        </View>
+        {parkInfo.attribution && (
+          <MutedText variant="bodySmall" style={[styles.credit, { backgroundColor: colors.surface }]}>
+            {parkInfo.attribution}
+          </MutedText>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: "hidden" },
+  // It leaves the left corner to Google's logo.
+  corner: { position: "absolute", left: 80, right: GAP.tiny, alignItems: "flex-end", pointerEvents: "box-none" },
+  buttons: { alignItems: "center", gap: GAP.small, margin: GUTTER - GAP.tiny, pointerEvents: "box-none" },
+  credit: { paddingHorizontal: GAP.tiny, borderRadius: RADIUS },
+});

@@ -1,0 +1,106 @@
+import { measureBeeline } from "@park/domain/geo/whereabouts";
+import { hasArrived, summarizeRoute } from "@park/domain/paths/follow-route";
+import { useAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { stepFreeAtom } from "@/atoms/walking-atoms";
+import { GAP, TOUCH_SIZE } from "@/constants/layout";
+import { useParkContent } from "@/hooks/content/use-content";
+import { isSpot, type Walk } from "@/hooks/map/use-walk";
+import { useColors } from "@/hooks/use-colors";
+import { useReportedSave } from "@/hooks/use-feedback";
+import { formatBeeline, formatWalk } from "@/utils/format-walk";
+import { Chip } from "../chip";
+import { Icon } from "../icon";
+import { MutedText } from "../muted-text";
+import { Tappable } from "../tappable";
+import { DirectionArrow } from "./direction-arrow";
+import type { FindingProps } from "./finding-props";
+import { SheetHeader } from "./sheet-header";
+import { SpotPicture } from "./spot-picture";
+
+const MOST_LANDMARKS = 3;
+
+export function WalkCard({ walk, network, dispatch }: Pick<FindingProps, "network" | "dispatch"> & { walk: Walk }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const reportSave = useReportedSave();
+  const [stepFree = false, setStepFree] = useAtom(stepFreeAtom);
+  const { from, destination, target, route } = walk;
+  const beeline = measureBeeline(from, target);
+  const isThere = route !== null && !isSpot(from) && hasArrived(route);
+  const startLabel = isSpot(from) ? t("map.walk.from", { name: from.name }) : t("map.walk.fromYou");
+
+  function headline(): string {
+    if (!route) return t(stepFree ? "map.walk.noStepFreeRoute" : "map.walk.noRoute");
+    return isThere ? t("map.walk.arrived") : formatWalk(route.meters);
+  }
+
+  return (
+    <>
+      <SheetHeader
+        title={destination.kind === "car" ? t("parking.card.back") : t("map.walk.to", { name: destination.name })}
+        leading={
+          route ? <SpotPicture spot={destination} size={52} /> : <DirectionArrow bearing={beeline.bearing} size={52} />
+        }
+        closeLabel={t("map.walk.end")}
+        onClose={() => dispatch({ type: "back" })}
+      >
+        <Text variant="titleLarge" aria-live="polite" style={{ color: route ? colors.primary : colors.error }}>
+          {headline()}
+        </Text>
+      </SheetHeader>
+      {!destination.place && destination.description !== "" && (
+        <Text variant="titleSmall">{destination.description}</Text>
+      )}
+      {target !== destination && (
+        <Text variant="bodyMedium">{t("map.walk.seenFrom", { name: destination.name, via: target.name })}</Text>
+      )}
+      {!route && <MutedText>{t("map.walk.beeline", { beeline: formatBeeline(beeline) })}</MutedText>}
+      <WalkInWords walk={walk} network={network} />
+      <View style={styles.options}>
+        <Tappable
+          label={startLabel}
+          onPress={() => dispatch({ type: "openList", list: { purpose: "start" } })}
+          style={styles.start}
+        >
+          <Text variant="labelLarge" numberOfLines={2} style={[styles.startLabel, { color: colors.primary }]}>
+            {startLabel}
+          </Text>
+          <Icon name="chevron-down" color={colors.primary} />
+        </Tappable>
+        <Chip
+          icon="wheelchair-accessibility"
+          label={t("map.walk.stepFree")}
+          selected={stepFree}
+          onPress={() => void reportSave(setStepFree(!stepFree))}
+        />
+      </View>
+    </>
+  );
+}
+
+function WalkInWords({ walk: { route, from, target }, network }: Pick<FindingProps, "network"> & { walk: Walk }) {
+  const { t } = useTranslation();
+  const { mapPoints } = useParkContent();
+  const summary = route && !hasArrived(route) && summarizeRoute(network, route, mapPoints);
+  if (!summary) return null;
+
+  const ends = [target.id, isSpot(from) && from.id];
+  const names = [...new Set(summary.passes.filter(({ id }) => !ends.includes(id)).map(({ name }) => name))];
+  const words = { direction: t(`map.compass.${summary.setOff}`), places: names.slice(0, MOST_LANDMARKS).join(", ") };
+
+  return (
+    <MutedText>
+      {t(names.length > 0 ? "map.walk.setOffPast" : "map.walk.setOff", words)}
+      {!route.stepFree && ` ${t("map.walk.hasSteps")}`}
+    </MutedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: "row", alignItems: "center", gap: GAP.small },
+  start: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center" },
+  startLabel: { flexShrink: 1 },
+});

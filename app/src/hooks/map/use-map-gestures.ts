@@ -1,0 +1,59 @@
+import type { Point } from "@park/domain/geo/plane";
+import type { Viewport } from "@park/domain/map/camera";
+import { Gesture, PointerType } from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
+import type { LiveCamera } from "./use-live-camera";
+
+interface MapGestureHandlers {
+  onMove: () => void;
+  onTap: (point: Point) => void;
+  onLongPress: (point: Point) => void;
+}
+
+/** A finger may wander this many dp and still be tapping. */
+const TAP_SLOP = 10;
+
+export function useMapGestures(
+  { pointAt, zoomedAt, jumpTo, glideTo, panBy, coast }: LiveCamera,
+  { width, height }: Viewport,
+  { onMove, onTap, onLongPress }: MapGestureHandlers,
+) {
+  "use memo";
+  const fromMiddle = (x: number, y: number): Point => {
+    "worklet";
+    return { x: x - width / 2, y: y - height / 2 };
+  };
+
+  const pan = Gesture.Pan()
+    .minDistance(TAP_SLOP)
+    .averageTouches(true)
+    .onStart(() => scheduleOnRN(onMove))
+    .onChange(({ changeX, changeY }) => panBy(changeX, changeY))
+    .onEnd(({ velocityX, velocityY }) => coast(velocityX, velocityY));
+
+  const pinch = Gesture.Pinch()
+    .onStart(() => scheduleOnRN(onMove))
+    .onChange(({ focalX, focalY, scaleChange }) => jumpTo(zoomedAt(fromMiddle(focalX, focalY), scaleChange)));
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDelay(220)
+    .maxDistance(3 * TAP_SLOP)
+    .onStart(({ x, y }) => {
+      scheduleOnRN(onMove);
+      glideTo(zoomedAt(fromMiddle(x, y), 2));
+    });
+
+  const tap = Gesture.Tap()
+    .maxDistance(TAP_SLOP)
+    .onStart(({ x, y, pointerType }) => {
+      // In a browser, Enter on a focused pin also arrives as a tap, somewhere else.
+      if (pointerType !== PointerType.KEY) scheduleOnRN(onTap, pointAt(fromMiddle(x, y)));
+    });
+
+  const longPress = Gesture.LongPress()
+    .maxDistance(TAP_SLOP)
+    .onStart(({ x, y }) => scheduleOnRN(onLongPress, pointAt(fromMiddle(x, y))));
+
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, Gesture.Exclusive(doubleTap, tap));
+}

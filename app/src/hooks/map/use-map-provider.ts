@@ -1,0 +1,22 @@
+import { useAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { googleMapsFailedAtom } from "@/atoms/map-atoms";
+import { hasGoogleMapsKey } from "@/services/google-maps";
+import { useSnackbar } from "../use-feedback";
+import { useOnline } from "../use-online";
+
+/** Google Maps needs a key and a signal. Only its failing despite both is news to the visitor. */
+export function useMapProvider() {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const isOnline = useOnline();
+  const [hasFailed, setHasFailed] = useAtom(googleMapsFailedAtom);
+
+  return {
+    usesGoogle: hasGoogleMapsKey() && isOnline && !hasFailed,
+    onGoogleFail: () => {
+      setHasFailed(true);
+      showSnackbar(t("map.googleFailed"));
+    },
+  };
+}
