@@ -1,0 +1,55 @@
+import type { LatLng } from "@park/domain/geo/lat-lng";
+import { measureBeeline } from "@park/domain/geo/whereabouts";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { useHeading } from "@/hooks/map/use-heading";
+import type { LiveFix } from "@/hooks/map/use-live-fix";
+import { formatBeeline } from "@/utils/format-walk";
+import { Button } from "../button";
+import { Card } from "../card";
+import { IconTile } from "../icon-tile";
+import { DirectionArrow } from "../map/direction-arrow";
+import { MutedText } from "../muted-text";
+
+const BESIDE_CAR_METERS = 10;
+
+/** Distance and direction from the phone's sensors alone, so it needs neither a signal nor the park's map. */
+export function CarBearing({ spot, live: { fix, isLocating, requestFix } }: { spot: LatLng; live: LiveFix }) {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (!fix) {
+    const locate = async () => setHasFailed((await requestFix()).status !== "found");
+    return (
+      <Card style={styles.row}>
+        <MutedText aria-live="polite" style={styles.words}>
+          {t(hasFailed ? "parking.noPosition" : "parking.howFar")}
+        </MutedText>
+        <Button kind="text" icon="crosshairs" label={t("map.myLocation")} busy={isLocating} onPress={locate} />
+      </Card>
+    );
+  }
+
+  const beeline = measureBeeline(fix, spot);
+  const isThere = beeline.meters < BESIDE_CAR_METERS;
+  return (
+    <Card style={styles.row}>
+      {isThere ? <IconTile icon="car" size={44} /> : <CompassArrow bearing={beeline.bearing} />}
+      <Text variant="titleMedium" style={styles.words}>
+        {isThere ? t("parking.nextToCar") : t("parking.away", { beeline: formatBeeline(beeline) })}
+      </Text>
+    </Card>
+  );
+}
+
+/** With a compass it points at the car itself, whichever way the phone is turned. */
+function CompassArrow({ bearing }: { bearing: number }) {
+  return <DirectionArrow bearing={bearing - (useHeading() ?? 0)} size={44} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  words: { flex: 1 },
+});

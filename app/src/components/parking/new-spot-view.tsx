@@ -1,0 +1,64 @@
+import { useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { MAX_PARKING_NOTE_LENGTH } from "@/atoms/parking-atoms";
+import type { LiveFix } from "@/hooks/map/use-live-fix";
+import { useNewSpot } from "@/hooks/parking/use-new-spot";
+import { Button } from "../button";
+import { Card } from "../card";
+import { FormField } from "../form-field";
+import { Notice } from "../notice";
+import { Screen } from "../screen";
+import { DropPinView } from "./drop-pin-view";
+import { ParkingPhotoField } from "./parking-photo";
+
+interface Props {
+  live: LiveFix;
+  /** There is a saved spot to go back to. */
+  canCancel: boolean;
+  onDone: () => void;
+}
+
+export function NewSpotView({ live, canCancel, onDone }: Props) {
+  const { t } = useTranslation();
+  const {
+    form: { control },
+    dropReason,
+    ...draft
+  } = useNewSpot(live, onDone);
+  const { length } = useWatch({ control, name: "note" });
+  const { isSubmitting } = useFormState({ control });
+
+  if (dropReason)
+    return <DropPinView reason={dropReason} fix={live.fix} onSave={draft.saveAt} onCancel={draft.stopDropping} />;
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            icon="map-marker-check"
+            label={t(live.isLocating ? "parking.locating" : "parking.saveHere")}
+            busy={isSubmitting}
+            onPress={draft.saveHere}
+          />
+          <Button kind="text" label={t("parking.dropInstead")} disabled={isSubmitting} onPress={draft.startDropping} />
+        </>
+      }
+    >
+      <Notice icon="car" text={t("parking.intro")} />
+      <Card>
+        <FormField
+          control={control}
+          name="note"
+          label={t("parking.note")}
+          placeholder={t("parking.noteExample")}
+          hint={t("parking.noteLength", { length, limit: MAX_PARKING_NOTE_LENGTH })}
+          maxLength={MAX_PARKING_NOTE_LENGTH}
+          enterKeyHint="done"
+        />
+        <ParkingPhotoField uri={draft.pickedPhotoUri} onChange={draft.setPickedPhotoUri} />
+      </Card>
+      {canCancel && <Button kind="text" label={t("parking.keepSpot")} onPress={onDone} />}
+    </Screen>
+  );
+}
