@@ -26,6 +26,8 @@ export function haveChoicesChanged(itinerary: Itinerary, choices: DayChoices): b
   const { options, earlier, stops, leftOut } = itinerary;
   const wanted = listWanted({ ...choices, options });
   const considered = [...listCovered([...earlier, ...stops]), ...leftOut.map(({ want }) => want.id)];
-  const toCome = listCovered(stops.filter(({ status }) => status === "pending"));
+  // A star that the park has cancelled is no longer wanted either, but that was not the visitor's doing.
+  const upset = findScheduleChanges(itinerary, choices.park).map(({ stop }) => stop);
+  const toCome = listCovered(stops.filter((stop) => stop.status === "pending" && !upset.includes(stop)));
   return wanted.some((id) => !considered.includes(id)) || toCome.some((id) => !wanted.includes(id));
 }

@@ -6,7 +6,6 @@ import type { Itinerary, Stop } from "./itinerary-schema";
 import { listWanted } from "./list-goals";
 import { isTimed, toTimeline } from "./timeline";
 
-export const EXTRA_TIME_MINUTES = 10;
 /** This close to a show that is running, the visitor is taken to be watching it. */
 const AUDIENCE_METERS = 75;
 
@@ -31,6 +30,13 @@ export function setStopStatus(itinerary: Itinerary, id: string, status: Stop["st
 
 export function setExtraMinutes(itinerary: Itinerary, id: string, extraMinutes: number): Itinerary {
   return { ...itinerary, stops: itinerary.stops.map((stop) => (stop.id === id ? { ...stop, extraMinutes } : stop)) };
+}
+
+/** The stops whose time has passed, for a visitor who has ticked none of them off. */
+export function listUntickedPast(itinerary: Itinerary, now: number): Stop[] {
+  const { stops } = toTimeline(itinerary);
+  if (stops.some(({ stop }) => stop.status === "done")) return [];
+  return stops.filter(({ ends }) => ends <= now).map(({ stop }) => stop);
 }
 
 /** With no position from the phone, the visitor is taken to be at the last stop that they ticked off. */

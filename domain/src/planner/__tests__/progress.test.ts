@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { at } from "../../paths/__tests__/path-fixtures";
 import { toMinutesOfDay } from "../../time/park-time";
 import { findScheduleChanges, haveChoicesChanged } from "../changes";
-import { measureProgress, setExtraMinutes, setStopStatus } from "../progress";
+import { listUntickedPast, measureProgress, setExtraMinutes, setStopStatus } from "../progress";
 import { findNextStop, toTimeline } from "../timeline";
 import { describeLeftOut, describeStops, PARK, plan, request, wishes, withItem } from "./day-fixtures";
 
@@ -47,6 +47,12 @@ describe("during the day", () => {
 });
 
 describe("a replan", () => {
+  it("has past stops to ask about only if the visitor has ticked none off", () => {
+    const noon = toMinutesOfDay("12:00");
+    expect(listUntickedPast(planned, noon).map(({ id }) => id)).toEqual(["place:lions", "birds-am"]);
+    expect(listUntickedPast(setStopStatus(planned, "place:lions", "done"), noon)).toEqual([]);
+  });
+
   it("starts from the time and place now, and repeats nothing done or skipped", () => {
     const progressed = setStopStatus(setStopStatus(planned, "place:lions", "done"), "birds-am", "skipped");
     const itinerary = replan(progressed, "13:00", at(650, 325));
@@ -107,4 +113,11 @@ it("notices stars and wishes that were added or removed after planning", () => {
   expect(haveChoicesChanged(planned, day)).toBe(false);
   expect(haveChoicesChanged(planned, { ...day, stars: ["parade"] })).toBe(true);
   expect(haveChoicesChanged(planned, { ...day, wishes: wishes("species:lion") })).toBe(true);
+});
+
+it("does not take a star that the park cancelled for one that the visitor removed", () => {
+  const starred = request({ stars: ["lion-talk"] });
+  expect(haveChoicesChanged(plan(starred), { ...starred, park: withItem("lion-talk", { cancelled: true }) })).toBe(
+    false,
+  );
 });
