@@ -22,8 +22,8 @@ interface Props {
   shot: Shot | null;
   cover?: Cover;
   hasZoomButtons?: boolean;
-  /** More round buttons, beneath the zoom buttons. */
-  buttons?: ReactNode;
+  /** Goes in the corner, beneath the zoom buttons. */
+  button?: ReactNode;
   /** The visitor has moved the map, so `shot` should be let go. */
   onMove?: () => void;
   onPressPin?: (id: string) => void;
@@ -54,7 +54,7 @@ function MeasuredMap({
   cover = UNCOVERED,
   viewport,
   hasZoomButtons,
-  buttons,
+  button,
   ...on
 }: Props & { viewport: Viewport }) {
   const { t } = useTranslation();
@@ -103,7 +103,7 @@ function MeasuredMap({
         <View style={styles.buttons}>
           {hasZoomButtons && <MapButton icon="plus" label={t("map.zoomIn")} onPress={() => zoom(2)} />}
           {hasZoomButtons && <MapButton icon="minus" label={t("map.zoomOut")} onPress={() => zoom(1 / 2)} />}
-          {buttons}
+          {button}
         </View>
         {parkInfo.attribution && (
           <MutedText variant="bodySmall" style={[styles.credit, { backgroundColor: colors.surface }]}>
