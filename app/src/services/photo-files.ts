@@ -5,9 +5,9 @@ function locate(name: string): File {
   return new File(new Directory(Paths.document, "photos"), name);
 }
 
-/** Keeps a temporary file or some bytes under `name`, which is what a record should store. Rejects on a full disk. */
-export async function savePhotoFile(name: string, source: string | Uint8Array<ArrayBuffer>): Promise<void> {
-  const bytes = typeof source === "string" ? await new File(source).bytes() : source;
+/** Keeps a temporary file under `name`, which is what a record should store. Rejects on a full disk. */
+export async function savePhotoFile(name: string, uri: string): Promise<void> {
+  const bytes = await new File(uri).bytes();
   const file = locate(name);
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);

@@ -11,15 +11,15 @@ function forgetObjectUrl(name: string): void {
   objectUrls.delete(name);
 }
 
-export async function savePhotoFile(name: string, source: string | Uint8Array<ArrayBuffer>): Promise<void> {
+export async function savePhotoFile(name: string, uri: string): Promise<void> {
   // Stored as bytes: Safari's private windows refuse a Blob.
-  const bytes = typeof source === "string" ? await (await fetch(source)).arrayBuffer() : source;
+  const bytes = await (await fetch(uri)).arrayBuffer();
   await set(name, bytes, store);
   forgetObjectUrl(name);
 }
 
 export async function resolvePhotoFile(name: string): Promise<string | null> {
-  const bytes = await get<BufferSource>(name, store);
+  const bytes = await get<ArrayBuffer>(name, store);
   if (!bytes) return null;
   const url = objectUrls.get(name) ?? URL.createObjectURL(new Blob([bytes], { type: "image/jpeg" }));
   objectUrls.set(name, url);

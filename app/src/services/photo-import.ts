@@ -7,13 +7,19 @@ export interface Photo extends Size {
   uri: string;
 }
 
+export interface ImportOptions {
+  format?: "jpeg" | "png";
+  longEdge?: number;
+}
+
 /** Decoding applies the EXIF orientation, and encoding afresh drops the rest. Rejects if `uri` is not a picture. */
-export async function importPhoto(uri: string, format: "jpeg" | "png"): Promise<Photo> {
+export async function importPhoto(uri: string, options: ImportOptions = {}): Promise<Photo> {
+  const { format = "jpeg", longEdge = PHOTO_LONG_EDGE } = options;
   const context = ImageManipulator.manipulate(uri);
   try {
     // Measured once upright: the size that a picker or camera reports may be the sensor's, lying on its side.
     const upright = await context.renderAsync();
-    const size = limitLongEdge(upright, PHOTO_LONG_EDGE);
+    const size = limitLongEdge(upright, longEdge);
     upright.release();
 
     const resized = await context.resize(size).renderAsync();

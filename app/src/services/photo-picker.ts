@@ -26,7 +26,7 @@ export async function pickPhoto(source: PhotoSource): Promise<PickResult> {
     const [asset] = (await open({ mediaTypes: "images" })).assets ?? [];
     if (!asset) return { status: "cancelled" };
     const format = MAY_BE_TRANSPARENT.test(asset.mimeType ?? "") ? "png" : "jpeg";
-    return { status: "picked", photo: await importPhoto(asset.uri, format) };
+    return { status: "picked", photo: await importPhoto(asset.uri, { format }) };
   } catch {
     return { status: "unreadable" };
   }

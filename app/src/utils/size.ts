@@ -13,3 +13,10 @@ export function withLongEdge({ width, height }: Size, longEdge: number): Size {
 export function limitLongEdge(size: Size, limit: number): Size {
   return withLongEdge(size, Math.min(limit, Math.max(size.width, size.height)));
 }
+
+/** The largest size of this shape that fits inside `room`. */
+export function fitInside(shape: Size, room: Size): Size {
+  "worklet";
+  const scale = Math.min(room.width / shape.width, room.height / shape.height);
+  return { width: shape.width * scale, height: shape.height * scale };
+}

@@ -1,0 +1,52 @@
+import { textArt, type TextArt } from "./scene";
+
+export const MAX_CAPTION_LENGTH = 60;
+const LINE_LENGTH = 20;
+
+export const CAPTION_STYLE_IDS = ["white", "forest", "mango", "flamingo", "night"] as const;
+type CaptionStyle = (typeof CAPTION_STYLE_IDS)[number];
+
+export const CAPTION_STYLES: Record<CaptionStyle, { color: string; background: string }> = {
+  white: { color: "#171D18", background: "#FFFFFF" },
+  forest: { color: "#FFF6E3", background: "#1D5138" },
+  mango: { color: "#171D18", background: "#F5A03C" },
+  flamingo: { color: "#171D18", background: "#F7A8B0" },
+  night: { color: "#FFFFFF", background: "#171D18" },
+};
+
+export interface Caption {
+  text: string;
+  style: CaptionStyle;
+}
+
+/** Breaks between words into lines of about equal length. A long word is left whole, and the label shrinks to it. */
+export function wrapWords(text: string, lineLength: number): string[] {
+  const words = text.split(/\s+/).filter(Boolean);
+  const length = words.join(" ").length;
+  const evenLength = length / Math.ceil(length / lineLength);
+  const lines: string[] = [];
+  for (const word of words) {
+    const line = lines.at(-1);
+    if (line !== undefined && line.length + 1 + word.length / 2 < evenLength)
+      lines[lines.length - 1] = `${line} ${word}`;
+    else lines.push(word);
+  }
+  return lines;
+}
+
+export function captionArt({ text, style }: Caption): TextArt {
+  const lines = wrapWords(text, LINE_LENGTH).map((line) => ({ text: line, scale: 1 }));
+  return textArt({ lines, ...CAPTION_STYLES[style] });
+}
+
+/** The caption that made this art, for editing it. */
+export function readCaption({ lines, background }: TextArt): Caption | undefined {
+  const style = CAPTION_STYLE_IDS.find((id) => CAPTION_STYLES[id].background === background);
+  return style && { text: lines.map((line) => line.text).join(" "), style };
+}
+
+/** A phone that has never synced does not know the park's name, and stamps the date alone. */
+export function stampArt(parkName: string | undefined, date: string): TextArt {
+  const name = wrapWords(parkName ?? "", LINE_LENGTH).map((text) => ({ text, scale: 0.8 }));
+  return textArt({ lines: [...name, { text: date, scale: 0.56 }], color: "#1D5138", background: "#FFF6E3" });
+}
