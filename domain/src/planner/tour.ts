@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- the loops bound every index, and run millions of times */
+
 /** A chance to call somewhere. Times are whole numbers in any one unit. */
 export interface Visit {
   /** Its row and column in the table of travel times. */

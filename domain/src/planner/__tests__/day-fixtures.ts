@@ -11,7 +11,7 @@ import { toTimeline } from "../timeline";
 export const DATE = "2027-03-10";
 
 /** A square loop of 650 m a side, ten minutes at a steady pace, with steps up to a lookout from one corner. */
-const PATHS = [path([0, 0], [650, 0], [650, 650], [0, 650], [0, 0]), steps([650, 0], [950, 0])];
+export const PATHS = [path([0, 0], [650, 0], [650, 650], [0, 650], [0, 0]), steps([650, 0], [950, 0])];
 
 const place = (id: string, category: string, x: number, y: number, more = {}) => ({
   id,

@@ -1,0 +1,87 @@
+import type { ScheduleChange } from "@park/domain/planner/changes";
+import type { Stop } from "@park/domain/planner/itinerary-schema";
+import { isTimed, stayMinutes, type TimedStop } from "@park/domain/planner/timeline";
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GAP } from "@/constants/layout";
+import { useStopActions } from "@/hooks/itinerary/use-stop-actions";
+import { useStopLook } from "@/hooks/itinerary/use-stop-look";
+import { useColors } from "@/hooks/use-colors";
+import { formatMinutes } from "@/utils/format-itinerary";
+import { IconButton } from "../icon-button";
+import { Thumbnail } from "../park-image";
+import { RowCard } from "../row-card";
+import { Tag } from "../tag";
+import { StopDialog } from "./stop-dialog";
+import { TimelineMarker, TimelineRow } from "./timeline-row";
+
+interface Props {
+  date: ParkDate;
+  stop: Stop;
+  /** Absent for a stop from before the last replan. */
+  timing?: TimedStop;
+  isNext?: boolean;
+  change?: ScheduleChange["kind"];
+}
+
+export function StopRow({ date, stop, timing, isNext, change }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { title, subtitle, icon, imageUrl } = useStopLook(stop);
+  const { setStatus } = useStopActions(date, stop);
+  const [open, setOpen] = useState(false);
+  const done = stop.status === "done";
+  const lateMinutes = done ? 0 : (timing?.lateMinutes ?? 0);
+
+  const tick = (
+    <IconButton
+      role="checkbox"
+      aria-checked={done}
+      label={t("itinerary.timeline.tick", { title })}
+      icon={done ? "check-circle" : "checkbox-blank-circle-outline"}
+      color={done ? colors.primary : colors.outline}
+      onPress={() => setStatus(done ? "pending" : "done")}
+    />
+  );
+
+  return (
+    <TimelineRow
+      marker={<TimelineMarker content={done || !timing ? "check" : timing.number} quiet={done} />}
+      time={timing?.begins}
+    >
+      <View style={styles.card}>
+        <RowCard
+          title={title}
+          details={[subtitle]}
+          leading={<Thumbnail url={imageUrl} icon={icon} size={52} />}
+          trailing={tick}
+          onPress={() => setOpen(true)}
+        >
+          <View style={styles.tags}>
+            {isNext && !change && <Tag tone="primary" label={t("itinerary.timeline.next")} />}
+            <Tag tone={isTimed(stop) ? "accent" : "neutral"} icon={icon} label={formatMinutes(stayMinutes(stop))} />
+            {change && (
+              <Tag tone="error" label={t(`itinerary.timeline.${change === "cancelled" ? change : "moved"}`)} />
+            )}
+            {lateMinutes > 0 && (
+              <Tag
+                tone="error"
+                label={t(`itinerary.timeline.${isTimed(stop) ? "late" : "pastClosing"}`, {
+                  time: formatMinutes(lateMinutes),
+                })}
+              />
+            )}
+          </View>
+        </RowCard>
+      </View>
+      {open && <StopDialog date={date} stop={stop} timing={timing} onDismiss={() => setOpen(false)} />}
+    </TimelineRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 2 },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: GAP.tiny, marginTop: 2 },
+});

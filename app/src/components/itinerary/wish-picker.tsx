@@ -1,0 +1,83 @@
+import type { DayChoices } from "@park/domain/planner/day-request";
+import type { Wish } from "@park/domain/planner/itinerary-schema";
+import { findWishSubject, wishKey } from "@park/domain/planner/wishes";
+import { createSearchMatcher, foldForSearch } from "@park/domain/text/search-text";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GAP } from "@/constants/layout";
+import { useWishes } from "@/hooks/itinerary/use-wishes";
+import { Chip, ChipRow } from "../chip";
+import { MutedText } from "../muted-text";
+import { SearchBox } from "../search-box";
+import { Section } from "../section";
+import { WishTile } from "./wish-tile";
+
+const SHELVES = ["chosen", "species", "show", "attraction"] as const;
+type Shelf = (typeof SHELVES)[number];
+
+export function WishPicker({ choices: { park, wishes } }: { choices: DayChoices }) {
+  const { t } = useTranslation();
+  const { isWanted, toggle } = useWishes();
+  const [shelf, setShelf] = useState<Shelf>(wishes.length > 0 ? "chosen" : "species");
+  const [query, setQuery] = useState("");
+
+  const wishesOf = (kind: Wish["kind"], rows: { id: string }[]) => rows.map(({ id }) => ({ kind, id }));
+  const shelves: Record<Shelf, Wish[]> = {
+    chosen: wishes,
+    species: wishesOf("species", park.species),
+    show: wishesOf("show", park.shows),
+    attraction: wishesOf("attraction", park.attractions),
+  };
+  const matches = createSearchMatcher(query);
+  const tiles = (query ? [...shelves.species, ...shelves.show, ...shelves.attraction] : shelves[shelf])
+    .flatMap((wish) => {
+      const subject = findWishSubject(park, wish);
+      return subject && matches(foldForSearch(subject.name)) ? { wish, subject } : [];
+    })
+    .sort((a, b) => a.subject.name.localeCompare(b.subject.name));
+
+  function openShelf(next: Shelf) {
+    setQuery("");
+    setShelf(next);
+  }
+
+  return (
+    <Section title={t("itinerary.wantToSee")}>
+      <SearchBox label={t("itinerary.form.search")} value={query} onChangeText={setQuery} />
+      <ChipRow>
+        {SHELVES.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`itinerary.form.shelves.${name}`, { count: wishes.length })}
+            selected={!query && name === shelf}
+            onPress={() => openShelf(name)}
+          />
+        ))}
+      </ChipRow>
+      {tiles.length === 0 && (
+        <MutedText>
+          {t(!query && shelf === "chosen" ? "itinerary.form.noneChosen" : "itinerary.form.noMatch")}
+        </MutedText>
+      )}
+      <View style={styles.grid}>
+        {tiles.map(({ wish, subject }) => (
+          <View key={wishKey(wish)} style={styles.cell}>
+            <WishTile
+              name={subject.name}
+              imageUrl={subject.imageUrl}
+              wanted={isWanted(wish)}
+              onPress={() => toggle(wish)}
+            />
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -GAP.tiny },
+  cell: { width: "33.33%", padding: GAP.tiny },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP, RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
+import { Icon } from "../icon";
+import { ParkImage } from "../park-image";
+import { Tappable } from "../tappable";
+
+interface Props {
+  name: string;
+  imageUrl: string | undefined;
+  wanted: boolean;
+  onPress: () => void;
+}
+
+export function WishTile({ name, imageUrl, wanted, onPress }: Props) {
+  const colors = useColors();
+  const fill = wanted ? colors.tertiary : colors.surface;
+
+  return (
+    <Tappable
+      role="checkbox"
+      label={name}
+      aria-checked={wanted}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.surface, borderColor: fill }]}
+    >
+      <ParkImage url={imageUrl} style={styles.picture} />
+      <View style={[styles.heart, { backgroundColor: fill }]}>
+        <Icon name={wanted ? "heart" : "heart-outline"} size={16} color={wanted ? colors.onTertiary : undefined} />
+      </View>
+      <Text variant="labelMedium" style={styles.name}>
+        {name}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, borderRadius: RADIUS + 2, borderWidth: 2 },
+  picture: { aspectRatio: 4 / 3 },
+  heart: {
+    position: "absolute",
+    top: GAP.tiny,
+    right: GAP.tiny,
+    width: 26,
+    height: 26,
+    borderRadius: 13,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  name: { padding: 6 },
+});

@@ -1,0 +1,32 @@
+import { findById } from "@park/domain/content/content-lookup";
+import type { Stop } from "@park/domain/planner/itinerary-schema";
+import { foldForSearch } from "@park/domain/text/search-text";
+import type { IconName } from "@/components/icon";
+import { stopTitle } from "@/utils/format-itinerary";
+import { useParkContent } from "../content/use-content";
+
+const ICONS: Record<Stop["kind"], IconName> = {
+  starred: "star",
+  meeting: "account-multiple",
+  show: "drama-masks",
+  animal: "paw",
+  attraction: "ferris-wheel",
+  place: "map-marker",
+  lunch: "silverware-fork-knife",
+};
+
+export function useStopLook(stop: Stop) {
+  const { mapPoints, schedule, shows } = useParkContent();
+  const place = findById(mapPoints, stop.placeId);
+  const show = findById(shows, findById(schedule, stop.id)?.showId);
+  const title = stopTitle(stop);
+  const names = new Set([...stop.covers.map(({ name }) => name), place?.name]);
+
+  return {
+    title,
+    icon: ICONS[stop.kind],
+    imageUrl: show?.imageUrl ?? place?.imageUrl,
+    /** What is seen there, or where it is: whatever the title leaves unsaid. */
+    subtitle: [...names].filter((name) => name && !foldForSearch(title).includes(foldForSearch(name))).join(", "),
+  };
+}
