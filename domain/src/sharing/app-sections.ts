@@ -24,3 +24,8 @@ export const APP_SECTIONS = [
   "subscribe",
   "tickets",
 ];
+
+export function isAppPath(path: string): boolean {
+  const [, section = ""] = path.split(/[/?#]/);
+  return section === "" || APP_SECTIONS.includes(section);
+}

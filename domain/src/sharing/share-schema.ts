@@ -15,7 +15,7 @@ const planShareSchema = z.object({
 });
 export type PlanShare = z.infer<typeof planShareSchema>;
 
-const meetingShareSchema = latLngSchema.extend({
+export const meetingShareSchema = latLngSchema.extend({
   kind: z.literal("meeting"),
   /** Absent for a dropped pin. */
   mapPointId: label.optional(),
@@ -34,7 +34,7 @@ const parkingShareSchema = latLngSchema.extend({
 export type ParkingShare = z.infer<typeof parkingShareSchema>;
 
 /** Has no field for the order's id, which is the order's secret, nor for the buyer. */
-const ticketShareSchema = z.object({
+export const ticketShareSchema = z.object({
   kind: z.literal("ticket"),
   orderNumber: label,
   visitDate: parkDateSchema,

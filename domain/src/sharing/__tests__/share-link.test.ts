@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { isAppPath } from "../app-sections";
 import { findAppPath, readSharePath, sharePath } from "../share-link";
 
 const PREFIXES = ["https://park.example/", "park://"];
@@ -30,4 +31,8 @@ describe("a friend's link", () => {
       expect(findAppPath(text, PREFIXES)).toBeUndefined();
     },
   );
+
+  it("does not take the server's other addresses for screens", () => {
+    expect(["/", "/map?place=a", "/animals/lion", "/orders/1", "/mapping"].filter(isAppPath)).toHaveLength(3);
+  });
 });
