@@ -1,0 +1,29 @@
+import * as Linking from "expo-linking";
+import { watchIncomingLinks } from "../incoming-links";
+
+jest.mock("expo-linking", () => ({
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+
+const LINK = "https://park.example/shared#v1.body.checksum";
+
+it("reads the fragment of the link that started the app, and clears it", () => {
+  const inspect = jest.fn();
+  Linking.getLinkingURL.mockReturnValue(LINK);
+
+  expect(watchIncomingLinks(inspect).getInitialURL()).toBe("https://park.example/shared");
+  expect(inspect).toHaveBeenCalledWith(LINK);
+  expect(Linking.clearInitialURL).toHaveBeenCalled();
+});
+
+it("does the same for a link that arrives while the app is open", () => {
+  const [inspect, open] = [jest.fn(), jest.fn()];
+  Linking.addEventListener.mockImplementation((_event, listener) => listener({ url: LINK }));
+
+  watchIncomingLinks(inspect).subscribe(open);
+
+  expect(inspect).toHaveBeenCalledWith(LINK);
+  expect(open).toHaveBeenCalledWith("https://park.example/shared");
+});

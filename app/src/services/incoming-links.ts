@@ -1,0 +1,25 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
+
+/** Shows each link that opens the app to `inspect`, and then hands it to the navigator without its fragment. */
+export function watchIncomingLinks(
+  inspect: (url: string) => void,
+): Pick<LinkingOptions<object>, "getInitialURL" | "subscribe"> {
+  function take(url: string): string {
+    // The system would otherwise offer the same link again when the app's screen is next created.
+    clearInitialURL();
+    inspect(url);
+    return url.replace(/#.*/s, "");
+  }
+
+  return {
+    getInitialURL() {
+      const url = getLinkingURL();
+      return url && take(url);
+    },
+    subscribe(open) {
+      const subscription = addEventListener("url", ({ url }) => open(take(url)));
+      return () => subscription.remove();
+    },
+  };
+}
