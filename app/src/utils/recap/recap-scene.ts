@@ -18,7 +18,7 @@ export interface RecapCard<Picture> {
 
 type MeasuredPicture = Size & { uri: string };
 
-export const RECAP_LIMITS = { animals: 9, photos: 3 };
+export const RECAP_LIMITS = { animals: 9, photos: 3, shows: 3 };
 
 const COLORS = { paper: "#1D5138", text: "#FFF6E3", accent: "#F5A03C", label: "#123524E6" };
 const WIDTH = 1080;

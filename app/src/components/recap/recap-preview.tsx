@@ -1,0 +1,66 @@
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SAFARI_HAT } from "@/constants/booth-art";
+import { GAP, GUTTER } from "@/constants/layout";
+import { usePictureOutlets } from "@/hooks/booth/use-picture-outlets";
+import { useStudio } from "@/hooks/booth/use-studio";
+import { useShare } from "@/hooks/sharing/use-share";
+import { resolvePhotoFile } from "@/services/photo-files";
+import type { RecapCard, RecapShape } from "@/utils/recap/recap-scene";
+import { Button } from "../button";
+import { ErrorView } from "../error-view";
+import { LoadingView } from "../loading-view";
+
+interface Props {
+  /** Its photos are stored names. */
+  card: RecapCard<string>;
+  shape: RecapShape;
+}
+
+/** Shows the very file that is saved or shared. */
+export function RecapPreview({ card, shape }: Props) {
+  const { t } = useTranslation();
+  const share = useShare();
+  const { sendToGallery } = usePictureOutlets();
+  const drawing = useStudio({ card, shape }, async ({ drawRecap }) => {
+    const photos = await Promise.all(card.photos.map(resolvePhotoFile));
+    return drawRecap({ ...card, photos: photos.filter((uri) => uri !== null) }, shape, SAFARI_HAT);
+  });
+
+  if (drawing.isError) return <ErrorView message={t("recap.failed")} onRetry={() => void drawing.refetch()} />;
+  const uri = drawing.data;
+  if (!uri) return <LoadingView />;
+
+  const file = { uri, name: "my-day.jpg", mimeType: "image/jpeg" };
+  const text = t("recap.shareText", { park: card.parkName, tally: card.tally });
+  // Story apps drop any text that comes with a picture, and the link is printed on the card.
+  const send = () => (shape === "story" ? share.file(file) : share.fileWithLink(file, { text, path: "/" }));
+
+  return (
+    <>
+      <Image
+        source={uri}
+        contentFit="contain"
+        accessibilityLabel={t("recap.card", { date: card.date, tally: card.tally })}
+        style={styles.card}
+      />
+      <View style={styles.actions}>
+        <Button
+          kind="tonal"
+          icon="tray-arrow-down"
+          label={t("recap.save")}
+          onPress={() => sendToGallery(uri)}
+          style={styles.action}
+        />
+        <Button icon="share-variant" label={t("recap.share")} onPress={send} style={styles.action} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, marginHorizontal: GUTTER },
+  actions: { flexDirection: "row", gap: GAP.small, padding: GUTTER },
+  action: { flex: 1 },
+});

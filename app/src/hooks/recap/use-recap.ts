@@ -1,0 +1,65 @@
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { useAtomValue } from "jotai";
+import moment from "moment";
+import { useTranslation } from "react-i18next";
+import { boothPhotosAtom } from "@/atoms/booth-atoms";
+import { planItems } from "@/atoms/plan-atoms";
+import { sightings } from "@/atoms/sighting-atoms";
+import { PUBLIC_URL } from "@/constants/server";
+import { RECAP_LIMITS, type RecapCard } from "@/utils/recap/recap-scene";
+import { useParkContent } from "../content/use-content";
+import { useStoredImageUris } from "../content/use-image-uri";
+import { useParkNow } from "../use-park-now";
+
+/** The days that there is something to look back on, latest first, and the card for any of them. */
+export function useRecap() {
+  const { t } = useTranslation();
+  const { parkInfo, species, schedule } = useParkContent();
+  const storedUri = useStoredImageUris();
+  const now = useParkNow();
+  const seen = useAtomValue(sightings.allAtom);
+  const photos = useAtomValue(boothPhotosAtom);
+  const cancelledIds = new Set(schedule.filter(({ cancelled }) => cancelled).map(({ id }) => id));
+  const watched = useAtomValue(planItems.allAtom)
+    .filter(({ scheduleItemId }) => !cancelledIds.has(scheduleItemId))
+    .filter(({ date, start }) => date < now.date || (date === now.date && start <= now.time))
+    .sort((a, b) => a.start.localeCompare(b.start));
+
+  function cardFor(day: ParkDate): RecapCard<string> {
+    const onDay = <Memory extends { date: ParkDate }>(memories: Memory[]) =>
+      memories.filter(({ date }) => date === day);
+    const seenIds = new Set(onDay(seen).map(({ speciesId }) => speciesId));
+    const animals = species.filter(({ id }) => seenIds.has(id));
+    const titles = onDay(watched).map(({ title }) => title);
+    const counts = [
+      ["animals", animals.length],
+      ["shows", titles.length],
+      ["photos", onDay(photos).length],
+    ] as const;
+    const unlisted = titles.length - RECAP_LIMITS.shows;
+
+    return {
+      parkName: parkInfo.name,
+      headline: t("recap.headline"),
+      date: moment(day).format("dddd, LL"),
+      tally: counts.flatMap(([kind, count]) => (count > 0 ? t(`recap.${kind}`, { count }) : [])).join(" · "),
+      shows: titles
+        .slice(0, RECAP_LIMITS.shows)
+        .concat(unlisted > 0 ? t("recap.moreShows", { count: unlisted }) : [])
+        .join(" · "),
+      link: PUBLIC_URL.replace(/^https?:\/\//, ""),
+      animals: animals
+        .flatMap(({ commonName: name, imageUrls: [url] }) => {
+          const picture = url && storedUri(url);
+          return picture ? { name, picture } : [];
+        })
+        .slice(0, RECAP_LIMITS.animals),
+      photos: onDay(photos)
+        .slice(0, RECAP_LIMITS.photos)
+        .map(({ fileName }) => fileName),
+    };
+  }
+
+  const dates = [...new Set([...seen, ...watched, ...photos].map(({ date }) => date))].sort().reverse();
+  return { today: now.date, dates, cardFor };
+}
