@@ -23,12 +23,12 @@ export interface Caption {
 export function wrapWords(text: string, lineLength: number): string[] {
   const words = text.split(/\s+/).filter(Boolean);
   const length = words.join(" ").length;
-  const evenLength = length / Math.ceil(length / lineLength);
+  const lineCount = Math.ceil(length / lineLength);
   const lines: string[] = [];
   for (const word of words) {
     const line = lines.at(-1);
-    if (line !== undefined && line.length + 1 + word.length / 2 < evenLength)
-      lines[lines.length - 1] = `${line} ${word}`;
+    const fits = line && (lines.length === lineCount || line.length + 1 + word.length / 2 < length / lineCount);
+    if (fits) lines[lines.length - 1] = `${line} ${word}`;
     else lines.push(word);
   }
   return lines;

@@ -1,0 +1,39 @@
+import { parkDateSchema, timestampSchema, type ParkDate } from "@park/domain/time/time-schema";
+import { randomUUID } from "expo-crypto";
+import { atom } from "jotai";
+import { z } from "zod";
+import { deleteBoothFiles, keepBoothFiles } from "@/services/booth-album";
+import { storedCollection } from "./stored-records";
+
+const boothPhotoSchema = z.object({
+  id: z.string(),
+  fileName: z.string(),
+  thumbnailName: z.string(),
+  frameId: z.string(),
+  /** The visit that it belongs to. */
+  date: parkDateSchema,
+  createdAt: timestampSchema,
+});
+export type BoothPhoto = z.infer<typeof boothPhotoSchema>;
+
+const stored = storedCollection({ name: "booth-photo", version: 1, schema: boothPhotoSchema, idOf: ({ id }) => id });
+
+/** Newest first. */
+export const boothPhotosAtom = atom((get) =>
+  [...get(stored.allAtom)].sort((a, b) => b.createdAt.localeCompare(a.createdAt)),
+);
+
+export const keepBoothPhotoAtom = atom(
+  null,
+  async (_get, set, uri: string, about: { frameId: string; date: ParkDate }) => {
+    const id = randomUUID();
+    const createdAt = new Date().toISOString();
+    await keepBoothFiles(id, uri, (files) => set(stored.saveAtom, { id, ...files, ...about, createdAt }));
+  },
+);
+
+/** The record goes first, so that a failure never leaves a listed photo without its file. */
+export const deleteBoothPhotoAtom = atom(null, async (_get, set, photo: BoothPhoto) => {
+  await set(stored.removeAtom, photo.id);
+  await deleteBoothFiles(photo);
+});

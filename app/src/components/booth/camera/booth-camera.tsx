@@ -1,0 +1,131 @@
+import { Image } from "expo-image";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GUTTER, RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
+import { useShutter } from "@/hooks/booth/use-shutter";
+import { useSnackbar } from "@/hooks/use-feedback";
+import type { Photo } from "@/services/photo-import";
+import type { Frame } from "@/utils/booth/scene";
+import { placeWindow } from "@/utils/booth/scene-geometry";
+import { FittedStage } from "../fitted-stage";
+import { ToolButton } from "../tool-button";
+import { CameraNativeView, type CameraHandle } from "./camera-native-view";
+import { StripProgress } from "./strip-progress";
+
+interface Props {
+  /** A photo is taken for each of its windows. */
+  frame: Frame;
+  /** The choice of frames, which a strip has no use for until it is shot. */
+  frameTray: React.ReactNode;
+  onDone: (photos: Photo[]) => void;
+  onClose: () => void;
+  onError: () => void;
+}
+
+const COUNTDOWN_SECONDS = 3;
+
+export function BoothCamera({ frame, frameTray, onDone, onClose, onError }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const showSnackbar = useSnackbar();
+  const camera = useRef<CameraHandle>(null);
+  const [isReady, setReady] = useState(false);
+  const [isFront, setFront] = useState(true);
+  const [hasFlash, setFlash] = useState(false);
+  const [hasTimer, setTimer] = useState(false);
+
+  const shotCount = frame.windows.length;
+  const isStrip = shotCount > 1;
+  const { progress, start, stop } = useShutter({
+    camera,
+    shotCount,
+    countdownSeconds: isStrip || hasTimer ? COUNTDOWN_SECONDS : 0,
+    onDone,
+    onError: () => showSnackbar(t("booth.problem.shotFailed")),
+  });
+  const [window] = frame.windows;
+  const startLabel = t(isStrip ? "booth.camera.startStrip" : "booth.camera.shutter");
+
+  return (
+    <View style={styles.camera}>
+      <FittedStage shape={window ? placeWindow(window, frame) : frame}>
+        {() => (
+          <View style={styles.viewfinder}>
+            <CameraNativeView
+              ref={camera}
+              isFront={isFront}
+              hasFlash={hasFlash}
+              onReady={() => setReady(true)}
+              onError={onError}
+            />
+            <Image source={frame.overlay?.source} style={StyleSheet.absoluteFill} accessibilityLabel="" />
+            {progress?.secondsLeft === 0 && <View style={styles.blink} />}
+            {progress && progress.secondsLeft > 0 && (
+              <View style={styles.countdown}>
+                <Text variant="displayLarge" role="timer" aria-live="assertive" style={styles.seconds}>
+                  {progress.secondsLeft}
+                </Text>
+              </View>
+            )}
+          </View>
+        )}
+      </FittedStage>
+      {isStrip ? <StripProgress taken={progress?.taken ?? []} total={shotCount} /> : frameTray}
+      <View style={styles.controls}>
+        <ToolButton icon="close" label={t("booth.camera.close")} onPress={onClose} />
+        <ToolButton
+          icon={hasFlash ? "flash" : "flash-off"}
+          label={t("booth.camera.flash")}
+          isOn={hasFlash}
+          onPress={() => setFlash(!hasFlash)}
+        />
+        <Pressable
+          role="button"
+          aria-label={progress ? t("booth.camera.stop") : startLabel}
+          disabled={!isReady || progress?.secondsLeft === 0}
+          onPress={progress ? stop : start}
+          style={({ pressed }) => [
+            styles.shutter,
+            { borderColor: colors.primary, opacity: pressed || !isReady ? 0.5 : 1 },
+          ]}
+        >
+          <View style={[progress ? styles.stop : styles.release, { backgroundColor: colors.primary }]} />
+        </Pressable>
+        <ToolButton
+          icon={isStrip || hasTimer ? "timer" : "timer-off-outline"}
+          label={t("booth.camera.timer")}
+          isOn={isStrip || hasTimer}
+          disabled={isStrip}
+          onPress={() => setTimer(!hasTimer)}
+        />
+        <ToolButton
+          icon="camera-flip-outline"
+          label={t("booth.camera.flip")}
+          disabled={progress !== null}
+          onPress={() => setFront(!isFront)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  camera: { flex: 1, paddingVertical: GUTTER, gap: 4 },
+  viewfinder: { flex: 1, overflow: "hidden", backgroundColor: "black", alignItems: "center", justifyContent: "center" },
+  blink: { position: "absolute", inset: 0, backgroundColor: "white", opacity: 0.5 },
+  countdown: {
+    minWidth: 104,
+    minHeight: 104,
+    borderRadius: 52,
+    backgroundColor: "#000000A0",
+    justifyContent: "center",
+  },
+  seconds: { color: "white", textAlign: "center" },
+  controls: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
+  shutter: { width: 72, height: 72, borderRadius: 36, borderWidth: 4, alignItems: "center", justifyContent: "center" },
+  release: { width: 56, height: 56, borderRadius: 28 },
+  stop: { width: 28, height: 28, borderRadius: RADIUS },
+});

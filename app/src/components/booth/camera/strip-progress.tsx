@@ -1,0 +1,36 @@
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP, RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
+import type { Photo } from "@/services/photo-import";
+import { TRAY_HEIGHT } from "../tray";
+
+export function StripProgress({ taken, total }: { taken: Photo[]; total: number }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View style={styles.progress}>
+      <View style={styles.slots}>
+        {Array.from({ length: total }, (_, index) => (
+          <Image
+            key={index}
+            source={taken[index]?.uri}
+            accessibilityLabel=""
+            style={[styles.slot, { backgroundColor: colors.outlineVariant }]}
+          />
+        ))}
+      </View>
+      <Text variant="bodySmall" aria-live="polite">
+        {t("booth.camera.shot", { number: taken.length + 1, total })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { minHeight: TRAY_HEIGHT, alignItems: "center", justifyContent: "center", gap: 4 },
+  slots: { flexDirection: "row", gap: GAP.small },
+  slot: { width: 72, height: 50, borderRadius: RADIUS },
+});

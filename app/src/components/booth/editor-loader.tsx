@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { useStudio } from "@/hooks/booth/use-studio";
+import { listArt, type Scene } from "@/utils/booth/scene";
+import { ErrorView } from "../error-view";
+import { LoadingView } from "../loading-view";
+
+interface Props {
+  scene: Scene;
+  onNewPhoto: () => void;
+}
+
+export function EditorLoader({ scene, onNewPhoto }: Props) {
+  const { t } = useTranslation();
+  const { data, isError, refetch } = useStudio(scene, async ({ BoothEditor, loadAllArt }) => ({
+    BoothEditor,
+    images: await loadAllArt(listArt(scene)),
+  }));
+
+  if (data) return <data.BoothEditor scene={scene} images={data.images} onNewPhoto={onNewPhoto} />;
+  return isError ? (
+    <ErrorView message={t("booth.problem.editorFailed")} onRetry={() => void refetch()} />
+  ) : (
+    <LoadingView />
+  );
+}

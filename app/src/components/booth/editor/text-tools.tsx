@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GAP, GUTTER } from "@/constants/layout";
+import type { SceneEditor } from "@/hooks/booth/use-scene-editor";
+import { useStamp } from "@/hooks/booth/use-stamp";
+import { captionArt, readCaption, type Caption } from "@/utils/booth/labels";
+import { SPOTS } from "@/utils/booth/scene-edits";
+import { Button } from "../../button";
+import { TRAY_HEIGHT } from "../tray";
+import { CaptionDialog } from "./caption-dialog";
+
+export function TextTools({ editor }: { editor: SceneEditor }) {
+  const { t } = useTranslation();
+  const stamp = useStamp();
+  const [isWriting, setWriting] = useState(false);
+  const { selectedLayer: layer } = editor;
+  const selectedCaption = layer?.art.kind === "text" ? readCaption(layer.art) : undefined;
+
+  function finish(caption: Caption) {
+    if (layer && selectedCaption) editor.replace(layer, captionArt(caption));
+    else editor.add(captionArt(caption), SPOTS.caption);
+    setWriting(false);
+  }
+
+  return (
+    <View style={styles.tools}>
+      <Button
+        kind="tonal"
+        icon="format-text"
+        style={styles.button}
+        onPress={() => setWriting(true)}
+        label={t(selectedCaption ? "booth.caption.edit" : "booth.caption.add")}
+      />
+      <Button
+        kind="tonal"
+        icon="stamper"
+        style={styles.button}
+        onPress={() => editor.add(stamp, SPOTS.stamp)}
+        label={t("booth.editor.stamp")}
+      />
+      {isWriting && <CaptionDialog caption={selectedCaption} onDone={finish} onCancel={() => setWriting(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    minHeight: TRAY_HEIGHT,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    gap: GAP.small,
+    paddingHorizontal: GUTTER,
+  },
+  button: { flexGrow: 1 },
+});

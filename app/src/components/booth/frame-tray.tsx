@@ -1,0 +1,54 @@
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "@/hooks/use-colors";
+import type { FrameChoice } from "@/hooks/booth/use-booth-art";
+import { placeWindow } from "@/utils/booth/scene-geometry";
+import { fitInside } from "@/utils/size";
+import { TILE_SIZE, Tray, TrayTile } from "./tray";
+
+interface Props {
+  choices: FrameChoice[];
+  selectedId: string;
+  onSelect: (choice: FrameChoice) => void;
+}
+
+export function FrameTray({ choices, selectedId, onSelect }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+
+  return (
+    <Tray>
+      {choices.map((choice) => {
+        const { frame, name } = choice;
+        const size = fitInside(frame, { width: TILE_SIZE, height: TILE_SIZE });
+        return (
+          <TrayTile
+            key={frame.id}
+            label={t("booth.frames.label", { name })}
+            caption={name}
+            selected={frame.id === selectedId}
+            onPress={() => onSelect(choice)}
+          >
+            <View style={[size, { backgroundColor: frame.paper }]}>
+              {frame.windows.map((window, index) => {
+                const { x: left, y: top, width, height } = placeWindow(window, size);
+                return (
+                  <View
+                    key={index}
+                    style={[styles.window, { left, top, width, height, backgroundColor: colors.outlineVariant }]}
+                  />
+                );
+              })}
+              <Image source={frame.overlay?.source} style={StyleSheet.absoluteFill} accessibilityLabel="" />
+            </View>
+          </TrayTile>
+        );
+      })}
+    </Tray>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { position: "absolute" },
+});

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { askForCamera } from "@/services/camera-permission";
+import type { Photo } from "@/services/photo-import";
+import { pickPhoto } from "@/services/photo-picker";
+import { stripFrame } from "@/utils/booth/frames";
+import { newShot, type Frame, type Scene } from "@/utils/booth/scene";
+import { SPOTS } from "@/utils/booth/scene-edits";
+import { useStamp } from "./use-stamp";
+
+export type BoothProblem = "cameraDenied" | "cameraFailed" | "libraryDenied" | "unreadable";
+
+type Step =
+  | { name: "start"; problem?: BoothProblem; isPicking?: boolean }
+  | { name: "camera"; strip?: Frame }
+  | { name: "editor"; scene: Scene };
+
+/** From the booth's door to the editor, by way of the camera or the library. */
+export function useBoothFlow(frame: Frame) {
+  const stamp = useStamp();
+  const [step, setStep] = useState<Step>({ name: "start" });
+  const restart = (problem?: BoothProblem) => setStep({ name: "start", problem });
+
+  function edit(photos: Photo[], strip?: Frame) {
+    const layers = strip ? [{ id: 1, art: stamp, ...SPOTS.stripFoot, rotation: 0, flipped: false }] : [];
+    setStep({ name: "editor", scene: { frame: strip ?? frame, shots: photos.map(newShot), layers } });
+  }
+
+  async function openCamera(strip?: Frame) {
+    if (await askForCamera()) setStep({ name: "camera", strip });
+    else restart("cameraDenied");
+  }
+
+  async function openLibrary() {
+    setStep({ name: "start", isPicking: true });
+    const result = await pickPhoto("library");
+    if (result.status === "picked") edit([result.photo]);
+    else restart(({ cancelled: undefined, denied: "libraryDenied", unreadable: "unreadable" } as const)[result.status]);
+  }
+
+  return {
+    step,
+    restart,
+    edit,
+    openLibrary,
+    openCamera: () => openCamera(),
+    openStrip: () => openCamera(stripFrame("forest")),
+  };
+}

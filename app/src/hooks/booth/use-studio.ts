@@ -1,0 +1,33 @@
+import { queryOptions, usePrefetchQuery, useQuery } from "@tanstack/react-query";
+import { startSkia } from "@/services/skia/start-skia";
+
+const studioQuery = queryOptions({
+  queryKey: ["studio"],
+  queryFn: async () => {
+    await startSkia();
+    return import("@/components/booth/studio");
+  },
+  networkMode: "always",
+  staleTime: Infinity,
+  gcTime: Infinity,
+});
+
+type Studio = typeof import("@/components/booth/studio");
+
+/** Loads Skia while the visitor is still posing, so that the editor opens at once. */
+export function usePreloadStudio(): void {
+  usePrefetchQuery(studioQuery);
+}
+
+/** Runs some work that needs Skia, once for each key, and lets go of the result with the screen. */
+export function useStudio<Result>(key: unknown, work: (studio: Studio) => Promise<Result>) {
+  return useQuery({
+    queryKey: ["studio", key],
+    queryFn: async ({ client }) => work(await client.fetchQuery(studioQuery)),
+    networkMode: "always",
+    retry: false,
+    staleTime: Infinity,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
