@@ -1,0 +1,3 @@
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("expo-font", () => ({ loadAsync: async () => {}, isLoaded: () => true }));

@@ -1,0 +1,30 @@
+import { act, configure, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AppState, Linking } from "react-native";
+import { App } from "@/app";
+import { navigationRef } from "@/navigation/navigation-ref";
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Starts the whole app at an address, as a cold start does. Calling it again is a kill and a relaunch. */
+export async function launchApp(path = "/") {
+  if (navigationRef.isReady()) screen.unmount();
+  Linking.getInitialURL.mockResolvedValue(`wildlifepark://${path.slice(1)}`);
+  AppState.addEventListener.mockClear();
+  render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+export async function tap(name, role = "button") {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Leaves the app and comes back to it. */
+export async function returnToApp() {
+  for (const state of ["background", "active"]) {
+    const { calls, results } = AppState.addEventListener.mock;
+    const listening = calls.filter(
+      ([event], index) => event === "change" && !results[index].value?.remove.mock.calls.length,
+    );
+    await act(async () => listening.forEach(([, listener]) => listener(state)));
+  }
+}

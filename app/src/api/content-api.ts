@@ -1,0 +1,14 @@
+import { type SyncAnswer, syncAnswerSchema } from "@park/domain/content/sync-schema";
+import { apiClient } from "./api-client";
+
+export async function fetchContentChanges(since: string | undefined): Promise<SyncAnswer> {
+  const { data } = await apiClient.get<unknown>("/content/sync", { params: { since } });
+  return syncAnswerSchema.parse(data);
+}
+
+export async function fetchImage(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  // A frame can be a megabyte on a weak signal, and nobody is watching a spinner.
+  const { data, headers } = await apiClient.get<ArrayBuffer>(url, { responseType: "arraybuffer", timeout: 120_000 });
+  if (!String(headers["content-type"]).startsWith("image/")) throw new Error("The answer is not a picture.");
+  return new Uint8Array(data);
+}

@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
+import { Card } from "./card";
+import { Icon, type IconName } from "./icon";
+import { Tappable } from "./tappable";
+
+export function ActionStrip({ children }: PropsWithChildren) {
+  return <Card style={styles.strip}>{children}</Card>;
+}
+
+interface ActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  /** Makes the action a toggle. */
+  checked?: boolean;
+  disabled?: boolean;
+}
+
+export function StripAction({ icon, label, onPress, checked, disabled }: ActionProps) {
+  const colors = useColors();
+  return (
+    <Tappable
+      role={checked === undefined ? "button" : "checkbox"}
+      label={label}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.action}
+    >
+      <Icon name={icon} size={24} color={checked ? colors.tertiary : colors.primary} />
+      <Text variant="labelMedium" style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", gap: 0, padding: GAP.tiny },
+  action: { flex: 1, minHeight: 56, alignItems: "center", gap: 2, paddingVertical: GAP.small, paddingHorizontal: 2 },
+  label: { textAlign: "center" },
+});

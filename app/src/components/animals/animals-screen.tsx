@@ -1,0 +1,4 @@
+// PLACEHOLDER(guide)
+export function AnimalsScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER(booth)
+export function BoothPhotosScreen() {
+  return null;
+}

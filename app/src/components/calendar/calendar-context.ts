@@ -1,0 +1,27 @@
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { createContext, use } from "react";
+
+export interface DayState {
+  disabled?: boolean;
+  dotted?: boolean;
+  /** Read out after the date: why it is disabled, or what the dot means. */
+  note?: string;
+}
+
+export interface CalendarOptions {
+  today: ParkDate;
+  selected: ParkDate | undefined;
+  minDate: ParkDate;
+  maxDate: ParkDate;
+  describeDay: (date: ParkDate) => DayState;
+  onSelect: (date: ParkDate) => void;
+}
+
+/** Reaches the day cells past the library's memoisation. */
+export const CalendarContext = createContext<CalendarOptions | undefined>(undefined);
+
+export function useCalendar(): CalendarOptions {
+  const options = use(CalendarContext);
+  if (!options) throw new Error("A calendar day needs a MonthCalendar above it.");
+  return options;
+}

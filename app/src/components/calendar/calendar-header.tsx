@@ -1,0 +1,41 @@
+import type { ParkDate } from "@park/domain/time/time-schema";
+import moment from "moment";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { formatDate } from "@/utils/format-date";
+import { IconButton } from "../icon-button";
+import { MutedText } from "../muted-text";
+
+interface Props {
+  month: ParkDate;
+  onPrevious?: () => void;
+  onNext?: () => void;
+}
+
+export function CalendarHeader({ month, onPrevious, onNext }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <View style={styles.row}>
+        <IconButton icon="chevron-left" label={t("common.previousMonth")} disabled={!onPrevious} onPress={onPrevious} />
+        <Text variant="titleMedium" aria-live="polite" style={styles.cell}>
+          {formatDate(month, "monthYear")}
+        </Text>
+        <IconButton icon="chevron-right" label={t("common.nextMonth")} disabled={!onNext} onPress={onNext} />
+      </View>
+      <View style={styles.row} aria-hidden>
+        {moment.weekdaysShort().map((weekday) => (
+          <MutedText key={weekday} variant="labelSmall" maxFontSizeMultiplier={1.3} style={styles.cell}>
+            {weekday}
+          </MutedText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  cell: { flex: 1, textAlign: "center" },
+});

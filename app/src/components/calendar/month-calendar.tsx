@@ -1,0 +1,54 @@
+import type { ParkDate } from "@park/domain/time/time-schema";
+import moment from "moment";
+import { useState } from "react";
+import { Calendar, type DateData } from "react-native-calendars";
+import { CalendarDay } from "./calendar-day";
+import { CalendarContext, type CalendarOptions, useCalendar } from "./calendar-context";
+import { CalendarHeader } from "./calendar-header";
+
+const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+
+function Day({ date }: { date?: DateData }) {
+  const calendar = useCalendar();
+  return date ? <CalendarDay date={date.dateString} {...calendar} /> : null;
+}
+
+/** A month of park dates. Days and header are our own, because the library's know only the phone's "today". */
+export function MonthCalendar({
+  onMonthChange,
+  ...options
+}: CalendarOptions & { onMonthChange?: (firstDay: ParkDate) => void }) {
+  const [month, setMonth] = useState(() => firstOfMonth(options.selected ?? options.today, 0));
+
+  const turn = (months: number) => {
+    const next = firstOfMonth(month, months);
+    setMonth(next);
+    onMonthChange?.(next);
+  };
+
+  return (
+    <CalendarContext value={options}>
+      <CalendarHeader
+        month={month}
+        onPrevious={month > options.minDate ? () => turn(-1) : undefined}
+        onNext={firstOfMonth(month, 1) <= options.maxDate ? () => turn(1) : undefined}
+      />
+      <Calendar
+        key={month}
+        initialDate={month}
+        hideExtraDays
+        customHeader={NoHeader}
+        dayComponent={Day}
+        theme={THEME}
+        style={FLUSH}
+      />
+    </CalendarContext>
+  );
+}
+
+const FLUSH = { paddingLeft: 0, paddingRight: 0 };
+const NoHeader = () => null;
+
+function firstOfMonth(date: ParkDate, monthsOn: number): ParkDate {
+  return moment.utc(date).startOf("month").add(monthsOn, "months").format("YYYY-MM-DD");
+}

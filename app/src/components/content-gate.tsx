@@ -1,0 +1,55 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GAP } from "@/constants/layout";
+import { useContent } from "@/hooks/content/use-content";
+import { useSyncState } from "@/hooks/content/use-sync-state";
+import { useColors } from "@/hooks/use-colors";
+import { formatInstant } from "@/utils/format-date";
+import { ErrorView } from "./error-view";
+import { Icon } from "./icon";
+import { MutedText } from "./muted-text";
+import { SkeletonList } from "./skeleton-list";
+
+/** Shows its children once there is park content, under a "Last updated" line while that may be out of date. */
+export function ContentGate({ children }: PropsWithChildren) {
+  if (!useContent()) return <ContentMissing />;
+  return (
+    <>
+      <LastUpdated />
+      {children}
+    </>
+  );
+}
+
+export function ContentMissing() {
+  const { t } = useTranslation();
+  const { syncing, refresh } = useSyncState();
+  if (syncing) return <SkeletonList />;
+  return (
+    <ErrorView
+      icon="cloud-download-outline"
+      title={t("common.connectOnce")}
+      hint={t("common.connectOnceHint")}
+      onRetry={refresh}
+    />
+  );
+}
+
+export function LastUpdated() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { staleSince } = useSyncState();
+  if (staleSince === undefined) return null;
+
+  return (
+    <View style={[styles.line, { backgroundColor: colors.surfaceVariant }]}>
+      <Icon name="cloud-off-outline" size={14} />
+      <MutedText variant="bodySmall">{t("common.lastUpdated", { time: formatInstant(staleSince) })}</MutedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, padding: GAP.tiny },
+});

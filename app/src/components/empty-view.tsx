@@ -1,0 +1,44 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
+import { Icon, type IconName } from "./icon";
+import { MutedText } from "./muted-text";
+
+interface Props {
+  icon: IconName;
+  title: string;
+  hint?: string;
+}
+
+/** Says why there is nothing here. Its children are the way on, usually one button. */
+export function EmptyView({ icon, title, hint, children }: PropsWithChildren<Props>) {
+  const colors = useColors();
+  return (
+    <View style={styles.view}>
+      <View style={[styles.badge, { backgroundColor: colors.secondaryContainer }]}>
+        <Icon name={icon} size={34} color={colors.secondary} />
+      </View>
+      <Text variant="titleMedium" style={styles.centered}>
+        {title}
+      </Text>
+      {hint && <MutedText style={styles.centered}>{hint}</MutedText>}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP.small, padding: 28 },
+  badge: {
+    width: 72,
+    height: 72,
+    borderRadius: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: GAP.tiny,
+  },
+  centered: { textAlign: "center" },
+  actions: { marginTop: GAP.small, gap: GAP.small },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "./button";
+import { EmptyView } from "./empty-view";
+import type { IconName } from "./icon";
+
+interface Props {
+  title: string;
+  hint?: string;
+  icon?: IconName;
+  onRetry: () => unknown;
+}
+
+export function ErrorView({ icon = "alert-circle-outline", onRetry, ...words }: Props) {
+  const { t } = useTranslation();
+  return (
+    <EmptyView icon={icon} {...words}>
+      <Button kind="tonal" icon="refresh" label={t("common.retry")} onPress={onRetry} />
+    </EmptyView>
+  );
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER(guide)
+import type { StaticScreenProps } from "@react-navigation/native";
+
+export function EventScreen(_props: StaticScreenProps<{ id: string }>) {
+  return null;
+}

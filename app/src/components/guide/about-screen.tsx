@@ -1,0 +1,4 @@
+// PLACEHOLDER(guide)
+export function AboutScreen() {
+  return null;
+}

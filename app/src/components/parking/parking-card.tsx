@@ -1,0 +1,6 @@
+// PLACEHOLDER(map)
+
+/** A card on Home. Shown before the first sync too. */
+export function ParkingCard() {
+  return null;
+}

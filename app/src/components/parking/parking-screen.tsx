@@ -1,0 +1,4 @@
+// PLACEHOLDER(map)
+export function ParkingScreen() {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER(booth)
+
+/** A StripAction. */
+export function SeenAction(_props: { speciesId: string }) {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER(share)
+
+/** A StripAction that shares the saved spot. */
+export function ShareParkingAction() {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER(share)
+
+/** A full-width Button beneath a day's plan. */
+export function SharePlanButton(_props: { date: string }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER(share)
+export function SharedScreen() {
+  return null;
+}

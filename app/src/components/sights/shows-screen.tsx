@@ -1,0 +1,4 @@
+// PLACEHOLDER(guide)
+export function ShowsScreen() {
+  return null;
+}

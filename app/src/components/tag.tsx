@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP, RADIUS } from "@/constants/layout";
+import { type Tone, toneColors } from "@/constants/theme";
+import { useColors } from "@/hooks/use-colors";
+import { Icon, type IconName } from "./icon";
+
+export function Tag({ label, tone = "neutral", icon }: { label: string; tone?: Tone; icon?: IconName }) {
+  const { fill, ink } = toneColors(useColors(), tone);
+  return (
+    <View style={[styles.tag, { backgroundColor: fill }]}>
+      {icon && <Icon name={icon} size={13} color={ink} />}
+      <Text variant="labelSmall" style={[styles.label, { color: ink }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP.tiny,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ComponentProps } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TextInput } from "react-native-paper";
+import { GAP, RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
+import { MutedText } from "./muted-text";
+
+export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, "label" | "error"> {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+export function TextField({ label, error, hint, ...input }: TextFieldProps) {
+  const colors = useColors();
+  return (
+    <View style={styles.field}>
+      <Text variant="labelMedium" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        outlineStyle={styles.outline}
+        style={[styles.input, { backgroundColor: colors.surface }]}
+        {...input}
+      />
+      {error ? (
+        <Text variant="bodySmall" role="alert" aria-live="polite" style={{ color: colors.error }}>
+          {error}
+        </Text>
+      ) : (
+        hint && <MutedText variant="bodySmall">{hint}</MutedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: GAP.tiny },
+  // Below 16, Safari zooms the page on focus.
+  input: { height: 48, fontSize: 16 },
+  outline: { borderRadius: RADIUS },
+});

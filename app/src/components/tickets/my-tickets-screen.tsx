@@ -1,0 +1,4 @@
+// PLACEHOLDER(lead)
+export function MyTicketsScreen() {
+  return null;
+}

@@ -1,0 +1,138 @@
+import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { FONT } from "./fonts";
+
+export type Colors = MD3Theme["colors"];
+
+const face = (fontFamily: string) => ({ fontFamily, fontWeight: "400" as const });
+const style = (fontFamily: string, fontSize: number, lineHeight: number, letterSpacing = 0) => ({
+  ...face(fontFamily),
+  fontSize,
+  lineHeight,
+  letterSpacing,
+});
+
+const fonts = {
+  ...configureFonts({ config: face(FONT.regular) }),
+  headlineSmall: style(FONT.semibold, 22, 28, -0.3),
+  titleLarge: style(FONT.semibold, 18, 24, -0.2),
+  titleMedium: style(FONT.semibold, 16, 22, -0.1),
+  titleSmall: style(FONT.semibold, 14, 20),
+  bodyLarge: style(FONT.regular, 15, 22),
+  bodyMedium: style(FONT.regular, 13, 19),
+  bodySmall: style(FONT.regular, 12, 16),
+  labelLarge: style(FONT.semibold, 14, 20),
+  labelMedium: style(FONT.semibold, 12, 16),
+  labelSmall: style(FONT.semibold, 11, 16, 0.3),
+};
+
+const flat = (surface: string) => ({
+  level0: "transparent",
+  level1: surface,
+  level2: surface,
+  level3: surface,
+  level4: surface,
+  level5: surface,
+});
+
+const lightColors: Colors = {
+  ...MD3LightTheme.colors,
+  primary: "#1D5138",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#D3E8D8",
+  onPrimaryContainer: "#0C2E1D",
+  secondary: "#6A5A3D",
+  onSecondary: "#FFFFFF",
+  secondaryContainer: "#EFE3CD",
+  onSecondaryContainer: "#33280F",
+  tertiary: "#A8480F",
+  onTertiary: "#FFFFFF",
+  tertiaryContainer: "#FCE0C8",
+  onTertiaryContainer: "#522104",
+  background: "#EEF2EC",
+  onBackground: "#171D18",
+  surface: "#FDFEFC",
+  onSurface: "#171D18",
+  surfaceVariant: "#DFE6DC",
+  onSurfaceVariant: "#4B554C",
+  outline: "#737E74",
+  outlineVariant: "#CFD8CD",
+  inverseSurface: "#232A24",
+  inverseOnSurface: "#F1F3EF",
+  inversePrimary: "#F7BE7C",
+  backdrop: "rgba(12, 24, 16, 0.5)",
+  elevation: flat("#FDFEFC"),
+};
+
+const darkColors: Colors = {
+  ...MD3DarkTheme.colors,
+  primary: "#F5A03C",
+  onPrimary: "#211301",
+  primaryContainer: "#47300F",
+  onPrimaryContainer: "#FFE0B8",
+  secondary: "#D8C8A8",
+  onSecondary: "#2B2312",
+  secondaryContainer: "#322B21",
+  onSecondaryContainer: "#F1E6D1",
+  tertiary: "#F7BE7C",
+  onTertiary: "#341A02",
+  tertiaryContainer: "#45260E",
+  onTertiaryContainer: "#FDDDC0",
+  errorContainer: "#4D1D19",
+  onErrorContainer: "#FFDAD5",
+  background: "#0C0E0C",
+  onBackground: "#F1F3EF",
+  surface: "#191C19",
+  onSurface: "#F1F3EF",
+  surfaceVariant: "#292E29",
+  onSurfaceVariant: "#B6BEB5",
+  outline: "#858E85",
+  outlineVariant: "#343A34",
+  inverseSurface: "#EEF2EC",
+  inverseOnSurface: "#171D18",
+  inversePrimary: "#1D5138",
+  backdrop: "rgba(0, 0, 0, 0.7)",
+  elevation: flat("#222622"),
+};
+
+function createTheme(paper: MD3Theme, navigation: NavigationTheme, colors: Colors) {
+  return {
+    // Paper multiplies roundness by five for buttons, which gives our radius.
+    paper: { ...paper, roundness: 1, colors, fonts } satisfies MD3Theme,
+    navigation: {
+      ...navigation,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.onSurface,
+        border: colors.outlineVariant,
+        notification: colors.tertiary,
+      },
+      fonts: {
+        regular: face(FONT.regular),
+        medium: face(FONT.semibold),
+        bold: face(FONT.semibold),
+        heavy: face(FONT.semibold),
+      },
+    } satisfies NavigationTheme,
+  };
+}
+
+export const THEMES = {
+  light: createTheme(MD3LightTheme, DefaultTheme, lightColors),
+  dark: createTheme(MD3DarkTheme, DarkTheme, darkColors),
+};
+
+export type Tone = "neutral" | "primary" | "sand" | "accent" | "error";
+
+/** A quiet fill and the ink that reads on it. */
+export function toneColors(colors: Colors, tone: Tone): { fill: string; ink: string } {
+  return {
+    neutral: { fill: colors.surfaceVariant, ink: colors.onSurfaceVariant },
+    primary: { fill: colors.primaryContainer, ink: colors.onPrimaryContainer },
+    sand: { fill: colors.secondaryContainer, ink: colors.onSecondaryContainer },
+    accent: { fill: colors.tertiaryContainer, ink: colors.onTertiaryContainer },
+    error: { fill: colors.errorContainer, ink: colors.onErrorContainer },
+  }[tone];
+}

@@ -1,0 +1,23 @@
+import { useQuery } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { clockOffsetAtom, nowAtom } from "@/atoms/clock-atoms";
+import { CONTENT_STALE_MS } from "@/constants/timing";
+import { useOnline } from "../use-online";
+import { contentQuery } from "./content-query";
+
+/** How the content's sync stands. Only watches: it starts no request until `refresh` is called. */
+export function useSyncState() {
+  const { data, fetchStatus, isError, refetch } = useQuery({ ...contentQuery, enabled: false });
+  const online = useOnline();
+  const phoneNow = useAtomValue(nowAtom) - useAtomValue(clockOffsetAtom);
+
+  return {
+    syncing: fetchStatus === "fetching",
+    failed: isError,
+    stored: data?.stored ?? false,
+    /** When the content was last confirmed, given only while it may be out of date. */
+    staleSince:
+      data && (!online || isError || phoneNow - data.checkedAt > CONTENT_STALE_MS) ? data.checkedAt : undefined,
+    refresh: () => refetch({ cancelRefetch: false }),
+  };
+}

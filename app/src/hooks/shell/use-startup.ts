@@ -1,0 +1,33 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { loadAsync as loadFonts } from "expo-font";
+import { useSetAtom } from "jotai";
+import { useEffect, useState } from "react";
+import { loadKeptImagesAtom } from "@/atoms/image-atoms";
+import { loadRecordsAtom } from "@/atoms/stored-records";
+import { FONT_FILES } from "@/constants/fonts";
+import { hideSplash } from "@/services/app-chrome";
+import { restoreContent } from "../content/content-query";
+import { useOnForeground } from "../use-on-foreground";
+
+/** Reads what is on the phone, and never waits for the network. True once the first screen can draw. */
+export function useStartup(): boolean {
+  const queryClient = useQueryClient();
+  const loadRecords = useSetAtom(loadRecordsAtom);
+  const loadKeptImages = useSetAtom(loadKeptImagesAtom);
+  const [started, setStarted] = useState(false);
+
+  useEffect(() => {
+    // Whatever fails, the app still opens with the rest.
+    void Promise.allSettled([loadFonts(FONT_FILES), loadRecords(), loadKeptImages(), restoreContent(queryClient)]).then(
+      () => {
+        setStarted(true);
+        hideSplash();
+      },
+    );
+  }, [loadKeptImages, loadRecords, queryClient]);
+
+  // In a browser, another tab may have saved something meanwhile.
+  useOnForeground(() => void loadRecords());
+
+  return started;
+}

@@ -1,0 +1,14 @@
+import { useSetAtom } from "jotai";
+import { useEffect } from "react";
+import { snackbarAtom } from "@/atoms/feedback-atoms";
+import { t } from "@/i18n/i18n";
+import { watchForUpdates } from "@/services/web-updates";
+
+export function useWebUpdates(): void {
+  const showSnackbar = useSetAtom(snackbarAtom);
+  useEffect(() => {
+    watchForUpdates((reload) =>
+      showSnackbar({ text: t("common.updateReady"), action: { label: t("common.reload"), onPress: reload } }),
+    );
+  }, [showSnackbar]);
+}

@@ -1,0 +1,27 @@
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { askAtom, type Question, snackbarAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
+
+export function useSnackbar(): (text: string, action?: SnackbarMessage["action"]) => void {
+  const show = useSetAtom(snackbarAtom);
+  return (text, action) => show({ text, action });
+}
+
+/** Asks in the shared dialog. Dismissing it is a no. */
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  return useSetAtom(askAtom);
+}
+
+/** Waits for a save and tells the visitor if it failed. Resolves with whether it worked. */
+export function useReportedSave(): (saving: Promise<unknown>) => Promise<boolean> {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  return (saving) =>
+    saving.then(
+      () => true,
+      () => {
+        showSnackbar(t("common.saveFailed"));
+        return false;
+      },
+    );
+}

@@ -1,0 +1,1 @@
+export const animals = { title: "Animals" } as const;

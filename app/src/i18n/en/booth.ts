@@ -1,0 +1,1 @@
+export const booth = { title: "Photo Booth", myPhotos: "My booth photos" } as const;

@@ -1,0 +1,1 @@
+export const guide = { title: "Visitor's guide", about: "About" } as const;

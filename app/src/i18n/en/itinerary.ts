@@ -1,0 +1,1 @@
+export const itinerary = { title: "Plan my day" } as const;

@@ -1,0 +1,1 @@
+export const parking = { title: "Parking" } as const;

@@ -1,0 +1,1 @@
+export const recap = { title: "My day" } as const;

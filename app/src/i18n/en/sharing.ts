@@ -1,0 +1,1 @@
+export const sharing = { social: "Social", scan: "Scan a code", fromAFriend: "From a friend" } as const;

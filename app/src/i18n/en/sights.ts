@@ -1,0 +1,1 @@
+export const sights = { shows: "Shows", attractions: "Attractions" } as const;

@@ -1,0 +1,1 @@
+export const subscribe = { title: "Subscribe" } as const;

@@ -1,0 +1,1 @@
+export const tickets = { title: "Tickets", myTickets: "My tickets" } as const;

@@ -1,0 +1,27 @@
+import { createStaticNavigation, type Theme } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { contentQuery } from "@/hooks/content/content-query";
+import { useContent } from "@/hooks/content/use-content";
+import { linking } from "./linking";
+import { navigationRef } from "./navigation-ref";
+import { RootStack } from "./root-stack";
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function AppNavigation({ theme }: { theme: Theme }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const parkName = useContent()?.parkInfo.name ?? t("common.appName");
+
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: (options) => [options?.title, parkName].filter(Boolean).join(" · ") }}
+      // Opening a screen refreshes the content, if it has gone stale.
+      onStateChange={() => void queryClient.prefetchQuery(contentQuery)}
+    />
+  );
+}

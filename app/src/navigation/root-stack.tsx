@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { GoneView } from "@/components/gone-view";
+import { AppHeader } from "@/components/shell/app-header";
+import { boothScreens } from "./screens/booth-screens";
+import { guideScreens } from "./screens/guide-screens";
+import { itineraryScreens } from "./screens/itinerary-screens";
+import { parkingScreens } from "./screens/parking-screens";
+import { sharingScreens } from "./screens/sharing-screens";
+import { ticketScreens } from "./screens/ticket-screens";
+import { Tabs } from "./tabs";
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: {
+    header: ({ navigation, options }) => (
+      <AppHeader
+        title={options.title}
+        onBack={navigation.goBack}
+        actions={options.headerRight?.({ canGoBack: true })}
+      />
+    ),
+  },
+  screens: {
+    Tabs: { screen: Tabs, options: { headerShown: false } },
+    ...ticketScreens,
+    ...itineraryScreens,
+    ...parkingScreens,
+    ...guideScreens,
+    ...boothScreens,
+    ...sharingScreens,
+    NotFound: { screen: GoneView, linking: "*" },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module "@react-navigation/core" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merging is how the library learns our routes
+  interface RootNavigator extends RootStackType {}
+}

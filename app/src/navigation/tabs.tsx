@@ -1,0 +1,40 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { AnimalsScreen } from "@/components/animals/animals-screen";
+import { HomeScreen } from "@/components/home/home-screen";
+import { Icon, type IconName } from "@/components/icon";
+import { MapScreen } from "@/components/map/map-screen";
+import { MoreScreen } from "@/components/more/more-screen";
+import { ScheduleScreen } from "@/components/schedule/schedule-screen";
+import { AppHeader } from "@/components/shell/app-header";
+import { TabBar } from "@/components/shell/tab-bar";
+import { t } from "@/i18n/i18n";
+import { withContent } from "./screen-layouts";
+
+function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, color, size }) => <Icon name={focused ? activeIcon : idleIcon} size={size} color={color} />,
+  };
+}
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { header: () => <AppHeader /> },
+  screens: {
+    Home: { screen: HomeScreen, linking: "", options: tab(t("home.title"), "home-outline", "home") },
+    Map: { screen: MapScreen, linking: "map", options: tab(t("map.title"), "map-outline", "map"), layout: withContent },
+    Schedule: {
+      screen: ScheduleScreen,
+      linking: "schedule",
+      options: tab(t("schedule.title"), "calendar-clock-outline", "calendar-clock"),
+      layout: withContent,
+    },
+    Animals: {
+      screen: AnimalsScreen,
+      linking: "animals",
+      options: tab(t("animals.title"), "paw-outline", "paw"),
+      layout: withContent,
+    },
+    More: { screen: MoreScreen, linking: "more", options: tab(t("more.title"), "view-grid-outline", "view-grid") },
+  },
+});

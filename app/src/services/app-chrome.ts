@@ -1,0 +1,14 @@
+import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+
+// Held from the first line of the bundle, or the splash would give way to a blank frame.
+void preventAutoHideAsync();
+
+export function hideSplash(): void {
+  void hideAsync();
+}
+
+/** What shows behind the app during transitions and around the keyboard. */
+export function paintWindow(color: string): void {
+  void setBackgroundColorAsync(color);
+}

@@ -1,0 +1,32 @@
+import { expect } from "@playwright/test";
+import jsQR from "jsqr";
+import sharp from "sharp";
+
+export const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
+
+/** Screens beneath the one on top stay in the page, hidden. */
+export const text = (page, words) => page.getByText(words).filter({ visible: true });
+
+export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
+/** Opens Home and waits until the content and its pictures are stored. */
+export async function openSynced(page) {
+  await page.goto("/");
+  await expect(text(page, "Ready for no signal")).toBeVisible({ timeout: 60_000 });
+}
+
+/** As `openSynced`, then cuts the network so that reloads come from the offline copy. Needs `serviceWorkers: "allow"`. */
+export async function openThenGoOffline(page) {
+  await openSynced(page);
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, { timeout: 60_000 });
+  await page.context().setOffline(true);
+}
+
+/** Reads the QR code on the screen as a camera would, from pixels. */
+export async function scanScreen(page) {
+  const { data, info } = await sharp(await page.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: "dontInvert" })?.data;
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from "@playwright/test";
+import { CHROMIUM_FLAGS, findChromium } from "./scripts/chromium";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 360, height: 740 },
+    hasTouch: true,
+    locale: "en-US",
+    // Not the park's zone, so that every journey shows whose clock the app follows.
+    timezoneId: "America/Chicago",
+    // The offline copy takes seconds to install, so only the journeys that reload offline allow it.
+    serviceWorkers: "block",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
+  },
+});

@@ -1,0 +1,4 @@
+/** Files that libraries would fetch from a CDN, by the address at which we serve them, so that they work offline. */
+export const WEB_ASSETS: Record<string, string> = {
+  "wasm/canvaskit.wasm": "canvaskit-wasm/bin/full/canvaskit.wasm",
+};
