@@ -19,7 +19,7 @@ const INPUTS = [
 ];
 
 /** Only these get the offline copy of the app, so that it never answers for the backend. */
-const APP_ADDRESSES = new RegExp(`^/(${APP_SECTIONS.join("|")})?(/[^.]*)?(\?|$)`);
+const APP_ADDRESSES = new RegExp(`^/(${APP_SECTIONS.join("|")})?(/[^.]*)?([?]|$)`);
 
 export function buildWeb(options?: RunOptions): Promise<void> {
   return whenStale(DIST, INPUTS, async () => {

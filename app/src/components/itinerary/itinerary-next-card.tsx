@@ -1,7 +1,102 @@
-// PLACEHOLDER(planner)
+import type { Itinerary } from "@park/domain/planner/itinerary-schema";
+import type { TimedStop } from "@park/domain/planner/timeline";
+import { toClockTime, toMinutesOfDay } from "@park/domain/time/park-time";
+import type { ParkDate } from "@park/domain/time/time-schema";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP } from "@/constants/layout";
+import { useDayStatus } from "@/hooks/itinerary/use-day-status";
+import { useItinerary } from "@/hooks/itinerary/use-itinerary";
+import { useOpenMyPlan } from "@/hooks/itinerary/use-open-my-plan";
+import { useStopActions } from "@/hooks/itinerary/use-stop-actions";
+import { useStopLook } from "@/hooks/itinerary/use-stop-look";
+import { useColors } from "@/hooks/use-colors";
+import { useParkNow } from "@/hooks/use-park-now";
+import { formatLeg } from "@/utils/format-itinerary";
+import { Button } from "../button";
+import { Card } from "../card";
+import { MutedText } from "../muted-text";
+import { Thumbnail } from "../park-image";
+import { Section } from "../section";
+import { ReplanNotice } from "./replan-notice";
 
-/** On Home. */
-export function ItineraryNextCard(_props: { fallback: ReactNode }) {
-  return _props.fallback;
+/** Today's next stop and when to set off for it, or the fallback when there is none. */
+export function ItineraryNextCard({ fallback }: { fallback: ReactNode }) {
+  const itinerary = useItinerary(useParkNow().date);
+  return itinerary ? <TodaysNext itinerary={itinerary} fallback={fallback} /> : fallback;
 }
+
+function TodaysNext({ itinerary, fallback }: { itinerary: Itinerary; fallback: ReactNode }) {
+  const { t } = useTranslation();
+  const openMyPlan = useOpenMyPlan();
+  const status = useDayStatus(itinerary);
+  const { next, changes } = status;
+  if (!next) return fallback;
+
+  const seeDay = <Button kind="text" label={t("itinerary.next.seeDay")} onPress={() => openMyPlan(itinerary.date)} />;
+  return (
+    <Section title={t("itinerary.next.title")} action={seeDay}>
+      <ReplanNotice status={status} />
+      {/* Nobody is told to set off for a show that is no longer on then. */}
+      {!changes.some(({ stop }) => stop === next.stop) && <NextStop date={itinerary.date} timing={next} />}
+    </Section>
+  );
+}
+
+function NextStop({ date, timing: { stop, walk, begins, ends } }: { date: ParkDate; timing: TimedStop }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const now = toMinutesOfDay(useParkNow().time);
+  const { title, subtitle, icon, imageUrl } = useStopLook(stop);
+  const { setStatus, walkThere } = useStopActions(date, stop);
+  const isOn = begins <= now && now < ends;
+
+  function describeWhen(): string {
+    if (isOn) return t("itinerary.next.now", { time: toClockTime(ends) });
+    if (walk.meters === 0 && now < begins) return t("itinerary.next.startsAt", { time: toClockTime(begins) });
+    return now < walk.setsOff
+      ? t("itinerary.next.setOffAt", { time: toClockTime(walk.setsOff) })
+      : t("itinerary.next.setOffNow");
+  }
+
+  return (
+    <Card>
+      <View accessible style={styles.row}>
+        <Thumbnail url={imageUrl} icon={icon} size={72} />
+        <View style={styles.grow}>
+          <Text variant="labelLarge" style={{ color: colors.tertiary }}>
+            {describeWhen()}
+          </Text>
+          <Text variant="titleMedium">{title}</Text>
+          {subtitle !== "" && <MutedText numberOfLines={2}>{subtitle}</MutedText>}
+          {!isOn && walk.meters > 0 && <MutedText>{formatLeg(walk)}</MutedText>}
+        </View>
+      </View>
+      <View style={styles.row}>
+        {walkThere && (
+          <Button
+            kind="tonal"
+            icon="walk"
+            label={t("itinerary.stop.walkThere")}
+            onPress={walkThere}
+            style={styles.grow}
+          />
+        )}
+        <Button
+          kind="tonal"
+          icon="check"
+          label={t("itinerary.stop.done")}
+          onPress={() => setStatus("done")}
+          style={styles.grow}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: GAP.medium },
+  grow: { flex: 1 },
+});

@@ -1,5 +1,14 @@
-// PLACEHOLDER(planner)
+import type { ParkPath } from "@park/domain/content/park-info-schema";
 import type { LatLng } from "@park/domain/geo/lat-lng";
+import { findRoute } from "@park/domain/paths/find-route";
+import { createWalkingNetwork } from "@park/domain/paths/walking-network";
+import type { Itinerary } from "@park/domain/planner/itinerary-schema";
+import { toTimeline } from "@park/domain/planner/timeline";
+import { useAtomValue } from "jotai";
+import { itineraries, mappedDateAtom } from "@/atoms/itinerary-atoms";
+import { stopTitle } from "@/utils/format-itinerary";
+import { useParkContent } from "../content/use-content";
+import { useParkNow } from "../use-park-now";
 
 export interface ItineraryOverlay {
   /** One line for each walk that has a route. */
@@ -7,6 +16,35 @@ export interface ItineraryOverlay {
   stops: { number: number; position: LatLng; title: string; mapPointId?: string; done: boolean }[];
 }
 
+/** The itinerary that was last opened on the map, or else the next to come. */
 export function useItineraryOverlay(): ItineraryOverlay | undefined {
-  return undefined;
+  const { paths } = useParkContent().parkInfo;
+  const itinerary = useMappedItinerary();
+  return itinerary && toOverlay(itinerary, paths);
+}
+
+function useMappedItinerary(): Itinerary | undefined {
+  const today = useParkNow().date;
+  const mappedDate = useAtomValue(mappedDateAtom);
+  const upcoming = useAtomValue(itineraries.allAtom).filter(({ date }) => date >= today);
+  return upcoming.find(({ date }) => date === mappedDate) ?? upcoming[0];
+}
+
+function toOverlay(itinerary: Itinerary, paths: ParkPath[]): ItineraryOverlay {
+  const network = createWalkingNetwork(paths, itinerary.options);
+  const { stops } = toTimeline(itinerary);
+  const destinations = [...stops.map(({ stop }) => stop.position), itinerary.exit];
+
+  return {
+    lines: destinations
+      .map((to, index) => findRoute(network, destinations[index - 1] ?? itinerary.start.position, to)?.points ?? [])
+      .filter((points) => points.length > 1),
+    stops: stops.map(({ stop, number }) => ({
+      number,
+      position: stop.position,
+      title: stopTitle(stop),
+      mapPointId: stop.placeId,
+      done: stop.status === "done",
+    })),
+  };
 }
