@@ -13,6 +13,7 @@ import { recap } from "./en/recap";
 import { schedule } from "./en/schedule";
 import { sharing } from "./en/sharing";
 import { sights } from "./en/sights";
+import { stripe } from "./en/stripe";
 import { subscribe } from "./en/subscribe";
 import { tickets } from "./en/tickets";
 
@@ -32,6 +33,7 @@ export const en = {
   schedule,
   sharing,
   sights,
+  stripe,
   subscribe,
   tickets,
 };

@@ -1,9 +1,15 @@
 import { useKeepImages } from "@/hooks/content/use-keep-images";
+import { useVisitDaySync } from "@/hooks/content/use-visit-day-sync";
+import { useReminders } from "@/hooks/plan/use-reminders";
 import { useWebUpdates } from "@/hooks/shell/use-web-updates";
+import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
 
 /** What the app does by itself, whichever screen is open. A component, so that its state re-renders nothing else. */
 export function BackgroundWork() {
   useKeepImages();
+  useVisitDaySync();
+  useOrderRechecks();
+  useReminders();
   useWebUpdates();
   return null;
 }

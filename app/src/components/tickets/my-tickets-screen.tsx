@@ -1,4 +1,37 @@
-// PLACEHOLDER(lead)
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useMyOrders } from "@/hooks/tickets/use-my-orders";
+import { Button } from "../button";
+import { EmptyView } from "../empty-view";
+import { Screen } from "../screen";
+import { Section } from "../section";
+import { SharedTicketList } from "../sharing/shared-ticket-list";
+import { OrderRow } from "./order-row";
+
 export function MyTicketsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const orders = useMyOrders();
+  const groups = (["upcoming", "earlier"] as const).filter((group) => orders[group].length > 0);
+
+  return (
+    <Screen>
+      {groups.map((group) => (
+        <Section key={group} title={t(`tickets.${group}`)}>
+          {orders[group].map((order) => (
+            <OrderRow key={order.id} order={order} />
+          ))}
+        </Section>
+      ))}
+      <SharedTicketList
+        fallback={
+          groups.length === 0 && (
+            <EmptyView icon="ticket-outline" title={t("tickets.empty")} hint={t("tickets.emptyHint")}>
+              <Button label={t("home.buyTickets")} onPress={() => navigation.navigate("Tickets")} />
+            </EmptyView>
+          )
+        }
+      />
+    </Screen>
+  );
 }

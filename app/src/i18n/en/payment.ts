@@ -1,1 +1,6 @@
-export const payment = {} as const;
+export const payment = {
+  cardNumber: "Card number",
+  testMode: "Test mode",
+  testCards: "Nothing is charged. 4242 4242 4242 4242 pays, and the word “decline” is declined.",
+  notATestCard: "Enter the test card shown below",
+} as const;

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ProgressBar } from "react-native-paper";
+import { useImageProgress } from "@/hooks/content/use-keep-images";
+import { useSyncState } from "@/hooks/content/use-sync-state";
+import { Button } from "../button";
+import { Card } from "../card";
+import { MutedText } from "../muted-text";
+import { Notice } from "../notice";
+
+export function OfflineReadiness() {
+  const { t } = useTranslation();
+  const { stored, refresh } = useSyncState();
+  const { done, total, downloading, retry } = useImageProgress();
+  const retryButton = (action: () => unknown) => (
+    <Button kind="text" label={t("common.retry")} onPress={() => action()} />
+  );
+
+  if (!stored) return <Notice tone="error" text={t("home.noRoom")} actions={retryButton(refresh)} />;
+  if (done === total) return <Notice tone="primary" icon="cloud-check-outline" text={t("home.ready")} />;
+  if (!downloading)
+    return (
+      <Notice
+        icon="cloud-alert-outline"
+        text={t("home.picturesWaiting", { done, total })}
+        actions={retryButton(retry)}
+      />
+    );
+
+  const label = t("home.savingPictures", { done, total });
+  return (
+    <Card>
+      <MutedText>{label}</MutedText>
+      <View style={styles.track}>
+        <ProgressBar progress={done / total} aria-label={label} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a browser the bar grows to fill its parent.
+  track: { height: 4 },
+});

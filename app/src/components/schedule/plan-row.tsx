@@ -1,0 +1,37 @@
+import type { PlanEntry } from "@park/domain/plan/plan-entries";
+import { reminderTime } from "@park/domain/plan/reminder-times";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { nowAtom } from "@/atoms/clock-atoms";
+import { canNotifyAtom } from "@/atoms/reminder-atoms";
+import { useParkContent } from "@/hooks/content/use-content";
+import { usePlanActions } from "@/hooks/plan/use-plan-actions";
+import { useColors } from "@/hooks/use-colors";
+import { entryTitle } from "@/utils/plan-entry-text";
+import { IconButton } from "../icon-button";
+import { SlotCard } from "./slot-card";
+
+export function PlanRow({ entry, highlighted }: { entry: PlanEntry; highlighted: boolean }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { remove, toggleReminder } = usePlanActions();
+  const isAhead = reminderTime(entry, useParkContent().parkInfo.timeZone) > useAtomValue(nowAtom);
+  const reminds = useAtomValue(canNotifyAtom) === true && entry.reminderId !== undefined;
+  const title = entryTitle(entry);
+
+  return (
+    <SlotCard entry={entry} highlighted={highlighted}>
+      {isAhead && entry.status === "on" && (
+        <IconButton
+          role="switch"
+          label={t("schedule.remind", { title })}
+          aria-checked={reminds}
+          icon={reminds ? "bell" : "bell-off-outline"}
+          color={reminds ? colors.tertiary : undefined}
+          onPress={() => void toggleReminder(entry)}
+        />
+      )}
+      <IconButton icon="trash-can-outline" label={t("schedule.remove", { title })} onPress={() => void remove(entry)} />
+    </SlotCard>
+  );
+}

@@ -1,0 +1,61 @@
+import type { TicketType } from "@park/domain/content/content-schema";
+import { MAX_TICKETS_PER_TYPE } from "@park/domain/orders/order-schema";
+import { formatMoney } from "@park/domain/orders/pricing";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
+import { Card } from "../card";
+import { IconButton } from "../icon-button";
+import { MutedText } from "../muted-text";
+
+export function QuantityRow({
+  type,
+  qty,
+  onChange,
+}: {
+  type: TicketType;
+  qty: number;
+  onChange: (qty: number) => void;
+}) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { name, description, priceMinor } = type;
+  const step = { color: colors.onPrimaryContainer, style: { backgroundColor: colors.primaryContainer } };
+
+  return (
+    <Card style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="titleSmall">{name}</Text>
+        {description && <MutedText variant="bodySmall">{description}</MutedText>}
+        <Text variant="labelLarge" style={{ color: colors.primary }}>
+          {priceMinor === 0 ? t("tickets.free") : formatMoney(priceMinor)}
+        </Text>
+      </View>
+      <IconButton
+        icon="minus"
+        label={t("tickets.removeOne", { name })}
+        disabled={qty === 0}
+        onPress={() => onChange(qty - 1)}
+        {...step}
+      />
+      <Text variant="titleMedium" aria-live="polite" style={styles.count}>
+        {qty}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={t("tickets.addOne", { name })}
+        disabled={qty >= MAX_TICKETS_PER_TYPE}
+        onPress={() => onChange(qty + 1)}
+        {...step}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: GAP.tiny },
+  words: { flex: 1, gap: 2, marginRight: GAP.tiny },
+  count: { minWidth: 26, textAlign: "center" },
+});

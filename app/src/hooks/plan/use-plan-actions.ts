@@ -1,0 +1,58 @@
+import type { ScheduleItem } from "@park/domain/content/content-schema";
+import { type PlanEntry, toPlanItem } from "@park/domain/plan/plan-entries";
+import type { Meeting } from "@park/domain/plan/plan-schema";
+import { useStore } from "jotai";
+import { useTranslation } from "react-i18next";
+import { meetings } from "@/atoms/meeting-atoms";
+import { planItems } from "@/atoms/plan-atoms";
+import { canNotifyAtom } from "@/atoms/reminder-atoms";
+import { openAppSettings } from "@/services/external-links";
+import { feelSelection } from "@/services/haptics";
+import { askToNotify } from "@/services/notifications";
+import { useReportedSave, useSnackbar } from "../use-feedback";
+
+/** Each action saves first and resolves with whether that worked. Reminders follow the saved plan by themselves. */
+export function usePlanActions() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const report = useReportedSave();
+  const showSnackbar = useSnackbar();
+
+  async function askForReminders() {
+    if (store.get(canNotifyAtom)) return;
+    const granted = await askToNotify().catch(() => false);
+    store.set(canNotifyAtom, granted);
+    if (granted) return;
+    showSnackbar(
+      t("schedule.remindersRefused"),
+      openAppSettings && { label: t("common.openSettings"), onPress: openAppSettings },
+    );
+  }
+
+  async function saveWithReminder(saving: Promise<unknown>) {
+    feelSelection();
+    const saved = await report(saving);
+    if (saved) void askForReminders();
+    return saved;
+  }
+
+  return {
+    star(items: ScheduleItem[]) {
+      const addedAt = new Date(Date.now()).toISOString();
+      return saveWithReminder(
+        Promise.all(items.map((item) => store.set(planItems.saveAtom, toPlanItem(item, addedAt)))),
+      );
+    },
+    addMeeting: (meeting: Meeting) => saveWithReminder(store.set(meetings.saveAtom, meeting)),
+    remove: ({ id, type }: Pick<PlanEntry, "id" | "type">) =>
+      report(store.set((type === "meeting" ? meetings : planItems).removeAtom, id)),
+    toggleReminder({ id, type, reminderId: current }: PlanEntry) {
+      const reminderId = current && store.get(canNotifyAtom) ? undefined : id;
+      const saving =
+        type === "meeting"
+          ? store.set(meetings.updateAtom, id, (meeting) => ({ ...meeting, reminderId }))
+          : store.set(planItems.updateAtom, id, (item) => ({ ...item, reminderId }));
+      return reminderId ? saveWithReminder(saving) : report(saving);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { reminderTime } from "@park/domain/plan/reminder-times";
+import { toEpochMs } from "@park/domain/time/park-time";
+import { useAtom, useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { clockOffsetAtom, nowAtom } from "@/atoms/clock-atoms";
+import { canNotifyAtom } from "@/atoms/reminder-atoms";
+import { t } from "@/i18n/i18n";
+import { navigationRef } from "@/navigation/navigation-ref";
+import { canNotify, type Reminder, watchTaps } from "@/services/notifications";
+import { reconcileReminders } from "@/services/reconcile-reminders";
+import { entryPlace, entryTitle } from "@/utils/plan-entry-text";
+import { useContent } from "../content/use-content";
+import { useOnForeground } from "../use-on-foreground";
+import { usePlanEntries } from "./use-plan-entries";
+
+function openPlanAt({ date, entryId }: Reminder) {
+  const open = () =>
+    navigationRef.navigate(
+      "Tabs",
+      { screen: "Schedule", params: { date, view: "plan", item: entryId } },
+      { pop: true },
+    );
+  if (navigationRef.isReady()) open();
+  else navigationRef.addListener("ready", open);
+}
+
+/** Keeps the system's reminders in step with the plan, after every star, sync and launch, and opens a tapped one. */
+export function useReminders(): void {
+  const content = useContent();
+  const entries = usePlanEntries();
+  const now = useAtomValue(nowAtom);
+  const clockOffset = useAtomValue(clockOffsetAtom);
+  const [allowed, setAllowed] = useAtom(canNotifyAtom);
+
+  useEffect(() => void canNotify().then(setAllowed), [setAllowed]);
+  useOnForeground(() => void canNotify().then(setAllowed));
+  useEffect(() => watchTaps(openPlanAt), []);
+
+  useEffect(() => {
+    if (!content || allowed === undefined) return;
+    const { timeZone } = content.parkInfo;
+    const wanted = entries.flatMap((entry): Reminder[] => {
+      const { id, reminderId, date, start } = entry;
+      if (!allowed || !reminderId || entry.status !== "on" || toEpochMs({ date, time: start }, timeZone) <= now)
+        return [];
+      // The text names the time, which stays true when the reminder comes late.
+      const body = [t("schedule.startsAt", { time: start }), entryPlace(entry, content)].filter(Boolean).join(" · ");
+      const fireAt = reminderTime(entry, timeZone) - clockOffset;
+      return [{ id: reminderId, entryId: id, date, title: entryTitle(entry), body, fireAt }];
+    });
+    // A failure is put right by the next run, a minute later at most.
+    reconcileReminders(wanted).catch(() => undefined);
+  }, [allowed, clockOffset, content, entries, now]);
+}

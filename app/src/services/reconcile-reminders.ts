@@ -1,0 +1,27 @@
+import pLimit from "p-limit";
+import { cancel, listScheduled, type Reminder, schedule } from "./notifications";
+
+/** iOS keeps only 64. Later ones are set as these pass. */
+const MAX_PENDING = 60;
+
+const inTurn = pLimit(1);
+
+const isSame = (a: Reminder, b: Reminder) =>
+  a.id === b.id && a.fireAt === b.fireAt && a.title === b.title && a.body === b.body;
+
+/**
+ * Makes the system's reminders match `wanted`, which is in time order. One whose time has passed is never set, but is
+ * left alone if it is set already: Android may be about to deliver it late.
+ */
+export function reconcileReminders(wanted: Reminder[]): Promise<void> {
+  return inTurn(async () => {
+    const soonest = wanted.slice(0, MAX_PENDING);
+    const scheduled = await listScheduled();
+    for (const reminder of scheduled) {
+      if (!soonest.some((other) => isSame(reminder, other))) await cancel(reminder.id);
+    }
+    for (const reminder of soonest) {
+      if (reminder.fireAt > Date.now() && !scheduled.some((other) => isSame(reminder, other))) await schedule(reminder);
+    }
+  });
+}
