@@ -9,17 +9,18 @@ export const APP = path.join(ROOT, "app");
 /** Expo has no need to call home. */
 export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
-export interface RunOptions extends Pick<SpawnOptions, "cwd" | "env" | "stdio"> {
+export interface RunOptions extends Pick<SpawnOptions, "cwd" | "env" | "signal" | "stdio"> {
   onOutput?: (text: string) => void;
 }
 
 /** Runs a program to its end, from the root unless told otherwise. Rejects if it fails. */
 export async function run(
   [command = "", ...args]: string[],
-  { cwd = ROOT, env, stdio, onOutput }: RunOptions = {},
+  { cwd = ROOT, env, signal, stdio, onOutput }: RunOptions = {},
 ): Promise<void> {
   const child = spawn(command, args, {
     cwd,
+    signal,
     stdio: stdio ?? (onOutput ? ["ignore", "pipe", "pipe"] : ["ignore", process.stderr, process.stderr]),
     env: {
       ...process.env,
