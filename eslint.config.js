@@ -63,7 +63,12 @@ export default defineConfig(
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
-  { ignores: ["app/src/**"], languageOptions: { globals: globals.node } },
+  {
+    ignores: ["app/src/**"],
+    languageOptions: { globals: globals.node },
+    // These protect Metro's inlining of variables, and Node reads its own.
+    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
+  },
   {
     files: ["domain/src/**"],
     ignores: TESTS,
