@@ -4,7 +4,7 @@ import { SharedScreen } from "@/components/sharing/shared-screen";
 import { t } from "@/i18n/i18n";
 
 export const sharingScreens = {
-  Social: { screen: SocialScreen, linking: "social", options: { title: t("sharing.social") } },
-  Scan: { screen: ScanScreen, linking: "scan", options: { title: t("sharing.scan") } },
-  Shared: { screen: SharedScreen, linking: "shared", options: { title: t("sharing.fromAFriend") } },
+  Social: { screen: SocialScreen, linking: "social", options: { title: t("sharing.social.title") } },
+  Scan: { screen: ScanScreen, linking: "scan", options: { title: t("sharing.scan.title") } },
+  Shared: { screen: SharedScreen, linking: "shared", options: { title: t("sharing.received.title") } },
 };
