@@ -28,7 +28,12 @@ export function openFileFolder(folderName: string): FileFolder {
     async write(name, bytes) {
       const draft = new File(folder(), `${name}.part`);
       draft.create({ intermediates: true, overwrite: true });
-      draft.write(bytes);
+      try {
+        draft.write(bytes);
+      } catch (error) {
+        draft.delete();
+        throw error;
+      }
       await draft.move(new File(folder(), name), { overwrite: true });
     },
     async remove(name) {

@@ -2,12 +2,12 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "react-native-paper";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import type { BoothProblem } from "@/hooks/booth/use-booth-flow";
 import type { Frame } from "@/utils/booth/scene";
 import { Button } from "../button";
+import { Icon } from "../icon";
 import { BoothProblemNotice } from "./booth-problem-notice";
 import { FittedStage } from "./fitted-stage";
 import { MyPhotosRow } from "./photos/my-photos-row";
@@ -32,7 +32,7 @@ export function BoothStart({ frame, frameTray, problem, isPicking, onCamera, onS
       <FittedStage shape={frame}>
         {({ width, height }) => (
           <View style={[styles.sitter, { backgroundColor: colors.secondaryContainer }]}>
-            <Icon source="account-group" size={Math.min(width, height) * 0.42} color={colors.outline} />
+            <Icon name="account-group" size={Math.min(width, height) * 0.42} color={colors.outline} />
             <Image source={frame.overlay?.source} style={StyleSheet.absoluteFill} accessibilityLabel="" />
           </View>
         )}
@@ -43,7 +43,7 @@ export function BoothStart({ frame, frameTray, problem, isPicking, onCamera, onS
           <Button
             kind="tonal"
             icon="image-outline"
-            loading={isPicking}
+            busy={isPicking}
             onPress={onLibrary}
             style={styles.half}
             label={t("booth.start.library")}

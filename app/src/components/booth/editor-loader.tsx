@@ -18,7 +18,7 @@ export function EditorLoader({ scene, onNewPhoto }: Props) {
 
   if (data) return <data.BoothEditor scene={scene} images={data.images} onNewPhoto={onNewPhoto} />;
   return isError ? (
-    <ErrorView message={t("booth.problem.editorFailed")} onRetry={() => void refetch()} />
+    <ErrorView title={t("booth.problem.editorFailed")} onRetry={() => void refetch()} />
   ) : (
     <LoadingView />
   );

@@ -28,7 +28,7 @@ export function RecapPreview({ card, shape }: Props) {
     return drawRecap({ ...card, photos: photos.filter((uri) => uri !== null) }, shape, SAFARI_HAT);
   });
 
-  if (drawing.isError) return <ErrorView message={t("recap.failed")} onRetry={() => void drawing.refetch()} />;
+  if (drawing.isError) return <ErrorView title={t("recap.failed")} onRetry={() => void drawing.refetch()} />;
   const uri = drawing.data;
   if (!uri) return <LoadingView />;
 

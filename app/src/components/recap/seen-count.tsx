@@ -1,6 +1,25 @@
-// PLACEHOLDER(booth)
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { sightings } from "@/atoms/sighting-atoms";
+import { useParkContent } from "@/hooks/content/use-content";
+import { IconTile } from "../icon-tile";
+import { RowCard } from "../row-card";
 
-/** A compact row at the top of the Animals list. */
+/** How many of the park's species have been seen, over all visits. */
 export function SeenCount() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { species } = useParkContent();
+  const seenIds = new Set(useAtomValue(sightings.allAtom).map(({ speciesId }) => speciesId));
+  const seen = species.filter(({ id }) => seenIds.has(id)).length;
+
+  return (
+    <RowCard
+      title={t("recap.count", { seen, total: species.length })}
+      details={[t(seen > 0 ? "recap.countAction" : "recap.countHint")]}
+      leading={<IconTile icon="eye-check-outline" />}
+      onPress={() => navigation.navigate("Recap")}
+    />
+  );
 }

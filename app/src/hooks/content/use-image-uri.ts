@@ -13,3 +13,9 @@ export function useImageUri(url: string | undefined): string | undefined {
   const uriAtom = useMemo(() => atom((get) => url && resolveImageUri(get(keptImagesAtom), url)), [url]);
   return useAtomValue(uriAtom);
 }
+
+/** For work that must not wait on a signal: finds the phone's copy of an image, if it has one. */
+export function useStoredImageUris(): (url: string) => string | undefined {
+  const kept = useAtomValue(keptImagesAtom);
+  return (url) => kept.get(imageFileName(url));
+}

@@ -1,11 +1,11 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useAtomValue } from "jotai";
-import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { boothPhotosAtom } from "@/atoms/booth-atoms";
 import { planItems } from "@/atoms/plan-atoms";
 import { sightings } from "@/atoms/sighting-atoms";
-import { PUBLIC_URL } from "@/constants/server";
+import { SERVER_URL } from "@/constants/server";
+import { formatDate } from "@/utils/format-date";
 import { RECAP_LIMITS, type RecapCard } from "@/utils/recap/recap-scene";
 import { useParkContent } from "../content/use-content";
 import { useStoredImageUris } from "../content/use-image-uri";
@@ -22,6 +22,7 @@ export function useRecap() {
   const cancelledIds = new Set(schedule.filter(({ cancelled }) => cancelled).map(({ id }) => id));
   const watched = useAtomValue(planItems.allAtom)
     .filter(({ scheduleItemId }) => !cancelledIds.has(scheduleItemId))
+    .map(({ date, asStarred }) => ({ date, ...asStarred }))
     .filter(({ date, start }) => date < now.date || (date === now.date && start <= now.time))
     .sort((a, b) => a.start.localeCompare(b.start));
 
@@ -41,13 +42,13 @@ export function useRecap() {
     return {
       parkName: parkInfo.name,
       headline: t("recap.headline"),
-      date: moment(day).format("dddd, LL"),
+      date: formatDate(day, "full"),
       tally: counts.flatMap(([kind, count]) => (count > 0 ? t(`recap.${kind}`, { count }) : [])).join(" · "),
       shows: titles
         .slice(0, RECAP_LIMITS.shows)
         .concat(unlisted > 0 ? t("recap.moreShows", { count: unlisted }) : [])
         .join(" · "),
-      link: PUBLIC_URL.replace(/^https?:\/\//, ""),
+      link: SERVER_URL.replace(/^https?:\/\//, ""),
       animals: animals
         .flatMap(({ commonName: name, imageUrls: [url] }) => {
           const picture = url && storedUri(url);

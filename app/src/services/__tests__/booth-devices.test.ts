@@ -20,6 +20,10 @@ jest.mock("expo-file-system", () => {
     bytes = async () => `bytes of ${this.uri}`;
     create = () => mockDisk.files.set(this.uri, "");
     delete = () => mockDisk.files.delete(this.uri);
+    async move(target) {
+      mockDisk.files.set(target.uri, mockDisk.files.get(this.uri));
+      this.delete();
+    }
     write(bytes) {
       if (mockDisk.room-- <= 0) throw new Error("ENOSPC");
       mockDisk.files.set(this.uri, bytes);

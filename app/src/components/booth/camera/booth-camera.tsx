@@ -11,7 +11,7 @@ import type { Photo } from "@/services/photo-import";
 import type { Frame } from "@/utils/booth/scene";
 import { placeWindow } from "@/utils/booth/scene-geometry";
 import { FittedStage } from "../fitted-stage";
-import { ToolButton } from "../tool-button";
+import { IconButton } from "../../icon-button";
 import { CameraNativeView, type CameraHandle } from "./camera-native-view";
 import { StripProgress } from "./strip-progress";
 
@@ -75,11 +75,12 @@ export function BoothCamera({ frame, frameTray, onDone, onClose, onError }: Prop
       </FittedStage>
       {isStrip ? <StripProgress taken={progress?.taken ?? []} total={shotCount} /> : frameTray}
       <View style={styles.controls}>
-        <ToolButton icon="close" label={t("booth.camera.close")} onPress={onClose} />
-        <ToolButton
+        <IconButton icon="close" label={t("booth.camera.close")} onPress={onClose} />
+        <IconButton
           icon={hasFlash ? "flash" : "flash-off"}
           label={t("booth.camera.flash")}
-          isOn={hasFlash}
+          role="switch"
+          aria-checked={hasFlash}
           onPress={() => setFlash(!hasFlash)}
         />
         <Pressable
@@ -94,14 +95,15 @@ export function BoothCamera({ frame, frameTray, onDone, onClose, onError }: Prop
         >
           <View style={[progress ? styles.stop : styles.release, { backgroundColor: colors.primary }]} />
         </Pressable>
-        <ToolButton
+        <IconButton
           icon={isStrip || hasTimer ? "timer" : "timer-off-outline"}
           label={t("booth.camera.timer")}
-          isOn={isStrip || hasTimer}
+          role="switch"
+          aria-checked={isStrip || hasTimer}
           disabled={isStrip}
           onPress={() => setTimer(!hasTimer)}
         />
-        <ToolButton
+        <IconButton
           icon="camera-flip-outline"
           label={t("booth.camera.flip")}
           disabled={progress !== null}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "react-native-paper";
 import { TOUCH_SIZE } from "@/constants/layout";
 import type { Move } from "@/utils/booth/scene-moves";
-import { ToolButton } from "../tool-button";
+import { IconButton } from "../../icon-button";
 import { TRAY_HEIGHT } from "../tray";
 
 interface Props {
@@ -47,7 +47,7 @@ export function AdjustPad({ selectedName, canTurn, onSelectNext, onMove }: Props
           {selectedName}
         </Button>
         {TURNS.map(({ name, icon, move }) => (
-          <ToolButton
+          <IconButton
             key={name}
             icon={icon}
             label={t(`booth.adjust.${name}`)}
@@ -58,7 +58,7 @@ export function AdjustPad({ selectedName, canTurn, onSelectNext, onMove }: Props
       </View>
       <View style={styles.row}>
         {SLIDES.map(({ name, icon, move }) => (
-          <ToolButton key={name} icon={icon} label={t(`booth.adjust.${name}`)} onPress={() => onMove(move)} />
+          <IconButton key={name} icon={icon} label={t(`booth.adjust.${name}`)} onPress={() => onMove(move)} />
         ))}
       </View>
     </View>

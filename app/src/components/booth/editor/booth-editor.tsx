@@ -40,14 +40,14 @@ export function BoothEditor({ scene, images, onNewPhoto }: Props) {
           <Button
             kind="tonal"
             icon="share-variant"
-            loading={busyWith === "share"}
+            busy={busyWith === "share"}
             onPress={share}
             style={styles.action}
             label={t("booth.editor.share")}
           />
           <Button
             icon={isSaved ? "check" : "tray-arrow-down"}
-            loading={busyWith === "save"}
+            busy={busyWith === "save"}
             disabled={isSaved}
             onPress={save}
             style={styles.action}

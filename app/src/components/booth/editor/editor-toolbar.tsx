@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SceneEditor } from "@/hooks/booth/use-scene-editor";
 import { bringForward, flipLayer, removeLayer } from "@/utils/booth/scene-edits";
-import { ToolButton } from "../tool-button";
+import { IconButton } from "../../icon-button";
 
 interface Props {
   editor: SceneEditor;
@@ -15,27 +15,27 @@ export function EditorToolbar({ editor, onNewPhoto }: Props) {
 
   return (
     <View style={styles.bar}>
-      <ToolButton icon="camera-retake-outline" label={t("booth.editor.newPhoto")} onPress={onNewPhoto} />
+      <IconButton icon="camera-retake-outline" label={t("booth.editor.newPhoto")} onPress={onNewPhoto} />
       {layer && (
         <View style={styles.group}>
-          <ToolButton
+          <IconButton
             icon="flip-horizontal"
             label={t("booth.editor.flip")}
             disabled={layer.art.kind === "text"}
             onPress={() => edit((current) => flipLayer(current, layer))}
           />
-          <ToolButton
+          <IconButton
             icon="content-duplicate"
             label={t("booth.editor.duplicate")}
             onPress={() => editor.duplicate(layer)}
           />
-          <ToolButton
+          <IconButton
             icon="arrange-bring-forward"
             label={t("booth.editor.forward")}
             disabled={layer === scene.layers.at(-1)}
             onPress={() => edit((current) => bringForward(current, layer))}
           />
-          <ToolButton
+          <IconButton
             icon="trash-can-outline"
             label={t("booth.editor.remove")}
             onPress={() => edit((current) => removeLayer(current, layer))}
@@ -43,8 +43,8 @@ export function EditorToolbar({ editor, onNewPhoto }: Props) {
         </View>
       )}
       <View style={styles.group}>
-        <ToolButton icon="undo" label={t("booth.editor.undo")} disabled={!editor.canUndo} onPress={editor.undo} />
-        <ToolButton icon="redo" label={t("booth.editor.redo")} disabled={!editor.canRedo} onPress={editor.redo} />
+        <IconButton icon="undo" label={t("booth.editor.undo")} disabled={!editor.canUndo} onPress={editor.undo} />
+        <IconButton icon="redo" label={t("booth.editor.redo")} disabled={!editor.canRedo} onPress={editor.redo} />
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { boothPhotosAtom } from "@/atoms/booth-atoms";
 import { EmptyView } from "../../empty-view";
+import { FixedScreen } from "../../fixed-screen";
 import { PhotoViewer } from "./photo-viewer";
 
 export function BoothPhotoScreen({ route }: StaticScreenProps<{ id: string }>) {
@@ -16,12 +17,14 @@ export function BoothPhotoScreen({ route }: StaticScreenProps<{ id: string }>) {
 
   if (!photo) return <EmptyView icon="image-off-outline" title={t("booth.photos.missing")} />;
   return (
-    <PhotoViewer
-      photo={photo}
-      position={t("booth.photos.position", { number: index + 1, total: photos.length })}
-      onPrevious={previous && (() => setShownId(previous.id))}
-      onNext={next && (() => setShownId(next.id))}
-      onDeleted={navigation.goBack}
-    />
+    <FixedScreen>
+      <PhotoViewer
+        photo={photo}
+        position={t("booth.photos.position", { number: index + 1, total: photos.length })}
+        onPrevious={previous && (() => setShownId(previous.id))}
+        onNext={next && (() => setShownId(next.id))}
+        onDeleted={navigation.goBack}
+      />
+    </FixedScreen>
   );
 }

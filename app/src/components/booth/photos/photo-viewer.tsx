@@ -1,6 +1,5 @@
 import { Image } from "expo-image";
 import { useSetAtom } from "jotai";
-import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -9,8 +8,9 @@ import { GAP, GUTTER } from "@/constants/layout";
 import { usePictureOutlets } from "@/hooks/booth/use-picture-outlets";
 import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
 import { usePhotoUri } from "@/hooks/use-photo-uri";
+import { formatDate } from "@/utils/format-date";
 import { Button } from "../../button";
-import { ToolButton } from "../tool-button";
+import { IconButton } from "../../icon-button";
 
 interface Props {
   photo: BoothPhoto;
@@ -27,7 +27,7 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
   const deletePhoto = useSetAtom(deleteBoothPhotoAtom);
   const { sharePhoto, sendToGallery } = usePictureOutlets();
   const uri = usePhotoUri(photo.fileName);
-  const date = moment(photo.date).format("ll");
+  const date = formatDate(photo.date, "short");
 
   async function askToDelete() {
     const question = { title: t("booth.photos.deleteTitle"), message: t("booth.photos.deleteMessage") };
@@ -38,14 +38,14 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
   return (
     <View style={styles.viewer}>
       <View style={styles.row}>
-        <ToolButton
+        <IconButton
           icon="chevron-left"
           label={t("booth.photos.previous")}
           disabled={!onPrevious}
           onPress={onPrevious}
         />
         <Text variant="titleSmall" style={styles.position}>{`${date} · ${position}`}</Text>
-        <ToolButton icon="chevron-right" label={t("booth.photos.next")} disabled={!onNext} onPress={onNext} />
+        <IconButton icon="chevron-right" label={t("booth.photos.next")} disabled={!onNext} onPress={onNext} />
       </View>
       <View style={styles.picture}>
         {uri === null ? (
@@ -60,7 +60,7 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
         )}
       </View>
       <View style={styles.row}>
-        <ToolButton icon="trash-can-outline" label={t("booth.photos.delete")} onPress={askToDelete} />
+        <IconButton icon="trash-can-outline" label={t("booth.photos.delete")} onPress={askToDelete} />
         {uri && (
           <>
             <Button

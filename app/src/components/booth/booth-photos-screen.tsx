@@ -1,4 +1,0 @@
-// PLACEHOLDER(booth)
-export function BoothPhotosScreen() {
-  return null;
-}

@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { boothPhotosAtom } from "@/atoms/booth-atoms";
+import { GAP, GUTTER } from "@/constants/layout";
+import { formatDate } from "@/utils/format-date";
+import { EmptyView } from "../../empty-view";
+import { PhotoTile } from "./photo-tile";
+
+const COLUMNS = 3;
+
+export function BoothPhotosScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const photos = useAtomValue(boothPhotosAtom);
+  const { bottom } = useSafeAreaInsets();
+
+  if (photos.length === 0) {
+    return <EmptyView icon="camera-outline" title={t("booth.photos.empty")} hint={t("booth.photos.emptyHint")} />;
+  }
+  return (
+    <FlatList
+      data={photos}
+      numColumns={COLUMNS}
+      contentContainerStyle={[styles.grid, { paddingBottom: GUTTER + bottom }]}
+      renderItem={({ item: { id, thumbnailName, date } }) => (
+        <View style={styles.cell}>
+          <PhotoTile
+            thumbnailName={thumbnailName}
+            label={t("booth.photos.photo", { date: formatDate(date, "short") })}
+            onPress={() => navigation.navigate("BoothPhoto", { id })}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { padding: GUTTER - GAP.small / 2 },
+  cell: { width: `${100 / COLUMNS}%`, padding: GAP.small / 2 },
+});
