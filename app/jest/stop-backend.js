@@ -1,1 +1,6 @@
-module.exports = () => globalThis.backend.stop();
+const { once } = require("node:events");
+
+module.exports = async () => {
+  globalThis.backend.disconnect();
+  await once(globalThis.backend, "exit");
+};
