@@ -50,7 +50,11 @@ export function StripePaymentForm({ ref, publishableKey, disabled = false }: Pro
       <Text variant="titleSmall">{t("stripe.label")}</Text>
       <View style={[styles.box, { borderColor, borderRadius: roundness, backgroundColor: colors.surface }]}>
         {start.isPending && <ActivityIndicator accessibilityLabel={t("stripe.loading")} />}
-        {start.isError && <Button onPress={() => void start.refetch()}>{t("stripe.retry")}</Button>}
+        {start.isError && (
+          <Button accessibilityLabel={t("stripe.retry")} onPress={() => void start.refetch()}>
+            {t("stripe.retry")}
+          </Button>
+        )}
         {start.isSuccess && (
           <StripeCardNativeView
             ref={card}
