@@ -1,45 +1,47 @@
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { boothPage, difference, quarteredPhoto, QUARTERS, readQuarters } from "./booth/booth-page";
-import { button, openTab, text } from "./support/steps";
+import { button, openTab, openThenGoOffline, text } from "./support/steps";
 import { expect, test } from "./support/test";
 
-test("check 11: a library photo is framed, saved to the gallery and My booth photos, and deleted, offline", async ({
-  page,
-  context,
-}) => {
-  const booth = boothPage(page);
-  await page.goto("/booth");
-  await booth.choose("Frame: Spotted!");
-  await page.waitForLoadState("networkidle");
-  await context.setOffline(true);
+test.describe("from a cold start with no signal", () => {
+  test.use({ serviceWorkers: "allow" });
 
-  await booth.pick(Buffer.from("not a picture"));
-  await expect(text(page, /isn’t a picture/)).toBeVisible();
+  test("check 11: a library photo is framed, saved to the gallery and My booth photos, and deleted", async ({
+    page,
+  }) => {
+    const booth = boothPage(page);
+    await openThenGoOffline(page);
+    await page.goto("/booth");
+    await booth.choose("Frame: Spotted!");
 
-  const gps = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "33/1 28/1 30/1" } };
-  await booth.pick(await quarteredPhoto(4000, 3000).withExif(gps).jpeg().toBuffer());
-  await booth.tool("Frames");
-  await booth.choose("Frame: Jungle");
-  await expect(booth.button("Undo")).toBeEnabled();
-  const saved = await booth.save();
+    await booth.pick(Buffer.from("not a picture"));
+    await expect(text(page, /isn’t a picture/)).toBeVisible();
 
-  const metadata = await sharp(saved).metadata();
-  expect(metadata).toMatchObject({ format: "jpeg", width: 1536, height: 2048 });
-  expect(metadata.exif).toBeUndefined();
-  const overlay = await readFile("sample-park/images/booth/jungle.png");
-  const framed = await quarteredPhoto(1536, 2048)
-    .composite([{ input: overlay }])
-    .png()
-    .toBuffer();
-  expect(await difference(saved, framed)).toBeLessThan(3);
+    const gps = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "33/1 28/1 30/1" } };
+    await booth.pick(await quarteredPhoto(4000, 3000).withExif(gps).jpeg().toBuffer());
+    await booth.tool("Frames");
+    await booth.choose("Frame: Jungle");
+    await expect(booth.button("Undo")).toBeEnabled();
+    const saved = await booth.save();
 
-  await booth.button("View").click();
-  await button(page, /^Booth photo from/).click();
-  await booth.button("Delete").click();
-  await expect(text(page, /A copy in your gallery stays/)).toBeVisible();
-  await booth.button("Delete").last().click();
-  await expect(text(page, "No booth photos yet")).toBeVisible();
+    const metadata = await sharp(saved).metadata();
+    expect(metadata).toMatchObject({ format: "jpeg", width: 1536, height: 2048 });
+    expect(metadata.exif).toBeUndefined();
+    const overlay = await readFile("sample-park/images/booth/jungle.png");
+    const framed = await quarteredPhoto(1536, 2048)
+      .composite([{ input: overlay }])
+      .png()
+      .toBuffer();
+    expect(await difference(saved, framed)).toBeLessThan(3);
+
+    await booth.button("View").click();
+    await button(page, /^Booth photo from/).click();
+    await booth.button("Delete").click();
+    await expect(text(page, /A copy in your gallery stays/)).toBeVisible();
+    await booth.button("Delete").last().click();
+    await expect(text(page, "No booth photos yet")).toBeVisible();
+  });
 });
 
 test("a selfie is dressed with a dragged, scaled and turned sticker, and exported as the editor showed it", async ({

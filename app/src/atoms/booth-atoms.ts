@@ -1,8 +1,8 @@
 import { parkDateSchema, timestampSchema, type ParkDate } from "@park/domain/time/time-schema";
-import { randomUUID } from "expo-crypto";
 import { atom } from "jotai";
 import { z } from "zod";
 import { deleteBoothFiles, keepBoothFiles } from "@/services/booth-album";
+import { createId } from "@/services/ids";
 import { storedCollection } from "./stored-records";
 
 const boothPhotoSchema = z.object({
@@ -26,7 +26,7 @@ export const boothPhotosAtom = atom((get) =>
 export const keepBoothPhotoAtom = atom(
   null,
   async (_get, set, uri: string, about: { frameId: string; date: ParkDate }) => {
-    const id = randomUUID();
+    const id = createId();
     const createdAt = new Date().toISOString();
     await keepBoothFiles(id, uri, (files) => set(stored.saveAtom, { id, ...files, ...about, createdAt }));
   },
