@@ -23,22 +23,22 @@ export type ParkingSpot = z.infer<typeof parkingSpotSchema>;
 
 export const parkingSpotAtom = storedValue({ name: "parking", version: 1, schema: parkingSpotSchema });
 
+/** A friend's spot keeps the time at which they saved it. */
+type NewSpot = Omit<ParkingSpot, "photoUri" | "savedAt"> & { savedAt?: string };
+
 /** The old spot and its photo go only once the new ones are safely stored. */
-export const saveParkingSpotAtom = atom(
-  null,
-  async (get, set, spot: Omit<ParkingSpot, "photoUri" | "savedAt">, pickedPhotoUri: string | undefined) => {
-    const previous = get(parkingSpotAtom);
-    const photo = pickedPhotoUri ? { name: `parking-${Date.now()}.jpg`, source: pickedPhotoUri } : undefined;
-    try {
-      if (photo) await savePhotoFile(photo.name, photo.source);
-      await set(parkingSpotAtom, { ...spot, photoUri: photo?.name, savedAt: new Date().toISOString() });
-    } catch (error) {
-      await discardPhoto(photo?.name);
-      throw error;
-    }
-    await discardPhoto(previous?.photoUri);
-  },
-);
+export const saveParkingSpotAtom = atom(null, async (get, set, spot: NewSpot, pickedPhotoUri: string | undefined) => {
+  const previous = get(parkingSpotAtom);
+  const photo = pickedPhotoUri ? { name: `parking-${Date.now()}.jpg`, source: pickedPhotoUri } : undefined;
+  try {
+    if (photo) await savePhotoFile(photo.name, photo.source);
+    await set(parkingSpotAtom, { savedAt: new Date().toISOString(), ...spot, photoUri: photo?.name });
+  } catch (error) {
+    await discardPhoto(photo?.name);
+    throw error;
+  }
+  await discardPhoto(previous?.photoUri);
+});
 
 export const clearParkingSpotAtom = atom(null, async (get, set) => {
   const previous = get(parkingSpotAtom);

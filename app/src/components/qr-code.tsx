@@ -4,8 +4,8 @@ import QRCode from "react-native-qrcode-svg";
 import { RADIUS } from "@/constants/layout";
 import { useFullBrightness } from "@/hooks/use-full-brightness";
 
-/** Scanners need a margin of four modules. The smallest code is 21 across, so this share is enough for any. */
-const QUIET_ZONE_SHARE = 4 / 21;
+/** Scanners need a margin of four modules. A code is at least 21 across, and takes about 14 for each character. */
+const quietZoneShare = (value: string) => 4 / Math.max(21, Math.sqrt(14 * value.length));
 
 interface Props {
   value: string;
@@ -13,10 +13,15 @@ interface Props {
   maxSize?: number;
 }
 
-/** Black on white in both themes, as wide as there is room for, with the screen at full brightness. */
-export function QrCode({ value, label, maxSize = 340 }: Props) {
-  const [size, setSize] = useState(maxSize);
+/** A code with the screen at full brightness. It needs a screen above it, which a dialog's content lacks. */
+export function QrCode(props: Props) {
   useFullBrightness();
+  return <QrPicture {...props} />;
+}
+
+/** Black on white in both themes, and as wide as there is room for. */
+export function QrPicture({ value, label, maxSize = 340 }: Props) {
+  const [size, setSize] = useState(maxSize);
 
   return (
     <View
@@ -26,7 +31,7 @@ export function QrCode({ value, label, maxSize = 340 }: Props) {
       onLayout={({ nativeEvent }) => setSize(Math.floor(nativeEvent.layout.width) || maxSize)}
       style={[styles.frame, { maxWidth: maxSize }]}
     >
-      <QRCode value={value} size={size} quietZone={size * QUIET_ZONE_SHARE} color="#000" backgroundColor="#FFF" />
+      <QRCode value={value} size={size} quietZone={size * quietZoneShare(value)} color="#000" backgroundColor="#FFF" />
     </View>
   );
 }

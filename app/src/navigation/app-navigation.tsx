@@ -1,9 +1,12 @@
 import { createStaticNavigation, type Theme } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
+import { useSetAtom } from "jotai";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { receiveShareAtom } from "@/atoms/sharing-atoms";
 import { contentQuery } from "@/hooks/content/content-query";
 import { useContent } from "@/hooks/content/use-content";
-import { linking } from "./linking";
+import { createLinking } from "./linking";
 import { navigationRef } from "./navigation-ref";
 import { RootStack } from "./root-stack";
 
@@ -12,6 +15,8 @@ const Navigation = createStaticNavigation(RootStack);
 export function AppNavigation({ theme }: { theme: Theme }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const receiveShare = useSetAtom(receiveShareAtom);
+  const [linking] = useState(() => createLinking(receiveShare));
   const parkName = useContent()?.parkInfo.name ?? t("common.appName");
 
   return (

@@ -1,4 +1,4 @@
-const OWN_COPY = { locateFile: (name: string) => `/${name}` };
+const OWN_COPY = { locateFile: (name: string) => `/wasm/${name}` };
 
 /** Where a browser cannot read QR codes itself, expo-camera uses ZXing, which would load its WebAssembly from a CDN. */
 export async function prepareZXing(): Promise<void> {

@@ -1,4 +1,6 @@
+import { byStartTime } from "../content/content-lookup";
 import type { ScheduleItem } from "../content/content-schema";
+import { findOverlaps, type PlanEntry } from "../plan/plan-entries";
 import type { ParkMoment } from "../time/park-time";
 
 export interface OfferedItem {
@@ -6,19 +8,19 @@ export interface OfferedItem {
   /** Only an `open` item can be added. */
   status: "open" | "planned" | "cancelled" | "over";
   /** What the friend has already planned at the same time. */
-  clashes: ScheduleItem[];
+  clashes: PlanEntry[];
 }
 
 interface Receiver {
   schedule: readonly ScheduleItem[];
-  plannedIds: ReadonlySet<string>;
+  plan: readonly PlanEntry[];
   now: ParkMoment;
 }
 
 /** A shared plan as its receiver sees it, in time order, and how many of its items their schedule lacks. */
-export function reviewPlan(itemIds: readonly string[], { schedule, plannedIds, now }: Receiver) {
+export function reviewPlan(itemIds: readonly string[], { schedule, plan, now }: Receiver) {
   const offeredIds = new Set(itemIds);
-  const planned = schedule.filter(({ id, cancelled }) => plannedIds.has(id) && !cancelled);
+  const plannedIds = new Set(plan.map(({ id }) => id));
 
   function statusOf({ id, cancelled, date, end }: ScheduleItem): OfferedItem["status"] {
     if (cancelled) return "cancelled";
@@ -28,11 +30,10 @@ export function reviewPlan(itemIds: readonly string[], { schedule, plannedIds, n
 
   const items = schedule
     .filter(({ id }) => offeredIds.has(id))
-    .sort((a, b) => (a.date + a.start).localeCompare(b.date + b.start))
+    .sort(byStartTime)
     .map((item): OfferedItem => {
       const status = statusOf(item);
-      const overlaps = (own: ScheduleItem) => own.date === item.date && own.start < item.end && item.start < own.end;
-      return { item, status, clashes: status === "open" ? planned.filter(overlaps) : [] };
+      return { item, status, clashes: status === "open" ? findOverlaps(item, plan) : [] };
     });
   return { items, missingCount: offeredIds.size - items.length };
 }

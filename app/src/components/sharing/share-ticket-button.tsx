@@ -1,9 +1,35 @@
-// PLACEHOLDER(share)
-import type { OrderLine } from "@park/domain/orders/order-schema";
+import type { TicketShare } from "@park/domain/sharing/share-schema";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../button";
+import { Notice } from "../notice";
+import { ShareDialog } from "./share-dialog";
 
-/** A full-width Button beneath a paid ticket. */
-export function ShareTicketButton(_props: {
-  ticket: { orderNumber: string; visitDate: string; lines: OrderLine[]; codePayload: string };
-}) {
-  return null;
+interface Props {
+  ticket: Omit<TicketShare, "kind">;
+}
+
+export function ShareTicketButton({ ticket: { orderNumber, visitDate, codePayload, lines } }: Props) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        kind="tonal"
+        icon="share-variant-outline"
+        label={t("sharing.ticket.action")}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ShareDialog
+          share={{ kind: "ticket", orderNumber, visitDate, codePayload, lines: lines.filter(({ qty }) => qty > 0) }}
+          message={t("sharing.ticket.message")}
+          onDismiss={() => setIsOpen(false)}
+        >
+          <Notice tone="accent" icon="alert-outline" text={t("sharing.ticket.warning")} />
+        </ShareDialog>
+      )}
+    </>
+  );
 }

@@ -1,7 +1,69 @@
-// PLACEHOLDER(share)
-import type { ReactNode } from "react";
+import type { TicketShare } from "@park/domain/sharing/share-schema";
+import { useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { sharedTickets } from "@/atoms/sharing-atoms";
+import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
+import { useFullBrightness } from "@/hooks/use-full-brightness";
+import { describeSharedTicket } from "@/utils/describe-shared-ticket";
+import { Button } from "../button";
+import { Dialog } from "../dialog";
+import { IconTile } from "../icon-tile";
+import { RowCard } from "../row-card";
+import { Section } from "../section";
+import { SharedTicketCode } from "./shared-ticket-code";
 
-/** Tickets from friends, at the end of My tickets. With none it renders the fallback. Shown before the first sync too. */
-export function SharedTicketList(_props: { fallback: ReactNode }) {
-  return _props.fallback;
+/** Tickets from friends. With none it renders the fallback. */
+export function SharedTicketList({ fallback }: { fallback: ReactNode }) {
+  const { t } = useTranslation();
+  const tickets = [...useAtomValue(sharedTickets.allAtom)].sort((a, b) => b.visitDate.localeCompare(a.visitDate));
+  const [opened, setOpened] = useState<TicketShare>();
+  if (tickets.length === 0) return fallback;
+
+  return (
+    <Section title={t("sharing.ticket.listTitle")}>
+      {tickets.map((ticket) => {
+        const { day, party } = describeSharedTicket(ticket);
+        return (
+          <RowCard
+            key={ticket.codePayload}
+            title={day}
+            details={[party]}
+            leading={<IconTile icon="ticket-account" />}
+            onPress={() => setOpened(ticket)}
+          />
+        );
+      })}
+      {opened && <SharedTicketDialog ticket={opened} onDismiss={() => setOpened(undefined)} />}
+    </Section>
+  );
+}
+
+function SharedTicketDialog({ ticket, onDismiss }: { ticket: TicketShare; onDismiss: () => void }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const reportSave = useReportedSave();
+  const removeTicket = useSetAtom(sharedTickets.removeAtom);
+  useFullBrightness();
+
+  async function remove() {
+    onDismiss();
+    const question = { title: t("sharing.ticket.deleteTitle"), message: t("sharing.ticket.deleteMessage") };
+    if (await confirm({ ...question, confirmLabel: t("sharing.ticket.delete"), destructive: true })) {
+      await reportSave(removeTicket(ticket.codePayload));
+    }
+  }
+
+  const actions = (
+    <>
+      <Button kind="text" label={t("sharing.ticket.delete")} onPress={remove} />
+      <Button label={t("common.close")} onPress={onDismiss} />
+    </>
+  );
+
+  return (
+    <Dialog title={t("sharing.ticket.offer")} actions={actions} onDismiss={onDismiss}>
+      <SharedTicketCode ticket={ticket} />
+    </Dialog>
+  );
 }

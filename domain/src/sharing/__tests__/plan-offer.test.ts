@@ -21,8 +21,11 @@ const schedule = [
   item("lions-tomorrow", "14:15", "14:45", { date: "2027-06-06" }),
 ];
 
+const planOf = (ids: string[]) =>
+  schedule.filter(({ id }) => ids.includes(id)).map((own) => ({ ...own, status: own.cancelled ? "cancelled" : "on" }));
+
 const review = (itemIds: string[], plannedIds: string[]) =>
-  reviewPlan(itemIds, { schedule, plannedIds: new Set(plannedIds), now: { date: "2027-06-05", time: "10:00" } });
+  reviewPlan(itemIds, { schedule, plan: planOf(plannedIds), now: { date: "2027-06-05", time: "10:00" } });
 
 describe("a friend's plan", () => {
   it("is listed in time order, with what cannot be added marked and what is unknown counted", () => {

@@ -1,0 +1,37 @@
+import type { DecodedShare } from "@park/domain/sharing/share-codec";
+import { shareSchema, ticketShareSchema, type Share } from "@park/domain/sharing/share-schema";
+import { atom } from "jotai";
+import { z } from "zod";
+import { storedCollection } from "./stored-records";
+
+/** Equal shares have equal ids, so a link that is opened twice waits once. */
+export const idOfShare = (share: Share) => JSON.stringify(share);
+
+/** Received and not yet answered. */
+export const waitingShares = storedCollection({
+  name: "waiting-share",
+  version: 1,
+  schema: z.object({ share: shareSchema, receivedAt: z.number() }),
+  idOf: ({ share }) => idOfShare(share),
+});
+
+export const newestWaitingFirstAtom = atom((get) =>
+  [...get(waitingShares.allAtom)].sort((a, b) => b.receivedAt - a.receivedAt).map(({ share }) => share),
+);
+
+export const sharedTickets = storedCollection({
+  name: "shared-ticket",
+  version: 1,
+  schema: ticketShareSchema,
+  idOf: ({ codePayload }) => codePayload,
+});
+
+/** What the Shared screen shows. It is no route parameter, because those appear in the browser's address. */
+export const openedShareAtom = atom<DecodedShare>();
+
+export const receiveShareAtom = atom(null, (_get, set, received: DecodedShare) => {
+  set(openedShareAtom, received);
+  if ("problem" in received) return;
+  // On a full disk the offer still shows, and accepting it reports the failure.
+  set(waitingShares.saveAtom, { share: received.share, receivedAt: Date.now() }).catch(() => {});
+});

@@ -1,0 +1,91 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { meetingDays } from "@park/domain/sharing/meeting-times";
+import { MAX_SHARED_NOTE_LENGTH, meetingShareSchema, type MeetingShare } from "@park/domain/sharing/share-schema";
+import { useState } from "react";
+import { useForm, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useParkContent } from "@/hooks/content/use-content";
+import { useSaveMeeting } from "@/hooks/sharing/use-save-meeting";
+import { useConfirm } from "@/hooks/use-feedback";
+import { useParkNow } from "@/hooks/use-park-now";
+import { formatDay } from "@/utils/format-date";
+import { Button } from "../button";
+import { Chip, ChipRow } from "../chip";
+import { Dialog } from "../dialog";
+import { FormField } from "../form-field";
+
+const noteSchema = meetingShareSchema.pick({ note: true });
+
+interface Props {
+  place: Pick<MeetingShare, "lat" | "lng" | "mapPointId">;
+  onSaved: (meeting: MeetingShare) => void;
+  onDismiss: () => void;
+}
+
+/** The sender keeps the meeting too, with the same reminder as the friend. */
+export function MeetingFormDialog({ place, onSaved, onDismiss }: Props) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const saveMeeting = useSaveMeeting();
+  const now = useParkNow();
+  const days = meetingDays(useParkContent().parkInfo.openDays, now);
+  const [chosen, setChosen] = useState<{ date?: string; time?: string }>({});
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note: "" } });
+  const { isDirty, isSubmitting } = useFormState({ control });
+
+  // A choice that has slipped into the past gives way to the next that is still to come.
+  const day = days.find(({ date }) => date === chosen.date) ?? days[0];
+  const time = day?.times.find((candidate) => candidate >= (chosen.time ?? "")) ?? day?.times[0];
+
+  const submit = handleSubmit(async ({ note }) => {
+    if (!day || !time) return;
+    const meeting: MeetingShare = { kind: "meeting", ...place, date: day.date, time, note: note.trim() };
+    if (await saveMeeting(meeting)) onSaved(meeting);
+  });
+
+  async function leave() {
+    const question = { title: t("sharing.meeting.discardTitle"), confirmLabel: t("sharing.meeting.discard") };
+    if (!isDirty || (await confirm({ ...question, destructive: true }))) onDismiss();
+  }
+
+  const actions = (
+    <>
+      <Button kind="text" label={t("common.close")} onPress={leave} />
+      <Button label={t("sharing.meeting.submit")} busy={isSubmitting} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Dialog title={t("sharing.meeting.title")} actions={actions} onDismiss={leave}>
+      <ChipRow>
+        {days.map(({ date }) => (
+          <Chip
+            key={date}
+            role="radio"
+            label={formatDay(date, now.date, "monthDay")}
+            selected={date === day?.date}
+            onPress={() => setChosen({ ...chosen, date })}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        {day?.times.map((candidate) => (
+          <Chip
+            key={candidate}
+            role="radio"
+            label={candidate}
+            selected={candidate === time}
+            onPress={() => setChosen({ ...chosen, time: candidate })}
+          />
+        ))}
+      </ChipRow>
+      <FormField
+        control={control}
+        name="note"
+        label={t("sharing.meeting.note")}
+        maxLength={MAX_SHARED_NOTE_LENGTH}
+        enterKeyHint="done"
+      />
+    </Dialog>
+  );
+}

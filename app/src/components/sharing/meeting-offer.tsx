@@ -1,0 +1,47 @@
+import type { MeetingShare } from "@park/domain/sharing/share-schema";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
+import { useMeetingWords } from "@/hooks/sharing/use-meeting-words";
+import { idOfMeeting, useSaveMeeting } from "@/hooks/sharing/use-save-meeting";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useParkNow } from "@/hooks/use-park-now";
+import { Button } from "../button";
+import { Card } from "../card";
+import { Notice } from "../notice";
+import { OfferLayout } from "./offer-layout";
+import { OfferMap } from "./offer-map";
+
+export function MeetingOffer({ share }: { share: MeetingShare }) {
+  const { t } = useTranslation();
+  const now = useParkNow();
+  const openTab = useOpenTab();
+  const saveMeeting = useSaveMeeting();
+  const { place, when } = useMeetingWords(share);
+  const { accept, decline, isSaving } = useAnswerShare(share);
+  const showTheWay = () => openTab({ screen: "Map", params: { meeting: idOfMeeting(share) } });
+
+  // Someone who is a few minutes late still wants the way there.
+  const acceptButton = share.date >= now.date && (
+    <Button
+      icon="walk"
+      label={t("sharing.meeting.accept")}
+      busy={isSaving}
+      onPress={() => accept(saveMeeting(share), showTheWay)}
+    />
+  );
+
+  return (
+    <OfferLayout kind="meeting" acceptButton={acceptButton} onDecline={decline}>
+      {share.date + share.time < now.date + now.time && (
+        <Notice tone="accent" icon="clock-alert-outline" text={t("sharing.meeting.over")} />
+      )}
+      <Card>
+        <Text variant="titleMedium">{place}</Text>
+        <Text variant="titleSmall">{when}</Text>
+        {share.note !== "" && <Text variant="bodyLarge">{share.note}</Text>}
+      </Card>
+      <OfferMap position={share} kind="meeting" name={place} />
+    </OfferLayout>
+  );
+}

@@ -1,0 +1,54 @@
+import { sharePath } from "@park/domain/sharing/share-link";
+import type { Share } from "@park/domain/sharing/share-schema";
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { useShare } from "@/hooks/sharing/use-share";
+import { useFullBrightness } from "@/hooks/use-full-brightness";
+import { toPublicLink } from "@/utils/public-link";
+import { Button } from "../button";
+import { Dialog } from "../dialog";
+import { MutedText } from "../muted-text";
+import { Notice } from "../notice";
+import { QrPicture } from "../qr-code";
+
+interface Props {
+  share: Share;
+  /** The words that go with the link. */
+  message: string;
+  onDismiss: () => void;
+}
+
+/** One link, as a code for the friend who is here and through the share sheet for the one who is not. */
+export function ShareDialog({ share, message, onDismiss, children }: PropsWithChildren<Props>) {
+  const { t } = useTranslation();
+  const { link } = useShare();
+  const path = sharePath(share);
+  useFullBrightness();
+
+  const actions = (
+    <>
+      <Button kind="text" label={t("common.close")} onPress={onDismiss} />
+      {path && (
+        <Button
+          icon="share-variant-outline"
+          label={t("sharing.send.link")}
+          onPress={() => link({ text: message, path })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Dialog title={t(`sharing.${share.kind}.title`)} actions={actions} onDismiss={onDismiss}>
+      {children}
+      {path ? (
+        <>
+          <QrPicture value={toPublicLink(path)} label={t("sharing.send.code")} />
+          <MutedText>{t("sharing.send.hint")}</MutedText>
+        </>
+      ) : (
+        <Notice tone="accent" icon="alert-outline" text={t("sharing.send.tooLarge")} />
+      )}
+    </Dialog>
+  );
+}

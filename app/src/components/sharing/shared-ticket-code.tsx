@@ -1,0 +1,20 @@
+import type { TicketShare } from "@park/domain/sharing/share-schema";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { describeSharedTicket } from "@/utils/describe-shared-ticket";
+import { MutedText } from "../muted-text";
+import { QrPicture } from "../qr-code";
+
+export function SharedTicketCode({ ticket }: { ticket: TicketShare }) {
+  const { t } = useTranslation();
+  const { day, party } = describeSharedTicket(ticket);
+
+  return (
+    <>
+      <Text variant="titleMedium">{day}</Text>
+      <MutedText>{`${party} · ${ticket.orderNumber}`}</MutedText>
+      <QrPicture value={ticket.codePayload} label={t("sharing.ticket.code")} />
+      <MutedText>{t("sharing.ticket.gateHint")}</MutedText>
+    </>
+  );
+}
