@@ -1,5 +1,6 @@
 import { act, configure, render, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { AppState, Linking } from "react-native";
+import { getLinkingURL } from "expo-linking";
+import { AppState } from "react-native";
 import { App } from "@/app";
 import { navigationRef } from "@/navigation/navigation-ref";
 
@@ -8,7 +9,7 @@ configure({ asyncUtilTimeout: 30_000 });
 /** Starts the whole app at an address, as a cold start does. Calling it again is a kill and a relaunch. */
 export async function launchApp(path = "/") {
   if (navigationRef.isReady()) screen.unmount();
-  Linking.getInitialURL.mockResolvedValue(`wildlifepark://${path.slice(1)}`);
+  getLinkingURL.mockReturnValue(`wildlifepark://${path.slice(1)}`);
   AppState.addEventListener.mockClear();
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));

@@ -1,0 +1,6 @@
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
+jest.mock("react-native-share", () => ({ open: jest.fn() }));
