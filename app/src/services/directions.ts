@@ -1,9 +1,12 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
 import { Platform } from "react-native";
 
-/** The link that opens the system's maps app on a walk from wherever the phone is. */
-export function walkingDirectionsUrl({ lat, lng }: LatLng): string {
+/** The link that opens the system's maps app on a route from wherever the phone is. */
+function directionsUrl({ lat, lng }: LatLng, mode: "walking" | "driving"): string {
   return Platform.OS === "ios"
-    ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=w`
-    : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}&travelmode=walking`;
+    ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=${mode[0]}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}&travelmode=${mode}`;
 }
+
+export const walkingDirectionsUrl = (destination: LatLng) => directionsUrl(destination, "walking");
+export const drivingDirectionsUrl = (destination: LatLng) => directionsUrl(destination, "driving");

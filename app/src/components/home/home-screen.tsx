@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useContent, useParkContent } from "@/hooks/content/use-content";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { useParkNow } from "@/hooks/use-park-now";
-import { drivingDirectionsUrl } from "@/services/driving-directions";
+import { drivingDirectionsUrl } from "@/services/directions";
 import { ContentMissing, LastUpdated } from "../content-gate";
 import { IconTile } from "../icon-tile";
 import { Notice } from "../notice";

@@ -2,7 +2,7 @@ export const home = {
   title: "Home",
   hours: {
     open: "Open now",
-    notYetOpen: "Opening soon",
+    notYetOpen: "Not open yet",
     closedToday: "Closed today",
     closedForTheDay: "Closed for the day",
     unknown: "Welcome",

@@ -1,0 +1,105 @@
+import { button, openTab, openThenGoOffline, scanScreen, text } from "./support/steps";
+import { expect, test } from "./support/test";
+import { buyTickets, expectTicket, fillCheckout, TEST_CARD } from "./support/ticket-steps";
+
+const field = (page, name) => page.getByRole("textbox", { name });
+const charges = async (request) => (await request.get("/stand-in/charges")).json();
+
+test("check 8: a closed date cannot be chosen, and two adults and a child come to 75.00", async ({ page }) => {
+  await page.goto("/tickets");
+  await expect(button(page, "Continue")).toBeDisabled();
+  await button(page, /^Choose a date/).click();
+  for (let month = 3; month < 12; month++) await button(page, "Next month").click();
+  await expect(page.getByRole("radio", { name: "Saturday, December 25, closed" })).toBeDisabled();
+  await page.getByRole("radio", { name: "Sunday, December 26" }).click();
+
+  for (const type of ["Adult", "Adult", "Child"]) await button(page, `Add one ${type}`).click();
+  await expect(text(page, "$75.00")).toBeVisible();
+  await button(page, "Continue").click();
+  await expect(text(page, "Sunday, December 26, 2027")).toBeVisible();
+
+  await field(page, "E-mail").fill("nobody@");
+  await button(page, "Pay $75.00").click();
+  await expect(text(page, "Enter your name")).toBeVisible();
+  await expect(text(page, "Enter an e-mail address like")).toBeVisible();
+});
+
+test("check 9: a declined card fails the order, keeps the form and shows an error", async ({ page }) => {
+  await page.goto("/");
+  await fillCheckout(page, "decline");
+  await button(page, "Pay $75.00").click();
+  await expect(page.getByRole("alert")).toContainText("Your card was declined");
+  await expect(field(page, "Name")).toHaveValue("Test Buyer");
+  await expect(field(page, "E-mail")).toHaveValue("buyer@example.com");
+
+  await field(page, "Card number").fill(TEST_CARD);
+  await button(page, "Pay $75.00").click();
+  await expectTicket(page);
+  await page.goto("/my-tickets");
+  await expect(button(page, /Failed/)).toBeVisible();
+  await expect(button(page, /Paid/)).toBeVisible();
+});
+
+test.describe("in the dark, with the offline copy", () => {
+  test.use({ colorScheme: "dark", serviceWorkers: "allow" });
+
+  test("check 10: a paid order has a number and a code that scans, offline too", async ({ page }) => {
+    await page.goto("/");
+    const paying = page.waitForResponse("**/orders");
+    await buyTickets(page);
+    const { orderNumber, codePayload } = await (await paying).json();
+    await expect(text(page, orderNumber)).toBeVisible();
+
+    await openThenGoOffline(page);
+    await page.reload();
+    await expect(text(page, "Last updated")).toBeVisible();
+    await expect(button(page, /^Today's ticket/)).toBeVisible();
+    await button(page, "Buy tickets").click();
+    await expect(text(page, "Connect to the internet to use this")).toBeVisible();
+    await button(page, "Back").click();
+
+    await openTab(page, "More");
+    await button(page, "My tickets").click();
+    await button(page, new RegExp(orderNumber)).click();
+    await expect.poll(() => scanScreen(page)).toBe(codePayload);
+
+    await button(page, "Delete from this device").click();
+    await expect(text(page, "You need this code to get in")).toBeVisible();
+    await button(page, "Delete").click();
+    await expect(text(page, "No tickets yet")).toBeVisible();
+  });
+});
+
+test("a lost answer, a reopened app and a second tap on Pay make one charge and one order", async ({
+  page,
+  request,
+}) => {
+  const before = await charges(request);
+  await page.goto("/");
+  await page.route("**/orders", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await fillCheckout(page);
+  await button(page, "Pay $75.00").click();
+  await expect(page.getByRole("alert")).toContainText("We have no answer");
+
+  await page.goto("/");
+  await expect(button(page, /^Today's ticket.*Paid/)).toBeVisible();
+  await fillCheckout(page);
+  await button(page, "Pay $75.00").click();
+  await button(page, "Show my ticket").click();
+  await expectTicket(page);
+  expect(await charges(request)).toHaveLength(before.length + 1);
+});
+
+test("a changed price is shown for review, and the corrected total pays", async ({ page, request }) => {
+  await page.goto("/");
+  await fillCheckout(page);
+  await request.put("/stand-in", { data: { priceMismatch: true } });
+  try {
+    await button(page, "Pay $75.00").click();
+    await expect(page.getByRole("alert")).toContainText("Prices changed, please review");
+    await button(page, "Pay $78.00").click();
+    await expectTicket(page);
+  } finally {
+    await request.put("/stand-in", { data: { priceMismatch: false } });
+  }
+});
