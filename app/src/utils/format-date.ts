@@ -32,3 +32,8 @@ export function formatDay(date: ParkDate, today: ParkDate, format: keyof typeof 
 export function formatInstant(instant: number | string): string {
   return moment(instant).format("MMM D, HH:mm");
 }
+
+/** "Sat, Mar 13 – Sun, Mar 21", or the one day. */
+export function formatDateRange(first: ParkDate, last: ParkDate): string {
+  return [...new Set([first, last])].map((date) => formatDate(date, "short")).join(" – ");
+}

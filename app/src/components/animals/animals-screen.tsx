@@ -1,4 +1,85 @@
-// PLACEHOLDER(guide)
-export function AnimalsScreen() {
-  return null;
+import { type Species, type SpeciesGroup, speciesGroupSchema } from "@park/domain/content/content-schema";
+import { createSpeciesSearch } from "@park/domain/content/species-search";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GAP, GUTTER } from "@/constants/layout";
+import { useParkContent } from "@/hooks/content/use-content";
+import { Button } from "../button";
+import { Chip, ChipRow } from "../chip";
+import { EmptyView } from "../empty-view";
+import { Thumbnail } from "../park-image";
+import { SeenCount } from "../recap/seen-count";
+import { RowCard } from "../row-card";
+import { RowList } from "../row-list";
+import { SearchBox } from "../search-box";
+
+/** A hook of its own, so that the compiler keeps the index until the species change. */
+function useSpeciesSearch() {
+  return createSpeciesSearch(useParkContent().species);
 }
+
+export function AnimalsScreen() {
+  const { t } = useTranslation();
+  const search = useSpeciesSearch();
+  const [query, setQuery] = useState("");
+  const [group, setGroup] = useState<SpeciesGroup>();
+  const filtered = query !== "" || group !== undefined;
+
+  function showAll() {
+    setQuery("");
+    setGroup(undefined);
+  }
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <SearchBox label={t("animals.search")} value={query} onChangeText={setQuery} />
+        <ChipRow>
+          {[undefined, ...speciesGroupSchema.options].map((option) => (
+            <Chip
+              key={option ?? "all"}
+              role="radio"
+              label={option ? t(`animals.groups.${option}`) : t("animals.all")}
+              selected={option === group}
+              onPress={() => setGroup(option)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <RowList
+        // New results start at the top.
+        key={`${group}/${query}`}
+        rows={search(query, group)}
+        renderRow={(species) => <SpeciesRow species={species} />}
+        header={filtered ? undefined : <SeenCount />}
+        empty={
+          filtered ? (
+            <EmptyView icon="magnify" title={t("animals.noMatch")} hint={t("animals.noMatchHint")}>
+              <Button kind="tonal" label={t("animals.showAll")} onPress={showAll} />
+            </EmptyView>
+          ) : (
+            <EmptyView icon="paw-outline" title={t("animals.none")} />
+          )
+        }
+      />
+    </>
+  );
+}
+
+function SpeciesRow({ species }: { species: Species }) {
+  const navigation = useNavigation();
+  return (
+    <RowCard
+      title={species.commonName}
+      details={[species.scientificName]}
+      leading={<Thumbnail url={species.imageUrls[0]} />}
+      onPress={() => navigation.navigate("Species", { id: species.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: GUTTER, paddingTop: GUTTER, gap: GAP.tiny },
+});

@@ -1,6 +1,48 @@
-// PLACEHOLDER(guide)
-import type { StaticScreenProps } from "@react-navigation/native";
+import { findById } from "@park/domain/content/content-lookup";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useParkContent } from "@/hooks/content/use-content";
+import { useAddToCalendar } from "@/hooks/events/use-add-to-calendar";
+import { formatDateRange } from "@/utils/format-date";
+import { StripAction } from "../action-strip";
+import { Button } from "../button";
+import { DetailPage } from "../detail/detail-page";
+import { GoneView } from "../gone-view";
+import { ShareAction } from "../sharing/share-action";
 
-export function EventScreen(_props: StaticScreenProps<{ id: string }>) {
-  return null;
+export function EventScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const adding = useAddToCalendar();
+  const event = findById(useParkContent().events, route.params.id);
+  if (!event) return <GoneView />;
+
+  return (
+    <DetailPage
+      title={event.title}
+      imageUrls={[event.imageUrl]}
+      facts={[{ label: t("events.dates"), value: formatDateRange(event.startDate, event.endDate) }]}
+      actions={
+        <>
+          <StripAction
+            icon="calendar-plus"
+            label={t("events.addToCalendar")}
+            disabled={adding.isPending}
+            onPress={() => adding.mutate(event)}
+          />
+          <ShareAction kind="event" id={event.id} />
+        </>
+      }
+      description={event.description}
+      footer={
+        event.ticketTypeIds.length > 0 && (
+          <Button
+            icon="ticket-outline"
+            label={t("events.tickets")}
+            onPress={() => navigation.navigate("Tickets", { eventId: event.id })}
+          />
+        )
+      }
+    />
+  );
 }

@@ -1,4 +1,23 @@
-// PLACEHOLDER(guide)
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { useParkContent } from "@/hooks/content/use-content";
+import { Card } from "../card";
+import { PhotoGallery } from "../detail/photo-gallery";
+import { MutedText } from "../muted-text";
+import { Screen } from "../screen";
+import { RichText } from "./rich-text";
+
 export function AboutScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { about, parkInfo } = useParkContent();
+
+  return (
+    <Screen>
+      <Text variant="headlineSmall" role="heading" aria-level={2}>
+        {parkInfo.name}
+      </Text>
+      <PhotoGallery title={t("guide.gallery")} urls={about.imageUrls} />
+      <Card>{about.body ? <RichText html={about.body} /> : <MutedText>{t("guide.none")}</MutedText>}</Card>
+    </Screen>
+  );
 }

@@ -1,6 +1,44 @@
-// PLACEHOLDER(guide)
+import { findById } from "@park/domain/content/content-lookup";
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useParkContent } from "@/hooks/content/use-content";
+import { usePlaces } from "@/hooks/content/use-places";
+import { formatAttractionHours } from "@/utils/format-attraction-hours";
+import { DetailPage } from "../detail/detail-page";
+import { FindOnMapAction } from "../detail/find-on-map-action";
+import { GoneView } from "../gone-view";
+import { WantToSeeAction } from "../itinerary/want-to-see-action";
+import { Notice } from "../notice";
+import { ShareAction } from "../sharing/share-action";
 
-export function AttractionScreen(_props: StaticScreenProps<{ id: string }>) {
-  return null;
+export function AttractionScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { t } = useTranslation();
+  const attraction = findById(useParkContent().attractions, route.params.id);
+  const { places, whereFact } = usePlaces(attraction ? [attraction.mapPointId] : []);
+  if (!attraction) return <GoneView />;
+
+  const { id, durationMin, accessibility } = attraction;
+  return (
+    <DetailPage
+      title={attraction.name}
+      imageUrls={[attraction.imageUrl]}
+      facts={[
+        { label: t("sights.hours"), value: formatAttractionHours(attraction) },
+        { label: t("sights.duration"), value: durationMin ? t("common.minutes", { count: durationMin }) : undefined },
+        whereFact,
+      ]}
+      actions={
+        <>
+          <FindOnMapAction places={places} />
+          <WantToSeeAction kind="attraction" id={id} />
+          <ShareAction kind="attraction" id={id} />
+        </>
+      }
+      description={attraction.description}
+    >
+      {accessibility !== "" && (
+        <Notice icon="wheelchair-accessibility" title={t("sights.accessibility")} text={accessibility} />
+      )}
+    </DetailPage>
+  );
 }

@@ -1,1 +1,6 @@
-export const guide = { title: "Visitor's guide", about: "About" } as const;
+export const guide = {
+  title: "Visitor's guide",
+  about: "About",
+  none: "The park has not published this yet",
+  gallery: "Photo gallery",
+} as const;

@@ -1,1 +1,20 @@
-export const sights = { shows: "Shows", attractions: "Attractions" } as const;
+export const sights = {
+  shows: "Shows",
+  attractions: "Attractions",
+  noShows: "No shows are listed yet",
+  noAttractions: "No attractions are listed yet",
+  where: "Where",
+  noPlace: "No fixed place on the map",
+  seenFrom: "{{place}}, seen from the {{from}}",
+  findOnMap: "Find on map",
+  photo: "{{title}}, photo {{number}} of {{total}}",
+  duration: "Duration",
+  timesToday: "Times today",
+  todayAt: "Today at {{times}}",
+  noShowsToday: "No shows today",
+  hours: "Hours",
+  parkHours: "During park hours",
+  opensAt: "From {{time}}",
+  closesAt: "Until {{time}}",
+  accessibility: "Accessibility",
+} as const;

@@ -1,0 +1,61 @@
+import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+import { type CustomBlockRenderer, type MixedStyleRecord, RenderHTML } from "react-native-render-html";
+import { FONT } from "@/constants/fonts";
+import { GAP } from "@/constants/layout";
+import { useOpenLink } from "@/hooks/use-open-link";
+import { ParkImage } from "../park-image";
+
+const SAFE_LINK = /^(https?|mailto|tel):/i;
+const FONTS = Object.values(FONT);
+
+/** Only the park's own pictures, which are kept for offline use. The library's renderer would fetch any address. */
+const Picture: CustomBlockRenderer = ({ tnode: { attributes } }) =>
+  attributes.src?.startsWith("/") ? (
+    <ParkImage url={attributes.src} alt={attributes.alt} fit="contain" style={styles.picture} />
+  ) : null;
+
+const RENDERERS = { img: Picture };
+
+export function RichText({ html }: { html: string }) {
+  const { colors, fonts } = useTheme();
+  const openLink = useOpenLink();
+  const heading = { marginTop: GAP.large, marginBottom: GAP.tiny };
+  const block = { marginTop: GAP.tiny, marginBottom: GAP.small };
+  const bold = { fontFamily: FONT.semibold, fontWeight: "400" } as const;
+  const tagsStyles: MixedStyleRecord = {
+    h1: { ...fonts.titleLarge, ...heading },
+    h2: { ...fonts.titleMedium, ...heading },
+    ...Object.fromEntries(["h3", "h4", "h5", "h6"].map((tag) => [tag, { ...fonts.titleSmall, ...heading }])),
+    p: block,
+    ul: block,
+    ol: block,
+    li: { marginBottom: GAP.tiny },
+    strong: bold,
+    b: bold,
+    th: bold,
+    a: { color: colors.primary, textDecorationColor: colors.primary },
+    hr: { backgroundColor: colors.outlineVariant },
+  };
+
+  return (
+    <RenderHTML
+      source={{ html }}
+      // Only the library's own image renderer reads this.
+      contentWidth={0}
+      // React 19 ignores the library's `defaultProps`, without which phones lose headings, lists and italics.
+      enableUserAgentStyles
+      emSize={fonts.bodyLarge.fontSize}
+      enableCSSInlineProcessing={false}
+      systemFonts={FONTS}
+      baseStyle={{ ...fonts.bodyLarge, color: colors.onSurface }}
+      tagsStyles={tagsStyles}
+      renderers={RENDERERS}
+      renderersProps={{ a: { onPress: (_event, href) => SAFE_LINK.test(href) && openLink(href) } }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: "100%", aspectRatio: 3 / 2, marginVertical: GAP.small },
+});

@@ -1,0 +1,53 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type SubscriptionRequest, subscriptionRequestSchema } from "@park/domain/subscriptions/subscription-schema";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { Button } from "../button";
+import { Card } from "../card";
+import { CheckRow } from "../check-row";
+import { EmailField, FormField } from "../form-field";
+import { Notice } from "../notice";
+import { Screen } from "../screen";
+
+interface Props {
+  /** The address of an earlier attempt, or "". */
+  email: string;
+  status: "pending" | "failed" | undefined;
+  onSubmit: (request: SubscriptionRequest) => void;
+}
+
+export function SubscribeForm({ email, status, onSubmit }: Props) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(subscriptionRequestSchema),
+    defaultValues: { email, firstName: "", consent: false },
+  });
+  const { value: consented, onChange: setConsent } = useController({ control, name: "consent" }).field;
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={status === "failed" ? t("common.retry") : t("subscribe.submit")}
+          disabled={!consented}
+          busy={status === "pending"}
+          onPress={handleSubmit((request) => onSubmit(request))}
+        />
+      }
+    >
+      <Text variant="headlineSmall">{t("subscribe.pitch")}</Text>
+      {status === "failed" && <Notice tone="error" text={t("subscribe.failed")} />}
+      <Card>
+        <EmailField control={control} name="email" label={t("subscribe.email")} />
+        <FormField control={control} name="firstName" label={t("subscribe.firstName")} autoComplete="given-name" />
+        <CheckRow
+          label={t("subscribe.consent")}
+          hint={t("subscribe.consentHint")}
+          checked={consented}
+          onChange={setConsent}
+        />
+      </Card>
+    </Screen>
+  );
+}
