@@ -49,6 +49,7 @@ test("a selfie is dressed with a dragged, scaled and turned sticker, and exporte
 }) => {
   const booth = boothPage(page);
   await page.goto("/booth");
+  await page.context().grantPermissions(["camera"]);
   await booth.choose("Frame: Wanted");
   await booth.button("Take a photo").click();
   await page.waitForFunction(() => document.querySelector("video")?.readyState === 4);
