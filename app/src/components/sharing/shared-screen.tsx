@@ -38,12 +38,13 @@ export function SharedScreen() {
 function Offer({ share }: { share: Share }) {
   const { t } = useTranslation();
   const hasContent = useContent() !== undefined;
+  const isStored = useAtomValue(newestWaitingFirstAtom).some((waiting) => idOfShare(waiting) === idOfShare(share));
   if (share.kind === "ticket") return <TicketOffer share={share} />;
   if (share.kind === "parking") return <ParkingOffer share={share} />;
 
   return (
     <>
-      {!hasContent && <Notice icon="inbox-arrow-down-outline" text={t("sharing.received.kept")} />}
+      {!hasContent && isStored && <Notice icon="inbox-arrow-down-outline" text={t("sharing.received.kept")} />}
       <ContentGate>{share.kind === "plan" ? <PlanOffer share={share} /> : <MeetingOffer share={share} />}</ContentGate>
     </>
   );
