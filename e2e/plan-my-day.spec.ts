@@ -1,5 +1,6 @@
-import { button, openTab, text } from "./support/steps";
+import { button, openSynced, openTab, text } from "./support/steps";
 import { expect, test, TODAY } from "./support/test";
+import { buyTickets } from "./support/ticket-steps";
 
 const checkbox = (page, name) => page.getByRole("checkbox", { name });
 const stop = (page, title) => checkbox(page, `Done: ${title}`);
@@ -13,12 +14,17 @@ async function cancelAtThePark(page, timetableId) {
   });
 }
 
-test("a visitor plans the day offline, follows it on the map, and replans round a cancellation", async ({
+test("a visitor buys tickets, plans the day offline, follows it on the map, and replans round a cancellation", async ({
   page,
   context,
 }) => {
-  await page.goto("/schedule?view=plan");
-  await button(page, "Plan my day").waitFor();
+  await test.step("buy tickets, and go on to the day's plan", async () => {
+    await openSynced(page);
+    await buyTickets(page);
+    await button(page, "Plan your day").click();
+    await page.getByRole("radio", { name: /^My plan/ }).click();
+    await button(page, "Plan my day").waitFor();
+  });
 
   await test.step("plan with no signal", async () => {
     await context.setOffline(true);
