@@ -1,4 +1,6 @@
 import { findById } from "@park/domain/content/content-lookup";
+import type { Attraction } from "@park/domain/content/content-schema";
+import { findZoneName } from "@park/domain/geo/zones";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
@@ -11,7 +13,13 @@ import { RowList } from "../row-list";
 export function AttractionsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { attractions, mapPoints } = useParkContent();
+  const { attractions, mapPoints, parkInfo } = useParkContent();
+
+  // An attraction's place usually bears its own name, so the zone says more.
+  function locate({ mapPointId }: Attraction) {
+    const place = findById(mapPoints, mapPointId);
+    return place && (findZoneName(place, parkInfo.areas) ?? place.name);
+  }
 
   return (
     <RowList
@@ -19,7 +27,7 @@ export function AttractionsScreen() {
       renderRow={(attraction) => (
         <RowCard
           title={attraction.name}
-          details={[findById(mapPoints, attraction.mapPointId)?.name, formatAttractionHours(attraction)]}
+          details={[locate(attraction), formatAttractionHours(attraction)]}
           leading={<Thumbnail url={attraction.imageUrl} icon="ferris-wheel" />}
           onPress={() => navigation.navigate("Attraction", { id: attraction.id })}
         />
