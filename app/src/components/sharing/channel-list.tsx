@@ -9,7 +9,7 @@ import { Notice } from "../notice";
 import { RowCard } from "../row-card";
 
 /** Any other scheme could dial a number or run a script. The system hands a web link to the network's own app. */
-const WEB_LINK = /^https?:\/\/(?:www\.)?(\S+?)\/?$/i;
+const WEB_LINK = /^https?:\/\/(?:www\.)?([^\s/?#]+)\S*$/i;
 
 const ICONS = new Map<string, IconName>([
   ["facebook", "facebook"],
