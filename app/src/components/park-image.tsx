@@ -23,7 +23,13 @@ export function ParkImage({ url, alt, icon = "paw", fit = "cover", style }: Prop
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]} aria-hidden={!alt}>
       <Icon name={icon} size={28} color={colors.outline} />
       {uri && (
-        <Image source={{ uri }} accessibilityLabel={alt ?? ""} contentFit={fit} recyclingKey={url} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel={alt ?? ""}
+          contentFit={fit}
+          recyclingKey={url}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
