@@ -9,10 +9,8 @@ const saveCard = (page) => button(page, /^Save parking spot/);
 const carCard = (page) => button(page, /^Back to my car/);
 const answer = (page, name) => button(page.getByRole("dialog"), name).click();
 
-async function saveWithNote(page, note, position) {
+async function saveWithNote(page, note) {
   await page.getByRole("textbox", { name: "Note (optional)" }).fill(note);
-  // A real receiver keeps reporting. The emulated one reports once, and that fix is too old by now.
-  if (position) await page.context().setGeolocation(position);
   await button(page, "Save here").click();
 }
 
@@ -21,6 +19,7 @@ test.describe("with location allowed", () => {
 
   test("checks 3 and 4: a spot survives a restart, is replaced only on purpose, and can be cleared", async ({
     page,
+    context,
   }) => {
     await openSynced(page);
     await saveCard(page).click();
@@ -31,7 +30,7 @@ test.describe("with location allowed", () => {
       .toBuffer();
     await (await chooser).setFiles({ name: "row.jpg", mimeType: "image/jpeg", buffer });
     await expect(button(page, "Remove photo")).toBeVisible();
-    await saveWithNote(page, "Lot B row 4", IN_THE_LOT);
+    await saveWithNote(page, "Lot B row 4");
     await expect(text(page, "You are at your car")).toBeVisible();
 
     await page.goto("/");
@@ -40,8 +39,9 @@ test.describe("with location allowed", () => {
     await expect(page.getByTestId("pin-car")).toBeInViewport();
     await expect(page.getByAltText("Your photo of the parking spot")).toBeVisible();
 
+    await context.setGeolocation({ ...BY_THE_LAKE, accuracy: 80 });
     await button(page, "New spot").click();
-    await saveWithNote(page, "Lot C", { ...BY_THE_LAKE, accuracy: 80 });
+    await saveWithNote(page, "Lot C");
     await expect(text(page, "It may be off by 80 m")).toBeVisible();
     await answer(page, "Save anyway");
     await expect(text(page, "Replace your saved spot?")).toBeVisible();
@@ -61,7 +61,7 @@ test.describe("with location allowed", () => {
     test("check 3, offline: the spot is kept, and the way back to it is shown", async ({ page, context }) => {
       await openThenGoOffline(page);
       await saveCard(page).click();
-      await saveWithNote(page, "Lot B row 4", IN_THE_LOT);
+      await saveWithNote(page, "Lot B row 4");
       await expect(text(page, "You are at your car")).toBeVisible();
 
       await context.setGeolocation(BY_THE_LAKE);

@@ -7,6 +7,9 @@ const PRECISE = { enableHighAccuracy: true, maximumAge: 5000 };
 /** Safari goes on answering "prompt" after the visitor has agreed. */
 let hasAnswered = false;
 
+/** While a watch runs, a browser reports only movement, so a request from someone standing still would never end. */
+let watchedFix: Fix | undefined;
+
 export async function isLocationAllowed(): Promise<boolean> {
   const { state } = await navigator.permissions.query({ name: "geolocation" });
   return state === "granted" || (state === "prompt" && hasAnswered);
@@ -14,6 +17,7 @@ export async function isLocationAllowed(): Promise<boolean> {
 
 /** A browser asks for permission as part of the request. */
 export function locate(): Promise<LocateResult> {
+  if (watchedFix) return Promise.resolve({ status: "found", fix: watchedFix });
   return settleInTime(
     new Promise((resolve) => {
       navigator.geolocation.getCurrentPosition(
@@ -31,8 +35,16 @@ export function locate(): Promise<LocateResult> {
 export const locateQuietly = locate;
 
 export function watchFix(onFix: (fix: Fix) => void): () => void {
-  const watch = navigator.geolocation.watchPosition((position) => onFix(toFix(position)), null, PRECISE);
-  return () => navigator.geolocation.clearWatch(watch);
+  const forget = () => (watchedFix = undefined);
+  const report = (position: GeolocationPosition) => {
+    watchedFix = toFix(position);
+    onFix(watchedFix);
+  };
+  const watch = navigator.geolocation.watchPosition(report, forget, PRECISE);
+  return () => {
+    navigator.geolocation.clearWatch(watch);
+    forget();
+  };
 }
 
 export function watchHeading(onHeading: (degrees: number) => void): () => void {
