@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next";
 import { useBasket } from "@/hooks/tickets/use-basket";
 import { useParkNow } from "@/hooks/use-park-now";
-import { formatDate } from "@/utils/format-date";
+import { formatDateRange } from "@/utils/format-date";
 import { formatTimeRange } from "@/utils/format-time";
 import { Button } from "../button";
 import { DatePicker } from "../calendar/date-picker";
@@ -37,11 +37,7 @@ export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } 
       }
     >
       {event && (
-        <Notice
-          icon="calendar-star"
-          title={event.title}
-          text={`${formatDate(event.startDate, "short")} – ${formatDate(event.endDate, "short")}`}
-        />
+        <Notice icon="calendar-star" title={event.title} text={formatDateRange(event.startDate, event.endDate)} />
       )}
       <Section title={t("tickets.when")}>
         <DatePicker
