@@ -75,8 +75,8 @@ test("a friend with no signal gets all four things, by link and by code", async 
     await receive(friend, await takeShare(page), text(friend, "Clashes with Scales and Tails"));
     await expect(checkbox(friend, /Lion Feeding/)).not.toBeChecked();
     await button(friend, "Add 1 to my plan").click();
-    await expect(text(friend, "Seal Splash")).toBeVisible();
-    await expect(text(friend, "Lion Feeding")).toHaveCount(0);
+    await expect(button(friend, "Delete Seal Splash from my plan")).toBeVisible();
+    await expect(button(friend, "Delete Lion Feeding from my plan")).toHaveCount(0);
   });
 
   await test.step("meet me here", async () => {
