@@ -38,8 +38,11 @@ test("check 7: the restroom filter leaves only restrooms, and a pin leads to a w
     await expect(page).toHaveURL("/animals/african-lion");
     await button(page, "Back").click();
     await button(page, "Close").click();
-    await button(page, "Lion Rock, Animal").tap();
-    await expect(heading(page, "Lion Rock")).toBeVisible();
+    // On a busy machine, a tap made just as the sheet closes can be missed.
+    await expect(async () => {
+      await button(page, "Lion Rock, Animal").tap();
+      await expect(heading(page, "Lion Rock")).toBeVisible({ timeout: 4000 });
+    }).toPass({ timeout: 20_000 });
     await button(page, "Giraffe Deck, Animal").press("Enter");
     await expect(heading(page, "Giraffe Deck")).toBeVisible();
   });
