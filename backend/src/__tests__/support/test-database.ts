@@ -13,10 +13,18 @@ export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 const EMPTY_CLUSTER = fileURLToPath(new URL("../../../../node_modules/.cache/empty-pglite.tar", import.meta.url));
 
-/** A new, migrated database: on the PostgreSQL at TEST_DATABASE_URL when that is set, else in memory. */
-export async function openTestDatabase(): Promise<DatabaseConnection> {
-  if (!POSTGRES_URL) return openPglite({ loadDataDir: await emptyCluster() });
+/**
+ * A new, migrated database: on the PostgreSQL at TEST_DATABASE_URL when that is set, else in memory. `dump` is SQL that
+ * fills it before it is migrated.
+ */
+export async function openTestDatabase(dump = ""): Promise<DatabaseConnection> {
+  if (!POSTGRES_URL) {
+    const client = await PGlite.create({ loadDataDir: await emptyCluster() });
+    await client.exec(dump);
+    return openPglite(client);
+  }
   const { url, drop } = await createThrowawayDatabase(POSTGRES_URL);
+  await runSql(url, dump);
   const { db, close } = await openPostgres(url);
   return { db, close: () => close().then(drop) };
 }
