@@ -1,22 +1,30 @@
+import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
+import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useParkNow } from "@/hooks/use-park-now";
+import { formatDay } from "@/utils/format-date";
 import { entryPlace, entryTitle } from "@/utils/plan-entry-text";
 import { IconTile } from "../icon-tile";
 import { ItineraryNextCard } from "../itinerary/itinerary-next-card";
 import { RowCard } from "../row-card";
 import { OrderRow } from "../tickets/order-row";
 
-/** What a visitor reaches for on the day: the ticket, and what is next. */
+/** The next visit's tickets, any whose day has been closed, and on the day itself what is next. */
 export function VisitCards() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const content = useParkContent();
   const now = useParkNow();
-  const tickets = useMyOrders().upcoming.filter(({ visitDate }) => visitDate === now.date);
+  const isClosedOn = useIsClosedOn();
+  const upcoming = useMyOrders().upcoming.filter(({ visitDate }) => visitDate >= now.date);
+  const nextVisit = upcoming.find(({ visitDate }) => !isClosedOn(visitDate))?.visitDate;
+  const tickets = upcoming.filter(({ visitDate }) => visitDate === nextVisit || isClosedOn(visitDate));
+  const titleFor = (date: ParkDate) =>
+    date === now.date ? t("home.todaysTicket") : t("home.nextVisit", { day: formatDay(date, now.date, "short") });
   const next = usePlanEntries().find(
     ({ date, start, status }) => date === now.date && start >= now.time && status === "on",
   );
@@ -24,7 +32,7 @@ export function VisitCards() {
   return (
     <>
       {tickets.map((order) => (
-        <OrderRow key={order.id} order={order} title={t("home.todaysTicket")} />
+        <OrderRow key={order.id} order={order} title={titleFor(order.visitDate)} />
       ))}
       <ItineraryNextCard
         fallback={

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
+import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
 import { Button } from "../button";
 import { EmptyView } from "../empty-view";
 import { Screen } from "../screen";
@@ -12,6 +13,7 @@ export function MyTicketsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const orders = useMyOrders();
+  useOrderRechecks({ includePast: true });
   const groups = (["upcoming", "earlier"] as const).filter((group) => orders[group].length > 0);
 
   return (

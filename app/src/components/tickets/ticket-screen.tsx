@@ -5,7 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { deleteOrderAtom, orderKey, recheckOrderAtom, type TicketOrder } from "@/atoms/order-atoms";
+import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
+import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
 import { useConfirm, useReportedSave, useSnackbar } from "@/hooks/use-feedback";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { formatDate } from "@/utils/format-date";
@@ -17,11 +19,13 @@ import { Notice } from "../notice";
 import { QrCode } from "../qr-code";
 import { Screen } from "../screen";
 import { ShareTicketButton } from "../sharing/share-ticket-button";
+import { ClosedDayNotice } from "./closed-day-notice";
 import { OrderSummary } from "./order-summary";
 
 export function TicketScreen({ route }: StaticScreenProps<{ order: string }>) {
   const { t } = useTranslation();
   const { upcoming, earlier } = useMyOrders();
+  useOrderRechecks({ includePast: true });
   const order = [...upcoming, ...earlier].find((candidate) => orderKey(candidate) === route.params.order);
   if (!order) return <EmptyView icon="ticket-outline" title={t("tickets.notHere")} />;
   return <Ticket order={order} isUpcoming={upcoming.includes(order)} />;
@@ -34,6 +38,7 @@ function Ticket({ order, isUpcoming }: { order: TicketOrder; isUpcoming: boolean
   const confirm = useConfirm();
   const report = useReportedSave();
   const showSnackbar = useSnackbar();
+  const isClosedOn = useIsClosedOn();
   const deleteOrder = useSetAtom(deleteOrderAtom);
   const recheckOrder = useSetAtom(recheckOrderAtom);
   const recheck = useMutation({
@@ -44,6 +49,8 @@ function Ticket({ order, isUpcoming }: { order: TicketOrder; isUpcoming: boolean
   const { status, orderNumber, codePayload, visitDate, lines } = order;
   const ticket =
     status === "paid" && orderNumber && codePayload ? { orderNumber, codePayload, visitDate, lines } : undefined;
+  const dayClosed = status === "paid" && isClosedOn(visitDate);
+  const admits = ticket !== undefined && isUpcoming && !dayClosed;
 
   async function remove() {
     const warning = status === "pending" ? "deletePending" : isUpcoming ? "deleteUpcoming" : "deleteEarlier";
@@ -59,11 +66,8 @@ function Ticket({ order, isUpcoming }: { order: TicketOrder; isUpcoming: boolean
   const planThatDay = () => openTab({ screen: "Schedule", params: { date: visitDate } });
 
   return (
-    <Screen
-      footer={
-        ticket && isUpcoming && <Button icon="calendar-star" label={t("tickets.planDay")} onPress={planThatDay} />
-      }
-    >
+    <Screen footer={admits && <Button icon="calendar-star" label={t("tickets.planDay")} onPress={planThatDay} />}>
+      {dayClosed && <ClosedDayNotice date={visitDate} />}
       {status !== "paid" && (
         <Notice
           tone={status === "failed" ? "error" : "sand"}
@@ -84,7 +88,7 @@ function Ticket({ order, isUpcoming }: { order: TicketOrder; isUpcoming: boolean
       <Card>
         <View style={styles.centered}>
           <Text variant="titleLarge">{formatDate(visitDate, "full")}</Text>
-          {ticket && <MutedText>{t("tickets.showAtGate")}</MutedText>}
+          {admits && <MutedText>{t("tickets.showAtGate")}</MutedText>}
         </View>
         {ticket && <QrCode value={ticket.codePayload} label={t("tickets.code")} />}
         {orderNumber && (
@@ -98,7 +102,7 @@ function Ticket({ order, isUpcoming }: { order: TicketOrder; isUpcoming: boolean
         )}
         <OrderSummary lines={lines} />
       </Card>
-      {ticket && isUpcoming && <ShareTicketButton ticket={ticket} />}
+      {admits && <ShareTicketButton ticket={ticket} />}
       <Button kind="text" icon="trash-can-outline" label={t("tickets.delete")} onPress={remove} />
     </Screen>
   );

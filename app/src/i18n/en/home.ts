@@ -15,6 +15,7 @@ export const home = {
   seeAll: "See all",
   noMoreShows: "No more shows today",
   todaysTicket: "Today's ticket",
+  nextVisit: "Your visit: {{day}}",
   nextInPlan: "Next: {{title}}",
   directions: "Directions to the park",
   ready: "Ready for no signal",

@@ -1,0 +1,32 @@
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { useTranslation } from "react-i18next";
+import { useContent } from "@/hooks/content/use-content";
+import { useOpenLink } from "@/hooks/use-open-link";
+import { formatDate } from "@/utils/format-date";
+import { Button } from "../button";
+import { Notice } from "../notice";
+
+/** For a ticket whose day the park has closed since it was sold. */
+export function ClosedDayNotice({ date }: { date: ParkDate }) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const phone = useContent()?.parkInfo.phone;
+
+  return (
+    <Notice
+      tone="error"
+      icon="calendar-remove-outline"
+      title={t("tickets.closedOn", { date: formatDate(date) })}
+      text={t("tickets.closedAdvice")}
+      actions={
+        phone && (
+          <Button
+            kind="text"
+            label={t("tickets.call", { phone })}
+            onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, "")}`)}
+          />
+        )
+      }
+    />
+  );
+}
