@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
 import { Tappable } from "./tappable";
@@ -22,6 +23,7 @@ interface ActionProps {
 
 export function StripAction({ icon, label, onPress, checked, disabled }: ActionProps) {
   const colors = useColors();
+  const isLarge = useLargeText();
   return (
     <Tappable
       role={checked === undefined ? "button" : "checkbox"}
@@ -29,7 +31,7 @@ export function StripAction({ icon, label, onPress, checked, disabled }: ActionP
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.action}
+      style={[styles.action, isLarge && styles.wide]}
     >
       <Icon name={icon} size={24} color={checked ? colors.tertiary : colors.primary} />
       <Text variant="labelMedium" style={styles.label}>
@@ -40,7 +42,16 @@ export function StripAction({ icon, label, onPress, checked, disabled }: ActionP
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", gap: 0, padding: GAP.tiny },
-  action: { flex: 1, minHeight: 56, alignItems: "center", gap: 2, paddingVertical: GAP.small, paddingHorizontal: 2 },
+  strip: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: GAP.tiny },
+  action: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: 56,
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: GAP.small,
+    paddingHorizontal: 2,
+  },
+  wide: { flexBasis: "40%" },
   label: { textAlign: "center" },
 });

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: GAP.small,
-    paddingHorizontal: GAP.large,
+    paddingHorizontal: GAP.medium,
     paddingVertical: GAP.small,
     borderRadius: RADIUS,
   },

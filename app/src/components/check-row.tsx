@@ -19,7 +19,7 @@ export function CheckRow({ label, hint, checked, onChange }: Props) {
   return (
     <Tappable
       role="checkbox"
-      label={label}
+      label={[label, hint].filter(Boolean).join(", ")}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       style={styles.row}

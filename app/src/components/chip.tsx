@@ -24,7 +24,11 @@ export function Chip({ label, selected, onPress, role = "checkbox", icon, iconCo
   return (
     <Tappable label={label} role={role} aria-checked={selected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { backgroundColor: fill, borderColor: selected ? fill : colors.outlineVariant }]}>
-        {icon && <Icon name={icon} size={18} color={selected ? ink : iconColor} />}
+        {selected ? (
+          <Icon name="check" size={18} color={ink} />
+        ) : (
+          icon && <Icon name={icon} size={18} color={iconColor} />
+        )}
         <Text variant="labelMedium" style={{ color: ink }}>
           {label}
         </Text>

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type HostInstance, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal, Portal, Text } from "react-native-paper";
-import { GAP, GUTTER } from "@/constants/layout";
+import { GAP } from "@/constants/layout";
+import { useDialogLayer } from "@/hooks/use-dialog-layer";
+import { lendFocus } from "@/services/screen-reader";
 import { Card } from "./card";
+import { InertView } from "./inert-view";
 
 interface Props {
   title: string;
@@ -12,37 +15,45 @@ interface Props {
   onDismiss: () => void;
 }
 
+const takeFocus = (heading: HostInstance | null) => (heading ? lendFocus(heading) : undefined);
+
 /** Open for as long as it is rendered. */
 export function Dialog({ title, actions, onDismiss, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
+  const { isCovered } = useDialogLayer(onDismiss);
+
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t("common.close")}
-        contentContainerStyle={styles.modal}
-      >
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinking}>
-          <Card role="dialog" aria-modal aria-label={title} style={[styles.card, styles.shrinking]}>
-            <Text variant="titleLarge" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-            {actions && <View style={styles.actions}>{actions}</View>}
-          </Card>
-        </KeyboardAvoidingView>
-      </Modal>
+      <InertView inert={isCovered} style={StyleSheet.absoluteFill}>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t("common.close")}
+          contentContainerStyle={styles.modal}
+        >
+          <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinking}>
+            <Card role="dialog" aria-modal aria-label={title} style={[styles.card, styles.shrinking]}>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                <View ref={takeFocus} accessible role="heading" aria-level={2} tabIndex={0} style={styles.heading}>
+                  <Text variant="titleLarge">{title}</Text>
+                </View>
+                {children}
+              </ScrollView>
+              {actions && <View style={styles.actions}>{actions}</View>}
+            </Card>
+          </KeyboardAvoidingView>
+        </Modal>
+      </InertView>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: GUTTER, maxHeight: "92%", shadowOpacity: 0 },
+  // Any more, and a calendar's days would be too narrow for a thumb on a small phone.
+  modal: { margin: 10, maxHeight: "92%", shadowOpacity: 0 },
   shrinking: { flexShrink: 1 },
   card: { padding: GAP.large },
+  heading: { outlineStyle: "solid", outlineWidth: 0 },
   body: { gap: GAP.medium },
   actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", gap: GAP.small },
 });

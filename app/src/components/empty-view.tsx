@@ -2,6 +2,7 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
 import { Icon, type IconName } from "./icon";
 import { MutedText } from "./muted-text";
@@ -10,17 +11,21 @@ interface Props {
   icon: IconName;
   title: string;
   hint?: string;
+  /** Has a screen reader say the title as it appears, as for a failure or a search that found nothing. */
+  announced?: boolean;
 }
 
 /** Says why there is nothing here. Its children are the way on, usually one button. */
-export function EmptyView({ icon, title, hint, children }: PropsWithChildren<Props>) {
+export function EmptyView({ icon, title, hint, announced, children }: PropsWithChildren<Props>) {
   const colors = useColors();
+  useAnnouncement(announced ? title : undefined);
+
   return (
     <View style={styles.view}>
       <View style={[styles.badge, { backgroundColor: colors.secondaryContainer }]}>
         <Icon name={icon} size={34} color={colors.secondary} />
       </View>
-      <Text variant="titleMedium" style={styles.centered}>
+      <Text variant="titleMedium" role={announced ? "alert" : undefined} style={styles.centered}>
         {title}
       </Text>
       {hint && <MutedText style={styles.centered}>{hint}</MutedText>}

@@ -13,7 +13,7 @@ interface Props {
 export function ErrorView({ icon = "alert-circle-outline", onRetry, ...words }: Props) {
   const { t } = useTranslation();
   return (
-    <EmptyView icon={icon} {...words}>
+    <EmptyView announced icon={icon} {...words}>
       <Button kind="tonal" icon="refresh" label={t("common.retry")} onPress={onRetry} />
     </EmptyView>
   );

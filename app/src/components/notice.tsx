@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP, RADIUS } from "@/constants/layout";
 import { type Tone, toneColors } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
 import { Icon, type IconName } from "./icon";
 
@@ -13,17 +14,23 @@ interface Props {
   icon?: IconName;
   /** A text button or two, beneath the words. */
   actions?: ReactNode;
+  /** Has a screen reader say it as it appears. Errors always are. */
+  announced?: boolean;
 }
 
-/** A message that stays in the page. With the error tone, a screen reader announces it. */
-export function Notice({ text, title, tone = "sand", icon, actions }: Props) {
+/** A message that stays in the page. */
+export function Notice({ text, title, tone = "sand", icon, actions, announced = tone === "error" }: Props) {
   const { fill, ink } = toneColors(useColors(), tone);
-  const isError = tone === "error";
+  useAnnouncement(announced ? [title, text].filter(Boolean).join(". ") : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
-      <View style={styles.row} role={isError ? "alert" : undefined} aria-live={isError ? "assertive" : undefined}>
-        <Icon name={icon ?? (isError ? "alert-circle-outline" : "information-outline")} size={20} color={ink} />
+      <View style={styles.row} role={announced ? "alert" : undefined}>
+        <Icon
+          name={icon ?? (tone === "error" ? "alert-circle-outline" : "information-outline")}
+          size={20}
+          color={ink}
+        />
         <View style={styles.words}>
           {title && (
             <Text variant="titleSmall" style={{ color: ink }}>

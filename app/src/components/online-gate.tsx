@@ -12,7 +12,12 @@ export function OnlineGate({ children }: PropsWithChildren) {
   return (
     <>
       {!online && (
-        <EmptyView icon="wifi-off" title={t("common.needsConnection")} hint={t("common.needsConnectionHint")} />
+        <EmptyView
+          announced
+          icon="wifi-off"
+          title={t("common.needsConnection")}
+          hint={t("common.needsConnectionHint")}
+        />
       )}
       <View style={online ? styles.shown : styles.hidden}>{children}</View>
     </>

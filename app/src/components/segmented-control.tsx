@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP, RADIUS, TOUCH_SIZE } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Tappable } from "./tappable";
 
 interface Props<Value extends string> {
@@ -13,6 +14,7 @@ interface Props<Value extends string> {
 
 export function SegmentedControl<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const colors = useColors();
+  const isLarge = useLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
       {options.map((option) => {
@@ -26,8 +28,8 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { borderColor: colors.surfaceVariant },
-              selected && { backgroundColor: colors.surface },
+              !isLarge && styles.equal,
+              selected && { backgroundColor: colors.surface, borderColor: colors.primary },
             ]}
           >
             <Text
@@ -44,14 +46,16 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: RADIUS },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: TOUCH_SIZE,
     justifyContent: "center",
     paddingHorizontal: GAP.tiny,
-    borderWidth: 3,
-    borderRadius: RADIUS + 2,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+    borderRadius: RADIUS,
   },
+  equal: { flexBasis: 0 },
   label: { textAlign: "center" },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
 import { GAP, GUTTER, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import { Card } from "./card";
 
 const ROWS = [0, 1, 2, 3];
@@ -11,14 +12,16 @@ export function SkeletonList() {
   const { t } = useTranslation();
   const colors = useColors();
   const [opacity] = useState(() => new Animated.Value(1));
+  const isStill = useReducedMotion();
   const fill = { backgroundColor: colors.surfaceVariant };
 
   useEffect(() => {
+    if (isStill) return;
     const fadeTo = (toValue: number) => Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
     const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
     pulse.start();
     return () => pulse.stop();
-  }, [opacity]);
+  }, [opacity, isStill]);
 
   return (
     <View style={styles.page}>

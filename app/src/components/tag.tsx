@@ -5,7 +5,13 @@ import { type Tone, toneColors } from "@/constants/theme";
 import { useColors } from "@/hooks/use-colors";
 import { Icon, type IconName } from "./icon";
 
-export function Tag({ label, tone = "neutral", icon }: { label: string; tone?: Tone; icon?: IconName }) {
+export interface TagProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Tag({ label, tone = "neutral", icon }: TagProps) {
   const { fill, ink } = toneColors(useColors(), tone);
   return (
     <View style={[styles.tag, { backgroundColor: fill }]}>

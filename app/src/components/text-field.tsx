@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, TextInput } from "react-native-paper";
 import { GAP, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { ErrorText } from "./error-text";
 import { MutedText } from "./muted-text";
 
 export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, "label" | "error"> {
@@ -27,13 +28,7 @@ export function TextField({ label, error, hint, ...input }: TextFieldProps) {
         style={[styles.input, { backgroundColor: colors.surface }]}
         {...input}
       />
-      {error ? (
-        <Text variant="bodySmall" role="alert" aria-live="polite" style={{ color: colors.error }}>
-          {error}
-        </Text>
-      ) : (
-        hint && <MutedText variant="bodySmall">{hint}</MutedText>
-      )}
+      {error ? <ErrorText>{error}</ErrorText> : hint && <MutedText variant="bodySmall">{hint}</MutedText>}
     </View>
   );
 }

@@ -2,9 +2,9 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { formatDate } from "@/utils/format-date";
 import { IconButton } from "../icon-button";
+import { LiveText } from "../live-text";
 import { MutedText } from "../muted-text";
 
 interface Props {
@@ -19,9 +19,9 @@ export function CalendarHeader({ month, onPrevious, onNext }: Props) {
     <View>
       <View style={styles.row}>
         <IconButton icon="chevron-left" label={t("common.previousMonth")} disabled={!onPrevious} onPress={onPrevious} />
-        <Text variant="titleMedium" aria-live="polite" style={styles.cell}>
+        <LiveText variant="titleMedium" style={styles.cell}>
           {formatDate(month, "monthYear")}
-        </Text>
+        </LiveText>
         <IconButton icon="chevron-right" label={t("common.nextMonth")} disabled={!onNext} onPress={onNext} />
       </View>
       <View style={styles.row} aria-hidden>

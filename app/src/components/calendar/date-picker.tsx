@@ -3,13 +3,13 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
 import { GAP, TOUCH_SIZE } from "@/constants/layout";
 import { formatDate, formatDay } from "@/utils/format-date";
 import { Card } from "../card";
 import { Dialog } from "../dialog";
 import { Icon } from "../icon";
 import { IconButton } from "../icon-button";
+import { LiveText } from "../live-text";
 import { Tappable } from "../tappable";
 import type { CalendarOptions } from "./calendar-context";
 import { MonthCalendar } from "./month-calendar";
@@ -46,9 +46,9 @@ export function DatePicker(options: CalendarOptions & { selected: ParkDate }) {
         style={styles.day}
       >
         <Icon name="calendar-month-outline" size={20} />
-        <Text variant="titleMedium" style={styles.label}>
-          {formatDay(selected, today, "weekday")}, {formatDate(selected, "monthDay")}
-        </Text>
+        <LiveText variant="titleMedium" style={styles.label}>
+          {`${formatDay(selected, today, "weekday")}, ${formatDate(selected, "monthDay")}`}
+        </LiveText>
       </Tappable>
       <IconButton
         icon="chevron-right"

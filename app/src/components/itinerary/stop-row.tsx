@@ -5,7 +5,6 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GAP } from "@/constants/layout";
 import { useStopActions } from "@/hooks/itinerary/use-stop-actions";
 import { useStopLook } from "@/hooks/itinerary/use-stop-look";
 import { useColors } from "@/hooks/use-colors";
@@ -13,7 +12,6 @@ import { formatMinutes } from "@/utils/format-itinerary";
 import { IconButton } from "../icon-button";
 import { Thumbnail } from "../park-image";
 import { RowCard } from "../row-card";
-import { Tag } from "../tag";
 import { StopDialog } from "./stop-dialog";
 import { TimelineMarker, TimelineRow } from "./timeline-row";
 
@@ -34,6 +32,9 @@ export function StopRow({ date, stop, timing, isNext, change }: Props) {
   const [open, setOpen] = useState(false);
   const done = stop.status === "done";
   const lateMinutes = done ? 0 : (timing?.lateMinutes ?? 0);
+  const lateness = t(`itinerary.timeline.${isTimed(stop) ? "late" : "pastClosing"}`, {
+    time: formatMinutes(lateMinutes),
+  });
 
   const tick = (
     <IconButton
@@ -57,24 +58,14 @@ export function StopRow({ date, stop, timing, isNext, change }: Props) {
           details={[subtitle]}
           leading={<Thumbnail url={imageUrl} icon={icon} size={52} />}
           trailing={tick}
+          tags={[
+            isNext && !change && { tone: "primary", label: t("itinerary.timeline.next") },
+            { tone: isTimed(stop) ? "accent" : "neutral", icon, label: formatMinutes(stayMinutes(stop)) },
+            change && { tone: "error", label: t(`itinerary.timeline.${change === "cancelled" ? change : "moved"}`) },
+            lateMinutes > 0 && { tone: "error", label: lateness },
+          ]}
           onPress={() => setOpen(true)}
-        >
-          <View style={styles.tags}>
-            {isNext && !change && <Tag tone="primary" label={t("itinerary.timeline.next")} />}
-            <Tag tone={isTimed(stop) ? "accent" : "neutral"} icon={icon} label={formatMinutes(stayMinutes(stop))} />
-            {change && (
-              <Tag tone="error" label={t(`itinerary.timeline.${change === "cancelled" ? change : "moved"}`)} />
-            )}
-            {lateMinutes > 0 && (
-              <Tag
-                tone="error"
-                label={t(`itinerary.timeline.${isTimed(stop) ? "late" : "pastClosing"}`, {
-                  time: formatMinutes(lateMinutes),
-                })}
-              />
-            )}
-          </View>
-        </RowCard>
+        />
       </View>
       {open && <StopDialog date={date} stop={stop} timing={timing} onDismiss={() => setOpen(false)} />}
     </TimelineRow>
@@ -83,5 +74,4 @@ export function StopRow({ date, stop, timing, isNext, change }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 2 },
-  tags: { flexDirection: "row", flexWrap: "wrap", gap: GAP.tiny, marginTop: 2 },
 });

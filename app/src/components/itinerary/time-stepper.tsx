@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { GAP, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import { IconButton } from "../icon-button";
+import { LiveText } from "../live-text";
 import { MutedText } from "../muted-text";
 
 interface Props {
@@ -20,9 +20,9 @@ export function TimeStepper({ label, value, lessLabel, moreLabel, onLess, onMore
   return (
     <View role="group" aria-label={label} style={[styles.stepper, { borderColor: colors.outlineVariant }]}>
       <IconButton icon="minus" label={lessLabel} color={colors.primary} disabled={!onLess} onPress={onLess} />
-      <View aria-live="polite" style={styles.reading}>
+      <View style={styles.reading}>
         <MutedText variant="bodySmall">{label}</MutedText>
-        <Text variant="titleLarge">{value}</Text>
+        <LiveText variant="titleLarge">{value}</LiveText>
       </View>
       <IconButton icon="plus" label={moreLabel} color={colors.primary} disabled={!onMore} onPress={onMore} />
     </View>

@@ -42,8 +42,8 @@ export function MapTopBar({ state, isWalking, isOutside, dispatch, onHeight }: P
           {!state.list && <FilterChips filters={state.filters} dispatch={dispatch} />}
         </>
       )}
-      <View aria-live="polite" style={styles.banner}>
-        {isOutside && <Notice icon="map-marker-off-outline" tone="accent" text={t("map.outside")} />}
+      <View style={styles.banner}>
+        {isOutside && <Notice announced icon="map-marker-off-outline" tone="accent" text={t("map.outside")} />}
       </View>
     </View>
   );

@@ -1,7 +1,8 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { IconButton } from "../icon-button";
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 }
 
 export function SheetHeader({ title, leading, closeLabel, onClose, children }: PropsWithChildren<Props>) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.header}>

@@ -10,8 +10,8 @@ import { formatBeeline } from "@/utils/format-walk";
 import { Button } from "../button";
 import { Card } from "../card";
 import { IconTile } from "../icon-tile";
+import { LiveText } from "../live-text";
 import { DirectionArrow } from "../map/direction-arrow";
-import { MutedText } from "../muted-text";
 
 const BESIDE_CAR_METERS = 10;
 
@@ -23,10 +23,10 @@ export function CarBearing({ spot, live: { fix, isLocating, requestFix } }: { sp
   if (!fix) {
     const locate = async () => setHasFailed((await requestFix()).status !== "found");
     return (
-      <Card style={styles.row}>
-        <MutedText aria-live="polite" style={styles.words}>
+      <Card style={[styles.row, styles.wrapping]}>
+        <LiveText variant="bodyMedium" style={styles.prompt}>
           {t(hasFailed ? "parking.noPosition" : "parking.howFar")}
-        </MutedText>
+        </LiveText>
         <Button kind="text" icon="crosshairs" label={t("map.myLocation")} busy={isLocating} onPress={locate} />
       </Card>
     );
@@ -51,5 +51,7 @@ function CompassArrow({ bearing }: { bearing: number }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  prompt: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   words: { flex: 1 },
 });

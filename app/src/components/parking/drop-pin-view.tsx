@@ -4,12 +4,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { GAP, GUTTER } from "@/constants/layout";
+import { GUTTER } from "@/constants/layout";
 import { useContent } from "@/hooks/content/use-content";
 import type { Shot } from "@/hooks/map/use-map-camera";
 import type { DropReason } from "@/hooks/parking/use-new-spot";
 import { useParkingPins } from "@/hooks/parking/use-parking-pins";
 import { Button } from "../button";
+import { Columns } from "../columns";
 import { ContentMissing } from "../content-gate";
 import { ParkMap } from "../map/park-map";
 import { Notice } from "../notice";
@@ -29,19 +30,14 @@ export function DropPinView({ reason, fix, onSave, onCancel }: Props) {
 
   return (
     <>
-      <View role="alert" style={styles.notice}>
-        <Notice icon="gesture-tap" text={t(`parking.drop.${reason}`)} />
+      <View style={styles.inset}>
+        <Notice announced icon="gesture-tap" text={t(`parking.drop.${reason}`)} />
       </View>
       {hasMap ? <DropPinMap car={car} fix={fix} onDrop={setCar} /> : <ContentMissing />}
-      <View style={[styles.actions, { paddingBottom: GUTTER + bottom }]}>
-        <Button kind="tonal" label={t("common.cancel")} onPress={onCancel} style={styles.action} />
-        <Button
-          label={t("parking.drop.save")}
-          disabled={!car}
-          onPress={() => car && onSave(car)}
-          style={styles.action}
-        />
-      </View>
+      <Columns style={[styles.inset, { paddingBottom: GUTTER + bottom }]}>
+        <Button kind="tonal" label={t("common.cancel")} onPress={onCancel} />
+        <Button label={t("parking.drop.save")} disabled={!car} onPress={() => car && onSave(car)} />
+      </Columns>
     </>
   );
 }
@@ -71,7 +67,5 @@ function DropPinMap({ car, fix, onDrop }: { car?: LatLng; fix: Fix | null; onDro
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: GUTTER },
-  actions: { flexDirection: "row", gap: GAP.small, padding: GUTTER },
-  action: { flex: 1 },
+  inset: { padding: GUTTER },
 });

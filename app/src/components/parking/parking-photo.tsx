@@ -1,11 +1,12 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { GAP, RADIUS } from "@/constants/layout";
+import { StyleSheet } from "react-native";
+import { RADIUS } from "@/constants/layout";
 import { useSnackbar } from "@/hooks/use-feedback";
 import { openAppSettings } from "@/services/external-links";
 import { pickPhoto, type PhotoSource } from "@/services/photo-picker";
 import { Button } from "../button";
+import { Columns } from "../columns";
 
 /** The whole picture, uncropped, since the row's sign may be at its very edge. */
 export function ParkingPhoto({ uri }: { uri: string }) {
@@ -38,27 +39,13 @@ export function ParkingPhotoField({ uri, onChange }: FieldProps) {
       <Button kind="text" icon="close" label={t("parking.photo.remove")} onPress={() => onChange(undefined)} />
     </>
   ) : (
-    <View style={styles.sources}>
-      <Button
-        kind="tonal"
-        icon="camera-outline"
-        label={t("parking.photo.camera")}
-        onPress={() => pick("camera")}
-        style={styles.source}
-      />
-      <Button
-        kind="tonal"
-        icon="image-outline"
-        label={t("parking.photo.library")}
-        onPress={() => pick("library")}
-        style={styles.source}
-      />
-    </View>
+    <Columns>
+      <Button kind="tonal" icon="camera-outline" label={t("parking.photo.camera")} onPress={() => pick("camera")} />
+      <Button kind="tonal" icon="image-outline" label={t("parking.photo.library")} onPress={() => pick("library")} />
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 4 / 3, borderRadius: RADIUS },
-  sources: { flexDirection: "row", gap: GAP.small },
-  source: { flex: 1, paddingHorizontal: GAP.small },
 });

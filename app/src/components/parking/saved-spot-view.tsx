@@ -1,9 +1,8 @@
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { clearParkingSpotAtom, type ParkingSpot } from "@/atoms/parking-atoms";
-import { GAP, RADIUS } from "@/constants/layout";
 import { useContent } from "@/hooks/content/use-content";
 import type { LiveFix } from "@/hooks/map/use-live-fix";
 import { useParkingAge } from "@/hooks/parking/use-parking-age";
@@ -16,7 +15,8 @@ import { walkingDirectionsUrl } from "@/services/directions";
 import { ActionStrip, StripAction } from "../action-strip";
 import { Button } from "../button";
 import { Card } from "../card";
-import { ParkMap } from "../map/park-map";
+import { Columns } from "../columns";
+import { MapPreview } from "../map/map-preview";
 import { MutedText } from "../muted-text";
 import { Notice } from "../notice";
 import { Screen } from "../screen";
@@ -58,20 +58,17 @@ export function SavedSpotView({ spot, live, onReplace }: Props) {
         <MutedText>{`${age.text} · ${precision}`}</MutedText>
       </View>
       {age.isOld && <Notice tone="accent" icon="clock-alert-outline" text={t("parking.oldSpot")} />}
-      {hasMap && <SpotPreview spot={spot} onActivate={showOnMap} />}
+      {hasMap && <CarOnMap spot={spot} />}
       <CarBearing spot={spot} live={live} />
-      <View style={styles.row}>
-        {hasMap && (
-          <Button icon="map-outline" label={t("parking.showOnMap")} onPress={showOnMap} style={styles.button} />
-        )}
+      <Columns>
+        {hasMap && <Button icon="map-outline" label={t("parking.showOnMap")} onPress={showOnMap} />}
         <Button
           kind="tonal"
           icon="directions"
           label={t("parking.directions")}
           onPress={() => openLink(walkingDirectionsUrl(spot))}
-          style={styles.button}
         />
-      </View>
+      </Columns>
       <ActionStrip>
         <ShareParkingAction />
         <StripAction icon="map-marker-plus-outline" label={t("parking.newSpot")} onPress={onReplace} />
@@ -86,19 +83,7 @@ export function SavedSpotView({ spot, live, onReplace }: Props) {
   );
 }
 
-/** It takes no touches, so that the page scrolls over it. A screen reader can still activate its pins. */
-function SpotPreview({ spot, onActivate }: { spot: ParkingSpot; onActivate: () => void }) {
+function CarOnMap({ spot }: { spot: ParkingSpot }) {
   const { t } = useTranslation();
-  const { pins } = useParkingPins(spot);
-  return (
-    <View role="group" aria-label={t("parking.mapAlt")} style={styles.preview}>
-      <ParkMap content={{ pins, lines: [], fix: null }} shot={{ positions: [spot] }} onPressPin={onActivate} />
-    </View>
-  );
+  return <MapPreview pins={useParkingPins(spot).pins} focus={spot} label={t("parking.mapAlt")} />;
 }
-
-const styles = StyleSheet.create({
-  preview: { height: 220, borderRadius: RADIUS, overflow: "hidden", pointerEvents: "none" },
-  row: { flexDirection: "row", gap: GAP.small },
-  button: { flex: 1, paddingHorizontal: GAP.small },
-});

@@ -36,7 +36,7 @@ export function AppHeader({ title, onBack, actions }: Props) {
         ) : (
           <Image source={logo} style={styles.logo} alt="" aria-hidden />
         )}
-        <Text variant="titleLarge" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text variant="titleLarge" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title ?? parkName}
         </Text>
         {actions}
@@ -47,7 +47,7 @@ export function AppHeader({ title, onBack, actions }: Props) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth },
-  row: { height: HEADER_HEIGHT, flexDirection: "row", alignItems: "center", paddingHorizontal: GAP.tiny },
+  row: { minHeight: HEADER_HEIGHT, flexDirection: "row", alignItems: "center", paddingHorizontal: GAP.tiny },
   logo: { width: 34, height: 34, marginLeft: GUTTER - GAP.tiny, marginRight: GAP.tiny },
   title: { flex: 1, marginHorizontal: GAP.tiny },
 });

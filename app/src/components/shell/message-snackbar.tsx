@@ -1,8 +1,14 @@
-import { useAtom } from "jotai";
-import { StyleSheet } from "react-native";
-import { Portal, Snackbar } from "react-native-paper";
-import { snackbarAtom } from "@/atoms/feedback-atoms";
-import { RADIUS } from "@/constants/layout";
+import { useAtom, useAtomValue } from "jotai";
+import { StyleSheet, View } from "react-native";
+import { Portal, Snackbar, Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { hasOpenDialogAtom } from "@/atoms/dialog-atoms";
+import { snackbarAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
+import { GAP, RADIUS, TOUCH_SIZE } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useColors } from "@/hooks/use-colors";
+import { useReducedMotion } from "@/hooks/use-reduced-motion";
+import { Tappable } from "../tappable";
 
 /** Clear of the tab bar and of a screen's footer button. */
 const LIFT = 76;
@@ -11,23 +17,62 @@ export function MessageSnackbar() {
   const [message, setMessage] = useAtom(snackbarAtom);
   if (!message) return null;
 
+  const dismiss = () => setMessage((current) => (current === message ? null : current));
   return (
     <Portal key={message.text}>
-      <Snackbar
-        visible
-        action={message.action}
-        duration={message.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-        onDismiss={() => setMessage((current) => (current === message ? null : current))}
-        style={styles.snackbar}
-        wrapperStyle={styles.wrapper}
-      >
-        {message.text}
-      </Snackbar>
+      <MessageBar {...message} onDismiss={dismiss} />
     </Portal>
   );
 }
 
+function MessageBar({ text, action, onDismiss }: SnackbarMessage & { onDismiss: () => void }) {
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+  // A tall dialog has its buttons where the snackbar would be.
+  const position = useAtomValue(hasOpenDialogAtom) ? { top } : { bottom: LIFT };
+  const animation = { scale: useReducedMotion() ? 0 : 1 };
+  useAnnouncement(text);
+
+  // Paper's own action is too small for a thumb, and leaves large text no room.
+  return (
+    <Snackbar
+      visible
+      role="status"
+      accessibilityLiveRegion={undefined}
+      duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+      onDismiss={onDismiss}
+      theme={{ animation }}
+      style={styles.snackbar}
+      wrapperStyle={position}
+      contentStyle={styles.content}
+    >
+      <View style={styles.row}>
+        <Text variant="bodyMedium" style={[styles.words, { color: colors.inverseOnSurface }]}>
+          {text}
+        </Text>
+        {action && (
+          <Tappable
+            label={action.label}
+            onPress={() => {
+              action.onPress();
+              onDismiss();
+            }}
+            style={styles.action}
+          >
+            <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </View>
+    </Snackbar>
+  );
+}
+
 const styles = StyleSheet.create({
-  wrapper: { bottom: LIFT },
   snackbar: { borderRadius: RADIUS },
+  content: { marginVertical: 2, marginHorizontal: GAP.small, justifyContent: "center" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, padding: GAP.small },
+  action: { minHeight: TOUCH_SIZE, justifyContent: "center", paddingHorizontal: GAP.small },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import MapView, { Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 import { useTheme } from "react-native-paper";
 import { MAP_INK } from "@/constants/map-pins";
+import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import type { MapViewProps } from "../map-view-props";
 import { fromCoordinate, fromRegion, toCoordinate, toRegion } from "./google-geometry";
 import { GoogleGround } from "./google-ground-native-view";
@@ -26,6 +27,7 @@ export function GoogleMapView({
 }: MapViewProps & { onFail: () => void }) {
   const { plane } = ground;
   const { dark } = useTheme();
+  const glideMs = useReducedMotion() ? 0 : GLIDE_MS;
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(plane, camera, viewport, cover.bottom));
   const [hasLoaded, setHasLoaded] = useState(false);
@@ -34,7 +36,7 @@ export function GoogleMapView({
   const pendingMove = useRef<Camera | null>(null);
   const isReady = useRef(false);
   function glideTo(target: Camera) {
-    if (isReady.current) map.current?.animateToRegion(toRegion(plane, target, viewport, cover.bottom), GLIDE_MS);
+    if (isReady.current) map.current?.animateToRegion(toRegion(plane, target, viewport, cover.bottom), glideMs);
     else pendingMove.current = target;
   }
   function becomeReady() {

@@ -1,0 +1,6 @@
+import { View, type ViewProps } from "react-native";
+
+/** While `inert`, what it holds can be seen, but neither a screen reader nor a keyboard can reach it. */
+export function InertView(props: ViewProps & { inert: boolean }) {
+  return <View aria-hidden={props.inert} {...props} />;
+}

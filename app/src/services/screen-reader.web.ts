@@ -1,0 +1,12 @@
+import type { HostInstance } from "react-native";
+
+/** A browser reads out what has the role of a status or an alert by itself. */
+export function announce(): void {}
+
+/** Moves the keyboard to a view, unless a field beside it has taken it. The result gives it back. */
+export function lendFocus(view: HostInstance): () => void {
+  const opener = document.activeElement;
+  if (!opener?.closest("[role=dialog]")) view.focus();
+  // The opener is inert until the next render.
+  return () => requestAnimationFrame(() => opener instanceof HTMLElement && opener.focus());
+}
