@@ -2,7 +2,8 @@ import type { ParkContent } from "@park/domain/content/sync-schema";
 import { toParkMoment } from "@park/domain/time/park-time";
 import { LRUCache } from "lru-cache";
 import type { Logger } from "pino";
-import type { ParkSource, PublishResult } from "../publishing/park-source";
+import type { ParkSource } from "../publishing/park-source";
+import type { PublishRequest, PublishResult } from "../publishing/publishing-schema";
 import { publishSource, rollForward, type PublishingSettings } from "../publishing/publishing-service";
 import { readHead, readHistory } from "./content-store";
 import { imageKeyOf } from "./image-address";
@@ -20,7 +21,7 @@ export interface ContentService {
   answers(): SyncAnswers | undefined;
   /** The bytes behind a root-relative URL in the content. */
   image(url: string): Promise<Buffer | undefined>;
-  publish(source: ParkSource): Promise<PublishResult>;
+  publish(source: ParkSource, request?: PublishRequest): Promise<PublishResult>;
   /** Catches up with other servers and with the park's date, as happens every second anyway. Never rejects. */
   refresh(): Promise<void>;
   stop(): Promise<void>;
@@ -63,8 +64,8 @@ export async function startContentService(settings: PublishingSettings & { log: 
       const key = imageKeyOf(url);
       return key ? images.fetch(key) : undefined;
     },
-    async publish(source) {
-      const result = await publishSource(settings, source);
+    async publish(source, request = {}) {
+      const result = await publishSource(settings, source, request);
       await refresh();
       return result;
     },

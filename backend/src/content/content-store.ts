@@ -18,6 +18,12 @@ export async function readPublishedPark(db: Database) {
   return (await db.select().from(publishedPark)).at(0);
 }
 
+export async function readPublishedSource(db: Database) {
+  return (await db.select({ syncedAt: publishedPark.syncedAt, source: publishedPark.source }).from(publishedPark)).at(
+    0,
+  );
+}
+
 export async function savePublishedPark(db: Database, park: typeof publishedPark.$inferInsert): Promise<void> {
   await db.delete(publishedPark);
   await db.insert(publishedPark).values(park);

@@ -1,7 +1,7 @@
 import type { ParkEvent, ScheduleItem } from "@park/domain/content/content-schema";
 import type { DayHours } from "@park/domain/content/park-info-schema";
 import { DAYS_AHEAD } from "@park/domain/time/opening-hours";
-import { addDays, toClockTime, toMinutesOfDay } from "@park/domain/time/park-time";
+import { addDays, toClockTime, toMinutesOfDay, toParkMoment } from "@park/domain/time/park-time";
 import type { ClockTime, ParkDate } from "@park/domain/time/time-schema";
 import moment from "moment";
 import type { ParkSource, Recurrence } from "./park-source";
@@ -13,6 +13,8 @@ export const isYearly = (day: string) => day.length === "MM-DD".length;
 
 const withoutYear = (date: ParkDate) => date.slice("YYYY-".length);
 const addYears = (date: ParkDate, years: number) => moment.utc(date).add(years, "years").format("YYYY-MM-DD");
+
+export const todayIn = ({ info }: ParkSource, now: number) => toParkMoment(now, info.timeZone).date;
 
 export function recursOn({ from, to, weekdays }: Recurrence, date: ParkDate): boolean {
   if (weekdays.length > 0 && !weekdays.includes(new Date(date).getUTCDay())) return false;

@@ -16,6 +16,10 @@ import { clockTimeSchema, parkDateSchema } from "@park/domain/time/time-schema";
 import { z } from "zod";
 import { sanitizeRichText } from "./rich-text";
 
+export const MAX_SOURCE_MB = 32;
+/** Each row can become 366 items that every phone stores. */
+export const MAX_TIMETABLE_ROWS = 500;
+
 /** "YYYY-MM-DD", or "MM-DD" for that day in every year. */
 const calendarDaySchema = z.union([parkDateSchema, z.string().regex(/^\d\d-\d\d$/)]);
 
@@ -35,11 +39,14 @@ export const parkSourceSchema = z.object({
   info: parkInfoSchema.omit({ openDays: true, payment: true }).extend({
     timeZone: z.string().refine(isTimeZone),
     notice: z.object({ text: z.string(), until: calendarDaySchema }).optional(),
+    socialLinks: z.array(z.object({ network: z.string(), url: z.url({ protocol: /^https?$/ }) })),
   }),
   hours: z.array(
     recurrenceSchema.extend({ openTime: clockTimeSchema.optional(), closeTime: clockTimeSchema.optional() }),
   ),
-  timetable: z.array(scheduleItemSchema.omit({ date: true, cancelled: true }).extend(recurrenceSchema.shape)),
+  timetable: z
+    .array(scheduleItemSchema.omit({ date: true, cancelled: true }).extend(recurrenceSchema.shape))
+    .max(MAX_TIMETABLE_ROWS),
   changes: z.array(
     z.object({
       timetableId: z.string(),
@@ -60,8 +67,3 @@ export const parkSourceSchema = z.object({
   boothFrames: z.array(boothFrameSchema),
 });
 export type ParkSource = z.infer<typeof parkSourceSchema>;
-
-export const publishResultSchema = z.object({ syncedAt: z.string(), changed: z.boolean() });
-export type PublishResult = z.infer<typeof publishResultSchema>;
-
-export const MAX_SOURCE_MB = 32;

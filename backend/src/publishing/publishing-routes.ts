@@ -3,9 +3,11 @@ import { z } from "zod";
 import { imageKeySchema, imageKeysSchema } from "../content/image-address";
 import { findMissingImages, saveImage } from "../content/image-store";
 import type { Routes } from "../server/server-context";
-import { MAX_SOURCE_MB, parkSourceSchema, publishResultSchema } from "./park-source";
+import { MAX_SOURCE_MB, parkSourceSchema } from "./park-source";
+import { previewPublish } from "./preview/preview-service";
+import { previewSchema, publishRequestSchema, publishResultSchema } from "./publishing-schema";
 
-export const publishingRoutes: Routes = async (app, { db, content }) => {
+export const publishingRoutes: Routes = async (app, { db, content, now }) => {
   const staffUpload = { config: { access: "staff" }, bodyLimit: MAX_SOURCE_MB * 2 ** 20 } as const;
   app.addContentTypeParser("application/octet-stream", { parseAs: "buffer" }, (_request, body, done) =>
     done(null, body),
@@ -42,16 +44,30 @@ export const publishingRoutes: Routes = async (app, { db, content }) => {
     },
   );
 
+  app.post(
+    "/staff/content/preview",
+    {
+      ...staffUpload,
+      schema: {
+        summary: "Ask what publishing a checked park folder would do",
+        body: parkSourceSchema,
+        response: { 200: previewSchema },
+      },
+    },
+    ({ body }) => previewPublish(db, body, now()),
+  );
+
   app.put(
     "/staff/content",
     {
       ...staffUpload,
       schema: {
         summary: "Publish a checked park folder, whole",
+        querystring: publishRequestSchema,
         body: parkSourceSchema,
-        response: { 200: publishResultSchema, 409: apiErrorSchema.extend({ missing: z.array(z.string()) }) },
+        response: { 200: publishResultSchema, 409: apiErrorSchema.extend({ missing: z.array(z.string()).optional() }) },
       },
     },
-    ({ body }) => content.publish(body),
+    ({ body, query }) => content.publish(body, query),
   );
 };

@@ -1,6 +1,5 @@
 import { listImageUrls } from "@park/domain/content/image-urls";
 import type { PaymentSetup } from "@park/domain/content/park-info-schema";
-import { toParkMoment } from "@park/domain/time/park-time";
 import { findChanges } from "../content/content-changes";
 import { readPublishedPark, savePublishedPark, saveVersion, withContentLock } from "../content/content-store";
 import { imageKeyOf } from "../content/image-address";
@@ -8,7 +7,11 @@ import { findMissingImages, keepOnlyUsedImages } from "../content/image-store";
 import type { Database } from "../db/database";
 import { ApiError } from "../http/api-error";
 import { buildContent } from "./build-content";
-import type { ParkSource, PublishResult } from "./park-source";
+import { todayIn } from "./park-calendar";
+import type { ParkSource } from "./park-source";
+import { compareSources } from "./preview/compare-sources";
+import { savePublication } from "./preview/publication-store";
+import type { PublishRequest, PublishResult } from "./publishing-schema";
 
 export interface PublishingSettings {
   db: Database;
@@ -18,8 +21,23 @@ export interface PublishingSettings {
 
 type PublishedPark = Awaited<ReturnType<typeof readPublishedPark>>;
 
-export function publishSource(settings: PublishingSettings, source: ParkSource): Promise<PublishResult> {
-  return withContentLock(settings.db, async (db) => commit({ ...settings, db }, source, await readPublishedPark(db)));
+export function publishSource(
+  settings: PublishingSettings,
+  source: ParkSource,
+  { publisher, previewed }: PublishRequest,
+): Promise<PublishResult> {
+  return withContentLock(settings.db, async (db) => {
+    const previous = await readPublishedPark(db);
+    if (previewed !== undefined && previewed !== (previous?.syncedAt ?? "")) {
+      throw new ApiError(409, "content_changed", "The park changed after the preview. Publish again to see how.");
+    }
+    if (previous) {
+      const now = settings.now();
+      const edits = compareSources(previous.source, source, todayIn(source, now)).flatMap((change) => change.edits);
+      if (edits.length > 0) await savePublication(db, { publisher, publishedAt: new Date(now), edits });
+    }
+    return commit({ ...settings, db }, source, previous);
+  });
 }
 
 /** Makes today's content from the stored source. When several servers do so at once, all but one find no change. */
@@ -31,7 +49,7 @@ export function rollForward(settings: PublishingSettings): Promise<void> {
 }
 
 async function commit({ db, now, payment }: PublishingSettings, source: ParkSource, previous: PublishedPark) {
-  const today = toParkMoment(now(), source.info.timeZone).date;
+  const today = todayIn(source, now());
   // Real time, not the park's clock, which a demo can set back. It rises even if this machine's clock is behind.
   const nextVersion = new Date(Math.max(Date.now(), previous ? Date.parse(previous.syncedAt) + 1 : 0)).toISOString();
   const content = buildContent(source, { today, payment, updatedAt: nextVersion, previous: previous?.content });

@@ -3,18 +3,12 @@ import { createStaffClient, serverOption } from "../staff-client";
 
 export const publishCommand = () =>
   new Command("publish")
-    .description("check a park folder and send it to a running server")
+    .description("check a park folder, show what it changes, and send it to a running server")
     .argument("<dir>", "the park folder")
     .addOption(serverOption())
-    .action(async (dir: string, { server }: { server: string }) => {
-      const client = createStaffClient(server);
-      const { sendFolder } = await import("../../publishing/send-folder");
-      const { summarize } = await import("../../publishing/park-summary");
-      const { changed, syncedAt, source, warnings } = await sendFolder(client, dir);
-      for (const warning of warnings) console.error(warning);
-      console.log(
-        changed
-          ? `Published ${source.info.name} as version ${syncedAt}: ${summarize(source)}.`
-          : `Nothing changed for visitors. ${source.info.name} stays at version ${syncedAt}.`,
-      );
+    .option("-y, --yes", "do not ask before removing, undoing a publish, or closing a day with tickets sold")
+    .action(async (dir: string, options: { server: string; yes?: boolean }) => {
+      const client = createStaffClient(options.server);
+      const { runPublish } = await import("../publishing/run-publish");
+      await runPublish(client, dir, options);
     });

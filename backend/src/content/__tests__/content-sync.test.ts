@@ -22,7 +22,7 @@ let other: TestServer;
 let beforeAnyPublish: { statusCode: number; code: string };
 
 const publish = (files: ParkFiles = {}, env = {}) =>
-  runCommand(["publish", writeParkFolder({ ...PARK, ...files }), "--server", server.url], env);
+  runCommand(["publish", writeParkFolder({ ...PARK, ...files }), "--server", server.url, "--yes"], env);
 const sync = async (since?: string, from = server) =>
   syncAnswerSchema.parse((await from.app.inject({ url: "/content/sync", query: since ? { since } : {} })).json());
 const changedCollections = (answer) =>
@@ -118,9 +118,24 @@ describe("publishing", () => {
     expect((await sync()).syncedAt).toBe(syncedAt);
   });
 
-  it("checks a folder without a server", async () => {
-    const { stdout } = await runCommand(["check", writeParkFolder(PARK)], { STAFF_TOKEN: undefined });
-    expect(stdout).toContain("Test Park is ready to publish: 3 places, 1 path, 3 species");
+  it("cancels one show with a delta under 2 KB", async () => {
+    const { syncedAt } = await sync();
+    await publish({ "changes.csv": "Timetable ID,Date,Canceled\nowls,6/15/2027,yes" });
+    const response = await server.app.inject({ url: "/content/sync", query: { since: syncedAt } });
+    expect(response.json().schedule).toMatchObject([{ id: "owls-2027-06-15", cancelled: true }]);
+    expect(response.rawPayload.length).toBeLessThan(2_000);
+  });
+
+  it("checks a folder without a server, and prints it as a full sync on request", async () => {
+    const check = (...options: string[]) =>
+      runCommand(["check", writeParkFolder({ ...PARK, "notes.txt": "" }), ...options], { STAFF_TOKEN: undefined });
+    expect((await check()).stdout).toContain("Test Park is ready to publish: 3 places, 1 path, 3 species");
+
+    vi.setSystemTime(NOW);
+    const { stdout, stderr } = await check("--json").finally(() => vi.useRealTimers());
+    const undated = (json: string) => JSON.parse(json.replace(/"(synced|updated)At":"[^"]+"/g, '"$1At":""'));
+    expect(undated(stdout)).toEqual(undated((await server.app.inject("/content/sync")).body));
+    expect(stderr).toContain('"notes.txt" is not a file that we read');
   });
 
   it("does not take a source's word for its pictures or its HTML", async () => {

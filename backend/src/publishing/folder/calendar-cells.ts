@@ -3,12 +3,18 @@ import { z } from "zod";
 import { cell, list, refuse, text } from "./cells";
 
 // Formats as `words` leaves them: one space between the parts, and numbers without leading zeros.
-const DATE_FORMATS = ["YYYY M D", "M D YYYY", "D M YYYY", "MMM D YYYY", "MMMM D YYYY", "D MMM YYYY", "D MMMM YYYY"];
-// A spreadsheet turns 06-01 into 1-Jun.
-const YEARLY_FORMATS = ["D MMM", "D MMMM", "MMM D", "MMMM D"];
+const withYear = (...formats: string[]) => formats.flatMap((format) => [`${format} YYYY`, `${format} YY`]);
+const NAMED_DAYS = ["MMM D", "MMMM D", "D MMM", "D MMMM"];
+const DATE_FORMATS = ["YYYY M D", ...withYear("M D", ...NAMED_DAYS, "ddd MMM D", "dddd MMMM D")];
+const DAY_FIRST_FORMATS = withYear("D M");
 const TIME_FORMATS = ["H:mm", "HH:mm", "H:mm:[00]", "HH:mm:[00]", "h:mmA", "hh:mmA", "h:mm:[00]A", "hh:mm:[00]A", "hA"];
 const MIDNIGHT_SUFFIX = /[T ]0?0:00(:00(\.0+)?)?Z?$/;
 const LEAP_YEAR = 2000;
+const NAMED_RANGES = new Map([
+  ["daily", "Sun-Sat"],
+  ["weekdays", "Mon-Fri"],
+  ["weekends", "Sat-Sun"],
+]);
 
 const words = (written: string) => (written.match(/[^\s,./-]+/g) ?? []).join(" ").replace(/\b0(?=\d\b)/g, "");
 
@@ -19,21 +25,26 @@ function readings(written: string, formats: string[]): string[] {
 }
 
 function readDate(written: string, context: z.RefinementCtx, example: string): string {
-  const [date, otherDate] = readings(written.replace(MIDNIGHT_SUFFIX, ""), DATE_FORMATS);
+  const day = written.replace(MIDNIGHT_SUFFIX, "");
+  // With slashes or dashes the month comes first, as everywhere in the US. With dots it could be either way.
+  const dotted = /^\d\d?\.\d/.test(day);
+  const [date, otherDate] = readings(day, dotted ? [...DATE_FORMATS, ...DAY_FIRST_FORMATS] : DATE_FORMATS);
   if (otherDate) return refuse(context, written, `could be two days. Write either ${date} or ${otherDate}.`);
-  return date && /^2\d{3}/.test(date) ? date : refuse(context, written, `is not a date. Write it like ${example}.`);
+  if (date?.startsWith("2")) return date;
+
+  const [dayFirst] = readings(day, DAY_FIRST_FORMATS);
+  return dayFirst && !date
+    ? refuse(context, written, "has its day before its month. Write every date in the file as month/day/year.")
+    : refuse(context, written, `is not a date. Write it like ${example}.`);
 }
 
-export const date = text.transform((written, context) => readDate(written, context, "2027-06-30"));
+export const date = text.transform((written, context) => readDate(written, context, "2027-06-30 or 6/30/2027"));
 
-/** A date, or "MM-DD" for that day in every year. */
+/** A date, or "MM-DD" for that day in every year. "Every June 1" is the form that spreadsheets leave as typed. */
 export const calendarDay = text.transform((written, context) => {
-  const formats = /^\d\d-\d\d$/.test(written) ? ["M D"] : YEARLY_FORMATS;
-  const [yearly] = readings(
-    `${written} ${LEAP_YEAR}`,
-    formats.map((format) => `${format} YYYY`),
-  );
-  return yearly?.slice("YYYY-".length) ?? readDate(written, context, "2027-06-30, or 06-30 for every year");
+  const formats = (/^\d\d-\d\d$/.test(written) ? ["M D"] : NAMED_DAYS).map((format) => `${format} YYYY`);
+  const [yearly] = readings(`${written.replace(/^every /i, "")} ${LEAP_YEAR}`, formats);
+  return yearly?.slice("YYYY-".length) ?? readDate(written, context, '2027-06-30, 6/30/2027 or "every June 30"');
 });
 
 export const time = text.transform((written, context) => {
@@ -52,9 +63,14 @@ function weekdayNumber(written: string): number {
 }
 
 const weekdayRange = cell((written) => {
-  const [first = -1, last = first, ...extra] = written.split(/\s*[-–]\s*/).map(weekdayNumber);
+  const range = NAMED_RANGES.get(written.toLowerCase()) ?? written;
+  const [first = -1, last = first, ...extra] = range.split(/\s*[-–]\s*| to /).map(weekdayNumber);
   if (first < 0 || last < 0 || extra.length > 0) return undefined;
   return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, offset) => (first + offset) % 7);
 }, "is not a weekday. Write them like Sat|Sun or Mon-Fri, or leave the cell blank for every day.");
 
-export const weekdays = list(weekdayRange, /[|,;]/).transform((ranges) => [...new Set(ranges.flat())]);
+export const weekdays = list(weekdayRange, /[|,;/&]/).transform((ranges) => {
+  // However the same days are written, they make the same content.
+  const days = [...new Set(ranges.flat())].sort();
+  return days.length === 7 ? [] : days;
+});

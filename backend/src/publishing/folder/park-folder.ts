@@ -1,12 +1,16 @@
 import { readdir, readFile, realpath, stat } from "node:fs/promises";
 import { join, sep } from "node:path";
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { chardet } from "jschardet";
 import { OperatorError } from "../../operator-error";
-import { createLineFinder, Problems } from "./problems";
+import { Problems } from "./problems";
 
 const MAX_FILE_MB = 25;
-/** It comes with text pasted from the web, and breaks Markdown and YAML where nobody can see it. */
-const NO_BREAK_SPACE = "\u00A0";
+/** What a US park's programs write when they write no byte order mark. */
+const ENCODINGS = { includeEncodings: ["utf-8", "windows-1252"], maxBytes: MAX_FILE_MB * 2 ** 20 };
+
+/** No-break spaces come with text pasted from the web, and break Markdown and YAML where nobody can see them. */
+export const tidyText = (text: string) => text.replace(/\r\n?/g, "\n").normalize().replaceAll("\u00A0", " ");
 
 /** Why a file cannot be used, as the end of a sentence about it. */
 export class UnusableFile extends Error {}
@@ -51,22 +55,29 @@ export class ParkFolder {
   }
 
   /** A file's text with "\n" line ends, or undefined once the reason has been reported. */
-  async readText(file: string): Promise<string | undefined> {
-    try {
-      const text = legacyHookDecode(await this.readBytes(file)).replace(/\r\n?/g, "\n");
-      const garbled = text.search(/[\uFFFD\0]/);
-      if (garbled < 0) return text.normalize().replaceAll(NO_BREAK_SPACE, " ");
-      const fix = file.endsWith(".csv") ? 'Save it again as "CSV UTF-8".' : "Save it again with the UTF-8 encoding.";
-      this.problems.add(
-        { file, line: createLineFinder(text)(garbled) },
-        `has a character that is not UTF-8 text. ${fix}`,
-      );
-    } catch (error) {
-      if (!(error instanceof UnusableFile)) throw error;
-      this.problems.add({ file }, error.message);
-    }
-    return undefined;
+  readText(file: string): Promise<string | undefined> {
+    return this.orReport(file, async () => {
+      const bytes = await this.readBytes(file);
+      const text = legacyHookDecode(bytes, chardet.detect(bytes, ENCODINGS).encoding ?? undefined);
+      if (/[\uFFFD\0]/.test(text)) throw new UnusableFile("is not plain text, or is damaged. Save it again as UTF-8.");
+      return tidyText(text);
+    });
   }
+
+  /** The result of `read`, or undefined once the reason why it cannot use the file has been reported. */
+  async orReport<Result>(file: string, read: () => Promise<Result>): Promise<Result | undefined> {
+    try {
+      return await read();
+    } catch (error) {
+      this.problems.add({ file }, reasonOf(error));
+      return undefined;
+    }
+  }
+}
+
+export function reasonOf(error: unknown): string {
+  if (error instanceof UnusableFile) return error.message;
+  throw error;
 }
 
 /** Leaves out what operating systems and open spreadsheets scatter around. */

@@ -51,15 +51,19 @@ function isPlain({ exif, xmp, iptc, icc, comments, space, pages = 1 }: Metadata)
   return !(exif || xmp || iptc || icc || comments) && space === "srgb" && pages === 1;
 }
 
-export function encodePicture(original: Buffer, { format, width, height, asItIs }: PicturePlan): Promise<Buffer> {
-  return orUnusable(async () => {
-    const picture = sharp(original, { failOn: "error" });
-    if (!asItIs) return picture.autoOrient().resize(width, height, { fit: "fill" }).toFormat(format).toBuffer();
-    // The cheapest way to learn that the file is whole.
-    await picture.resize(8, 8, { fit: "fill", kernel: "nearest" }).raw().toBuffer();
-    return original;
-  });
+/** Decoding a thumbnail is the cheapest way to learn that a file is not cut short. */
+export async function checkWhole(original: Buffer): Promise<void> {
+  await orUnusable(() => open(original).resize(8, 8, { fit: "fill", kernel: "nearest" }).raw().toBuffer());
 }
+
+export async function encodePicture(original: Buffer, { format, width, height, asItIs }: PicturePlan): Promise<Buffer> {
+  if (asItIs) return checkWhole(original).then(() => original);
+  return orUnusable(() =>
+    open(original).autoOrient().resize(width, height, { fit: "fill" }).toFormat(format).toBuffer(),
+  );
+}
+
+const open = (original: Buffer) => sharp(original, { failOn: "error" });
 
 async function orUnusable<Result>(work: () => Promise<Result>): Promise<Result> {
   try {

@@ -3,8 +3,8 @@ import { posix } from "node:path";
 import pLimit from "p-limit";
 import { imageUrlOf } from "../../content/image-address";
 import { refuse, text } from "./cells";
-import { UnusableFile, type ParkFolder } from "./park-folder";
-import { encodePicture, planPicture, type PicturePlan, type PictureUse } from "./picture-encoding";
+import { reasonOf, UnusableFile, type ParkFolder } from "./park-folder";
+import { checkWhole, encodePicture, planPicture, type PicturePlan, type PictureUse } from "./picture-encoding";
 import { createSuggester } from "./problems";
 
 /** Where finished pictures go: a database, or a server. */
@@ -12,8 +12,6 @@ export interface PictureDestination {
   findMissing(keys: string[]): Promise<string[]>;
   save(key: string, bytes: Buffer): Promise<unknown>;
 }
-
-export const NOWHERE: PictureDestination = { findMissing: async (keys) => keys, save: async () => {} };
 
 export type Pictures = Awaited<ReturnType<typeof openPictures>>;
 
@@ -42,33 +40,24 @@ export async function openPictures(folder: ParkFolder) {
       find(written, use).catch((error) => refuse(context, written, reasonOf(error))),
     );
 
+  /** A few at a time, so that memory stays flat. A failure that is not the picture's stops the rest. */
+  async function forEach(keys: Iterable<string>, work: (original: Buffer, plan: PicturePlan) => Promise<unknown>) {
+    const chosen = [...keys].flatMap((key) => wanted.get(key) ?? []);
+    await limit
+      .map(chosen, ({ file, plan }) => folder.orReport(file, async () => work(await folder.readBytes(file), plan)))
+      .finally(() => limit.clearQueue());
+  }
+
   return {
     photo: cell("photo").transform(({ url }) => url),
     sticker: cell("sticker").transform(({ url }) => url),
     overlay: cell("overlay"),
-
-    /** Makes the pictures that the destination lacks, a few at a time, so that memory stays flat. */
-    async sendTo(destination: PictureDestination): Promise<void> {
-      const missing = new Set(await destination.findMissing([...wanted.keys()]));
-      const send = async ({ file, plan }: { file: string; plan: PicturePlan }) => {
-        try {
-          await destination.save(plan.key, await encodePicture(await folder.readBytes(file), plan));
-        } catch (error) {
-          if (!(error instanceof UnusableFile)) limit.clearQueue();
-          folder.problems.add({ file }, reasonOf(error));
-        }
-      };
-      await limit.map(
-        [...wanted.values()].filter(({ plan }) => missing.has(plan.key)),
-        send,
-      );
-    },
+    check: () => forEach(wanted.keys(), checkWhole),
+    sendTo: async (destination: PictureDestination) =>
+      forEach(await destination.findMissing([...wanted.keys()]), async (original, plan) =>
+        destination.save(plan.key, await encodePicture(original, plan)),
+      ),
   };
-}
-
-function reasonOf(error: unknown): string {
-  if (error instanceof UnusableFile) return error.message;
-  throw error;
 }
 
 function labelOf(file: string): string {

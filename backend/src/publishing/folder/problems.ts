@@ -1,5 +1,6 @@
 import didYouMean from "didyoumean2";
 import { LineCounter } from "yaml";
+import { OperatorError } from "../../operator-error";
 
 const LONGEST_VALUE_SHOWN = 60;
 /** Past this, the same slip is on every row of a file. */
@@ -7,10 +8,17 @@ const MOST_SHOWN_PER_FILE = 100;
 
 interface Location {
   file: string;
+  /** In a text file. */
   line?: number;
-  /** A CSV column, or a key in YAML or JSON. */
+  /** In a table. */
+  row?: number;
+  /** A table's column, or a key in YAML or JSON. */
   column?: string;
   value?: string;
+}
+
+interface Finding extends Location {
+  message: string;
 }
 
 /** Reports a problem with the value at a path inside a YAML or JSON document. */
@@ -18,48 +26,56 @@ export type ReportAt = (path: PropertyKey[], message: string) => void;
 
 /** Everything wrong with a park folder. A message continues the sentence that its value starts, and gives the fix. */
 export class Problems {
-  readonly warnings: string[] = [];
-  count = 0;
-  private readonly byFile = new Map<string, { line: number; text: string }[]>();
+  private readonly errors: Finding[] = [];
+  private readonly warnings: Finding[] = [];
+
+  get count(): number {
+    return this.errors.length;
+  }
 
   add(at: Location, message: string): void {
-    const found = this.byFile.get(at.file) ?? [];
-    found.push({ line: at.line ?? 0, text: describe(at, message) });
-    this.byFile.set(at.file, found);
-    this.count += 1;
+    this.errors.push({ ...at, message });
   }
 
   /** Worth a look, but no reason to hold back a publish. */
   warn(at: Location, message: string): void {
-    this.warnings.push(`Note: ${describe(at, message)}`);
+    this.warnings.push({ ...at, message });
   }
 
   /** A name close to an absent one is a slip that would lose content. Any other is the team's own business. */
-  addUnknownName(
-    at: Location & { value: string },
-    kind: "file" | "column" | "setting",
-    absentNames: readonly string[],
-  ): void {
+  addUnknownName(at: Location & { value: string }, kind: "file" | "column" | "setting", absentNames: string[]): void {
+    const unknown = `is not a ${kind} that we read`;
     const meant = didYouMean(at.value, absentNames, { threshold: 0.65 });
-    if (meant)
-      this.add(at, `is not a ${kind} that we read. ${kind === "file" ? "Save it as" : "Rename it to"} "${meant}".`);
-    else this.warn(at, `is not a ${kind} that we read, so it is ignored.`);
+    const others = kind === "column" && absentNames.length > 0 ? ` We also read: ${absentNames.join(", ")}.` : "";
+    if (meant) this.add(at, `${unknown}. Rename it to "${meant}".`);
+    else this.warn(at, `${unknown}, so it is ignored.${others}`);
   }
 
-  /** One line each, in the order of files and lines. */
-  list(): string[] {
-    return [...this.byFile]
-      .sort(([a], [b]) => a.localeCompare(b))
-      .flatMap(([file, found]) => {
-        const lines = found.toSorted((a, b) => a.line - b.line).map(({ text }) => text);
-        const unshown = lines.splice(MOST_SHOWN_PER_FILE).length;
-        return unshown > 0 ? [...lines, `${file} has ${unshown} more.`] : lines;
-      });
+  /** The warnings that have not been taken yet, one line each. */
+  takeWarnings(): string[] {
+    return list(this.warnings.splice(0)).map((line) => `Warning: ${line}`);
+  }
+
+  toError(): OperatorError {
+    const verdict = `${this.count} ${this.count === 1 ? "problem" : "problems"} found. Nothing was published.`;
+    return new OperatorError([...this.takeWarnings(), ...list(this.errors), "", verdict].join("\n"));
   }
 }
 
-function describe({ file, line, column, value }: Location, message: string): string {
-  const place = [file, line && `line ${line}`, column].filter(Boolean).join(", ");
+/** One line each, in the order of files and rows. */
+function list(findings: Finding[]): string[] {
+  const positionOf = ({ line, row }: Finding) => line ?? row ?? 0;
+  return [...new Set(findings.map(({ file }) => file))]
+    .sort((a, b) => a.localeCompare(b))
+    .flatMap((file) => {
+      const found = findings.filter((finding) => finding.file === file).sort((a, b) => positionOf(a) - positionOf(b));
+      const unshown = found.splice(MOST_SHOWN_PER_FILE).length;
+      return [...found.map(describe), ...(unshown > 0 ? [`${file} has ${unshown} more.`] : [])];
+    });
+}
+
+function describe({ file, line, row, column, value, message }: Finding): string {
+  const place = [file, line && `line ${line}`, row && `row ${row}`, column].filter(Boolean).join(", ");
   const shown = value && value.length > LONGEST_VALUE_SHOWN ? `${value.slice(0, LONGEST_VALUE_SHOWN)}…` : value;
   return shown ? `${place}: ${JSON.stringify(shown)} ${message}` : `${place} ${message}`;
 }
@@ -77,6 +93,7 @@ export function createSuggester(known: Iterable<string>, otherwise: string): (na
 /** Finds the line of an offset in a text. */
 export function createLineFinder(text: string): (offset: number) => number {
   const lines = new LineCounter();
-  for (const { index } of text.matchAll(/(?<=^|\n)/g)) lines.addNewLine(index);
+  lines.addNewLine(0);
+  for (const { index } of text.matchAll(/\n/g)) lines.addNewLine(index + 1);
   return (offset) => lines.linePos(offset).line;
 }

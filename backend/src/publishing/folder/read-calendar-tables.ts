@@ -1,33 +1,29 @@
 import { scheduleTypeSchema } from "@park/domain/content/content-schema";
 import { z } from "zod";
-import { changedTimes, isYearly, recursOn } from "../park-calendar";
-import type { ParkSource, Recurrence } from "../park-source";
+import { changedTimes, isYearly } from "../park-calendar";
+import { MAX_TIMETABLE_ROWS, type ParkSource, type Recurrence } from "../park-source";
 import { calendarDay, time, weekdays } from "./calendar-cells";
 import { id, oneOf, reference, text, yesOrNo, type KnownIds } from "./cells";
 import type { ParkFolder } from "./park-folder";
 import { mapRows, readTable, type Table } from "./read-table";
-import { addProblem, bothOrNeither, datesInOrder, timesInOrder } from "./row-rules";
-
-/** Each row can become 366 items that every phone stores. */
-const MAX_TIMETABLE_ROWS = 500;
+import { before, bothOrNeither, emptyUnlike, notAfter, rowRule, timesInOrder } from "./row-rules";
 
 const recurrence = { from: calendarDay.optional(), to: calendarDay.optional(), weekdays };
 
-function checkSeason(row: Recurrence, context: z.RefinementCtx): void {
-  const { from, to } = row;
-  if (![from, to].some((day) => day && isYearly(day))) datesInOrder("from", "to")(row, context);
-  else if (!from || !to) bothOrNeither("from", "to")(row, context);
-  else if (isYearly(from) !== isYearly(to))
-    addProblem(context, "to", "is not written as from is. Give both a year, or neither.");
-}
+/** Dates may leave either end open. A yearly season needs both, and may span New Year. */
+const soundSeason = rowRule<Pick<Recurrence, "from" | "to">>(["from", "to"], ({ from, to }, complain) => {
+  if (from && to) {
+    if (isYearly(from) !== isYearly(to)) complain("to", "is not written as from is. Give both a year, or neither.");
+    else if (!isYearly(from) && to < from) complain("to", before("from", from));
+  } else if (from && isYearly(from)) complain("to", emptyUnlike("from"));
+  else if (to && isYearly(to)) complain("from", emptyUnlike("to"));
+});
 
 export function readHours(folder: ParkFolder) {
   const schema = z
     .object({ ...recurrence, openTime: time.optional(), closeTime: time.optional() })
-    .superRefine(checkSeason)
-    .superRefine(bothOrNeither("openTime", "closeTime"))
-    .superRefine(timesInOrder("openTime", "closeTime"));
-  return readTable(folder, "hours.csv", schema);
+    .check(soundSeason, bothOrNeither("openTime", "closeTime"), timesInOrder("openTime", "closeTime"));
+  return readTable(folder, "hours", schema);
 }
 
 export async function readTimetable(folder: ParkFolder, places: KnownIds, shows: Table<ParkSource["shows"][number]>) {
@@ -42,43 +38,38 @@ export async function readTimetable(folder: ParkFolder, places: KnownIds, shows:
       showId: reference(shows).optional(),
       mapPointId: reference(places).optional(),
     })
-    .superRefine(checkSeason)
-    .superRefine(timesInOrder("start", "end"));
-  const table = await readTable(folder, "timetable.csv", schema, MAX_TIMETABLE_ROWS);
+    .check(soundSeason, timesInOrder("start", "end"));
+  const table = await readTable(folder, "timetable", schema, MAX_TIMETABLE_ROWS);
   const stages = new Map<string | undefined, string>(shows.rows.map((show) => [show.id, show.mapPointId]));
   return mapRows(table, (row) => ({ ...row, mapPointId: row.mapPointId ?? stages.get(row.showId) }));
 }
 
 export async function readChanges(folder: ParkFolder, timetable: Table<ParkSource["timetable"][number]>) {
+  const cells = z.object({
+    timetableId: reference(timetable),
+    date: calendarDay,
+    cancelled: yesOrNo.optional(),
+    start: time.optional(),
+    end: time.optional(),
+  });
+  type Change = z.output<typeof cells>;
+  const usualById = new Map(timetable.rows.map((row) => [row.id, row]));
   const seen = new Set<string>();
-  const schema = z
-    .object({
-      timetableId: reference(timetable),
-      date: calendarDay,
-      cancelled: yesOrNo.optional(),
-      start: time.optional(),
-      end: time.optional(),
-    })
-    .superRefine((change, context) => {
-      const { timetableId, date } = change;
-      if (change.cancelled === undefined && !change.start && !change.end) {
-        addProblem(context, "cancelled", "is empty, and there is no new time. Write true, or a new start.");
-      }
-      const usual = timetable.rows.find((row) => row.id === timetableId);
-      if (!usual) return;
-      timesInOrder("start", "end")(changedTimes(usual, change), context);
-      if (seen.has(`${timetableId} ${date}`)) {
-        addProblem(context, "date", `has two changes to ${timetableId}. Keep one of them.`);
-      } else if (!isYearly(date) && !recursOn(usual, date)) {
-        folder.problems.warn(
-          { file: "changes.csv", column: "date", value: date },
-          `is not a day on which ${timetableId} runs.`,
-        );
-      }
+
+  const schema = cells.check(
+    rowRule<Change>(["cancelled", "start", "end"], ({ cancelled, start, end }, complain) => {
+      if (cancelled !== undefined || start || end) return;
+      complain("cancelled", "is empty, and there is no new time. Write true, or a new start.");
+    }),
+    rowRule<Change>(["timetableId", "start", "end"], (change, complain) => {
+      const usual = usualById.get(change.timetableId);
+      const times = usual && changedTimes(usual, change);
+      if (times && times.end <= times.start) complain("end", notAfter("start", times.start));
+    }),
+    rowRule<Change>(["timetableId", "date"], ({ timetableId, date }, complain) => {
+      if (seen.has(`${timetableId} ${date}`)) complain("date", `has two changes to ${timetableId}. Keep one of them.`);
       seen.add(`${timetableId} ${date}`);
-    });
-  return mapRows(await readTable(folder, "changes.csv", schema), (row) => ({
-    ...row,
-    cancelled: row.cancelled ?? false,
-  }));
+    }),
+  );
+  return mapRows(await readTable(folder, "changes", schema), (row) => ({ ...row, cancelled: row.cancelled ?? false }));
 }

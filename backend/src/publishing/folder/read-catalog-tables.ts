@@ -42,7 +42,7 @@ export async function readSpecies({ folder, pictures, places }: Catalog) {
     images: list(pictures.photo),
     mapPointIds: list(reference(places)),
   });
-  return mapRows(await readTable(folder, "species.csv", schema), ({ images, ...row }) => ({
+  return mapRows(await readTable(folder, "species", schema), ({ images, ...row }) => ({
     ...row,
     imageUrls: images,
   }));
@@ -61,8 +61,8 @@ export async function readAttractions({ folder, pictures, places }: Catalog) {
       image: pictures.photo.optional(),
       mapPointId: reference(places),
     })
-    .superRefine(timesInOrder("openTime", "closeTime"));
-  return mapRows(await readTable(folder, "attractions.csv", schema), withImageUrl);
+    .check(timesInOrder("openTime", "closeTime"));
+  return mapRows(await readTable(folder, "attractions", schema), withImageUrl);
 }
 
 export async function readShows({ folder, pictures, places }: Catalog) {
@@ -74,7 +74,7 @@ export async function readShows({ folder, pictures, places }: Catalog) {
     image: pictures.photo.optional(),
     mapPointId: reference(places),
   });
-  return mapRows(await readTable(folder, "shows.csv", schema), withImageUrl);
+  return mapRows(await readTable(folder, "shows", schema), withImageUrl);
 }
 
 export async function readTickets({ folder }: Catalog) {
@@ -88,8 +88,8 @@ export async function readTickets({ folder }: Catalog) {
       active: yesOrNo.default(true),
       description: text.optional(),
     })
-    .superRefine(datesInOrder("validFrom", "validTo"));
-  return mapRows(await readTable(folder, "tickets.csv", schema), ({ price: priceMinor, ...row }, order) => ({
+    .check(datesInOrder("validFrom", "validTo"));
+  return mapRows(await readTable(folder, "tickets", schema), ({ price: priceMinor, ...row }, order) => ({
     ...row,
     order,
     priceMinor,
@@ -109,8 +109,8 @@ export async function readEvents({ folder, pictures }: Catalog, tickets: KnownId
       image: pictures.photo.optional(),
       ticketTypeIds: list(reference(tickets)),
     })
-    .superRefine(datesInOrder("startDate", "endDate"));
-  return mapRows(await readTable(folder, "events.csv", schema), (row) => ({
+    .check(datesInOrder("startDate", "endDate"));
+  return mapRows(await readTable(folder, "events", schema), (row) => ({
     ...withImageUrl(row),
     endDate: row.endDate ?? row.startDate,
   }));
@@ -118,7 +118,7 @@ export async function readEvents({ folder, pictures }: Catalog, tickets: KnownId
 
 export async function readFrames({ folder, pictures }: Catalog) {
   const schema = z.object({ id, name: text, image: pictures.overlay, stickers: list(pictures.sticker) });
-  return mapRows(await readTable(folder, "frames.csv", schema), ({ image: { url, ...size }, stickers, ...row }) => ({
+  return mapRows(await readTable(folder, "frames", schema), ({ image: { url, ...size }, stickers, ...row }) => ({
     ...row,
     ...size,
     overlayUrl: url,

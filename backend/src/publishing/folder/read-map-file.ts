@@ -2,6 +2,7 @@ import type { MapPoint } from "@park/domain/content/content-schema";
 import { findNodeAtLocation, parse, parseTree, type Node, type ParseError } from "jsonc-parser";
 import { readParkMap, type ParkMap } from "../map/read-park-map";
 import { reference, type KnownIds } from "./cells";
+import { warnAboutMap } from "./map-warnings";
 import type { ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
 import { createLineFinder, type ReportAt } from "./problems";
@@ -32,6 +33,8 @@ export async function readMapFile(folder: ParkFolder, pictures: Pictures): Promi
     if (problems.count === countBefore) report([], "has no boundary, paths or places. Add an area tagged tourism=zoo.");
     return unreadable;
   }
+
+  warnAboutMap(map, FILE, problems);
 
   const known = { file: FILE, ids: new Set(map.places.map((place) => place.id)) };
   const placeId = reference(known).optional();

@@ -7,6 +7,7 @@ import type { Pictures } from "./pictures";
 import { createLineFinder } from "./problems";
 
 const MAX_PAGE_LENGTH = 50_000;
+const MAX_PAGES = 200;
 const GUIDE_FILE = /^(?:(\d{1,6})[-_ .]+)?([\p{L}\p{N}][\p{L}\p{N} _-]*)\.md$/iu;
 const TITLE = /^# +(.+?)[ #]*$|^(\S.*)\n=+ *$/m;
 /** Pages with no number in their names come after those with one. */
@@ -22,7 +23,12 @@ export async function readAbout(folder: ParkFolder, pictures: Pictures): Promise
 export async function readGuide(folder: ParkFolder, pictures: Pictures): Promise<GuideSection[]> {
   const { problems } = folder;
   const sections: GuideSection[] = [];
-  for (const name of await folder.list("guide")) {
+  const names = await folder.list("guide");
+  if (names.length > MAX_PAGES) {
+    problems.add({ file: "guide" }, `has over ${MAX_PAGES} pages. Join some, or remove them.`);
+    return [];
+  }
+  for (const name of names) {
     const file = `guide/${name}`;
     const [, order = UNNUMBERED + sections.length, id] = GUIDE_FILE.exec(name.normalize()) ?? [];
     if (!id) {

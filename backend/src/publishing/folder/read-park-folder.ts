@@ -1,65 +1,80 @@
-import { OperatorError } from "../../operator-error";
+import { toParkMoment } from "@park/domain/time/park-time";
 import { MAX_SOURCE_MB, parkSourceSchema, type ParkSource } from "../park-source";
+import { warnAboutCalendar } from "./calendar-warnings";
 import { describePlaces } from "./describe-places";
+import { reportUnknownFiles } from "./folder-contents";
 import { ParkFolder } from "./park-folder";
-import { NOWHERE, openPictures, type PictureDestination, type Pictures } from "./pictures";
+import { openPictures, type PictureDestination, type Pictures } from "./pictures";
 import { readChanges, readHours, readTimetable } from "./read-calendar-tables";
 import { readAttractions, readEvents, readFrames, readShows, readSpecies, readTickets } from "./read-catalog-tables";
 import { readMapFile } from "./read-map-file";
 import { readAbout, readGuide } from "./read-pages";
 import { readSettings } from "./read-settings";
 
-const TABLES = ["hours", "timetable", "changes", "species", "attractions", "shows", "events", "frames", "tickets"];
-const KNOWN_NAMES = ["park.yaml", "map.geojson", "about.md", "guide", "images", ...TABLES.map((name) => `${name}.csv`)];
+export interface CheckedPark {
+  source: ParkSource;
+  warnings: string[];
+  /** Reads every picture to its end, and throws if any is damaged. So far only their headers have been read. */
+  checkPictures(): Promise<void>;
+  /** As `checkPictures`, for those that the destination lacks, and hands them over. */
+  sendPictures(destination: PictureDestination): Promise<void>;
+}
 
-/**
- * Checks a park folder and hands its pictures to `destination`. If anything is wrong, it throws one OperatorError that
- * lists every problem.
- */
-export async function readParkFolder(path: string, destination: PictureDestination = NOWHERE) {
+/** Reads a park folder. If anything is wrong, it throws one OperatorError that lists every problem. */
+export async function readParkFolder(path: string, now = Date.now()): Promise<CheckedPark> {
   const folder = await ParkFolder.open(path);
   const { problems } = folder;
   reportUnknownFiles(folder);
 
   const pictures = await openPictures(folder);
-  const source = await readSource(folder, pictures);
+  const source = await readSource(folder, pictures, now);
   if (source && Buffer.byteLength(JSON.stringify(source)) > MAX_SOURCE_MB * 2 ** 20) {
-    problems.add(
-      { file: "The folder" },
-      `holds over ${MAX_SOURCE_MB} MB besides its pictures. Trim the map or the tables.`,
-    );
+    const message = `holds over ${MAX_SOURCE_MB} MB besides its pictures. Trim the map or the tables.`;
+    problems.add({ file: "The folder" }, message);
   }
-  await pictures.sendTo(problems.count > 0 ? NOWHERE : destination);
+  if (!source || problems.count > 0) {
+    await pictures.check();
+    throw problems.toError();
+  }
 
-  if (source && problems.count === 0) return { source: parkSourceSchema.parse(source), warnings: problems.warnings };
-  const verdict = `${problems.count} ${problems.count === 1 ? "problem" : "problems"} found. Nothing was published.`;
-  throw new OperatorError([...problems.warnings, ...problems.list(), "", verdict].join("\n"));
+  const warnings = problems.takeWarnings();
+  const throwAnyProblems = () => {
+    if (problems.count > 0) throw problems.toError();
+  };
+  return {
+    source: parkSourceSchema.parse(source),
+    warnings,
+    checkPictures: () => pictures.check().then(throwAnyProblems),
+    sendPictures: (destination) => pictures.sendTo(destination).then(throwAnyProblems),
+  };
 }
 
-/** An absent file unpublishes its rows, so Species.csv or species.xlsx must not pass for no file at all. */
-function reportUnknownFiles({ names, problems }: ParkFolder): void {
-  const absent = KNOWN_NAMES.filter((name) => !names.includes(name));
-  for (const value of names.filter(
-    (name) => !KNOWN_NAMES.includes(name) && !/^(readme|licen[cs]e|credits)/i.test(name),
-  )) {
-    problems.addUnknownName({ file: "The folder", value }, "file", absent);
-  }
-}
-
-async function readSource(folder: ParkFolder, pictures: Pictures): Promise<ParkSource | undefined> {
+async function readSource(folder: ParkFolder, pictures: Pictures, now: number): Promise<ParkSource | undefined> {
   const settings = await readSettings(folder);
   const { map, ...places } = await readMapFile(folder, pictures);
   const catalog = { folder, pictures, places };
   const shows = await readShows(catalog);
   const tickets = await readTickets(catalog);
+  const attractions = await readAttractions(catalog);
+  const events = await readEvents(catalog, tickets);
+
+  const countBefore = folder.problems.count;
+  const hours = await readHours(folder);
+  const hoursAreSound = folder.problems.count === countBefore;
   const timetable = await readTimetable(folder, places, shows);
+  const changes = await readChanges(folder, timetable);
+  if (hoursAreSound) {
+    const today = toParkMoment(now, settings?.timeZone ?? "UTC").date;
+    warnAboutCalendar({ hours, timetable, changes, attractions, events }, today, folder.problems);
+  }
+
   const rest = {
-    hours: (await readHours(folder)).rows,
+    hours: hours.rows,
     timetable: timetable.rows,
-    changes: (await readChanges(folder, timetable)).rows,
-    events: (await readEvents(catalog, tickets)).rows,
+    changes: changes.rows,
+    events: events.rows,
     species: (await readSpecies(catalog)).rows,
-    attractions: (await readAttractions(catalog)).rows,
+    attractions: attractions.rows,
     shows: shows.rows,
     guide: await readGuide(folder, pictures),
     about: await readAbout(folder, pictures),

@@ -1,98 +1,90 @@
 import type { z } from "zod";
 import type { KnownIds } from "./cells";
+import { filesOfTable, type TableName } from "./folder-contents";
 import type { ParkFolder } from "./park-folder";
-import type { Problems } from "./problems";
-import { columnNamed, readCsv, type CsvRecord } from "./read-csv";
+import { readCsv } from "./read-csv";
+import { findTable, MOST_ROWS_ABOVE_HEADER, type SheetRow } from "./sheet";
+import { matchColumns } from "./table-columns";
 
 const MAX_ROWS = 10_000;
-/** Complete files often lack these, so their absence casts no doubt on a column of the team's own. */
-const SELDOM_USED_COLUMNS = ["description", "durationMin", "yearly"];
 
 export interface Table<Row> extends KnownIds {
   /** The rows that have no problems. */
   rows: Row[];
+  /** The number that a spreadsheet shows beside each of them. */
+  rowNumbers: number[];
 }
 
 export function mapRows<Row, Result>(table: Table<Row>, convert: (row: Row, index: number) => Result): Table<Result> {
   return { ...table, rows: table.rows.map(convert) };
 }
 
-/** Reads a CSV file whose columns are the keys of `schema`. An absent file is an empty table. */
+/** Reads a table whose columns are the keys of `schema`. An absent file is an empty table. */
 export async function readTable<Schema extends z.ZodObject>(
   folder: ParkFolder,
-  file: string,
+  name: TableName,
   schema: Schema,
   maxRows = MAX_ROWS,
 ): Promise<Table<z.output<Schema>>> {
   const { problems } = folder;
-  if (!folder.names.includes(file)) return { file, rows: [], ids: new Set() };
-
-  const text = await folder.readText(file);
-  const csv = text !== undefined && readCsv(text, { file, columnNames: Object.keys(schema.shape), maxRows }, problems);
-  const columns = csv && (await matchColumns(csv.header, schema, file, problems));
-  if (!csv || !columns) return { file, rows: [], ids: undefined };
-
-  const headings = csv.header.cells;
-  const linesById = new Map<string, number>();
-
-  function checkId(id: string, line: number): void {
-    const first = linesById.get(id);
-    if (first === undefined) linesById.set(id, line);
-    else
-      problems.add(
-        { file, line, column: "id", value: id },
-        `is also the id on line ${first}. Give each row its own id.`,
-      );
+  const [file, otherFile] = filesOfTable(folder, name);
+  if (!file) return { file: `${name}.csv`, rows: [], rowNumbers: [], ids: new Set() };
+  const unreadable = { file, rows: [], rowNumbers: [], ids: undefined };
+  if (otherFile) {
+    problems.add({ file }, `and ${otherFile} are the same table. Move the older one out of the folder.`);
+    return unreadable;
   }
 
-  const readRow = async ({ line, cells }: CsvRecord): Promise<z.output<Schema> | undefined> => {
+  const sheets = await readSheets(folder, file, MOST_ROWS_ABOVE_HEADER + 1 + maxRows);
+  const table = sheets && findTable(sheets, { name, file, columnNames: Object.keys(schema.shape) }, problems);
+  if (table && table.records.length > maxRows) {
+    problems.add({ file }, `has over ${maxRows} rows. Remove those that are no longer needed.`);
+    return unreadable;
+  }
+  const columns = table && (await matchColumns(table.header, schema, file, problems));
+  if (!table || !columns) return unreadable;
+
+  const rowsById = new Map<string, number>();
+  const readRow = async ({ row, cells }: SheetRow) => {
     const values: Partial<Record<string, string>> = {};
-    columns.forEach((name, index) => {
-      if (name && cells[index]) values[name] = cells[index];
+    columns.forEach((column, index) => {
+      if (column && cells[index]) values[column] = cells[index];
     });
-    if (values.id) checkId(values.id, line);
+    // A note beside the table, in a column that we do not read, is no row of it.
+    if (Object.keys(values).length === 0) return [];
 
-    const stray = cells.find((value, index) => value && !headings[index]);
+    const firstRow = values.id && rowsById.get(values.id);
+    if (firstRow) {
+      const at = { file, row, column: "id", value: values.id };
+      problems.add(at, `is also the id on row ${firstRow}. Give each row its own id.`);
+    } else if (values.id) rowsById.set(values.id, row);
+
+    const stray = cells.slice(columns.length).find(Boolean);
     if (stray) {
-      problems.add({ file, line, value: stray }, "is under no column name. Put quotes around text that has a comma.");
-      return undefined;
+      problems.add({ file, row, value: stray }, "is under no column name. Put quotes around text that has a comma.");
+      return [];
     }
 
-    const { data, error } = await schema.safeParseAsync(values, { reportInput: true });
-    for (const { path, input, message } of error?.issues ?? []) {
+    const result = await schema.safeParseAsync(values, { reportInput: true });
+    for (const { path, input, message } of result.error?.issues ?? []) {
       const column = String(path[0]);
-      problems.add({ file, line, column, value: typeof input === "string" ? input : values[column] }, message);
+      problems.add({ file, row, column, value: typeof input === "string" ? input : values[column] }, message);
     }
-    return data;
+    return result.success ? [{ row, data: result.data }] : [];
   };
 
-  const rows = await Promise.all(csv.records.map(readRow));
-  return { file, rows: rows.filter((row) => row !== undefined), ids: new Set(linesById.keys()) };
+  const sound = (await Promise.all(table.records.map(readRow))).flat();
+  return {
+    file,
+    rows: sound.map(({ data }) => data),
+    rowNumbers: sound.map(({ row }) => row),
+    ids: new Set(rowsById.keys()),
+  };
 }
 
-/** The schema's name for each column of the file, or undefined if the columns have a problem. */
-async function matchColumns({ line, cells }: CsvRecord, schema: z.ZodObject, file: string, problems: Problems) {
-  const known = Object.keys(schema.shape);
-  const columns = cells.map((heading) => columnNamed(heading, known));
-  const absent = known.filter((name) => !columns.includes(name));
-  const countBefore = problems.count;
-
-  // "validUntil" in a file with no validTo must not be passed over like a column of notes.
-  const couldBeMisnamed = absent.some((name) => !SELDOM_USED_COLUMNS.includes(name));
-  const fix = `Rename it to one of: ${absent.join(", ")}. If it is for your own notes, start its name with #.`;
-  cells.forEach((value, index) => {
-    const name = columns[index];
-    const at = { file, line, value };
-    if (name && columns.indexOf(name) < index) problems.add(at, "names two columns. Remove one.");
-    if (name || !value || value.startsWith("#")) return;
-    if (couldBeMisnamed) problems.add(at, `is not a column that we read. ${fix}`);
-    else problems.addUnknownName(at, "column", absent);
-  });
-  if (problems.count > countBefore) return undefined;
-
-  for (const name of absent) {
-    const { success: optional } = await schema.shape[name].safeParseAsync(undefined);
-    if (!optional) problems.add({ file, line }, `has no "${name}" column. Add it.`);
-  }
-  return problems.count > countBefore ? undefined : columns;
+async function readSheets(folder: ParkFolder, file: string, mostRows: number) {
+  if (!/\.xlsx$/i.test(file)) return readCsv(folder, file, mostRows);
+  // Its library takes longer to load than a folder of text files takes to read.
+  const { readXlsx } = await import("./read-xlsx");
+  return readXlsx(folder, file);
 }

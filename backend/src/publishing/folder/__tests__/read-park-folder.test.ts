@@ -2,7 +2,6 @@ import { symlinkSync } from "node:fs";
 import { join } from "node:path";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
-import { imageKeyOf } from "../../../content/image-address";
 import { SAMPLE_PARK_DIR } from "../../../package-paths";
 import {
   at,
@@ -10,33 +9,16 @@ import {
   feature,
   mapOf,
   picture,
+  square,
   writeParkFolder,
-  type ParkFiles,
 } from "../../__tests__/support/park-folder-fixture";
+import { problemsIn, read } from "../../__tests__/support/read-fixture";
 import { readParkFolder } from "../read-park-folder";
 
 const SPECIES = "id,commonName,group,conservationStatus,description,images,mapPointIds\n";
-const TICKETS =
-  'id,name,price,validFrom,validTo,active\nadult,"Café, tour; more",30.00,,2027-12-31,true\nchild,Child,15,,,false\n';
-
-async function read(files: ParkFiles) {
-  const saved = new Map<string, Buffer>();
-  const destination = { findMissing: async (keys) => keys, save: async (key, bytes) => saved.set(key, bytes) };
-  const result = await readParkFolder(writeParkFolder(files), destination);
-  return { ...result, bytesOf: (url: string) => saved.get(imageKeyOf(url)) };
-}
-
-const problemsIn = (files: ParkFiles) =>
-  read(files).then(
-    () => "",
-    (error) => error.message,
-  );
 
 it("accepts the sample park without a remark", async () => {
-  const { source, warnings } = await readParkFolder(SAMPLE_PARK_DIR, {
-    findMissing: async () => [],
-    save: async () => {},
-  });
+  const { source, warnings } = await readParkFolder(SAMPLE_PARK_DIR);
   expect(warnings).toEqual([]);
   expect(source.ticketTypes[0]).toMatchObject({ id: "adult", priceMinor: 3000 });
 });
@@ -67,31 +49,52 @@ it("gives a show its stage, and is strict about changes to the timetable", async
 
   const { source, warnings } = await read(withChanges("am,2027-06-21,true,"));
   expect(source.timetable[0].mapPointId).toBe("stage");
-  expect(warnings.join()).toContain('"2027-06-21" is not a day on which am runs');
+  expect(warnings.join()).toContain('row 2, date: "2027-06-21" is not a day on which am runs');
   expect(await problemsIn(withChanges("am,2027-06-20,,"))).toContain("cancelled is empty, and there is no new time");
   expect(await problemsIn(withChanges("am,2027-06-20,,10:00"))).toContain("is not after start, 11:00");
-  expect(await problemsIn(withChanges("am,06-20,true,\nam,06-20,false,"))).toMatch(/line 3, date: .* two changes/);
+  expect(await problemsIn(withChanges("am,06-20,true,\nam,06-20,false,"))).toMatch(/row 3, date: .* two changes/);
 });
 
-describe("a table as people save it", () => {
-  const semicolons =
-    'id;name;price;validFrom;validTo;active\nadult;"Café, tour; more";30,00;;31.12.2027;TRUE\nchild;Child;15;;;FALSE';
-  it.each([
-    ["with a byte order mark and CRLF", `\uFEFF${TICKETS.replaceAll("\n", "\r\n")}`],
-    ["with semicolons", semicolons],
-    ["with Excel's separator hint", `sep=;\n${semicolons}`],
-    ["with a title above it", `Prices, "final"\n\n${semicolons}`],
-    ["as UTF-16", Buffer.from(`\uFEFF${TICKETS}`, "utf16le")],
-    ["with blank rows and columns", `\n${TICKETS.replaceAll("\n", ",,\n,,,,,,,\n")}`],
-    ["with headings in words", TICKETS.replace(/.*/, "ID, Name ,Price,Valid From,valid_to,ACTIVE")],
-    ["with a column of notes", TICKETS.replace("active", "active,#notes").replace("true", "true,ask Finance")],
-  ])("reads the same %s", async (_, csv) => {
-    const { source } = await read({ "tickets.csv": csv });
-    expect(source.ticketTypes).toMatchObject([
-      { id: "adult", name: "Café, tour; more", priceMinor: 3000, validTo: "2027-12-31", active: true, order: 0 },
-      { id: "child", priceMinor: 1500, active: false, order: 1 },
-    ]);
+it("warns of places that no path reaches, and of whatever happens while the park is closed", async () => {
+  const { warnings } = await read({
+    "map.geojson": JSON.stringify(
+      mapOf(
+        feature("Polygon", [square(0, 0, 600)], { tourism: "zoo" }),
+        feature("LineString", [at(100, 0), at(100, 150)], { highway: "footway" }),
+        feature("LineString", [at(200, 100), at(200, 150)], { highway: "footway" }),
+        feature("Point", at(100, 0), { id: "gate", entrance: "main" }),
+        feature("Point", at(205, 120), { id: "island", name: "Island", category: "animal" }),
+        feature("Point", at(500, 500), { id: "far", name: "Far Field", category: "animal" }),
+        feature("Point", at(550, 500), { id: "safari", category: "animal", seenFrom: "gate" }),
+      ),
+    ),
+    "hours.csv": "from,to,weekdays,openTime,closeTime\n,,,9am,5pm\n,,Sat,9am,7pm\n7/4/2027,7/4/2027,,,",
+    "timetable.csv": [
+      "id,title,type,start,end,weekdays",
+      "owls,Owls,talk,16:50,17:10,",
+      "bats,Bats,talk,18:00,18:20,Sat",
+    ].join("\n"),
+    "changes.csv": "timetableId,date,start\nbats,6/19/2027,18:50",
+    "attractions.csv": "id,name,openTime,closeTime,mapPointId\nboats,Boats,10am,6pm,gate\nzip,Zip,8am,4pm,gate",
+    "events.csv": "id,title,startDate,endDate\nfourth,Fourth,7/4/2027,\nweek,Week,7/4/2027,7/10/2027",
   });
+  expect(warnings).toMatchInlineSnapshot(`
+    [
+      "Warning: attractions.csv, row 3, id: "zip" has times that are outside opening hours on every day.",
+      "Warning: changes.csv, row 2, date: "2027-06-19" moves bats outside opening hours: to 18:50–19:10 on 2027-06-19, when the park is open 09:00–19:00.",
+      "Warning: events.csv, row 2, id: "fourth" is on 2027-07-04, when the park is closed.",
+      "Warning: map.geojson, feature 5 (island): "Island" has no path that reaches it from the entrance. Join its path to the others, or give it a seenFrom.",
+      "Warning: map.geojson, feature 6 (far): "Far Field" has no path that reaches it from the entrance. Join its path to the others, or give it a seenFrom.",
+      "Warning: timetable.csv, row 2, id: "owls" is outside opening hours at 16:50–17:10 on 2027-06-15, when the park is open 09:00–17:00, and on 312 more of its days.",
+    ]
+  `);
+});
+
+it("warns when hours whose columns go by other names would close the park for good", async () => {
+  const { warnings } = await read({ "hours.csv": "from,to,Gates,Shut\n1/1/2027,12/31/2028,9:00,17:00" });
+  expect(warnings.join()).toMatch(
+    /on no day of the coming year.*"Gates" .* We also read: weekdays, openTime, closeTime/,
+  );
 });
 
 describe("problems", () => {
@@ -100,20 +103,21 @@ describe("problems", () => {
       "park.yaml": "name: Test Park\ntimeZone: EST\nsocialLinks:\n  - network: X\n    url: javascript:alert(1)\n",
       "species.csv": `${SPECIES}lion,Lion,cat,VU,"Two\nlines",,lion-rok\n\nlion,,mammal,VU,,lion.jpg,\n`,
       "shows.csv": "id,title,durationMin,mapPointId\nbirds,Birds,long,stage\n",
-      "timetable.csv": "id,title,type,start,end,showId\nbirds,Birds,show,14:00,13:00,birds\n",
+      "timetable.csv": "id,title,type,start,end,showId\nbirds,Birds,gig,14:00,13:00,birds\n",
     });
     expect(report).toMatchInlineSnapshot(`
       "park.yaml, line 2, timeZone: "EST" is not a time zone. Use a name such as America/New_York, America/Chicago or America/Los_Angeles.
       park.yaml, line 5, socialLinks.url: "javascript:alert(1)" is not a web address. Write it in full, starting with https://.
-      shows.csv, line 2, durationMin: "long" is not a number of minutes. Write a whole number from 1 to 1440.
-      species.csv, line 2, group: "cat" is not one of the choices. Use one of: mammal, reptile, bird, other.
-      species.csv, line 2, mapPointIds: "lion-rok" is not an id in map.geojson. Did you mean "lion-rock"?
-      species.csv, line 5, id: "lion" is also the id on line 2. Give each row its own id.
-      species.csv, line 5, commonName is empty. Fill it in.
-      species.csv, line 5, images: "lion.jpg" is not a file in the images folder. Put the picture there, and write its name.
-      timetable.csv, line 2, end: "13:00" is not after start, 14:00. Correct one of them.
+      shows.csv, row 2, durationMin: "long" is not a number of minutes. Write a whole number from 1 to 1440.
+      species.csv, row 2, group: "cat" is not one of the choices. Use one of: mammal, reptile, bird, other.
+      species.csv, row 2, mapPointIds: "lion-rok" is not an id in map.geojson. Did you mean "lion-rock"?
+      species.csv, row 4, id: "lion" is also the id on row 2. Give each row its own id.
+      species.csv, row 4, commonName is empty. Fill it in.
+      species.csv, row 4, images: "lion.jpg" is not a file in the images folder. Put the picture there, and write its name.
+      timetable.csv, row 2, type: "gig" is not one of the choices. Use one of: show, feeding, talk, other.
+      timetable.csv, row 2, end: "13:00" is not after start, 14:00. Correct one of them.
 
-      9 problems found. Nothing was published."
+      10 problems found. Nothing was published."
     `);
   });
 
@@ -137,20 +141,10 @@ describe("problems", () => {
     ],
     ["map.geojson", mapWith({ id: "a", category: "animal", seenFrom: "bus" }), /seenFrom: "bus" is not an id/],
     ["map.geojson", mapWith({ id: "a", category: "animal", seenFrom: "a" }), /is itself seen from a place/],
-    ["Tickets.csv", TICKETS, /Save it as "tickets.csv"/],
-    ["tickets.xlsx", "", /Save it as "tickets.csv"/],
-    ["tickets.csv", "", /has no row of column names/],
-    ["tickets.csv", Buffer.from(TICKETS, "latin1"), /line 2 .* Save it again as "CSV UTF-8"/],
-    ["tickets.csv", "adult,Adult,30", /has no row of column names. Start it with: id,name,price/],
-    ["tickets.csv", TICKETS.replace("validTo", "until"), /"until" is not a column .* one of: validTo/],
-    ["tickets.csv", "id,name\na,A", /has no "price" column/],
-    ["tickets.csv", "id,name,price\na,A,19,99", /line 2: "99" is under no column name/],
-    ["tickets.csv", 'id,name,price\na,A,1\nb,"B,2\n', /line 3 has a quotation mark out of place/],
-    ["tickets.csv", `id,name,price\n${"a,A,1\n".repeat(10_001)}`, /has over 10000 rows/],
-    ["tickets.csv", `id,name,price\n${"a,A,1\n".repeat(500)}`, /tickets.csv has 399 more/],
     ["hours.csv", "from,to,openTime,closeTime\n,,09:00,", /closeTime is empty, but openTime is not/],
     ["hours.csv", "from,to,openTime,closeTime\n06-01,2027-08-31,,", /Give both a year, or neither/],
     ["hours.csv", "from,to,openTime,closeTime\n2027-09-01,2027-08-31,,", /is before from/],
+    ["hours.csv", "from,to,openTime,closeTime\nevery June 1,,,", /to is empty, but from is not/],
     ["changes.csv", "timetableId,date,cancelled\nowls,2027-06-20,true", /"owls" is not an id in timetable.csv/],
     ["events.csv", "id,title,startDate,ticketTypeIds\na,A,2027-06-20,vip", /"vip" is not an id in tickets.csv/],
     ["guide/01-food.md", "No heading", /01-food.md, line 1 has no title/],

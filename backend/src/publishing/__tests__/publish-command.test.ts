@@ -1,0 +1,140 @@
+import { PassThrough } from "node:stream";
+import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from "vitest";
+import { ordersApi } from "../../__tests__/support/purchases";
+import { runCommand } from "../../__tests__/support/run-command";
+import { startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
+import { readParkFolder } from "../folder/read-park-folder";
+import { publications } from "../publication-tables";
+import { picture, writeParkFolder, type ParkFiles } from "./support/park-folder-fixture";
+
+const HOURS = "from,to,openTime,closeTime\n,,09:00,17:00\n";
+const SPECIES = "id,commonName,group,conservationStatus,images\nlion,Lion,mammal,VU,lion.png\n";
+const TICKETS = "id,name,price\nadult,Adult,30\nchild,Child,15\n";
+const PARK: ParkFiles = {
+  "hours.csv": HOURS,
+  "timetable.csv": "id,title,type,start,end\nowls,Owls,talk,14:00,14:20",
+  "species.csv": `${SPECIES}emu,Emu,bird,LC,`,
+  "tickets.csv": TICKETS,
+  "images/lion.png": await picture(16, 16).png().toBuffer(),
+};
+const CANCELLATION = { "changes.csv": "timetableId,date,cancelled\nowls,2027-06-20,true" };
+
+let server: TestServer;
+
+const publish = (files: ParkFiles, ...options: string[]) =>
+  runCommand(["publish", writeParkFolder({ ...PARK, ...files }), "--server", server.url, ...options], { USER: "sam" });
+const content = () => server.context.content.current();
+
+/** Puts a person at the terminal, who types what `answer` returns once the question is asked. */
+function whenAsked(answer: () => Promise<string> | string): void {
+  const stdin = Object.assign(new PassThrough(), { isTTY: true });
+  vi.spyOn(process, "stdin", "get").mockReturnValue(stdin);
+  vi.spyOn(process.stderr, "write").mockImplementation((text) => {
+    if (String(text).includes("Type yes")) void Promise.resolve(answer()).then((typed) => stdin.end(typed));
+    return true;
+  });
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  server.setNow(TEST_NOW);
+  await publish({}, "--yes");
+  await server.db.delete(publications);
+});
+afterEach(() => vi.restoreAllMocks());
+afterAll(() => server.stop());
+
+it("shows what is added and changed, uploads only the new picture, and needs no answer", async () => {
+  const { stdout, exitCode } = await publish({
+    ...CANCELLATION,
+    "hours.csv": `${HOURS}2027-07-01,2027-07-31,09:00,19:00\n2027-12-25,2027-12-25,,`,
+    "tickets.csv": TICKETS.replace("30", "32.50"),
+    "species.csv": `${SPECIES}emu,Emu,bird,LC,emu.png`,
+    "images/emu.png": await picture(16, 16, "#345").png().toBuffer(),
+  });
+  expect(exitCode).toBe(0);
+  expect(stdout.replace(/version \S+/, "version V:")).toMatchInlineSnapshot(`
+    "Will be added:
+      cancellation "Owls on 2027-06-20"
+
+    Will be changed:
+      opening on 31 days between 2027-07-01 and 2027-07-31: hours from "09:00–17:00" to "09:00–19:00"
+      opening on 2027-12-25: hours from "09:00–17:00" to "closed"
+      ticket type "Adult": price from "$30.00" to "$32.50"
+      species "Emu": images
+
+    Uploading new pictures: 1 of 1
+    Published Test Park as version V: 3 places, 1 path, 2 species, 0 attractions, 0 shows, 1 timetable row, 0 events, 2 ticket types, 0 guide pages, 0 booth frames.
+    "
+  `);
+});
+
+it("removes nothing until it is told yes", async () => {
+  const withoutEmu = { "species.csv": SPECIES };
+  expect(await publish(withoutEmu)).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringContaining('Will be removed:\n  species "Emu"'),
+    stderr: expect.stringMatching(/This removes 1 item.\nNothing was published.* add --yes/),
+  });
+  for (const typed of ["\n", "no\n", ""]) {
+    whenAsked(() => typed);
+    expect(await publish(withoutEmu)).toMatchObject({ exitCode: 1, stderr: "Nothing was published.\n" });
+  }
+  expect(content().species).toHaveLength(2);
+
+  whenAsked(() => "Yes\n");
+  expect(await publish(withoutEmu)).toMatchObject({ exitCode: 0 });
+  expect(content().species).toHaveLength(1);
+});
+
+it("asks before closing a day that has tickets sold, and only such a day", async () => {
+  await ordersApi(server.app).buy({ visitDate: "2027-06-18" });
+  await ordersApi(server.app).buy({ visitDate: "2027-06-19", paymentToken: "decline" });
+
+  expect(await publish({ "hours.csv": `${HOURS}2027-06-19,2027-06-19,,` })).toMatchObject({ exitCode: 0 });
+  const bothDays = { "hours.csv": `${HOURS}2027-06-18,2027-06-19,,` };
+  expect(await publish(bothDays)).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringContaining("2027-06-18: 1 order"),
+    stderr: expect.stringContaining("This closes 1 day with tickets sold."),
+  });
+  expect(await publish(bothDays, "--yes")).toMatchObject({ exitCode: 0 });
+  expect(content().parkInfo.openDays[3]).toMatchObject({ date: "2027-06-18", open: false });
+});
+
+it("says whose work an old copy would undo, even in a row that it edits itself, for 90 days", async () => {
+  await publish({ ...CANCELLATION, "tickets.csv": TICKETS.replace("30", "35") });
+  const oldCopy = { "tickets.csv": TICKETS.replace("Adult", "Grown-up").replace("15", "16") };
+
+  const { stdout, stderr } = await publish(oldCopy);
+  expect(stdout.slice(stdout.indexOf("Is this"))).toMatchInlineSnapshot(`
+    "Is this an old copy? It would UNDO what "sam" published on 2027-06-15 at 10:00:
+      change back ticket type "Grown-up": price from "$35.00" to "$30.00"
+      remove cancellation "Owls on 2027-06-20"
+
+    "
+  `);
+  expect(stderr).toContain("This removes 1 item and undoes an earlier publish.");
+  expect(content().ticketTypes[0].priceMinor).toBe(3500);
+
+  server.setNow("2027-09-14T17:00:00Z");
+  expect(await publish(oldCopy)).toMatchObject({ exitCode: 0, stdout: expect.not.stringContaining("UNDO") });
+});
+
+it("applies nothing if a colleague publishes while the question waits", async () => {
+  whenAsked(async () => {
+    await server.context.content.publish((await readParkFolder(writeParkFolder({ ...PARK, ...CANCELLATION }))).source);
+    return "yes\n";
+  });
+  expect((await publish({ "species.csv": SPECIES })).stderr).toContain("The park changed after the preview");
+  expect(content().species).toHaveLength(2);
+});
+
+it("applies nothing if a picture turns out to be cut short", async () => {
+  const whole = await picture(600, 600).jpeg().toBuffer();
+  const result = await publish({ ...CANCELLATION, "images/lion.png": whole.subarray(0, whole.length / 2) });
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining("images/lion.png is damaged") });
+  expect(content().schedule.filter(({ cancelled }) => cancelled)).toEqual([]);
+});

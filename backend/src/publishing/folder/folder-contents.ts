@@ -1,0 +1,41 @@
+import { posix } from "node:path";
+import { foldForSearch } from "@park/domain/text/search-text";
+import type { ParkFolder } from "./park-folder";
+
+const TABLES = [
+  "hours",
+  "timetable",
+  "changes",
+  "species",
+  "attractions",
+  "shows",
+  "events",
+  "frames",
+  "tickets",
+] as const;
+export type TableName = (typeof TABLES)[number];
+
+/** Excel saves "Unicode Text" as .txt. */
+const TABLE_FILE = /^(\w+)\.(?:csv|tsv|txt|xlsx)$/i;
+const OTHER_NAMES = ["park.yaml", "map.geojson", "about.md", "guide", "images"];
+const PAPERWORK = /^(readme|licen[cs]e|credits)/i;
+
+export function filesOfTable({ names }: ParkFolder, table: TableName): string[] {
+  return names.filter((name) => TABLE_FILE.exec(name)?.[1]?.toLowerCase() === table);
+}
+
+/** An absent file unpublishes its rows, so species.ods or "species (1).csv" must not pass for no file at all. */
+export function reportUnknownFiles(folder: ParkFolder): void {
+  const { names, problems } = folder;
+  const known = [...OTHER_NAMES, ...TABLES.flatMap((table) => filesOfTable(folder, table))];
+  const absent = [
+    ...OTHER_NAMES.filter((name) => !names.includes(name)),
+    ...TABLES.filter((table) => filesOfTable(folder, table).length === 0).map((table) => `${table}.csv`),
+  ];
+  for (const value of names.filter((name) => !known.includes(name) && !PAPERWORK.test(name))) {
+    const at = { file: "The folder", value };
+    const meant = absent.find((name) => foldForSearch(value).includes(posix.parse(name).name));
+    if (meant) problems.add(at, `is not a file that we read. Save it as "${meant}", or move it out of the folder.`);
+    else problems.addUnknownName(at, "file", absent);
+  }
+}

@@ -1,0 +1,59 @@
+import { formatMoney } from "@park/domain/orders/pricing";
+import type { ParkDate } from "@park/domain/time/time-schema";
+import moment from "moment";
+import { expandHours, isYearly } from "../park-calendar";
+import type { ParkSource } from "../park-source";
+
+/** One thing that the content team edits, in their terms. */
+export interface ParkItem {
+  /** What makes it the same item in another source. */
+  key: string;
+  kind: string;
+  name: string;
+  fields: Record<string, unknown>;
+}
+
+/** Everything in a source that still matters on `today`. */
+export function listItems(source: ParkSource, today: ParkDate): ParkItem[] {
+  const { boundary, boundaryAnnexes, paths, areas, notice, ...settings } = source.info;
+  const titles = new Map(source.timetable.map(({ id, title }) => [id, title]));
+  const comingChanges = source.changes.filter(({ date }) => isYearly(date) || date >= today);
+
+  return [
+    item("file", "park.yaml", { ...settings, notice: notice?.text, "notice until": notice?.until }),
+    item("file", "map.geojson", { boundary: [boundary, boundaryAnnexes], paths, areas }),
+    item("file", "about.md", { text: source.about.body, images: source.about.imageUrls }),
+    // Rows of hours have no ids and overrule each other, so what counts is their effect on each day.
+    ...expandHours(source.hours, today).map(({ date, open, openTime, closeTime }) =>
+      item("day", date, { hours: open ? `${openTime}–${closeTime}` : "closed" }),
+    ),
+    ...source.timetable.map(({ id, weekdays, ...row }) =>
+      item(
+        "timetable row",
+        id,
+        { ...row, weekdays: weekdays.map((day) => moment.weekdaysShort(day)).join("|") },
+        row.title,
+      ),
+    ),
+    ...comingChanges.map(({ timetableId, date, ...row }) => ({
+      ...item("change", `${timetableId} ${date}`, row, `${titles.get(timetableId) ?? timetableId} on ${date}`),
+      kind: row.cancelled ? "cancellation" : "new time",
+    })),
+    ...source.ticketTypes.map(({ id, priceMinor, order, ...row }) =>
+      item("ticket type", id, { ...row, price: formatMoney(priceMinor), position: order + 1 }, row.name),
+    ),
+    ...source.species.map(({ id, ...row }) => item("species", id, row, row.commonName)),
+    ...source.attractions.map(({ id, ...row }) => item("attraction", id, row, row.name)),
+    ...source.shows.map(({ id, ...row }) => item("show", id, row, row.title)),
+    ...source.events.map(({ id, ...row }) => item("event", id, row, row.title)),
+    ...source.mapPoints.map(({ id, speciesId: _species, attractionId: _attraction, ...row }) =>
+      item("place", id, row, row.name),
+    ),
+    ...source.guide.map(({ id, body, ...row }) => item("guide page", id, { ...row, text: body }, row.title)),
+    ...source.boothFrames.map(({ id, ...row }) => item("booth frame", id, row, row.name)),
+  ];
+}
+
+function item(kind: string, id: string, fields: ParkItem["fields"], name = id): ParkItem {
+  return { key: `${kind}/${id}`, kind, name, fields };
+}
