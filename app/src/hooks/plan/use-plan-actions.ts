@@ -37,10 +37,13 @@ export function usePlanActions() {
   }
 
   return {
-    star(items: ScheduleItem[]) {
+    star(items: ScheduleItem[], meetingPoints: Meeting[] = []) {
       const addedAt = new Date(Date.now()).toISOString();
       return saveWithReminder(
-        Promise.all(items.map((item) => store.set(planItems.saveAtom, toPlanItem(item, addedAt)))),
+        Promise.all([
+          ...items.map((item) => store.set(planItems.saveAtom, toPlanItem(item, addedAt))),
+          ...meetingPoints.map((meeting) => store.set(meetings.saveAtom, meeting)),
+        ]),
       );
     },
     addMeeting: (meeting: Meeting) => saveWithReminder(store.set(meetings.saveAtom, meeting)),
