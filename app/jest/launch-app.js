@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { act, configure, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { AppState } from "react-native";
@@ -6,11 +7,21 @@ import { navigationRef } from "@/navigation/navigation-ref";
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// A query is kept for five minutes after its screen has gone, and its timer would keep Jest waiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 /** Starts the whole app at an address, as a cold start does. Calling it again is a kill and a relaunch. */
 export async function launchApp(path = "/") {
   if (navigationRef.isReady()) screen.unmount();
   getLinkingURL.mockReturnValue(`wildlifepark://${path.slice(1)}`);
   AppState.addEventListener.mockClear();
+  // The app syncs, downloads and saves in its own time, as on a phone, so no `act` could enclose its updates.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
