@@ -7,6 +7,7 @@ import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import { ApiError } from "../http/api-error";
+import { PUBLIC_DATA_HEADERS } from "../http/browser-policy";
 import type { Routes } from "../server/server-context";
 import { IMAGE_PATH } from "./image-address";
 import { ENCODINGS, type Encoding } from "./sync-answers";
@@ -23,11 +24,9 @@ export const syncRoutes: Routes = async (app, { content }) => {
     const answers = content.answers();
     if (!answers) throw new ApiError(503, "not_published", "The park has not published its guide yet.");
     const encoding = encodings.memo(reply.request.headers["accept-encoding"] ?? "");
-    if (encoding !== "identity") reply.header("content-encoding", encoding);
-    void reply
-      .header("content-type", "application/json; charset=utf-8")
-      .header("cache-control", "no-store")
-      .send(answers.bodySince(since, encoding));
+    const { headers, body } = answers.since(since, encoding);
+    // The whole answer is ready, so Fastify has nothing to add but time.
+    reply.hijack().raw.writeHead(200, headers).end(body);
   }
 
   app.get(
@@ -35,6 +34,7 @@ export const syncRoutes: Routes = async (app, { content }) => {
     {
       // Nothing is logged about a sync that succeeds, so it need not pay for a logger of its own.
       childLoggerFactory: (logger) => logger,
+      onError: async (_request, reply) => void reply.headers(PUBLIC_DATA_HEADERS),
       schema: {
         summary: "Everything that the park has published, or what has changed since a version",
         querystring: z.object({ since: z.string().optional().describe("The `syncedAt` of the last answer applied") }),

@@ -1,5 +1,8 @@
+import type { OutgoingHttpHeaders } from "node:http";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import type { SyncAnswer } from "@park/domain/content/sync-schema";
 import { LRUCache } from "lru-cache";
+import { PUBLIC_DATA_HEADERS } from "../http/browser-policy";
 import { answerSince, type ContentHistory } from "./content-changes";
 
 const CACHE_BYTES = 128 * 2 ** 20;
@@ -16,24 +19,38 @@ const ENCODERS: Record<Encoding, (json: string) => Buffer> = {
   identity: (json) => Buffer.from(json),
 };
 
+interface ReadyAnswer {
+  headers: OutgoingHttpHeaders;
+  body: Buffer;
+}
+
 export type SyncAnswers = ReturnType<typeof createSyncAnswers>;
 
 /** Every answer that one version can give, each serialised and compressed when it is first asked for. */
 export function createSyncAnswers(history: ContentHistory) {
   const knownVersions = new Set<string | undefined>(history.versions.map((version) => version.syncedAt));
-  const bodies = new LRUCache<string, Buffer>({ maxSize: CACHE_BYTES, sizeCalculation: (body) => body.length });
+  const ready = new LRUCache<string, ReadyAnswer>({ maxSize: CACHE_BYTES, sizeCalculation: ({ body }) => body.length });
 
   return {
     syncedAt: history.syncedAt,
-    bodySince(since: string | undefined, encoding: Encoding): Buffer {
+    since(since: string | undefined, encoding: Encoding): ReadyAnswer {
       // Unknown cursors share one entry, so that no caller can make the server compress again.
       const key = `${encoding} ${knownVersions.has(since) ? since : FULL}`;
-      let body = bodies.get(key);
-      if (!body) {
-        body = ENCODERS[encoding](JSON.stringify(answerSince(history, since)));
-        bodies.set(key, body);
-      }
-      return body;
+      let answer = ready.get(key);
+      if (!answer) ready.set(key, (answer = encode(answerSince(history, since), encoding)));
+      return answer;
     },
   };
+}
+
+function encode(answer: SyncAnswer, encoding: Encoding): ReadyAnswer {
+  const body = ENCODERS[encoding](JSON.stringify(answer));
+  const headers = {
+    ...PUBLIC_DATA_HEADERS,
+    "cache-control": "no-store",
+    "content-type": "application/json; charset=utf-8",
+    "content-length": String(body.length),
+    ...(encoding !== "identity" && { "content-encoding": encoding }),
+  };
+  return { headers, body };
 }

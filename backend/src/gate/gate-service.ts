@@ -14,7 +14,7 @@ export async function judgeScan(db: Database, scan: Scan, now: number, timeZone:
     const party = { orderNumber: order.orderNumber, lines, buyerName: orderNumber && order.buyerName };
     const remaining = admitted.reduce((left, { people }) => left - people, countTickets(lines));
 
-    const sameScan = admitted.find(({ scanId }) => scanId === scan.id.toLowerCase());
+    const sameScan = admitted.find(({ scanId }) => scanId === scan.id);
     if (sameScan) return { ...party, result: "admit", people: sameScan.people, remaining };
 
     if (status === "refunded") return { ...party, result: "refunded" };

@@ -36,9 +36,4 @@ export async function applyBrowserPolicy(app: FastifyInstance): Promise<void> {
 }
 
 /** The part of that policy which matters for public JSON, at a fraction of the cost. */
-export function applyPublicDataPolicy(app: FastifyInstance): void {
-  app.addHook("onRequest", (_request, reply, done) => {
-    reply.header("access-control-allow-origin", "*").header("x-content-type-options", "nosniff");
-    done();
-  });
-}
+export const PUBLIC_DATA_HEADERS = { "access-control-allow-origin": "*", "x-content-type-options": "nosniff" };

@@ -27,7 +27,7 @@ export function createCheckoutService(dependencies: Dependencies) {
   // Nothing's safety rests on this queue. It lets a double tap see the first tap's result in place of "pending".
   const enqueue = createKeyedQueue();
 
-  function draftOrder(request: OrderRequest, address: string): OrderDraft {
+  async function draftOrder(request: OrderRequest, address: string): Promise<OrderDraft> {
     const offer = currentOffer();
     if (!offer) throw new ApiError(422, "date_closed", "The park has not published any open days.");
     const { id, visitDate, buyer, expectedTotalMinor: totalMinor } = request;
@@ -40,13 +40,13 @@ export function createCheckoutService(dependencies: Dependencies) {
     if (totalMinor < minimumMinor) {
       throw new ApiError(400, "invalid", `Card payments start at ${formatMoney(minimumMinor)}.`);
     }
-    brake.check(address);
+    await brake.check(id, address);
     return { ...draft, createdAt, status: "pending", sweepAt: nextSweep() };
   }
 
   async function findOrCreate(request: OrderRequest, address: string) {
     try {
-      return await store.insert(draftOrder(request, address));
+      return await store.insert(await draftOrder(request, address));
     } catch (refusal) {
       // An order that was taken earlier stands, whatever has changed since.
       const order = refusal instanceof ApiError && (await store.find(request.id));
@@ -71,7 +71,7 @@ export function createCheckoutService(dependencies: Dependencies) {
         if (order.status !== "pending" || !request.paymentToken) return { order, created };
 
         const settled = await settlement.collect(order, describeSale(order, request), request.paymentToken);
-        if (settled.status === "failed" && settled.failureReason !== "cancelled") brake.record(address);
+        if (settled.status === "failed" && settled.failureReason !== "cancelled") await brake.record(address);
         return { order: settled, created };
       }),
 

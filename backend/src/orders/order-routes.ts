@@ -7,13 +7,12 @@ import {
   orderAnswerSchema,
   orderRequestSchema,
   priceChangedSchema,
+  uuidSchema,
 } from "@park/domain/orders/order-schema";
 import { ApiError } from "../http/api-error";
 import type { Routes } from "../server/server-context";
 import type { CheckoutService } from "./checkout-service";
 import type { SettledOrder } from "./settlement-service";
-
-const orderIdSchema = orderRequestSchema.shape.id;
 
 export const orderRoutes: Routes = async (app, { orders: { checkout } }) => {
   app.addHook("onRequest", (_request, reply, done) => {
@@ -51,7 +50,7 @@ export const orderRoutes: Routes = async (app, { orders: { checkout } }) => {
       },
     },
     async ({ params: { id } }) => {
-      const order = orderIdSchema.safeParse(id).success && (await checkout.find(id));
+      const order = uuidSchema.safeParse(id).success && (await checkout.find(id));
       if (!order) throw new ApiError(404, "not_found", "There is no such order.");
       return toAnswer(order);
     },
@@ -70,7 +69,7 @@ const cancelRoute: FastifyPluginAsyncZod<{ checkout: CheckoutService }> = async 
     {
       schema: {
         summary: "Make sure that an order which is not paid yet never will be",
-        params: z.object({ id: orderIdSchema }),
+        params: z.object({ id: uuidSchema }),
         response: { 200: orderAnswerSchema },
       },
     },

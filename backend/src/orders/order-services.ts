@@ -33,7 +33,7 @@ export function createOrderServices(dependencies: Dependencies) {
   const shared = {
     ...dependencies,
     store: createOrderStore(db),
-    brake: createDeclineBrake(now, writeRateLimit),
+    brake: createDeclineBrake(db, now, writeRateLimit),
     nextSweep: () => new Date(now() + graceMs),
   };
   const settlement = createSettlementService(shared);

@@ -1,11 +1,10 @@
-import { and, eq, inArray, lte, type SQL, sql } from "drizzle-orm";
+import { eq, inArray, lte, type SQL } from "drizzle-orm";
 import type { Database } from "../db/database";
-import { placeholders } from "../db/placeholders";
+import { breaksConstraint } from "../db/database-errors";
 import { newOrderNumber } from "./order-codes";
 import { type Order, orders } from "./order-tables";
+import { createOrderWriter, type OrderChange } from "./order-writer";
 
-const CHANGING = ["status", "paymentId", "ticketCode", "failureReason", "refundStatus", "sweepAt"] as const;
-const FIXED = ["id", "orderNumber", "visitDate", "totalMinor", "buyerName", "buyerEmail", "createdAt"] as const;
 const UNSET = {
   visitDate: null,
   paymentId: null,
@@ -16,31 +15,10 @@ const UNSET = {
 };
 
 export type OrderDraft = Omit<typeof orders.$inferInsert, "orderNumber">;
-export type OrderChange = Partial<Pick<Order, (typeof CHANGING)[number]>>;
 export type OrderStore = ReturnType<typeof createOrderStore>;
 
 export function createOrderStore(db: Database) {
-  // Building and planning these anew for each purchase took longer than running them.
-  const insertOrder = db
-    .insert(orders)
-    .values({ ...placeholders(...FIXED, ...CHANGING), lines: sql.placeholder("lines") })
-    .onConflictDoNothing()
-    .returning({ id: orders.id })
-    .prepare("insert_order");
-  const seenAs = placeholders("id", "seenStatus", "seenPaymentId", "seenRefundStatus");
-  const changeOrder = db
-    .update(orders)
-    .set(placeholders(...CHANGING))
-    .where(
-      and(
-        eq(orders.id, seenAs.id),
-        eq(orders.status, seenAs.seenStatus),
-        sql`${orders.paymentId} is not distinct from ${seenAs.seenPaymentId}`,
-        sql`${orders.refundStatus} is not distinct from ${seenAs.seenRefundStatus}`,
-      ),
-    )
-    .returning({ id: orders.id })
-    .prepare("change_order");
+  const write = createOrderWriter(db);
 
   async function findOne(condition: SQL): Promise<Order | undefined> {
     const [order] = await db.select().from(orders).where(condition);
@@ -48,14 +26,23 @@ export function createOrderStore(db: Database) {
   }
   const find = (id: string) => findOne(eq(orders.id, id));
 
+  /** The order that another request wrote first. */
+  async function findWinner(id: string): Promise<Order> {
+    const order = await find(id);
+    if (!order) throw new Error("An order was neither written nor found.");
+    return order;
+  }
+
   /** Stores the draft, unless its id is taken. Either way, returns the order that has the id. */
   async function insert(draft: OrderDraft): Promise<{ order: Order; created: boolean }> {
     const order = { ...UNSET, ...draft, orderNumber: newOrderNumber() };
-    const [inserted] = await insertOrder.execute(order);
-    if (inserted) return { order: { ...order, ...inserted }, created: true };
-    const existing = await find(draft.id);
-    // With no such id, it was the random order number that was taken.
-    return existing ? { order: existing, created: false } : insert(draft);
+    try {
+      const created = await write(order);
+      return { order: created ? order : await findWinner(order.id), created };
+    } catch (error) {
+      if (breaksConstraint(error, "orders_order_number_unique")) return insert(draft);
+      throw error;
+    }
   }
 
   return {
@@ -67,13 +54,7 @@ export function createOrderStore(db: Database) {
     /** Applies the change only if nobody has moved the order on since it was `seen`. Returns the order as it is now. */
     async change(seen: Order, change: OrderChange): Promise<Order> {
       const order = { ...seen, ...change };
-      const [changed] = await changeOrder.execute({
-        ...order,
-        seenStatus: seen.status,
-        seenPaymentId: seen.paymentId,
-        seenRefundStatus: seen.refundStatus,
-      });
-      return changed ? order : ((await find(seen.id)) ?? seen);
+      return (await write(order, seen)) ? order : findWinner(order.id);
     },
 
     /** Takes orders that are due for the sweep and puts their next turn off, so that no other server takes them too. */

@@ -1,8 +1,8 @@
 import type { FailureReason } from "@park/domain/orders/order-schema";
 import type { PaymentState } from "../payments/card-processor";
 import { newTicketCode } from "./order-codes";
-import type { OrderChange } from "./order-store";
 import type { Order } from "./order-tables";
+import type { OrderChange } from "./order-writer";
 
 export const asPaid = () => ({ status: "paid", ticketCode: newTicketCode(), sweepAt: null }) as const;
 

@@ -2,7 +2,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { contentRoutes, syncRoutes } from "../content/content-routes";
 import { gateRoutes } from "../gate/gate-routes";
-import { applyBrowserPolicy, applyPublicDataPolicy } from "../http/browser-policy";
+import { applyBrowserPolicy } from "../http/browser-policy";
 import { answerWithError, refuseUnknownRoute } from "../http/error-handler";
 import { registerOpenApi } from "../http/openapi";
 import { type AccessSettings, guardRoutes } from "../http/route-access";
@@ -58,10 +58,7 @@ export async function buildApp(context: ServerContext, settings: AppSettings): P
   await registerOpenApi(app);
 
   // Every phone in the park polls sync, so it skips the hooks that the other routes share.
-  await app.register(async (scope) => {
-    applyPublicDataPolicy(scope);
-    await scope.register(syncRoutes, context);
-  });
+  await app.register(syncRoutes, context);
   await app.register(async (scope) => {
     await applyBrowserPolicy(scope);
     await guardRoutes(scope, settings);

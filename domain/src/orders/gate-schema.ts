@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { parkDateSchema, timestampSchema } from "../time/time-schema";
-import { orderLineSchema } from "./order-schema";
+import { orderLineSchema, uuidSchema } from "./order-schema";
 
 export const scanSchema = z.object({
   /** Made by the gate, so that a scan whose answer was lost can be sent again without using up the ticket. */
-  id: z.uuid(),
+  id: uuidSchema,
   /** A ticket code or an order number, as scanned or typed. */
   ticket: z.string().max(2000),
   /** How many enter now. Left out, everyone who has not entered yet. */

@@ -6,6 +6,9 @@ import { parkDateSchema } from "../time/time-schema";
 
 export const MAX_TICKETS_PER_TYPE = 10;
 
+/** In lower case, as the database gives it back. */
+export const uuidSchema = z.uuid().toLowerCase();
+
 export const buyerSchema = z.object({ name: personNameSchema.min(1, "nameMissing"), email: emailSchema });
 export type Buyer = z.infer<typeof buyerSchema>;
 
@@ -16,7 +19,7 @@ const requestedLineSchema = z.object({
 export type RequestedLine = z.infer<typeof requestedLineSchema>;
 
 export const orderRequestSchema = z.object({
-  id: z.uuid(),
+  id: uuidSchema,
   visitDate: parkDateSchema,
   lines: z
     .array(requestedLineSchema)

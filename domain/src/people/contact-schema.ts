@@ -7,6 +7,6 @@ export const personNameSchema = z
   .string()
   .trim()
   .max(100, "nameTooLong")
-  .regex(/^\P{Cc}*$/u, "nameInvalid");
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u, "nameInvalid");
 
 export const emailSchema = z.string().trim().max(254, "emailInvalid").check(z.email("emailInvalid"));

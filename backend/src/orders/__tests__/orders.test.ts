@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { eq } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from "vitest";
 import { ordersApi, purchase, TICKET_PARK } from "../../__tests__/support/purchases";
 import { startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
+import { declines } from "../decline-tables";
 import * as codes from "../order-codes";
 
 let server: TestServer;
@@ -58,12 +60,32 @@ describe("buying", () => {
     expect(await chargesFor(order.id)).toEqual([]);
   });
 
-  it("draws another order number when the first is taken", async () => {
+  it("draws another order number when the first is taken, and sells to those who came at the same moment", async () => {
     const { orderNumber } = await api.buy();
     const draw = vi.spyOn(codes, "newOrderNumber").mockReturnValueOnce(orderNumber);
-    expect(await api.buy()).toMatchObject({ status: "paid" });
-    expect(draw).toHaveBeenCalledTimes(2);
+    const orders = await Promise.all([api.buy(), api.buy(), api.buy()]);
+    expect(orders.map(({ status }) => status)).toEqual(["paid", "paid", "paid"]);
+    expect(draw).toHaveBeenCalledTimes(4);
     draw.mockRestore();
+  });
+
+  it("gives each of many simultaneous buyers their own outcome", async () => {
+    const tokens = Array.from({ length: 12 }, (_, index) => (index % 3 === 0 ? "decline" : "test-ok"));
+    const requests = tokens.map((paymentToken) => purchase({ paymentToken }));
+    const answers = await Promise.all(requests.map(async (request) => (await api.post(request, "203.0.113.7")).json()));
+
+    for (const [index, { id, paymentToken }] of requests.entries()) {
+      expect(answers[index]).toMatchObject({ id, status: paymentToken === "decline" ? "failed" : "paid" });
+      expect(await api.get(id)).toEqual(answers[index]);
+      expect(await chargesFor(id)).toHaveLength(paymentToken === "decline" ? 0 : 1);
+    }
+  });
+
+  it("takes an id in capitals as the same id", async () => {
+    const id = randomUUID();
+    const order = await api.buy({ id: id.toUpperCase() });
+    expect(order).toMatchObject({ id, status: "paid" });
+    expect(await api.buy({ id })).toEqual(order);
   });
 
   it("sells today until the park closes, by the park's clock", async () => {
@@ -86,6 +108,7 @@ describe("buying", () => {
     ["eleven of a kind", { lines: [one("adult", 11)] }, 400, "invalid"],
     ["a kind listed twice", { lines: [one("adult"), one("adult")] }, 400, "invalid"],
     ["a bad e-mail address", { buyer: { name: "Ada", email: "ada" } }, 400, "invalid"],
+    ["half an emoji in a name", { buyer: { name: "Ada \ud83e", email: "ada@example.org" } }, 400, "invalid"],
     ["no card", { paymentToken: undefined }, 400, "invalid"],
     ["a body over 16 KB", { paymentToken: "x".repeat(17_000) }, 413, "too_large"],
   ])("refuses %s, and stores and charges nothing", async (_, overrides, statusCode, code) => {
@@ -133,6 +156,20 @@ describe("repeating", () => {
       expect([response.statusCode, response.json().code]).toEqual([409, "order_conflict"]);
     },
   );
+});
+
+describe("changing a stored order", () => {
+  it("lets one of several rivals win, and tells the others who did", async () => {
+    const { store } = server.context.orders;
+    const draft = { lines: [], totalMinor: 100, buyerName: "", buyerEmail: "", createdAt: new Date() };
+    const { order } = await store.insert({ ...draft, id: randomUUID(), status: "pending" });
+
+    const results = await Promise.all(["a", "b", "c"].map((paymentId) => store.change(order, { paymentId })));
+    const stored = await store.find(order.id);
+    expect(stored.paymentId).toMatch(/^[abc]$/);
+    expect(results).toEqual([stored, stored, stored]);
+    expect(await store.change(order, { status: "failed" })).toEqual(stored);
+  });
 });
 
 describe("cancelling", () => {
@@ -200,16 +237,29 @@ describe("addresses", () => {
     expect((await limited.app.inject({ url: "/orders/x", remoteAddress: "203.0.113.1" })).statusCode).toBe(404);
   });
 
-  it("makes an address pause between cards after ten declines, and no other address", async () => {
+  it("makes an address pause between cards after ten declines on any server, and no other address", async () => {
     const paid = purchase();
     await postFrom("2001:db8::1", paid);
-    for (let host = 1; host <= 10; host++) await postFrom(`2001:db8::${host}`, purchase({ paymentToken: "decline" }));
+    for (let host = 1; host < 10; host++) await api.post(purchase({ paymentToken: "decline" }), `2001:db8::${host}`);
+    expect((await postFrom("2001:db8::10", purchase({ paymentToken: "decline" }))).statusCode).toBe(201);
 
     expect((await postFrom("2001:db8::99", purchase())).statusCode).toBe(429);
     expect((await postFrom("2001:db8::1", paid)).statusCode).toBe(200);
     expect((await postFrom("203.0.113.3", purchase())).statusCode).toBe(201);
     limited.setNow("2027-06-15T17:00:30Z");
-    expect((await postFrom("2001:db8::1", purchase())).statusCode).toBe(201);
+    expect((await postFrom("2001:db8::1", purchase({ paymentToken: "decline" }))).statusCode).toBe(201);
+    expect((await postFrom("2001:db8::1", purchase())).statusCode).toBe(429);
+  });
+
+  it("forgets where a card was declined after ten minutes", async () => {
+    await api.post(purchase({ paymentToken: "decline" }), "203.0.113.9");
+    const declinesAt = async (instant: string) => {
+      server.setNow(instant);
+      await server.context.orders.sweep();
+      return server.db.$count(declines, eq(declines.address, "203.0.113.9"));
+    };
+    expect(await declinesAt("2027-06-15T17:09:59Z")).toBe(1);
+    expect(await declinesAt("2027-06-15T17:10:00Z")).toBe(0);
   });
 });
 
