@@ -1,13 +1,14 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { PHOTO_LONG_EDGE, PHOTO_QUALITY } from "@/constants/photo";
 import { limitLongEdge, type Size } from "@/utils/size";
+import { measureUpright } from "./upright-size";
 
 /** An upright picture of at most 2048 px with no EXIF, in a temporary file. */
 export interface Photo extends Size {
   uri: string;
 }
 
-export interface ImportOptions {
+interface ImportOptions {
   format?: "jpeg" | "png";
   longEdge?: number;
 }
@@ -17,12 +18,11 @@ export async function importPhoto(uri: string, options: ImportOptions = {}): Pro
   const { format = "jpeg", longEdge = PHOTO_LONG_EDGE } = options;
   const context = ImageManipulator.manipulate(uri);
   try {
-    // Measured once upright: the size that a picker or camera reports may be the sensor's, lying on its side.
-    const upright = await context.renderAsync();
+    const upright = await measureUpright(uri, context);
     const size = limitLongEdge(upright, longEdge);
-    upright.release();
+    if (Math.max(upright.width, upright.height) > longEdge) context.resize(size);
 
-    const resized = await context.resize(size).renderAsync();
+    const resized = await context.renderAsync();
     const saved = await resized
       .saveAsync({ format: format === "png" ? SaveFormat.PNG : SaveFormat.JPEG, compress: PHOTO_QUALITY })
       .finally(() => resized.release());
