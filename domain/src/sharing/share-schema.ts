@@ -3,17 +3,11 @@ import { latLngSchema } from "../geo/lat-lng";
 import { clockTimeSchema, parkDateSchema, timestampSchema } from "../time/time-schema";
 
 export const MAX_SHARED_PLAN_ITEMS = 60;
+const MAX_SHARED_PLAN_MEETINGS = 10;
 export const MAX_SHARED_NOTE_LENGTH = 80;
 
 const label = z.string().min(1).max(200);
 const note = z.string().max(MAX_SHARED_NOTE_LENGTH);
-
-/** Only ids travel, so the friend sees each item's current time, or that it was cancelled. */
-const planShareSchema = z.object({
-  kind: z.literal("plan"),
-  itemIds: z.array(label).min(1).max(MAX_SHARED_PLAN_ITEMS),
-});
-export type PlanShare = z.infer<typeof planShareSchema>;
 
 export const meetingShareSchema = latLngSchema.extend({
   kind: z.literal("meeting"),
@@ -24,6 +18,16 @@ export const meetingShareSchema = latLngSchema.extend({
   note,
 });
 export type MeetingShare = z.infer<typeof meetingShareSchema>;
+
+/** Of schedule items only ids travel, so the friend sees each one's current time, or that it was cancelled. */
+const planShareSchema = z
+  .object({
+    kind: z.literal("plan"),
+    itemIds: z.array(label).max(MAX_SHARED_PLAN_ITEMS),
+    meetings: z.array(meetingShareSchema).max(MAX_SHARED_PLAN_MEETINGS).optional(),
+  })
+  .refine(({ itemIds, meetings = [] }) => itemIds.length + meetings.length > 0);
+export type PlanShare = z.infer<typeof planShareSchema>;
 
 const parkingShareSchema = latLngSchema.extend({
   kind: z.literal("parking"),

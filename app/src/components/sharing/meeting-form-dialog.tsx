@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useSaveMeeting } from "@/hooks/sharing/use-save-meeting";
+import { useSaveMeetings } from "@/hooks/sharing/use-save-meetings";
 import { useConfirm } from "@/hooks/use-feedback";
 import { useParkNow } from "@/hooks/use-park-now";
 import { formatDay } from "@/utils/format-date";
@@ -26,7 +26,7 @@ interface Props {
 export function MeetingFormDialog({ place, onSaved, onDismiss }: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const saveMeeting = useSaveMeeting();
+  const saveMeetings = useSaveMeetings();
   const now = useParkNow();
   const days = meetingDays(useParkContent().parkInfo.openDays, now);
   const [chosen, setChosen] = useState<{ date?: string; time?: string }>({});
@@ -40,7 +40,7 @@ export function MeetingFormDialog({ place, onSaved, onDismiss }: Props) {
   const submit = handleSubmit(async ({ note }) => {
     if (!day || !time) return;
     const meeting: MeetingShare = { kind: "meeting", ...place, date: day.date, time, note: note.trim() };
-    if (await saveMeeting(meeting)) onSaved(meeting);
+    if (await saveMeetings([meeting])) onSaved(meeting);
   });
 
   async function leave() {

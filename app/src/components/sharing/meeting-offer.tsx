@@ -1,9 +1,10 @@
 import type { MeetingShare } from "@park/domain/sharing/share-schema";
+import { idOfMeeting } from "@park/domain/sharing/shared-meeting";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
 import { useMeetingWords } from "@/hooks/sharing/use-meeting-words";
-import { idOfMeeting, useSaveMeeting } from "@/hooks/sharing/use-save-meeting";
+import { useSaveMeetings } from "@/hooks/sharing/use-save-meetings";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useParkNow } from "@/hooks/use-park-now";
 import { Button } from "../button";
@@ -16,7 +17,7 @@ export function MeetingOffer({ share }: { share: MeetingShare }) {
   const { t } = useTranslation();
   const now = useParkNow();
   const openTab = useOpenTab();
-  const saveMeeting = useSaveMeeting();
+  const saveMeetings = useSaveMeetings();
   const { place, when } = useMeetingWords(share);
   const { accept, decline, isSaving } = useAnswerShare(share);
   const showTheWay = () => openTab({ screen: "Map", params: { meeting: idOfMeeting(share) } });
@@ -27,7 +28,7 @@ export function MeetingOffer({ share }: { share: MeetingShare }) {
       icon="walk"
       label={t("sharing.meeting.accept")}
       busy={isSaving}
-      onPress={() => accept(saveMeeting(share), showTheWay)}
+      onPress={() => accept(saveMeetings([share]), showTheWay)}
     />
   );
 

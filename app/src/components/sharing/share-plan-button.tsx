@@ -1,9 +1,12 @@
+import { toMeetingShare } from "@park/domain/sharing/shared-meeting";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { meetings as storedMeetings } from "@/atoms/meeting-atoms";
 import { planItems } from "@/atoms/plan-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
 import { Button } from "../button";
+import { MutedText } from "../muted-text";
 import { ShareDialog } from "./share-dialog";
 
 export function SharePlanButton({ date }: { date: string }) {
@@ -13,17 +16,21 @@ export function SharePlanButton({ date }: { date: string }) {
   const itemIds = useAtomValue(planItems.allAtom)
     .filter((item) => item.date === date)
     .map(({ scheduleItemId }) => scheduleItemId);
-  if (itemIds.length === 0) return null;
+  const meetings = useAtomValue(storedMeetings.allAtom)
+    .filter((meeting) => meeting.date === date)
+    .map(toMeetingShare);
 
   return (
     <>
       <Button kind="tonal" icon="qrcode" label={t("sharing.plan.action")} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ShareDialog
-          share={{ kind: "plan", itemIds }}
+          share={{ kind: "plan", itemIds, meetings }}
           message={t("sharing.plan.message", { park })}
           onDismiss={() => setIsOpen(false)}
-        />
+        >
+          {meetings.length > 0 && <MutedText>{t("sharing.plan.withMeetings", { count: meetings.length })}</MutedText>}
+        </ShareDialog>
       )}
     </>
   );

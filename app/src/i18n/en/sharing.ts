@@ -24,6 +24,9 @@ export const sharing = {
     message: "Here's my plan for {{park}}.",
     offer: "A friend's plan",
     offerHint: "Choose what to add to your own plan.",
+    withMeetings_one: "Includes your meeting point and its note.",
+    withMeetings_other: "Includes your {{count}} meeting points and their notes.",
+    meetAt: "Meet at {{place}}",
     clash: "Clashes with {{title}}",
     status: { planned: "Already in your plan", cancelled: "Cancelled", over: "Already over" },
     missing_one:
@@ -55,6 +58,7 @@ export const sharing = {
     offer: "Where a friend parked",
     message: "Here's where we parked.",
     offerHint: "Save it to find the car later.",
+    car: "Their car",
     accept: "Save this spot",
   },
   ticket: {

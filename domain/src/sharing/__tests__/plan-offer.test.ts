@@ -24,14 +24,17 @@ const schedule = [
 const planOf = (ids: string[]) =>
   schedule.filter(({ id }) => ids.includes(id)).map((own) => ({ ...own, status: own.cancelled ? "cancelled" : "on" }));
 
-const review = (itemIds: string[], plannedIds: string[]) =>
-  reviewPlan(itemIds, { schedule, plan: planOf(plannedIds), now: { date: "2027-06-05", time: "10:00" } });
+const review = (itemIds: string[], plannedIds: string[], meetings?) =>
+  reviewPlan(
+    { kind: "plan", itemIds, meetings },
+    { schedule, plan: planOf(plannedIds), now: { date: "2027-06-05", time: "10:00" } },
+  );
 
 describe("a friend's plan", () => {
   it("is listed in time order, with what cannot be added marked and what is unknown counted", () => {
-    const { items, missingCount } = review(["drums", "lions", "seals", "owls", "owls", "unicorns"], ["seals"]);
+    const { offered, missingCount } = review(["drums", "lions", "seals", "owls", "owls", "unicorns"], ["seals"]);
 
-    expect(items.map(({ item, status }) => `${item.id} ${status}`)).toEqual([
+    expect(offered.map(({ entry, status }) => `${entry.id} ${status}`)).toEqual([
       "owls over",
       "seals planned",
       "lions open",
@@ -41,8 +44,21 @@ describe("a friend's plan", () => {
   });
 
   it("clashes only with what the receiver will attend at that time on that day", () => {
-    const { items } = review(["lions", "otters", "lions-tomorrow"], ["seals", "drums"]);
+    const { offered } = review(["lions", "otters", "lions-tomorrow"], ["seals", "drums"]);
 
-    expect(items.map(({ clashes }) => clashes.map(({ id }) => id))).toEqual([["seals"], [], []]);
+    expect(offered.map(({ clashes }) => clashes.map(({ id }) => id))).toEqual([["seals"], [], []]);
+  });
+
+  it("lists its meetings among the items, and marks one that falls in the receiver's show", () => {
+    const meeting = (note, time) => ({ kind: "meeting", lat: 1, lng: 2, date: "2027-06-05", time, note });
+    const meetings = [meeting("ice cream", "14:20"), meeting("gate", "09:00"), meeting("car", "17:00")];
+    const { offered } = review(["otters"], ["seals"], meetings);
+
+    expect(offered.map(({ entry, status, clashes }) => [entry.title, status, clashes.length])).toEqual([
+      ["gate", "over", 0],
+      ["ice cream", "open", 1],
+      ["otters", "open", 0],
+      ["car", "open", 0],
+    ]);
   });
 });

@@ -17,22 +17,24 @@ const position = { lat: degrees(90), lng: degrees(180) };
 const text = (minLength: number, maxLength: number) => fc.string({ unit: "binary", minLength, maxLength, size: "max" });
 const slug = fc.stringMatching(/^[a-z][a-z-]{3,20}$/);
 
+const meeting = fc.record({
+  kind: fc.constant("meeting"),
+  ...position,
+  mapPointId: fc.option(slug, { nil: undefined }),
+  date,
+  time: instant.map((iso) => iso.slice(11, 16)),
+  note: text(0, 40),
+});
+const itemId = fc.tuple(slug, date).map((parts) => parts.join("-"));
+
 const anyShare: fc.Arbitrary<Share> = fc.oneof(
+  fc.record({ kind: fc.constant("plan"), itemIds: fc.array(itemId, { minLength: 1, maxLength: 20, size: "max" }) }),
   fc.record({
     kind: fc.constant("plan"),
-    itemIds: fc.array(
-      fc.tuple(slug, date).map((parts) => parts.join("-")),
-      { minLength: 1, maxLength: 20, size: "max" },
-    ),
+    itemIds: fc.array(itemId, { maxLength: 5 }),
+    meetings: fc.array(meeting, { minLength: 1, maxLength: 2 }),
   }),
-  fc.record({
-    kind: fc.constant("meeting"),
-    ...position,
-    mapPointId: fc.option(slug, { nil: undefined }),
-    date,
-    time: instant.map((iso) => iso.slice(11, 16)),
-    note: text(0, 40),
-  }),
+  meeting,
   fc.record({
     kind: fc.constant("parking"),
     ...position,
@@ -111,11 +113,11 @@ describe("the share codec", () => {
     expect(decodeShare(fragment)).toEqual({ problem: "damaged" });
   });
 
-  it("neither writes nor reads a share that is past the limits", () => {
+  it("neither writes nor reads a share that is empty or past the limits", () => {
     const tooMany = { kind: "plan", itemIds: Array(MAX_SHARED_PLAN_ITEMS + 1).fill("otters") } as const;
     const tooLong = { kind: "plan", itemIds: fc.sample(fc.uuid(), MAX_SHARED_PLAN_ITEMS) } as const;
 
-    for (const share of [tooMany, tooLong]) {
+    for (const share of [tooMany, tooLong, { kind: "plan", itemIds: [], meetings: [] }]) {
       expect(encodeShare(share)).toBeUndefined();
       expect(decodeShare(wrap(JSON.stringify(share)))).toEqual({ problem: "damaged" });
     }

@@ -1,0 +1,41 @@
+import type { OfferedEntry } from "@park/domain/sharing/plan-offer";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { useParkContent } from "@/hooks/content/use-content";
+import { useParkNow } from "@/hooks/use-park-now";
+import { formatDay } from "@/utils/format-date";
+import { formatTimeRange } from "@/utils/format-time";
+import { entryPlace, entryTitle } from "@/utils/plan-entry-text";
+import { Card } from "../card";
+import { CheckRow } from "../check-row";
+import { MutedText } from "../muted-text";
+import { Tag } from "../tag";
+
+interface Props extends OfferedEntry {
+  isTicked: boolean;
+  onTick: (isTicked: boolean) => void;
+}
+
+export function OfferedEntryCard({ entry, status, clashes, isTicked, onTick }: Props) {
+  const { t } = useTranslation();
+  const day = formatDay(entry.date, useParkNow().date, "monthDay");
+  const place = entryPlace(entry, useParkContent()) ?? t("sharing.meeting.droppedPin");
+  const when =
+    entry.type === "meeting"
+      ? `${day} · ${entry.start} · ${t("sharing.plan.meetAt", { place })}`
+      : `${day} · ${formatTimeRange(entry.start, entry.end)}`;
+
+  return status === "open" ? (
+    <Card>
+      <CheckRow label={entryTitle(entry)} hint={when} checked={isTicked} onChange={onTick} />
+      {clashes.map((clash) => (
+        <Tag key={clash.id} tone="error" label={t("sharing.plan.clash", { title: entryTitle(clash) })} />
+      ))}
+    </Card>
+  ) : (
+    <Card>
+      <Text variant="bodyLarge">{entryTitle(entry)}</Text>
+      <MutedText>{`${when} · ${t(`sharing.plan.status.${status}`)}`}</MutedText>
+    </Card>
+  );
+}
