@@ -7,7 +7,7 @@ import { expect, test } from "./support/test";
 test.describe("from a cold start with no signal", () => {
   test.use({ serviceWorkers: "allow" });
 
-  test("check 11: a library photo is framed, saved to the gallery and My booth photos, and deleted", async ({
+  test("check 11: a 48 MP library photo is framed, saved to the gallery and My booth photos, and deleted", async ({
     page,
   }) => {
     const booth = boothPage(page);
@@ -19,7 +19,7 @@ test.describe("from a cold start with no signal", () => {
     await expect(text(page, /isn’t a picture/)).toBeVisible();
 
     const gps = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "33/1 28/1 30/1" } };
-    await booth.pick(await quarteredPhoto(4000, 3000).withExif(gps).jpeg().toBuffer());
+    await booth.pick(await quarteredPhoto(8064, 6048).withExif(gps).jpeg().toBuffer());
     await booth.tool("Frames");
     await booth.choose("Frame: Jungle");
     await expect(booth.button("Undo")).toBeEnabled();
@@ -52,7 +52,8 @@ test("a selfie is dressed with a dragged, scaled and turned sticker, and exporte
   await page.context().grantPermissions(["camera"]);
   await booth.choose("Frame: Wanted");
   await booth.button("Take a photo").click();
-  await page.waitForFunction(() => document.querySelector("video")?.readyState === 4);
+  await expect(booth.button("Take the photo")).toBeEnabled();
+  await expect(page.locator("video")).toHaveJSProperty("videoWidth", 2048);
   await booth.button("Take the photo").click();
 
   await booth.tool("Stickers");
@@ -95,7 +96,9 @@ test("a selfie is dressed with a dragged, scaled and turned sticker, and exporte
   expect(await difference(await booth.save(), preview)).toBeLessThan(5);
 });
 
-test("photos in all eight EXIF orientations are upright, on a phone that has never synced", async ({ page }) => {
+test("photos of any orientation, shape or size fill the frame upright, on a phone that has never synced", async ({
+  page,
+}) => {
   const booth = boothPage(page);
   await page.route("**/content/**", (route) => route.abort());
   await page.goto("/booth");
@@ -125,16 +128,59 @@ test("photos in all eight EXIF orientations are upright, on a phone that has nev
     await booth.button("Saved").waitFor();
     await booth.button("New photo").click();
   }
+
+  const clear = sharp({ create: { width: 3000, height: 2000, channels: 4, background: "#0000" } });
+  for (const [name, picture, colors] of [
+    ["panorama", quarteredPhoto(12_000, 600), QUARTERS],
+    ["tiny", quarteredPhoto(12, 16), QUARTERS],
+    ["transparent", clear, Array(4).fill("white")],
+  ]) {
+    await booth.pick(await picture.png().toBuffer(), "image/png");
+    await expect.poll(async () => readQuarters(await booth.picture.screenshot()), name).toEqual(colors);
+    await booth.button("New photo").click();
+    await booth.button("Discard").click();
+  }
 });
 
-test("an animal marked as seen is counted, and drawn on the day's recap", async ({ page }) => {
+test("a four-shot strip is shared with its link, and joins the day's animal and show on the recap", async ({
+  page,
+  baseURL,
+}) => {
+  const booth = boothPage(page);
+  await booth.addShareSheet();
+  await page.context().grantPermissions(["camera", "notifications"]);
+  await page.goto("/booth");
+  await booth.button("4-shot strip").click();
+  await booth.button("Start the four shots").click();
+  await expect
+    .poll(() => page.clock.fastForward(1000).then(() => booth.picture.isVisible()), {
+      intervals: [50],
+      timeout: 60_000,
+    })
+    .toBe(true);
+  await booth.choose("Frame: Mango");
+
+  const strip = await booth.share();
+  expect(strip.text).toBe(`Our day at Juniper Hollow Wildlife Park\n${baseURL}/booth`);
+  expect(await sharp(strip.file).metadata()).toMatchObject({ format: "jpeg", width: 683, height: 2048 });
+  await booth.save();
+  await booth.button("Saved").waitFor();
+
   await page.goto("/animals/african-lion");
   await button(page, "I saw it").click();
   await button(page, "Seen today").waitFor();
-
-  await page.goto("/");
+  await button(page, "Back").click();
+  await openTab(page, "Schedule");
+  await page.getByRole("checkbox", { name: "Star Seal Splash at 12:30" }).click();
+  await page.clock.fastForward("03:00:00");
   await openTab(page, "Animals");
   await button(page, /^1 of \d+ species seen/).click();
-  await expect(page.getByRole("img", { name: /^Recap of .*1 animal seen$/ })).toBeVisible();
-  expect(await sharp(await boothPage(page).save()).metadata()).toMatchObject({ width: 1080, height: 1920 });
+
+  const tally = "1 animal seen · 1 show · 1 photo";
+  await expect(page.getByRole("img", { name: tally })).toBeVisible();
+  expect(await sharp(await booth.download("To gallery")).metadata()).toMatchObject({ width: 1080, height: 1920 });
+  await booth.choose("Square");
+  const square = await booth.share();
+  expect(square.text).toContain(tally);
+  expect(await sharp(square.file).metadata()).toMatchObject({ width: 1080, height: 1080 });
 });

@@ -160,6 +160,40 @@ test.describe("with no service worker", () => {
     expect(decodeShare(link.split("#")[1]).share.itemIds.sort()).toEqual(itemIds.sort());
   });
 
+  test("with the camera refused, a plan comes from a screenshot and a meeting from a pasted link", async ({
+    page,
+    context,
+    baseURL,
+  }) => {
+    const meeting = { kind: "meeting", lat: 33.476, lng: -116.835, date: TODAY, time: "15:00", note: "Ice cream" };
+    await context.addInitScript(() => {
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("Refused", "NotAllowedError"));
+    });
+    await page.goto("/scan");
+    await expect(text(page, "The camera isn't available")).toBeVisible();
+    const copy = (words) => page.evaluate((copied) => navigator.clipboard.writeText(copied), words);
+    await copy("https://elsewhere.example/shared");
+    await button(page, "Paste a link").click();
+    await expect(text(page, "Copy your friend's link first")).toBeVisible();
+    await copy(`Meet me! ${baseURL}${sharePath(meeting)}`);
+    await button(page, "Paste a link").click();
+    await button(page, "Add and show the way").click();
+    await expect(page).toHaveURL(/\/map/);
+
+    await page.goto("/schedule?view=plan");
+    await button(page, "Share my plan").click();
+    await expect(text(page, "Includes your meeting point")).toBeVisible();
+    const { screenshot } = await takeShare(page);
+    await button(page, "Delete Ice cream from my plan").click();
+    await expect(text(page, "Nothing in your plan yet")).toBeVisible();
+
+    await page.goto("/scan");
+    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Use a picture").click()]);
+    await chooser.setFiles({ name: "screenshot.png", mimeType: "image/png", buffer: screenshot });
+    await button(page, "Add 1 to my plan").click();
+    await expect(button(page, "Delete Ice cream from my plan")).toBeVisible();
+  });
+
   test("a truncated, foreign or newer link says so and changes nothing", async ({ page }) => {
     const path = sharePath({ kind: "plan", itemIds: [`seal-splash-${TODAY}`] });
     for (const [address, message] of [

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
-export type Color = "red" | "green" | "blue" | "yellow" | "other";
+export type Color = "red" | "green" | "blue" | "yellow" | "white" | "other";
 
 /** Red, green, blue and yellow quarters, in reading order. */
 export const QUARTERS: Color[] = ["red", "green", "blue", "yellow"];
@@ -18,7 +18,7 @@ export function quarteredPhoto(width: number, height: number) {
 /** Names the color in the middle of each quarter of a picture. */
 export async function readQuarters(picture: Buffer): Promise<Color[]> {
   const pixels = await sharp(picture).resize(6, 6, { fit: "fill", kernel: "nearest" }).removeAlpha().raw().toBuffer();
-  const names: Record<string, Color> = { "100": "red", "010": "green", "001": "blue", "110": "yellow" };
+  const names: Record<string, Color> = { "100": "red", "010": "green", "001": "blue", "110": "yellow", "111": "white" };
   return [7, 10, 25, 28].map((cell) => {
     const channels = [...pixels.subarray(cell * 3, cell * 3 + 3)];
     return names[channels.map((value) => Number(value > 150)).join("")] ?? "other";
@@ -35,6 +35,13 @@ export async function difference(...pictures: [Buffer, Buffer]): Promise<number>
 
 export function boothPage(page: Page) {
   const button = (name: string) => page.getByRole("button", { name, exact: true });
+
+  /** A browser's gallery is its downloads. */
+  async function download(action: string): Promise<Buffer> {
+    const [file] = await Promise.all([page.waitForEvent("download"), button(action).click()]);
+    return readFile(await file.path());
+  }
+
   return {
     button,
     picture: page.getByRole("img", { name: "Your picture" }),
@@ -44,10 +51,24 @@ export function boothPage(page: Page) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button("From library").click()]);
       await chooser.setFiles({ name: "photo", mimeType, buffer });
     },
-    /** A browser's gallery is its downloads. */
-    async save(): Promise<Buffer> {
-      const [download] = await Promise.all([page.waitForEvent("download"), button("Save").click()]);
-      return readFile(await download.path());
+    download,
+    save: () => download("Save"),
+    /** Desktop Chromium has none. */
+    addShareSheet: () =>
+      page.addInitScript(() => {
+        navigator.canShare = () => true;
+        navigator.share = async (data) => void (window.shared = data);
+      }),
+    /** What the Share button hands to that sheet. */
+    async share(): Promise<{ text?: string; file: Buffer }> {
+      await button("Share").click();
+      await page.waitForFunction(() => window.shared);
+      const { text, bytes } = await page.evaluate(async () => {
+        const { text, files } = window.shared;
+        window.shared = undefined;
+        return { text, bytes: new Uint8Array(await files[0].arrayBuffer()) };
+      });
+      return { text, file: Buffer.from(bytes) };
     },
   };
 }

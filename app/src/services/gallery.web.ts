@@ -5,6 +5,6 @@ import type { GalleryOutcome } from "./gallery";
 /** A browser's gallery is its downloads. */
 export async function addToGallery(uri: string): Promise<GalleryOutcome> {
   const blob = await (await fetch(uri)).blob();
-  download(new File([blob], `photo-booth-${moment().format("YYYYMMDD-HHmmss")}.jpg`, { type: blob.type }));
+  download(new File([blob], `park-photo-${moment().format("YYYYMMDD-HHmmss")}.jpg`, { type: blob.type }));
   return "downloaded";
 }

@@ -1,12 +1,13 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import type { BoothProblem } from "@/hooks/booth/use-booth-flow";
 import type { Frame } from "@/utils/booth/scene";
 import { Button } from "../button";
+import { Columns } from "../columns";
 import { Icon } from "../icon";
 import { BoothProblemNotice } from "./booth-problem-notice";
 import { FittedStage } from "./fitted-stage";
@@ -27,8 +28,11 @@ export function BoothStart({ frame, frameTray, problem, isPicking, onCamera, onS
   const colors = useColors();
 
   return (
-    <View style={styles.start}>
-      <View style={styles.inset}>{problem ? <BoothProblemNotice problem={problem} /> : <MyPhotosRow />}</View>
+    <ScrollView contentContainerStyle={styles.start}>
+      <View style={styles.inset}>
+        <MyPhotosRow />
+        {problem && <BoothProblemNotice problem={problem} />}
+      </View>
       <FittedStage shape={frame}>
         {({ width, height }) => (
           <View style={[styles.sitter, { backgroundColor: colors.secondaryContainer }]}>
@@ -39,27 +43,24 @@ export function BoothStart({ frame, frameTray, problem, isPicking, onCamera, onS
       </FittedStage>
       {frameTray}
       <View style={styles.inset}>
-        <View style={styles.pair}>
+        <Columns>
           <Button
             kind="tonal"
             icon="image-outline"
             busy={isPicking}
             onPress={onLibrary}
-            style={styles.half}
             label={t("booth.start.library")}
           />
-          <Button kind="tonal" icon="filmstrip" onPress={onStrip} style={styles.half} label={t("booth.start.strip")} />
-        </View>
+          <Button kind="tonal" icon="filmstrip" onPress={onStrip} label={t("booth.start.strip")} />
+        </Columns>
         <Button icon="camera" onPress={onCamera} label={t("booth.start.camera")} />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  start: { flex: 1, paddingVertical: GUTTER, gap: GAP.small },
+  start: { flexGrow: 1, paddingVertical: GUTTER, gap: GAP.small },
   inset: { paddingHorizontal: GUTTER, gap: GAP.small },
   sitter: { flex: 1, alignItems: "center", justifyContent: "center" },
-  pair: { flexDirection: "row", flexWrap: "wrap", gap: GAP.small },
-  half: { flexGrow: 1 },
 });

@@ -15,6 +15,7 @@ export function FittedStage({ shape, children }: Props) {
 
   return (
     <View
+      testID="stage"
       style={styles.room}
       // A screen that is covered by another measures as nothing in a browser.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
@@ -25,6 +26,6 @@ export function FittedStage({ shape, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, marginHorizontal: GUTTER, alignItems: "center", justifyContent: "center" },
+  room: { flex: 1, minHeight: 160, marginHorizontal: GUTTER, alignItems: "center", justifyContent: "center" },
   stage: { position: "absolute" },
 });

@@ -1,11 +1,10 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "@/hooks/use-colors";
 import type { FrameChoice } from "@/hooks/booth/use-booth-art";
 import { placeWindow } from "@/utils/booth/scene-geometry";
 import { fitInside } from "@/utils/size";
-import { TILE_SIZE, Tray, TrayTile } from "./tray";
+import { TILE_GROUND, TILE_SIZE, Tray, TrayChoice } from "./tray";
 
 interface Props {
   choices: FrameChoice[];
@@ -15,15 +14,14 @@ interface Props {
 
 export function FrameTray({ choices, selectedId, onSelect }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
 
   return (
-    <Tray>
+    <Tray role="radiogroup" label={t("booth.tools.frames")}>
       {choices.map((choice) => {
         const { frame, name } = choice;
         const size = fitInside(frame, { width: TILE_SIZE, height: TILE_SIZE });
         return (
-          <TrayTile
+          <TrayChoice
             key={frame.id}
             label={t("booth.frames.label", { name })}
             caption={name}
@@ -33,16 +31,11 @@ export function FrameTray({ choices, selectedId, onSelect }: Props) {
             <View style={[size, { backgroundColor: frame.paper }]}>
               {frame.windows.map((window, index) => {
                 const { x: left, y: top, width, height } = placeWindow(window, size);
-                return (
-                  <View
-                    key={index}
-                    style={[styles.window, { left, top, width, height, backgroundColor: colors.outlineVariant }]}
-                  />
-                );
+                return <View key={index} style={[styles.window, { left, top, width, height }]} />;
               })}
               <Image source={frame.overlay?.source} style={StyleSheet.absoluteFill} accessibilityLabel="" />
             </View>
-          </TrayTile>
+          </TrayChoice>
         );
       })}
     </Tray>
@@ -50,5 +43,5 @@ export function FrameTray({ choices, selectedId, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  window: { position: "absolute" },
+  window: { position: "absolute", backgroundColor: TILE_GROUND },
 });

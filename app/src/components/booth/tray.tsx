@@ -1,18 +1,35 @@
-import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import type { PropsWithChildren } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
-import { GUTTER, RADIUS } from "@/constants/layout";
+import { GAP, GUTTER, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { Tappable } from "../tappable";
 
 export const TRAY_HEIGHT = 92;
 export const TILE_SIZE = 64;
-export const TILE_GAP = 8;
+export const TILE_GAP = GAP.small;
+
+/** Light enough for black whiskers and dark enough for white ones, in either theme. */
+export const TILE_GROUND = "#C9D6CB";
+
+/** A captioned tile widens with the phone's text. Its picture stays the same, in the middle. */
+export function useTileWidth(): number {
+  return TILE_SIZE * Math.max(1, useWindowDimensions().fontScale);
+}
+
+interface TrayProps {
+  label: string;
+  /** `radiogroup` when its tiles are alternatives. */
+  role: "group" | "radiogroup";
+}
 
 /** A row of choices under the picture. */
-export function Tray({ children }: { children: ReactNode }) {
+export function Tray({ label, role, children }: PropsWithChildren<TrayProps>) {
   return (
     <ScrollView
       horizontal
+      role={role}
+      aria-label={label}
       showsHorizontalScrollIndicator={false}
       style={styles.tray}
       contentContainerStyle={styles.row}
@@ -22,49 +39,43 @@ export function Tray({ children }: { children: ReactNode }) {
   );
 }
 
-interface TileProps {
+interface ChoiceProps {
   label: string;
-  caption?: string;
-  /** Given for one of a set of alternatives, and left out for an action. */
-  selected?: boolean;
+  caption: string;
+  selected: boolean;
   onPress: () => void;
-  children?: ReactNode;
 }
 
-export function TrayTile({ label, caption, selected, onPress, children }: TileProps) {
+export function TrayChoice({ label, caption, selected, onPress, children }: PropsWithChildren<ChoiceProps>) {
   const colors = useColors();
+  const minWidth = useTileWidth();
   return (
-    <Pressable
-      role={selected === undefined ? "button" : "radio"}
-      aria-label={label}
-      aria-checked={selected}
-      onPress={onPress}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
-    >
+    <Tappable role="radio" label={label} aria-checked={selected} onPress={onPress} style={[styles.tile, { minWidth }]}>
       <View style={styles.picture}>
         {children}
         {selected && <View style={[styles.ring, { borderColor: colors.primary }]} />}
       </View>
-      {caption && (
-        <Text
-          variant="labelSmall"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.caption, { color: selected ? colors.primary : colors.onSurfaceVariant }]}
-        >
-          {caption}
-        </Text>
-      )}
-    </Pressable>
+      <Text
+        variant="labelSmall"
+        style={[styles.caption, { color: selected ? colors.primary : colors.onSurfaceVariant }]}
+      >
+        {caption}
+      </Text>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  tray: { height: TRAY_HEIGHT, flexGrow: 0, flexShrink: 0 },
-  row: { paddingHorizontal: GUTTER, gap: TILE_GAP, alignItems: "center" },
-  tile: { width: TILE_SIZE, alignItems: "center", gap: 2 },
-  pressed: { opacity: 0.6 },
+  tray: { flexGrow: 0, flexShrink: 0 },
+  row: {
+    minHeight: TRAY_HEIGHT,
+    alignItems: "center",
+    gap: TILE_GAP,
+    paddingHorizontal: GUTTER,
+    paddingVertical: GAP.tiny,
+  },
+  tile: { alignItems: "center", gap: 3 },
   picture: { width: TILE_SIZE, height: TILE_SIZE, alignItems: "center", justifyContent: "center" },
   ring: { position: "absolute", inset: -3, borderWidth: 3, borderRadius: RADIUS },
-  caption: { maxWidth: TILE_SIZE + TILE_GAP, letterSpacing: 0, textTransform: "none" },
+  caption: { letterSpacing: 0, textTransform: "none" },
 });

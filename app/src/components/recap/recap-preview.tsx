@@ -2,13 +2,12 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SAFARI_HAT } from "@/constants/booth-art";
-import { GAP, GUTTER } from "@/constants/layout";
-import { usePictureOutlets } from "@/hooks/booth/use-picture-outlets";
+import { GUTTER } from "@/constants/layout";
 import { useStudio } from "@/hooks/booth/use-studio";
 import { useShare } from "@/hooks/sharing/use-share";
 import { resolvePhotoFile } from "@/services/photo-files";
 import type { RecapCard, RecapShape } from "@/utils/recap/recap-scene";
-import { Button } from "../button";
+import { PictureActions } from "../booth/picture-actions";
 import { ErrorView } from "../error-view";
 import { LoadingView } from "../loading-view";
 
@@ -22,7 +21,6 @@ interface Props {
 export function RecapPreview({ card, shape }: Props) {
   const { t } = useTranslation();
   const share = useShare();
-  const { sendToGallery } = usePictureOutlets();
   const drawing = useStudio({ card, shape }, async ({ drawRecap }) => {
     const photos = await Promise.all(card.photos.map(resolvePhotoFile));
     return drawRecap({ ...card, photos: photos.filter((uri) => uri !== null) }, shape, SAFARI_HAT);
@@ -40,20 +38,14 @@ export function RecapPreview({ card, shape }: Props) {
   return (
     <>
       <Image
+        accessible
         source={uri}
         contentFit="contain"
         accessibilityLabel={t("recap.card", { date: card.date, tally: card.tally })}
         style={styles.card}
       />
       <View style={styles.actions}>
-        <Button
-          kind="tonal"
-          icon="tray-arrow-down"
-          label={t("recap.save")}
-          onPress={() => sendToGallery(uri)}
-          style={styles.action}
-        />
-        <Button icon="share-variant" label={t("recap.share")} onPress={send} style={styles.action} />
+        <PictureActions uri={uri} onShare={send} />
       </View>
     </>
   );
@@ -61,6 +53,5 @@ export function RecapPreview({ card, shape }: Props) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, marginHorizontal: GUTTER },
-  actions: { flexDirection: "row", gap: GAP.small, padding: GUTTER },
-  action: { flex: 1 },
+  actions: { padding: GUTTER },
 });

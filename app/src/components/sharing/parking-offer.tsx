@@ -39,10 +39,10 @@ export function ParkingOffer({ share }: { share: ParkingShare }) {
       onDecline={decline}
     >
       <Card>
-        <Text variant="titleMedium">{spot.note || t("map.kind.car")}</Text>
+        <Text variant="titleMedium">{spot.note || t("sharing.parking.car")}</Text>
         <MutedText>{describeAge(spot).text}</MutedText>
       </Card>
-      {hasMap && <OfferMap position={spot} kind="car" name={t("map.kind.car")} />}
+      {hasMap && <OfferMap position={spot} kind="car" name={t("sharing.parking.car")} />}
     </OfferLayout>
   );
 }

@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GAP, RADIUS } from "@/constants/layout";
+import { RADIUS } from "@/constants/layout";
 import { useScanner } from "@/hooks/sharing/use-scanner";
 import { useColors } from "@/hooks/use-colors";
 import { openAppSettings } from "@/services/external-links";
 import { Button } from "../button";
+import { Columns } from "../columns";
 import { EmptyView } from "../empty-view";
 import { MutedText } from "../muted-text";
 import { Notice } from "../notice";
@@ -16,36 +17,39 @@ export function ScanScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const isFocused = useIsFocused();
-  const { camera, problem, readCode, readPicture, paste, stopCamera } = useScanner();
+  const { camera, problem, isReading, readCode, readPicture, paste, startCamera, stopCamera } = useScanner();
 
+  const notice = problem && (
+    <Notice announced tone="accent" icon="alert-outline" text={t(`sharing.scan.problem.${problem}`)} />
+  );
   const footer = (
-    <View style={styles.row}>
-      <Button kind="tonal" label={t("sharing.scan.picture")} onPress={readPicture} style={styles.button} />
-      <Button kind="tonal" label={t("sharing.scan.paste")} onPress={paste} style={styles.button} />
-    </View>
+    <Columns>
+      <Button kind="tonal" label={t("sharing.scan.picture")} busy={isReading} onPress={readPicture} />
+      <Button kind="tonal" label={t("sharing.scan.paste")} onPress={paste} />
+    </Columns>
   );
 
-  return (
+  return camera === "off" ? (
     <Screen footer={footer}>
-      {camera === "off" ? (
-        <>
-          <EmptyView
-            icon="camera-off-outline"
-            title={t("sharing.scan.noCamera")}
-            hint={t("sharing.scan.noCameraHint")}
-          />
-          {openAppSettings && <Button kind="text" label={t("common.openSettings")} onPress={openAppSettings} />}
-        </>
-      ) : (
-        <>
-          <View style={[styles.viewfinder, { backgroundColor: colors.scrim }]}>
-            {camera === "on" && isFocused && <ScannerNativeView onRead={readCode} onError={stopCamera} />}
-            <View style={styles.target} />
-          </View>
-          <MutedText>{t("sharing.scan.hint")}</MutedText>
-        </>
-      )}
-      {problem && <Notice tone="accent" icon="alert-outline" text={t(`sharing.scan.problem.${problem}`)} />}
+      {notice}
+      <EmptyView
+        announced
+        icon="camera-off-outline"
+        title={t("sharing.scan.noCamera")}
+        hint={t("sharing.scan.noCameraHint")}
+      >
+        {openAppSettings && <Button kind="text" label={t("common.openSettings")} onPress={openAppSettings} />}
+        <Button kind="text" label={t("common.retry")} onPress={startCamera} />
+      </EmptyView>
+    </Screen>
+  ) : (
+    <Screen footer={footer}>
+      <View style={[styles.viewfinder, { backgroundColor: colors.scrim }]}>
+        {camera === "on" && isFocused && <ScannerNativeView onRead={readCode} onError={stopCamera} />}
+        <View style={styles.target} />
+      </View>
+      {notice}
+      <MutedText>{t("sharing.scan.hint")}</MutedText>
     </Screen>
   );
 }
@@ -54,6 +58,4 @@ const styles = StyleSheet.create({
   viewfinder: { aspectRatio: 1, borderRadius: RADIUS, overflow: "hidden" },
   // It lies over the camera's picture, so it is white in both themes.
   target: { position: "absolute", inset: 36, borderWidth: 2, borderRadius: RADIUS, borderColor: "white" },
-  row: { flexDirection: "row", gap: GAP.small },
-  button: { flex: 1 },
 });

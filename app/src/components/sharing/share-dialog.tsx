@@ -47,7 +47,7 @@ export function ShareDialog({ share, message, onDismiss, children }: PropsWithCh
           <MutedText>{t("sharing.send.hint")}</MutedText>
         </>
       ) : (
-        <Notice tone="accent" icon="alert-outline" text={t("sharing.send.tooLarge")} />
+        <Notice announced tone="accent" icon="alert-outline" text={t("sharing.send.tooLarge")} />
       )}
     </Dialog>
   );

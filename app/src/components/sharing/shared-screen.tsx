@@ -27,6 +27,7 @@ export function SharedScreen() {
   return (
     <Screen footer={<Button icon="qrcode-scan" label={t("sharing.scan.title")} onPress={scan} />}>
       <EmptyView
+        announced
         icon="link-variant-off"
         title={t(`sharing.received.${problem}.title`)}
         hint={t(`sharing.received.${problem}.hint`)}

@@ -3,6 +3,7 @@ import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { sharedTickets } from "@/atoms/sharing-atoms";
+import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
 import { useFullBrightness } from "@/hooks/use-full-brightness";
 import { describeSharedTicket } from "@/utils/describe-shared-ticket";
@@ -17,6 +18,7 @@ import { SharedTicketCode } from "./shared-ticket-code";
 export function SharedTicketList({ fallback }: { fallback: ReactNode }) {
   const { t } = useTranslation();
   const tickets = [...useAtomValue(sharedTickets.allAtom)].sort((a, b) => b.visitDate.localeCompare(a.visitDate));
+  const isClosedOn = useIsClosedOn();
   const [opened, setOpened] = useState<TicketShare>();
   if (tickets.length === 0) return fallback;
 
@@ -28,7 +30,7 @@ export function SharedTicketList({ fallback }: { fallback: ReactNode }) {
           <RowCard
             key={ticket.codePayload}
             title={day}
-            details={[party]}
+            details={[isClosedOn(ticket.visitDate) ? t("tickets.dayClosed") : undefined, party]}
             leading={<IconTile icon="ticket-account" />}
             onPress={() => setOpened(ticket)}
           />

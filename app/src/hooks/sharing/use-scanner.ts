@@ -14,6 +14,13 @@ import { LINK_PREFIXES } from "@/utils/public-link";
 
 type ScanProblem = "foreign" | "noCode" | "noLink" | "libraryDenied";
 
+function prepareCamera(): Promise<"on" | "off"> {
+  return Promise.all([askForCamera(), prepareZXing()]).then(
+    ([isAllowed]) => (isAllowed ? "on" : "off"),
+    () => "off",
+  );
+}
+
 /** Reads a link from the camera, a picture or the clipboard. Only the park's own links are ever opened. */
 export function useScanner() {
   const navigation = useNavigation();
@@ -21,15 +28,11 @@ export function useScanner() {
   const receive = useSetAtom(receiveShareAtom);
   const [camera, setCamera] = useState<"starting" | "on" | "off">("starting");
   const [problem, setProblem] = useState<ScanProblem>();
+  const [isReading, setReading] = useState(false);
   const hasLeft = useRef(false);
 
   // Asks once, on mount: Android's prompt backgrounds the app, so asking on focus would never end.
-  useEffect(() => {
-    Promise.all([askForCamera(), prepareZXing()]).then(
-      ([isAllowed]) => setCamera(isAllowed ? "on" : "off"),
-      () => setCamera("off"),
-    );
-  }, []);
+  useEffect(() => void prepareCamera().then(setCamera), []);
 
   function open(text: string, otherwise: ScanProblem) {
     if (hasLeft.current) return;
@@ -59,9 +62,15 @@ export function useScanner() {
   return {
     camera,
     problem,
-    readPicture,
+    isReading,
+    readPicture() {
+      setProblem(undefined);
+      setReading(true);
+      return readPicture().finally(() => setReading(false));
+    },
     readCode: (text: string) => open(text, "foreign"),
     paste: async () => open(await readClipboard(), "noLink"),
+    startCamera: () => prepareCamera().then(setCamera),
     stopCamera: () => setCamera("off"),
   };
 }

@@ -47,7 +47,6 @@ export const booth = {
     stamp: "Park and date",
     save: "Save",
     saved: "Saved",
-    share: "Share",
   },
   adjust: {
     left: "Move left",
@@ -62,7 +61,7 @@ export const booth = {
     photo: "Photo",
     shot: "Shot {{number}}",
   },
-  caption: { add: "Add caption", edit: "Edit caption", field: "Caption", done: "Done", cancel: "Cancel" },
+  caption: { add: "Add caption", edit: "Edit caption", field: "Caption", color: "Color", done: "Done" },
   discard: {
     title: "Discard this picture?",
     message: "You haven’t saved it.",
@@ -79,12 +78,12 @@ export const booth = {
     nowhere: "Couldn’t save. Free up some space and try again; your work is still here.",
   },
   gallery: {
-    action: "To gallery",
     added: "Saved to your gallery",
     downloaded: "Downloaded",
     denied: "Photo access is off. Allow it in Settings to save to your gallery.",
     failed: "Your gallery couldn’t take it. Is the phone full?",
   },
+  toGallery: "To gallery",
   shareText: "Our day at {{park}}",
   shareTextNoPark: "Our wild day out",
   photos: {

@@ -18,6 +18,4 @@ export const recap = {
   card: "Recap of {{date}}: {{tally}}",
   failed: "Couldn’t draw your card.",
   shareText: "My wild day at {{park}}: {{tally}}",
-  save: "Save",
-  share: "Share",
 };

@@ -15,7 +15,7 @@ async function decodePicture({ source }: PictureArt): Promise<SkImage> {
 }
 
 async function paintText({ lines, color, background }: TextArt): Promise<SkImage> {
-  const rows = await Promise.all(lines.map(({ text, scale }) => typesetLine(text, FONT_SIZE * scale, color)));
+  const rows = await Promise.all(lines.map(({ text, scale }) => typesetLine(text.trim(), FONT_SIZE * scale, color)));
   const { padX, padY } = background ? LABEL : { padX: 0, padY: 0 };
   const width = Math.max(...rows.map((row) => row.width())) + 2 * padX;
   const height = rows.reduce((sum, row) => sum + row.height(), 2 * padY);

@@ -19,16 +19,21 @@ export interface Caption {
   style: CaptionStyle;
 }
 
-/** Breaks between words into lines of about equal length. A long word is left whole, and the label shrinks to it. */
+/** A word with the space after it, or one Chinese or Japanese character with its punctuation: those have no spaces. */
+const WORD = /[\u3041-\u30ff\u4e00-\u9fff][、。，！？ー]* ?|[^ \u3041-\u30ff\u4e00-\u9fff]+ ?/g;
+
+/**
+ * Breaks between words into lines of about equal length, which join up as the text again. A long word is left whole,
+ * and the label shrinks to it.
+ */
 export function wrapWords(text: string, lineLength: number): string[] {
-  const words = text.split(/\s+/).filter(Boolean);
-  const length = words.join(" ").length;
-  const lineCount = Math.ceil(length / lineLength);
+  const tidy = text.trim().replace(/\s+/g, " ");
+  const lineCount = Math.ceil(tidy.length / lineLength);
   const lines: string[] = [];
-  for (const word of words) {
+  for (const word of tidy.match(WORD) ?? []) {
     const line = lines.at(-1);
-    const fits = line && (lines.length === lineCount || line.length + 1 + word.length / 2 < length / lineCount);
-    if (fits) lines[lines.length - 1] = `${line} ${word}`;
+    const fits = line && (lines.length === lineCount || line.length + word.trim().length / 2 < tidy.length / lineCount);
+    if (fits) lines[lines.length - 1] = line + word;
     else lines.push(word);
   }
   return lines;
@@ -42,7 +47,7 @@ export function captionArt({ text, style }: Caption): TextArt {
 /** The caption that made this art, for editing it. */
 export function readCaption({ lines, background }: TextArt): Caption | undefined {
   const style = CAPTION_STYLE_IDS.find((id) => CAPTION_STYLES[id].background === background);
-  return style && { text: lines.map((line) => line.text).join(" "), style };
+  return style && { text: lines.map((line) => line.text).join(""), style };
 }
 
 /** A phone that has never synced does not know the park's name, and stamps the date alone. */

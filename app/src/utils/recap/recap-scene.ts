@@ -19,8 +19,9 @@ export interface RecapCard<Picture> {
 type MeasuredPicture = Size & { uri: string };
 
 export const RECAP_LIMITS = { animals: 9, photos: 3, shows: 3 };
+const ANIMALS_BESIDE_PHOTOS = 6;
 
-const COLORS = { paper: "#1D5138", text: "#FFF6E3", accent: "#F5A03C", label: "#123524E6" };
+const COLORS = { paper: "#1D5138", text: "#FFF6E3", accent: "#F5A03C" };
 const WIDTH = 1080;
 const MARGIN = 60;
 const GAP = 18;
@@ -67,8 +68,8 @@ export function composeRecap(card: RecapCard<MeasuredPicture>, shape: RecapShape
       flipped: false,
     });
   const band = (y: number, bandHeight: number) => ({ x: MARGIN, y, width: WIDTH - 2 * MARGIN, height: bandHeight });
-  const write = (text: string, color: string, box: Rect, background?: string) =>
-    place(textArt({ lines: [{ text, scale: 0.8 }], color, background }), box);
+  const write = (text: string, color: string, box: Rect) =>
+    place(textArt({ lines: [{ text, scale: 0.8 }], color }), box);
 
   let top = inset;
   for (const [text, color, lineHeight] of [
@@ -98,22 +99,22 @@ export function composeRecap(card: RecapCard<MeasuredPicture>, shape: RecapShape
     const photo = card.photos[index];
     if (photo) place(pictureArt(photo), cell, index % 2 === 0 ? -0.035 : 0.035);
   });
-  const cells = tile(areas.animals, card.animals.length);
-  cells.forEach((cell, index) => {
-    const label = {
-      x: cell.x + 8,
-      y: cell.y + cell.height - 58 * textScale,
-      width: cell.width - 16,
-      height: 48 * textScale,
-    };
-    write(card.animals[index]?.name ?? "", COLORS.text, label, COLORS.label);
+  const animals = card.photos.length > 0 ? card.animals.slice(0, ANIMALS_BESIDE_PHOTOS) : card.animals;
+  const nameHeight = 32 * textScale;
+  const windows = tile(areas.animals, animals.length).map((cell, index) => {
+    const picture = { ...cell, height: cell.height - nameHeight - GAP / 3 };
+    write(animals[index]?.name ?? "", COLORS.text, {
+      ...cell,
+      y: cell.y + cell.height - nameHeight,
+      height: nameHeight,
+    });
+    return toFractions(picture, { width: WIDTH, height });
   });
   if (card.photos.length + card.animals.length === 0) place(ornament, middle);
 
-  const windows = cells.map((cell) => toFractions(cell, { width: WIDTH, height }));
   return {
     frame: { id: `recap-${shape}`, width: WIDTH, height, paper: COLORS.paper, windows },
-    shots: card.animals.map(({ picture }) => newShot(picture)),
+    shots: animals.map(({ picture }) => newShot(picture)),
     layers,
   };
 }

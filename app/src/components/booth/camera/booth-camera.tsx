@@ -1,10 +1,8 @@
 import { Image } from "expo-image";
-import { useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
-import { GUTTER, RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
+import { StyleSheet, View } from "react-native";
+import { GAP, GUTTER } from "@/constants/layout";
 import { useShutter } from "@/hooks/booth/use-shutter";
 import { useSnackbar } from "@/hooks/use-feedback";
 import type { Photo } from "@/services/photo-import";
@@ -13,13 +11,15 @@ import { placeWindow } from "@/utils/booth/scene-geometry";
 import { FittedStage } from "../fitted-stage";
 import { IconButton } from "../../icon-button";
 import { CameraNativeView, type CameraHandle } from "./camera-native-view";
+import { Countdown } from "./countdown";
+import { ShutterButton } from "./shutter-button";
 import { StripProgress } from "./strip-progress";
 
 interface Props {
   /** A photo is taken for each of its windows. */
   frame: Frame;
   /** The choice of frames, which a strip has no use for until it is shot. */
-  frameTray: React.ReactNode;
+  frameTray: ReactNode;
   onDone: (photos: Photo[]) => void;
   onClose: () => void;
   onError: () => void;
@@ -29,7 +29,6 @@ const COUNTDOWN_SECONDS = 3;
 
 export function BoothCamera({ frame, frameTray, onDone, onClose, onError }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
   const showSnackbar = useSnackbar();
   const camera = useRef<CameraHandle>(null);
   const [isReady, setReady] = useState(false);
@@ -62,14 +61,7 @@ export function BoothCamera({ frame, frameTray, onDone, onClose, onError }: Prop
               onError={onError}
             />
             <Image source={frame.overlay?.source} style={StyleSheet.absoluteFill} accessibilityLabel="" />
-            {progress?.secondsLeft === 0 && <View style={styles.blink} />}
-            {progress && progress.secondsLeft > 0 && (
-              <View style={styles.countdown}>
-                <Text variant="displayLarge" role="timer" aria-live="assertive" style={styles.seconds}>
-                  {progress.secondsLeft}
-                </Text>
-              </View>
-            )}
+            {progress && <Countdown secondsLeft={progress.secondsLeft} />}
           </View>
         )}
       </FittedStage>
@@ -83,18 +75,12 @@ export function BoothCamera({ frame, frameTray, onDone, onClose, onError }: Prop
           aria-checked={hasFlash}
           onPress={() => setFlash(!hasFlash)}
         />
-        <Pressable
-          role="button"
-          aria-label={progress ? t("booth.camera.stop") : startLabel}
+        <ShutterButton
+          label={progress ? t("booth.camera.stop") : startLabel}
+          isRunning={progress !== null}
           disabled={!isReady || progress?.secondsLeft === 0}
           onPress={progress ? stop : start}
-          style={({ pressed }) => [
-            styles.shutter,
-            { borderColor: colors.primary, opacity: pressed || !isReady ? 0.5 : 1 },
-          ]}
-        >
-          <View style={[progress ? styles.stop : styles.release, { backgroundColor: colors.primary }]} />
-        </Pressable>
+        />
         <IconButton
           icon={isStrip || hasTimer ? "timer" : "timer-off-outline"}
           label={t("booth.camera.timer")}
@@ -115,19 +101,7 @@ export function BoothCamera({ frame, frameTray, onDone, onClose, onError }: Prop
 }
 
 const styles = StyleSheet.create({
-  camera: { flex: 1, paddingVertical: GUTTER, gap: 4 },
+  camera: { flex: 1, paddingVertical: GUTTER, gap: GAP.tiny },
   viewfinder: { flex: 1, overflow: "hidden", backgroundColor: "black", alignItems: "center", justifyContent: "center" },
-  blink: { position: "absolute", inset: 0, backgroundColor: "white", opacity: 0.5 },
-  countdown: {
-    minWidth: 104,
-    minHeight: 104,
-    borderRadius: 52,
-    backgroundColor: "#000000A0",
-    justifyContent: "center",
-  },
-  seconds: { color: "white", textAlign: "center" },
   controls: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
-  shutter: { width: 72, height: 72, borderRadius: 36, borderWidth: 4, alignItems: "center", justifyContent: "center" },
-  release: { width: 56, height: 56, borderRadius: 28 },
-  stop: { width: 28, height: 28, borderRadius: RADIUS },
 });

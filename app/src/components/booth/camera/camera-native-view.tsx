@@ -1,7 +1,8 @@
 import { CameraView } from "expo-camera";
 import { useImperativeHandle, useRef, type Ref } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { importPhoto, type Photo } from "@/services/photo-import";
+import { sharpenViewfinder } from "@/services/viewfinder";
 
 export interface CameraHandle {
   takePhoto(): Promise<Photo>;
@@ -21,6 +22,7 @@ interface Props {
  */
 export function CameraNativeView({ ref, isFront, hasFlash, onReady, onError }: Props) {
   const camera = useRef<CameraView>(null);
+  const holder = useRef<View>(null);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -33,14 +35,16 @@ export function CameraNativeView({ ref, isFront, hasFlash, onReady, onError }: P
 
   const flash = isFront ? "screen" : "on";
   return (
-    <CameraView
-      ref={camera}
-      style={StyleSheet.absoluteFill}
-      facing={isFront ? "front" : "back"}
-      mirror={isFront}
-      flash={hasFlash ? flash : "off"}
-      onCameraReady={onReady}
-      onMountError={onError}
-    />
+    <View ref={holder} style={StyleSheet.absoluteFill}>
+      <CameraView
+        ref={camera}
+        style={StyleSheet.absoluteFill}
+        facing={isFront ? "front" : "back"}
+        mirror={isFront}
+        flash={hasFlash ? flash : "off"}
+        onCameraReady={() => sharpenViewfinder(holder.current).then(onReady)}
+        onMountError={onError}
+      />
+    </View>
   );
 }

@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { GAP, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import type { Photo } from "@/services/photo-import";
+import { LiveText } from "../../live-text";
 import { TRAY_HEIGHT } from "../tray";
 
 export function StripProgress({ taken, total }: { taken: Photo[]; total: number }) {
@@ -22,9 +22,7 @@ export function StripProgress({ taken, total }: { taken: Photo[]; total: number 
           />
         ))}
       </View>
-      <Text variant="bodySmall" aria-live="polite">
-        {t("booth.camera.shot", { number: taken.length + 1, total })}
-      </Text>
+      <LiveText variant="bodySmall">{t("booth.camera.shot", { number: taken.length + 1, total })}</LiveText>
     </View>
   );
 }

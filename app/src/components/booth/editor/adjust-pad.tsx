@@ -1,9 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button } from "react-native-paper";
-import { TOUCH_SIZE } from "@/constants/layout";
+import { GAP, GUTTER, TOUCH_SIZE } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
 import type { Move } from "@/utils/booth/scene-moves";
+import { Icon } from "../../icon";
 import { IconButton } from "../../icon-button";
+import { LiveText } from "../../live-text";
+import { Tappable } from "../../tappable";
 import { TRAY_HEIGHT } from "../tray";
 
 interface Props {
@@ -34,18 +37,16 @@ const TURNS = [
 /** Everything that the gestures do, as buttons: for a keyboard, a screen reader or an unsteady hand. */
 export function AdjustPad({ selectedName, canTurn, onSelectNext, onMove }: Props) {
   const { t } = useTranslation();
+  const { primary } = useColors();
   return (
     <View style={styles.pad}>
       <View style={styles.row}>
-        <Button
-          icon="selection-ellipse-arrow-inside"
-          accessibilityLabel={t("booth.adjust.next", { name: selectedName })}
-          onPress={onSelectNext}
-          style={styles.selected}
-          contentStyle={styles.selectedContent}
-        >
-          {selectedName}
-        </Button>
+        <Tappable label={t("booth.adjust.next", { name: selectedName })} onPress={onSelectNext} style={styles.selected}>
+          <Icon name="selection-ellipse-arrow-inside" color={primary} />
+          <LiveText variant="labelLarge" style={[styles.name, { color: primary }]}>
+            {selectedName}
+          </LiveText>
+        </Tappable>
         {TURNS.map(({ name, icon, move }) => (
           <IconButton
             key={name}
@@ -66,8 +67,8 @@ export function AdjustPad({ selectedName, canTurn, onSelectNext, onMove }: Props
 }
 
 const styles = StyleSheet.create({
-  pad: { height: TRAY_HEIGHT, width: 300, alignSelf: "center", justifyContent: "center" },
+  pad: { minHeight: TRAY_HEIGHT, justifyContent: "center", paddingHorizontal: GUTTER },
   row: { flexDirection: "row", justifyContent: "space-between", alignItems: "center" },
-  selected: { width: 198 },
-  selectedContent: { height: TOUCH_SIZE, justifyContent: "flex-start" },
+  selected: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: GAP.small, padding: 10 },
+  name: { flex: 1 },
 });

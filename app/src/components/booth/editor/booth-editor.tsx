@@ -43,7 +43,7 @@ export function BoothEditor({ scene, images, onNewPhoto }: Props) {
             busy={busyWith === "share"}
             onPress={share}
             style={styles.action}
-            label={t("booth.editor.share")}
+            label={t("sharing.action")}
           />
           <Button
             icon={isSaved ? "check" : "tray-arrow-down"}

@@ -1,11 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
-import { Dialog, Icon, Portal, TextInput } from "react-native-paper";
-import { RADIUS, TOUCH_SIZE } from "@/constants/layout";
+import { StyleSheet, View } from "react-native";
+import { TOUCH_SIZE } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import { CAPTION_STYLE_IDS, CAPTION_STYLES, MAX_CAPTION_LENGTH, type Caption } from "@/utils/booth/labels";
 import { Button } from "../../button";
+import { Dialog } from "../../dialog";
+import { Icon } from "../../icon";
+import { Tappable } from "../../tappable";
+import { TextField } from "../../text-field";
 
 interface Props {
   caption: Caption | undefined;
@@ -21,50 +24,44 @@ export function CaptionDialog({ caption, onDone, onCancel }: Props) {
   const isBlank = text.trim() === "";
   const finish = () => (isBlank ? onCancel() : onDone({ text, style }));
 
+  const actions = (
+    <>
+      <Button kind="text" label={t("common.cancel")} onPress={onCancel} />
+      <Button disabled={isBlank} label={t("booth.caption.done")} onPress={finish} />
+    </>
+  );
+
+  // Tapping outside keeps what was typed.
   return (
-    <Portal>
-      {/* Tapping outside keeps what was typed. */}
-      <Dialog visible onDismiss={finish} style={styles.dialog}>
-        <Dialog.Content style={styles.content}>
-          <TextInput
-            mode="outlined"
-            autoFocus
-            label={t("booth.caption.field")}
-            aria-label={t("booth.caption.field")}
-            defaultValue={caption?.text}
-            maxLength={MAX_CAPTION_LENGTH}
-            returnKeyType="done"
-            onChangeText={setText}
-            onSubmitEditing={finish}
-          />
-          <View role="radiogroup" style={styles.swatches}>
-            {CAPTION_STYLE_IDS.map((id) => (
-              <Pressable
-                key={id}
-                role="radio"
-                aria-checked={id === style}
-                aria-label={t(`booth.colors.${id}`)}
-                onPress={() => setStyle(id)}
-                style={[styles.swatch, { backgroundColor: CAPTION_STYLES[id].background, borderColor: colors.outline }]}
-              >
-                {id === style && <Icon source="check" size={22} color={CAPTION_STYLES[id].color} />}
-              </Pressable>
-            ))}
-          </View>
-        </Dialog.Content>
-        <Dialog.Actions>
-          <Button kind="text" onPress={onCancel} label={t("booth.caption.cancel")} />
-          <Button kind="text" disabled={isBlank} onPress={finish} label={t("booth.caption.done")} />
-        </Dialog.Actions>
-      </Dialog>
-    </Portal>
+    <Dialog title={t(caption ? "booth.caption.edit" : "booth.caption.add")} actions={actions} onDismiss={finish}>
+      <TextField
+        autoFocus
+        label={t("booth.caption.field")}
+        defaultValue={caption?.text}
+        maxLength={MAX_CAPTION_LENGTH}
+        enterKeyHint="done"
+        onChangeText={setText}
+        onSubmitEditing={finish}
+      />
+      <View role="radiogroup" aria-label={t("booth.caption.color")} style={styles.swatches}>
+        {CAPTION_STYLE_IDS.map((id) => (
+          <Tappable
+            key={id}
+            role="radio"
+            aria-checked={id === style}
+            label={t(`booth.colors.${id}`)}
+            onPress={() => setStyle(id)}
+            style={[styles.swatch, { backgroundColor: CAPTION_STYLES[id].background, borderColor: colors.outline }]}
+          >
+            {id === style && <Icon name="check" color={CAPTION_STYLES[id].color} />}
+          </Tappable>
+        ))}
+      </View>
+    </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  // At the top of the screen, where the keyboard cannot cover it.
-  dialog: { position: "absolute", top: 0, left: 0, right: 0, marginTop: 24, borderRadius: RADIUS },
-  content: { gap: 16 },
   swatches: { flexDirection: "row", justifyContent: "space-between" },
   swatch: {
     width: TOUCH_SIZE,

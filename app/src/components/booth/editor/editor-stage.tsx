@@ -14,7 +14,13 @@ export function EditorStage({ editor, size }: { editor: SceneEditor; size: Size 
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} role="img" aria-label={t("booth.editor.picture")} style={[styles.stage, size]}>
+      <View
+        accessible
+        collapsable={false}
+        role="img"
+        aria-label={t("booth.editor.picture")}
+        style={[styles.stage, size]}
+      >
         <SceneNativeView scene={liveScene} images={images} size={size} />
         <SelectionOutline scene={liveScene} selection={liveSelection} size={size} />
       </View>

@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
-import { Icon } from "react-native-paper";
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from "react-native-reanimated";
 import { RADIUS } from "@/constants/layout";
 import type { Scene } from "@/utils/booth/scene";
 import { HANDLE_SIZE, placeHandle, placeLayer } from "@/utils/booth/scene-geometry";
 import { findSelectedLayer, type Selection } from "@/utils/booth/scene-moves";
 import type { Size } from "@/utils/size";
+import { Icon } from "../../icon";
 
 interface Props {
   scene: SharedValue<Scene>;
@@ -43,7 +43,7 @@ export function SelectionOutline({ scene, selection, size }: Props) {
     <>
       <Animated.View testID="selection-outline" style={[styles.marker, styles.outline, outline]} />
       <Animated.View testID="selection-handle" style={[styles.marker, styles.handle, handle]}>
-        <Icon source="arrow-top-left-bottom-right" size={18} color={DARK} />
+        <Icon name="arrow-top-left-bottom-right" size={18} color={DARK} />
       </Animated.View>
     </>
   );

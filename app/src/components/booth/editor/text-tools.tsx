@@ -7,6 +7,7 @@ import { useStamp } from "@/hooks/booth/use-stamp";
 import { captionArt, readCaption, type Caption } from "@/utils/booth/labels";
 import { SPOTS } from "@/utils/booth/scene-edits";
 import { Button } from "../../button";
+import { Columns } from "../../columns";
 import { TRAY_HEIGHT } from "../tray";
 import { CaptionDialog } from "./caption-dialog";
 
@@ -25,33 +26,25 @@ export function TextTools({ editor }: { editor: SceneEditor }) {
 
   return (
     <View style={styles.tools}>
-      <Button
-        kind="tonal"
-        icon="format-text"
-        style={styles.button}
-        onPress={() => setWriting(true)}
-        label={t(selectedCaption ? "booth.caption.edit" : "booth.caption.add")}
-      />
-      <Button
-        kind="tonal"
-        icon="stamper"
-        style={styles.button}
-        onPress={() => editor.add(stamp, SPOTS.stamp)}
-        label={t("booth.editor.stamp")}
-      />
+      <Columns>
+        <Button
+          kind="tonal"
+          icon="format-text"
+          onPress={() => setWriting(true)}
+          label={t(selectedCaption ? "booth.caption.edit" : "booth.caption.add")}
+        />
+        <Button
+          kind="tonal"
+          icon="stamper"
+          onPress={() => editor.add(stamp, SPOTS.stamp)}
+          label={t("booth.editor.stamp")}
+        />
+      </Columns>{" "}
       {isWriting && <CaptionDialog caption={selectedCaption} onDone={finish} onCancel={() => setWriting(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    minHeight: TRAY_HEIGHT,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "center",
-    gap: GAP.small,
-    paddingHorizontal: GUTTER,
-  },
-  button: { flexGrow: 1 },
+  tools: { minHeight: TRAY_HEIGHT, justifyContent: "center", paddingHorizontal: GUTTER, paddingVertical: GAP.small },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useBoothArt } from "@/hooks/booth/use-booth-art";
 import type { SceneEditor } from "@/hooks/booth/use-scene-editor";
+import { readCaption } from "@/utils/booth/labels";
 import { applyLook, SPOTS } from "@/utils/booth/scene-edits";
 import { applyMove } from "@/utils/booth/scene-moves";
 import { FrameTray } from "../frame-tray";
@@ -22,7 +23,7 @@ export function ToolPanel({ tool, editor }: { tool: Tool; editor: SceneEditor })
       return scene.shots.length > 1 ? t("booth.adjust.shot", { number: selection.index + 1 }) : t("booth.adjust.photo");
     }
     const art = selectedLayer?.art;
-    if (art?.kind === "text") return art.lines.map((line) => line.text).join(" ");
+    if (art?.kind === "text") return t(readCaption(art) ? "booth.caption.field" : "booth.editor.stamp");
     return stickers.find((sticker) => sticker.art.key === art?.key)?.name ?? t("booth.tools.stickers");
   }
 

@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { ScrollView, StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { Icon } from "../../icon";
+import { Tappable } from "../../tappable";
 
 const TOOLS = [
   { id: "frames", icon: "image-frame" },
@@ -22,36 +25,36 @@ export function ToolTabs({ selected, onSelect }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
       {TOOLS.map(({ id, icon }) => {
         const isSelected = id === selected;
         const color = isSelected ? colors.primary : colors.onSurfaceVariant;
         return (
-          <TouchableRipple
+          <Tappable
             key={id}
             role="tab"
             aria-selected={isSelected}
-            aria-label={t(`booth.tools.${id}`)}
+            label={t(`booth.tools.${id}`)}
             onPress={() => onSelect(id)}
             style={[styles.tab, isSelected && { borderTopColor: color }]}
           >
-            <>
-              <Icon source={icon} size={22} color={color} />
-              <Text variant="bodySmall" maxFontSizeMultiplier={1.3} numberOfLines={1} style={{ color }}>
-                {t(`booth.tools.${id}`)}
-              </Text>
-            </>
-          </TouchableRipple>
+            <Icon name={icon} size={22} color={color} />
+            <Text variant="bodySmall" style={{ color }}>
+              {t(`booth.tools.${id}`)}
+            </Text>
+          </Tappable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: "row" },
+  tabs: { flexGrow: 1 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 64,
+    paddingHorizontal: GAP.small,
     minHeight: 52,
     alignItems: "center",
     justifyContent: "center",

@@ -25,11 +25,14 @@ export function BoothPhotosScreen() {
       data={photos}
       numColumns={COLUMNS}
       contentContainerStyle={[styles.grid, { paddingBottom: GUTTER + bottom }]}
-      renderItem={({ item: { id, thumbnailName, date } }) => (
+      renderItem={({ item: { id, thumbnailName, date }, index }) => (
         <View style={styles.cell}>
           <PhotoTile
             thumbnailName={thumbnailName}
-            label={t("booth.photos.photo", { date: formatDate(date, "short") })}
+            label={[
+              t("booth.photos.photo", { date: formatDate(date, "short") }),
+              t("booth.photos.position", { number: index + 1, total: photos.length }),
+            ].join(", ")}
             onPress={() => navigation.navigate("BoothPhoto", { id })}
           />
         </View>

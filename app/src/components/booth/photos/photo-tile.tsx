@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
-import { Pressable, StyleSheet } from "react-native";
-import { Icon } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import { usePhotoUri } from "@/hooks/use-photo-uri";
+import { Icon } from "../../icon";
+import { Tappable } from "../../tappable";
 
 interface Props {
   thumbnailName: string;
@@ -15,18 +16,13 @@ export function PhotoTile({ thumbnailName, label, onPress }: Props) {
   const colors = useColors();
   const uri = usePhotoUri(thumbnailName);
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.tile, { backgroundColor: colors.surface, opacity: pressed ? 0.6 : 1 }]}
-    >
+    <Tappable label={label} onPress={onPress} style={[styles.tile, { backgroundColor: colors.surface }]}>
       {uri === null ? (
-        <Icon source="image-broken-variant" size={32} color={colors.outline} />
+        <Icon name="image-broken-variant" size={32} color={colors.outline} />
       ) : (
         <Image source={uri} contentFit="contain" accessibilityLabel="" style={styles.picture} />
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -9,8 +9,9 @@ import { usePictureOutlets } from "@/hooks/booth/use-picture-outlets";
 import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
 import { usePhotoUri } from "@/hooks/use-photo-uri";
 import { formatDate } from "@/utils/format-date";
-import { Button } from "../../button";
 import { IconButton } from "../../icon-button";
+import { LiveText } from "../../live-text";
+import { PictureActions } from "../picture-actions";
 
 interface Props {
   photo: BoothPhoto;
@@ -25,7 +26,7 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
   const confirm = useConfirm();
   const reportSave = useReportedSave();
   const deletePhoto = useSetAtom(deleteBoothPhotoAtom);
-  const { sharePhoto, sendToGallery } = usePictureOutlets();
+  const { sharePhoto } = usePictureOutlets();
   const uri = usePhotoUri(photo.fileName);
   const date = formatDate(photo.date, "short");
 
@@ -44,7 +45,7 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
           disabled={!onPrevious}
           onPress={onPrevious}
         />
-        <Text variant="titleSmall" style={styles.position}>{`${date} · ${position}`}</Text>
+        <LiveText variant="titleSmall" style={styles.position}>{`${date} · ${position}`}</LiveText>
         <IconButton icon="chevron-right" label={t("booth.photos.next")} disabled={!onNext} onPress={onNext} />
       </View>
       <View style={styles.picture}>
@@ -52,6 +53,7 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
           <Text variant="bodyLarge">{t("booth.photos.missing")}</Text>
         ) : (
           <Image
+            accessible
             source={uri}
             contentFit="contain"
             accessibilityLabel={t("booth.photos.photo", { date })}
@@ -61,23 +63,7 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
       </View>
       <View style={styles.row}>
         <IconButton icon="trash-can-outline" label={t("booth.photos.delete")} onPress={askToDelete} />
-        {uri && (
-          <>
-            <Button
-              kind="tonal"
-              icon="tray-arrow-down"
-              label={t("booth.gallery.action")}
-              onPress={() => sendToGallery(uri)}
-              style={styles.action}
-            />
-            <Button
-              icon="share-variant"
-              label={t("booth.editor.share")}
-              onPress={() => sharePhoto(uri)}
-              style={styles.action}
-            />
-          </>
-        )}
+        <View style={styles.actions}>{uri && <PictureActions uri={uri} onShare={() => sharePhoto(uri)} />}</View>
       </View>
     </View>
   );
@@ -88,5 +74,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: GAP.small, paddingHorizontal: GUTTER },
   position: { flex: 1, textAlign: "center" },
   picture: { flex: 1, alignItems: "center", justifyContent: "center" },
-  action: { flex: 1, paddingHorizontal: GAP.small },
+  actions: { flex: 1 },
 });

@@ -113,15 +113,23 @@ describe("a sticker", () => {
 describe("a caption", () => {
   it("wraps into even lines", () => {
     expect(wrapWords("  Best day ever with the\nwhole wild family ", 24)).toEqual([
-      "Best day ever with",
+      "Best day ever with ",
       "the whole wild family",
     ]);
   });
 
-  it("is read back for editing as it was written", () => {
-    const caption = { text: "Mia & Leo met <three> giraffes 🦒 today", style: "mango" } as const;
-    expect(readCaption(captionArt(caption))).toEqual(caption);
+  it("wraps Chinese, which has no spaces, keeping a comma with its character and a family emoji whole", () => {
+    expect(wrapWords("我们今天去了，动物园看狮子", 7)).toEqual(["我们今天去了，", "动物园看狮子"]);
+    expect(wrapWords("👨‍👩‍👧‍👦👨‍👩‍👧‍👦", 7)).toEqual(["👨‍👩‍👧‍👦👨‍👩‍👧‍👦"]);
   });
+
+  it.each(["Mia & Leo met <three> giraffes 🦒 today", "今日は家族みんなで zoo へ行って、ライオンを見ました。"])(
+    "is read back for editing as it was written: %s",
+    (text) => {
+      const caption = { text, style: "mango" } as const;
+      expect(readCaption(captionArt(caption))).toEqual(caption);
+    },
+  );
 });
 
 describe("the history", () => {
