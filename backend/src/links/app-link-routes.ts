@@ -1,11 +1,14 @@
 import { APP_SECTIONS } from "@park/domain/sharing/app-sections";
 import type { Routes } from "../server/server-context";
-import { readAppLinkSettings } from "./app-link-settings";
+
+/** Which apps may open this server's links. Without them, links open the web build. */
+export interface AppLinks {
+  iosAppId?: string;
+  android?: { packageName: string; certFingerprints: string[] };
+}
 
 /** The files that iOS and Android fetch to learn that the installed app may open this server's links. */
-export const appLinkRoutes: Routes = async (app, { env }) => {
-  const { iosAppId, android } = readAppLinkSettings(env);
-
+export const appLinkRoutes: Routes = async (app, { appLinks: { iosAppId, android } }) => {
   if (iosAppId) {
     // Other addresses, such as an unsubscribe link, must stay in the browser.
     const paths = ["/", ...APP_SECTIONS.flatMap((section) => [`/${section}`, `/${section}/*`])];

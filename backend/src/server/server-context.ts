@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type { Logger } from "pino";
 import type { ContentService } from "../content/content-service";
 import type { Database } from "../db/database";
+import type { AppLinks } from "../links/app-link-routes";
 import type { OrderServices } from "../orders/order-services";
 
 /** What every job's routes are built from. */
@@ -15,8 +16,7 @@ export interface ServerContext {
   content: ContentService;
   orders: OrderServices;
   webBuildDir: string;
-  /** For a job that reads settings of its own. */
-  env: NodeJS.ProcessEnv;
+  appLinks: AppLinks;
 }
 
 /** Nothing is sold before the first publish, so until then any zone will do. */

@@ -12,16 +12,33 @@ const token = text.regex(/^[!-~]{16,}$/, "must be 16 or more characters with no 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "linklocal", "uniquelocal"])]);
 const logLevel = z.enum(["info", "warn", "error", "silent"], "must be info, warn, error or silent");
 
-const sharedSchema = z.object({
-  WRITE_RATE_LIMIT: positiveInt.default(120),
-  AUTHENTICATION_TIMEOUT_SECONDS: positiveInt.default(900),
-  TRUST_PROXY: text
-    .refine(
-      (list) => list.split(",").every((entry) => proxy.safeParse(entry.trim()).success),
-      'must list the addresses or ranges of your proxies, such as "loopback" or "10.0.0.0/8"',
-    )
-    .optional(),
-});
+// Phones ignore a wrong app-link file without a word, so a mistake in these stops the server instead.
+const iosAppId = text.regex(/^[A-Z\d]{10}\.[\w.-]+$/, "must be the team id, a dot and the bundle id");
+const fingerprints = text
+  .transform((list) => list.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .refine(
+    (list) => list.every((item) => /^([A-F\d]{2}:){31}[A-F\d]{2}$/.test(item)),
+    "must list fingerprints like AB:CD:…",
+  );
+
+const sharedSchema = z
+  .object({
+    WRITE_RATE_LIMIT: positiveInt.default(120),
+    AUTHENTICATION_TIMEOUT_SECONDS: positiveInt.default(900),
+    TRUST_PROXY: text
+      .refine(
+        (list) => list.split(",").every((entry) => proxy.safeParse(entry.trim()).success),
+        'must list the addresses or ranges of your proxies, such as "loopback" or "10.0.0.0/8"',
+      )
+      .optional(),
+    IOS_APP_ID: iosAppId.optional(),
+    ANDROID_PACKAGE: text.optional(),
+    ANDROID_CERT_SHA256: fingerprints.optional(),
+  })
+  .refine((env) => !env.ANDROID_PACKAGE === !env.ANDROID_CERT_SHA256, {
+    path: ["ANDROID_PACKAGE"],
+    error: "and ANDROID_CERT_SHA256 must be set together",
+  });
 
 export const demoSettingsSchema = sharedSchema.extend({
   PUBLIC_URL: webAddress.optional(),
@@ -58,7 +75,9 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, env: NodeJS.
 }
 
 export function toSharedSettings(settings: z.infer<typeof sharedSchema> & { PUBLIC_URL?: string }) {
+  const { IOS_APP_ID: iosAppId, ANDROID_PACKAGE: packageName, ANDROID_CERT_SHA256: certFingerprints } = settings;
   return {
+    appLinks: { iosAppId, android: packageName && certFingerprints ? { packageName, certFingerprints } : undefined },
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
     writeRateLimit: settings.WRITE_RATE_LIMIT,

@@ -3,6 +3,7 @@ import type { FastifyInstance } from "fastify";
 import type { Logger } from "pino";
 import { startContentService } from "../content/content-service";
 import type { Database } from "../db/database";
+import type { AppLinks } from "../links/app-link-routes";
 import { OperatorError } from "../operator-error";
 import { createOrderServices, type OrderSettings } from "../orders/order-services";
 import { WEB_BUILD_DIR } from "../package-paths";
@@ -22,7 +23,7 @@ export interface ServerSettings extends AppSettings, OrderSettings {
   port: number;
   publicUrl?: string;
   webBuildDir?: string;
-  env?: NodeJS.ProcessEnv;
+  appLinks: AppLinks;
   /** Runs before the first request is taken. */
   prepare?(context: ServerContext): Promise<unknown>;
 }
@@ -36,7 +37,7 @@ export interface RunningServer {
 }
 
 export async function startServer(settings: ServerSettings): Promise<RunningServer> {
-  const { db, log, now, host, port, processor, standIn, webBuildDir = WEB_BUILD_DIR, env = process.env } = settings;
+  const { db, log, now, host, port, processor, standIn, appLinks, webBuildDir = WEB_BUILD_DIR } = settings;
   const content = await startContentService({ db, log, now, payment: processor.setup });
   const orders = createOrderServices({
     ...settings,
@@ -46,7 +47,7 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
     },
   });
   let url = "";
-  const context = { db, log, now, content, orders, webBuildDir, env, publicUrl: () => settings.publicUrl ?? url };
+  const context = { db, log, now, content, orders, webBuildDir, appLinks, publicUrl: () => settings.publicUrl ?? url };
 
   try {
     await settings.prepare?.(context);

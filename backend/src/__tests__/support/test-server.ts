@@ -39,6 +39,7 @@ export async function startTestServer({ now = TEST_NOW, park, ...settings }: Tes
     port: 0,
     staffToken: STAFF_TOKEN,
     gateToken: GATE_TOKEN,
+    appLinks: {},
     writeRateLimit: 100_000,
     prepare: park ? (context) => publishFolder(context, park) : undefined,
     ...settings,

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { brotliCompressSync } from "node:zlib";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { startTestServer, type TestServer } from "../../__tests__/support/test-server";
-import { readAppLinkSettings } from "../app-link-settings";
+import { demoSettingsSchema, readSettings, toSharedSettings } from "../../server/settings";
 
 const SCRIPT = "_expo/index-0123456789abcdef0123456789abcdef.js";
 const FINGERPRINT = Array(32).fill("AB").join(":");
@@ -12,6 +12,7 @@ const FINGERPRINT = Array(32).fill("AB").join(":");
 let folder: string;
 let server: TestServer;
 
+const readAppLinks = (env) => toSharedSettings(readSettings(demoSettingsSchema, env)).appLinks;
 const get = (url: string, headers = {}) => server.app.inject({ url, headers });
 
 beforeAll(async () => {
@@ -23,11 +24,11 @@ beforeAll(async () => {
   await writeFile(join(folder, `${SCRIPT}.br`), brotliCompressSync("script"));
   server = await startTestServer({
     webBuildDir: folder,
-    env: {
+    appLinks: readAppLinks({
       IOS_APP_ID: "ABCDE12345.com.example.park",
       ANDROID_PACKAGE: "com.example.park",
       ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase(),
-    },
+    }),
   });
 });
 
@@ -96,9 +97,9 @@ describe("the app-link files", () => {
   });
 
   it("are optional, but a wrong setting is named", () => {
-    expect(readAppLinkSettings({ IOS_APP_ID: "" })).toEqual({});
-    expect(() => readAppLinkSettings({ IOS_APP_ID: "com.example.park" })).toThrow(/IOS_APP_ID must be the team id/);
-    expect(() => readAppLinkSettings({ ANDROID_PACKAGE: "com.example.park" })).toThrow(/must be set together/);
-    expect(() => readAppLinkSettings({ ANDROID_PACKAGE: "a", ANDROID_CERT_SHA256: "AB" })).toThrow(/fingerprints/);
+    expect(readAppLinks({ IOS_APP_ID: "" })).toEqual({});
+    expect(() => readAppLinks({ IOS_APP_ID: "com.example.park" })).toThrow(/IOS_APP_ID must be the team id/);
+    expect(() => readAppLinks({ ANDROID_PACKAGE: "com.example.park" })).toThrow(/must be set together/);
+    expect(() => readAppLinks({ ANDROID_PACKAGE: "a", ANDROID_CERT_SHA256: "AB" })).toThrow(/fingerprints/);
   });
 });

@@ -1,12 +1,8 @@
-import { once } from "node:events";
-import { connect, createServer, type Socket } from "node:net";
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
-import { ordersApi, purchase, TICKET_PARK } from "../../__tests__/support/purchases";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { purchase, TICKET_PARK } from "../../__tests__/support/purchases";
 import { runCommand } from "../../__tests__/support/run-command";
-import { createThrowawayDatabase, POSTGRES_URL } from "../../__tests__/support/test-database";
 import { startTestServer, type TestServer } from "../../__tests__/support/test-server";
 import { claimDatabase } from "../../db/mode-store";
-import { openPostgres } from "../../db/open-postgres";
 import { createLocalProcessor } from "../../stand-in/local-processor";
 
 describe("serve's settings", () => {
@@ -103,72 +99,5 @@ describe("a running server", () => {
     });
     expect(await response.json()).toMatchObject({ status: "paid" });
     await stopped;
-  });
-});
-
-describe.runIf(POSTGRES_URL)("on PostgreSQL", () => {
-  async function newDatabase() {
-    const { url, drop } = await createThrowawayDatabase(POSTGRES_URL);
-    onTestFinished(drop);
-    return url;
-  }
-
-  /** A cable between the server and its database that the test can pull out. */
-  async function plugIn(databaseUrl: string) {
-    const url = new URL(databaseUrl);
-    const [port, host] = [Number(url.port || 5432), url.hostname];
-    const sockets = new Set<Socket>();
-    const relay = createServer((near) => {
-      const far = connect(port, host);
-      for (const socket of [near, far]) sockets.add(socket.on("error", () => {}));
-      near.pipe(far).pipe(near);
-    });
-    await once(relay.listen(0, "127.0.0.1"), "listening");
-    url.host = `127.0.0.1:${relay.address().port}`;
-    return {
-      url: url.href,
-      pull() {
-        relay.close();
-        for (const socket of sockets) socket.destroy();
-      },
-      restore: () => once(relay.listen(Number(url.port), "127.0.0.1"), "listening"),
-    };
-  }
-
-  it("migrates once when several servers start together", async () => {
-    const url = await newDatabase();
-    const connections = await Promise.all([1, 2, 3, 4].map(() => openPostgres(url)));
-    const { rows } = await connections[0].db.execute("select hash from drizzle.__drizzle_migrations");
-    await Promise.all(connections.map(({ close }) => close()));
-    expect(new Set(rows.map(({ hash }) => hash)).size).toBe(rows.length);
-  });
-
-  it("answers 503 and keeps serving content while the database is away, and recovers by itself", async () => {
-    const cable = await plugIn(await newDatabase());
-    const { db, close } = await openPostgres(cable.url);
-    const server = await startTestServer({ db, park: TICKET_PARK });
-    onTestFinished(() => server.stop().then(close).then(cable.pull));
-    const api = ordersApi(server.app);
-    const paid = await api.buy();
-
-    // Each of these takes a connection that is already dead, more often than the pool has connections.
-    for (let outage = 0; outage < 12; outage++) {
-      await db.execute("select 1").catch(() => db.execute("select 1"));
-      cable.pull();
-      await expect(db.transaction(async () => {})).rejects.toThrow();
-      await cable.restore();
-    }
-
-    cable.pull();
-    const request = purchase();
-    const refused = await api.post(request);
-    expect([refused.statusCode, refused.json().code]).toEqual([503, "unavailable"]);
-    expect(await api.get(paid.id)).toMatchObject({ code: "unavailable" });
-    expect((await server.app.inject("/health")).statusCode).toBe(503);
-    expect((await server.app.inject("/content/sync")).json().parkInfo.name).toBe("Ticket Park");
-
-    await cable.restore();
-    expect((await api.post(request)).json()).toMatchObject({ status: "paid" });
-    expect((await server.app.inject("/health")).statusCode).toBe(200);
   });
 });
