@@ -38,13 +38,20 @@ test("check 7: the restroom filter leaves only restrooms, and a pin leads to a w
     await expect(page).toHaveURL("/animals/african-lion");
     await button(page, "Back").click();
     await button(page, "Close").click();
-    // On a busy machine, a tap made just as the sheet closes can be missed.
-    await expect(async () => {
-      await button(page, "Lion Rock, Animal").tap();
-      await expect(heading(page, "Lion Rock")).toBeVisible({ timeout: 4000 });
-    }).toPass({ timeout: 20_000 });
+    await button(page, "Lion Rock, Animal").tap();
+    await expect(heading(page, "Lion Rock")).toBeVisible();
     await button(page, "Giraffe Deck, Animal").press("Enter");
     await expect(heading(page, "Giraffe Deck")).toBeVisible();
+  });
+
+  await test.step("a pin tapped while the map glides opens, wherever the glide then takes it", async () => {
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    await button(page, "Close").click();
+    await button(page, "Zoom out").click();
+    await page.clock.runFor(32);
+    await button(page, "Lion Rock, Animal").tap();
+    await page.clock.resume();
+    await expect(heading(page, "Lion Rock")).toBeVisible();
   });
 
   await test.step("without location, a walk starts at the entrance and can avoid steps", async () => {

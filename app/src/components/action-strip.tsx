@@ -8,8 +8,9 @@ import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
 import { Tappable } from "./tappable";
 
-export function ActionStrip({ children }: PropsWithChildren) {
-  return <Card style={styles.strip}>{children}</Card>;
+/** `flush` is for a strip that already lies on a card or a sheet. */
+export function ActionStrip({ flush, children }: PropsWithChildren<{ flush?: boolean }>) {
+  return <Card style={[styles.strip, flush && styles.flush]}>{children}</Card>;
 }
 
 interface ActionProps {
@@ -43,6 +44,7 @@ export function StripAction({ icon, label, onPress, checked, disabled }: ActionP
 
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: GAP.tiny },
+  flush: { padding: 0, marginVertical: -GAP.tiny },
   action: {
     flexGrow: 1,
     flexBasis: 0,

@@ -44,6 +44,7 @@ export function Button({ label, onPress, kind = "primary", icon, disabled, busy,
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
+    minWidth: 80,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -52,6 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.small,
     borderRadius: RADIUS,
   },
-  text: { minHeight: TOUCH_SIZE, paddingHorizontal: GAP.small },
+  text: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, paddingHorizontal: GAP.small },
   label: { flexShrink: 1, textAlign: "center" },
 });

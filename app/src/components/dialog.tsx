@@ -4,6 +4,7 @@ import { type HostInstance, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal, Portal, Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
 import { useDialogLayer } from "@/hooks/use-dialog-layer";
 import { lendFocus } from "@/services/screen-reader";
 import { Card } from "./card";
@@ -20,6 +21,7 @@ const takeFocus = (heading: HostInstance | null) => (heading ? lendFocus(heading
 /** Open for as long as it is rendered. */
 export function Dialog({ title, actions, onDismiss, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
+  const colors = useColors();
   const { isCovered } = useDialogLayer(onDismiss);
 
   return (
@@ -32,7 +34,12 @@ export function Dialog({ title, actions, onDismiss, children }: PropsWithChildre
           contentContainerStyle={styles.modal}
         >
           <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinking}>
-            <Card role="dialog" aria-modal aria-label={title} style={[styles.card, styles.shrinking]}>
+            <Card
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={[styles.card, styles.shrinking, { borderColor: colors.outlineVariant }]}
+            >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                 <View ref={takeFocus} accessible role="heading" aria-level={2} tabIndex={0} style={styles.heading}>
                   <Text variant="titleLarge">{title}</Text>
@@ -52,7 +59,8 @@ const styles = StyleSheet.create({
   // Any more, and a calendar's days would be too narrow for a thumb on a small phone.
   modal: { margin: 10, maxHeight: "92%", shadowOpacity: 0 },
   shrinking: { flexShrink: 1 },
-  card: { padding: GAP.large },
+  // In the dark, only the edge sets it off from the backdrop.
+  card: { padding: GAP.large - 1, borderWidth: 1 },
   heading: { outlineStyle: "solid", outlineWidth: 0 },
   body: { gap: GAP.medium },
   actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", gap: GAP.small },

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useSnackbarClearance } from "@/hooks/use-snackbar-clearance";
 
 /** Room for a field's error line, and for the footer that rides on the keyboard. */
 const KEYBOARD_CLEARANCE = { plain: 48, withFooter: 120 };
@@ -34,23 +35,22 @@ export function Screen({ children, footer }: PropsWithChildren<{ footer?: ReactN
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            style={[
-              styles.footer,
-              {
-                paddingBottom: GUTTER + bottomInset,
-                backgroundColor: colors.surface,
-                borderColor: colors.outlineVariant,
-              },
-            ]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </View>
+  );
+}
+
+function Footer({ children }: PropsWithChildren) {
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+  const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+
+  return (
+    <KeyboardStickyView offset={{ opened: bottomInset }}>
+      <View onLayout={useSnackbarClearance()} style={[styles.footer, paint, { paddingBottom: GUTTER + bottomInset }]}>
+        {children}
+      </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { FONT } from "@/constants/fonts";
 import { GAP, RADIUS, TOUCH_SIZE } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 
@@ -22,7 +23,7 @@ export function SearchBox({ label, value, onChangeText, ...input }: Props) {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={useLargeText() ? t("common.search") : label}
         placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChangeText}

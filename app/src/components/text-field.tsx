@@ -1,5 +1,5 @@
 import type { ComponentProps } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, TextInput } from "react-native-paper";
 import { GAP, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
@@ -14,6 +14,7 @@ export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, "
 
 export function TextField({ label, error, hint, ...input }: TextFieldProps) {
   const colors = useColors();
+  const height = 24 + 24 * useWindowDimensions().fontScale;
   return (
     <View style={styles.field}>
       <Text variant="labelMedium" aria-hidden>
@@ -24,8 +25,10 @@ export function TextField({ label, error, hint, ...input }: TextFieldProps) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         error={Boolean(error)}
+        // Paper would stop at 1.5.
+        maxFontSizeMultiplier={0}
         outlineStyle={styles.outline}
-        style={[styles.input, { backgroundColor: colors.surface }]}
+        style={[styles.input, { height, backgroundColor: colors.surface }]}
         {...input}
       />
       {error ? <ErrorText>{error}</ErrorText> : hint && <MutedText variant="bodySmall">{hint}</MutedText>}
@@ -36,6 +39,6 @@ export function TextField({ label, error, hint, ...input }: TextFieldProps) {
 const styles = StyleSheet.create({
   field: { gap: GAP.tiny },
   // Below 16, Safari zooms the page on focus.
-  input: { height: 48, fontSize: 16 },
+  input: { fontSize: 16 },
   outline: { borderRadius: RADIUS },
 });

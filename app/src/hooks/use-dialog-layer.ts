@@ -1,6 +1,6 @@
 import { useAtom } from "jotai";
 import { useEffect, useEffectEvent, useId } from "react";
-import { openDialogsAtom } from "@/atoms/dialog-atoms";
+import { openDialogsAtom } from "@/atoms/overlay-atoms";
 import { watchBackButton } from "@/services/back-button";
 
 /** Counts a dialog as open, lets Back or Escape close it, and tells whether another has opened above it. */

@@ -10,9 +10,14 @@ export function formatDistance(meters: number): string {
   return t("map.kilometers", { kilometers: (meters / 1000).toFixed(meters < 10_000 ? 1 : 0) });
 }
 
+/** "6 min" */
+export function formatWalkTime(meters: number): string {
+  return t("common.minutes", { count: Math.max(1, walkingMinutes(meters)) });
+}
+
 /** "6 min · 390 m" */
 export function formatWalk(meters: number): string {
-  return `${t("common.minutes", { count: Math.max(1, walkingMinutes(meters)) })} · ${formatDistance(meters)}`;
+  return `${formatWalkTime(meters)} · ${formatDistance(meters)}`;
 }
 
 /** "390 m northeast" */

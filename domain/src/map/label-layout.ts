@@ -2,7 +2,7 @@ import RBush from "rbush";
 import { boxAround, centerOf, heightOf, widthOf, type Box } from "../geo/box";
 import { isInsideRings, type Point } from "../geo/plane";
 import type { GroundArea } from "./park-ground";
-import type { PinKind, PlacedPin } from "./pin-layout";
+import { isRinged, type PinKind, type PlacedPin } from "./pin-layout";
 
 /** Text tied to a point of the park. */
 export interface MapLabel extends Point {
@@ -28,7 +28,7 @@ const AREA_SPOTS = [0, -0.1, 0.1, -0.2, 0.2, -0.3, 0.3, -0.4, 0.4]
 
 /**
  * Gives each name the first free spot, or none: emphasized pins, then zones and lakes, then the other pins. With
- * `sides`, no label but an emphasized one reaches past the left or right of that box.
+ * `sides`, no label but a ringed pin's reaches past the left or right of that box.
  */
 export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: number, sides?: Box): MapLabel[] {
   const toDp = ({ x, y }: Point) => ({ x: x * scale, y: y * scale });
@@ -60,11 +60,12 @@ export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: numb
   );
   const staysInside = ({ x, box }: MapLabel) =>
     !sides || (x + box.minX / scale >= sides.minX && x + box.maxX / scale <= sides.maxX);
+  const proposeInside = (pin: PlacedPin) => proposeForPin(pin).filter((label) => isRinged(pin) || staysInside(label));
 
   return [
-    ...named.filter(({ emphasis }) => emphasis).map(proposeForPin),
+    ...named.filter(({ emphasis }) => emphasis).map(proposeInside),
     ...areas.map((area) => proposeForArea(area, scale).filter(staysInside)),
-    ...named.filter(({ emphasis }) => !emphasis).map((pin) => proposeForPin(pin).filter(staysInside)),
+    ...named.filter(({ emphasis }) => !emphasis).map(proposeInside),
   ].flatMap(placeFirstFree);
 }
 

@@ -34,6 +34,16 @@ export type ParkGeography = Pick<ParkInfo, "boundary" | "boundaryAnnexes" | "pat
 const CLEARING_METERS = 19;
 const CLEARING_CORNERS = 20;
 
+const laid = new WeakMap<ParkGeography, { places: MapPoint[]; ground: ParkGround }>();
+
+/** One ground for each version of the content, shared by every map. */
+export function getParkGround(park: ParkGeography, places: MapPoint[]): ParkGround {
+  const known = laid.get(park);
+  const ground = known?.places === places ? known.ground : createParkGround(park, places);
+  laid.set(park, { places, ground });
+  return ground;
+}
+
 export function createParkGround(park: ParkGeography, places: MapPoint[]): ParkGround {
   const plane = createPlane(park.boundary[0] ?? places[0] ?? { lat: 0, lng: 0 });
   const grounds = [park.boundary, ...park.boundaryAnnexes].map((ring) => ring.map(plane.toPoint));

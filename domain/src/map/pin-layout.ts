@@ -73,6 +73,8 @@ export function layOutPins(pins: Pin[], scale: number): PlacedPin[] {
   return placed;
 }
 
+export const isRinged = ({ emphasis }: Pin) => emphasis === "selected" || emphasis === "highlighted";
+
 /** Whether an ordinary pin would hide part of a line. */
 export function coversLine(pin: PlacedPin, line: Point[], scale: number): boolean {
   return !pin.emphasis && closestOnLine(pin, line).distance * scale < pin.size / 2 + PIN_GAP;

@@ -1,6 +1,6 @@
 import createGraph, { type Graph } from "ngraph.graph";
 import RBush from "rbush";
-import type { ParkPath } from "../content/park-info-schema";
+import type { ParkInfo, ParkPath } from "../content/park-info-schema";
 import { boxOf, type Box } from "../geo/box";
 import type { LatLng } from "../geo/lat-lng";
 import { createPlane, distanceBetween, type Plane, type Point } from "../geo/plane";
@@ -31,7 +31,19 @@ export interface WalkingNetwork {
   graph: Graph<Point, Pick<Segment, "meters" | "stepFree">>;
 }
 
-/** Takes milliseconds, so build it once for each content version and setting. */
+const built = {
+  anyWay: new WeakMap<ParkPath[], WalkingNetwork>(),
+  stepFree: new WeakMap<ParkPath[], WalkingNetwork>(),
+};
+
+/** One network for each version of the paths and each setting. A walk under way relies on its identity. */
+export function getWalkingNetwork({ paths }: Pick<ParkInfo, "paths">, options: { stepFree: boolean }): WalkingNetwork {
+  const networks = built[options.stepFree ? "stepFree" : "anyWay"];
+  const network = networks.get(paths) ?? createWalkingNetwork(paths, options);
+  networks.set(paths, network);
+  return network;
+}
+
 export function createWalkingNetwork(paths: ParkPath[], { stepFree }: { stepFree: boolean }): WalkingNetwork {
   const walkable = paths.filter((path) => path.walkable);
   const plane = createPlane(walkable[0]?.points[0] ?? { lat: 0, lng: 0 });

@@ -1,3 +1,4 @@
+import { findById, scheduleOn } from "../content/content-lookup";
 import type { DayChoices } from "./day-request";
 import type { Itinerary, Stop } from "./itinerary-schema";
 import { listCovered, listWanted } from "./list-goals";
@@ -7,11 +8,11 @@ export type ScheduleChange =
   { stop: Stop; kind: "cancelled" | "relocated" } | { stop: Stop; kind: "moved"; begins: number; ends: number };
 
 /** The stops still to come whose show is no longer when or where the itinerary has it. */
-export function findScheduleChanges({ stops }: Itinerary, park: DayChoices["park"]): ScheduleChange[] {
+export function findScheduleChanges({ date, stops }: Itinerary, park: DayChoices["park"]): ScheduleChange[] {
   return stops
     .filter(({ kind, status }) => (kind === "show" || kind === "starred") && status === "pending")
     .flatMap((stop): ScheduleChange[] => {
-      const item = park.schedule.find(({ id }) => id === stop.id);
+      const item = findById(scheduleOn(park.schedule, date), stop.id);
       if (!item || item.cancelled) return [{ stop, kind: "cancelled" }];
       const { opens, minutes, placeId } = toCandidate(item, park);
       if (opens !== stop.opens || minutes !== stop.minutes) {

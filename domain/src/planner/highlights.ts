@@ -1,3 +1,4 @@
+import { scheduleOn } from "../content/content-lookup";
 import { conservationStatusSchema, type Species } from "../content/content-schema";
 import type { WalkingNetwork } from "../paths/walking-network";
 import { toMinutesOfDay } from "../time/park-time";
@@ -31,13 +32,14 @@ export function* planHighlights(
 /** Parks publish no ranking, so this reads one from what they put on: drives, shows, and talks about an animal. */
 function pickHighlights({ park, date, options }: DayRequest): Wish[] {
   const hours = (toMinutesOfDay(options.leave) - toMinutesOfDay(options.arrive)) / 60;
-  const program = park.schedule.filter(
-    (item) => item.date === date && !item.cancelled && item.start > options.arrive && item.end < options.leave,
+  const program = scheduleOn(park.schedule, date).filter(
+    (item) => !item.cancelled && item.start > options.arrive && item.end < options.leave,
   );
   const top = <Row extends { id: string }>(rows: Row[], perHour: number, appeal: (row: Row) => number) =>
     rows.sort((a, b) => appeal(b) - appeal(a) || byId(a, b)).slice(0, Math.round(hours * perHour));
 
-  const drives = park.attractions.filter(({ mapPointId }) => park.mapPoints.some((p) => p.seenFrom === mapPointId));
+  const viewpoints = new Set(park.mapPoints.map(({ seenFrom }) => seenFrom));
+  const drives = park.attractions.filter(({ mapPointId }) => viewpoints.has(mapPointId));
   const minutesOnStage = (showId: string, minutes: number) =>
     program.filter((item) => item.showId === showId).length * minutes;
   const shows = top(

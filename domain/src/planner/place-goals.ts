@@ -1,3 +1,4 @@
+import { findById } from "../content/content-lookup";
 import type { MapPoint } from "../content/content-schema";
 import { findWalkTarget } from "../paths/places";
 import { toMinutesOfDay } from "../time/park-time";
@@ -17,7 +18,7 @@ export function listPlaceGoals(request: DayRequest, settled: Set<string>): Goal[
   const wishes = resolveWishes(request)
     .filter(({ kind, want }) => kind !== "show" && !settled.has(want.id))
     .map(({ want, placeIds }) => {
-      const places = mapPoints.filter(({ id }) => placeIds.includes(id)).sort(byId);
+      const places = placeIds.flatMap((id) => findById(mapPoints, id) ?? []).sort(byId);
       return { want, targets: [...new Set(places.map((place) => findWalkTarget(place, mapPoints)))] };
     });
 

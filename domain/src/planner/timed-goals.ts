@@ -1,3 +1,4 @@
+import { findById, scheduleOn } from "../content/content-lookup";
 import type { ScheduleItem } from "../content/content-schema";
 import { findWalkTarget } from "../paths/places";
 import { toMinutesOfDay } from "../time/park-time";
@@ -12,7 +13,7 @@ const MEETING_MINUTES = 5;
 export function listTimedGoals(choices: DayChoices, settled: Set<string>): Goal[] {
   const { park, date, stars, meetings } = choices;
   const isOpen = (want: Want) => !settled.has(want.id);
-  const items = park.schedule.filter((item) => item.date === date).sort(byId);
+  const items = scheduleOn(park.schedule, date);
   const running = items.filter((item) => !item.cancelled);
   const starred = running.filter((item) => stars.includes(item.id) && isOpen(appointment(item)));
   const showWishes = resolveWishes(choices).filter(({ kind, want }) => kind === "show" && isOpen(want));
@@ -49,8 +50,8 @@ function appointment({ id, title }: { id: string; title: string }): Want {
 
 /** When and where a schedule item is. One that names no place is held where its show is. */
 export function toCandidate(item: ScheduleItem, park: DayChoices["park"]): Omit<Candidate, "kind" | "covers"> {
-  const placeId = item.mapPointId ?? park.shows.find(({ id }) => id === item.showId)?.mapPointId;
-  const place = park.mapPoints.find(({ id }) => id === placeId);
+  const placeId = item.mapPointId ?? findById(park.shows, item.showId)?.mapPointId;
+  const place = findById(park.mapPoints, placeId);
   const opens = toMinutesOfDay(item.start);
   return {
     id: item.id,
@@ -64,7 +65,7 @@ export function toCandidate(item: ScheduleItem, park: DayChoices["park"]): Omit<
 
 function toMeetingGoal(meeting: MeetingPoint, { mapPoints }: DayChoices["park"]): Goal {
   const { id, title, mapPointId: placeId, time } = meeting;
-  const place = mapPoints.find((point) => point.id === placeId);
+  const place = findById(mapPoints, placeId);
   const position = positionOf(place ? findWalkTarget(place, mapPoints) : meeting);
   const wants = [appointment(meeting)];
   const timing = { opens: toMinutesOfDay(time), minutes: MEETING_MINUTES };

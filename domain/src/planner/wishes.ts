@@ -1,3 +1,4 @@
+import { findById } from "../content/content-lookup";
 import type { DayChoices } from "./day-request";
 import type { Want, Wish } from "./itinerary-schema";
 
@@ -11,22 +12,21 @@ export const wishKey = ({ kind, id }: Wish) => `${kind}:${id}`;
 
 /** What a wish refers to, unless the park has since withdrawn it. */
 export function findWishSubject(park: DayChoices["park"], wish: Wish): WishSubject | undefined {
-  const isWished = ({ id }: { id: string }) => id === wish.id;
   switch (wish.kind) {
     case "species": {
-      const species = park.species.find(isWished);
+      const species = findById(park.species, wish.id);
       return species && { name: species.commonName, imageUrl: species.imageUrls[0], placeIds: species.mapPointIds };
     }
     case "attraction": {
-      const attraction = park.attractions.find(isWished);
+      const attraction = findById(park.attractions, wish.id);
       return attraction && { name: attraction.name, imageUrl: attraction.imageUrl, placeIds: [attraction.mapPointId] };
     }
     case "show": {
-      const show = park.shows.find(isWished);
+      const show = findById(park.shows, wish.id);
       return show && { name: show.title, imageUrl: show.imageUrl, placeIds: [show.mapPointId] };
     }
     case "place": {
-      const place = park.mapPoints.find(isWished);
+      const place = findById(park.mapPoints, wish.id);
       return place && { name: place.name, imageUrl: place.imageUrl, placeIds: [place.id] };
     }
   }

@@ -14,6 +14,7 @@ export function ClashNotices({ leftOut }: { leftOut: Omission[] }) {
     return (
       <Notice
         key={want.id}
+        announced
         tone="accent"
         icon="star-off-outline"
         title={t("itinerary.alerts.clashTitle", { name: want.name, rival })}

@@ -11,12 +11,15 @@ import { GAP } from "@/constants/layout";
 import type { DayStatus } from "@/hooks/itinerary/use-day-status";
 import { usePlannableDays } from "@/hooks/itinerary/use-itinerary";
 import { useReplan } from "@/hooks/itinerary/use-replan";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
 import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { formatDistance } from "@/utils/format-walk";
 import { ActionStrip, StripAction } from "../action-strip";
 import { Card } from "../card";
+
+const FIGURES = ["stops", "walking", "finish"] as const;
 
 export function DaySummaryCard({ itinerary, status }: { itinerary: Itinerary; status: DayStatus }) {
   const { t } = useTranslation();
@@ -38,6 +41,9 @@ export function DaySummaryCard({ itinerary, status }: { itinerary: Itinerary; st
     finish: toClockTime(status.timeline.ends),
   };
 
+  const totals = FIGURES.map((name) => `${t(`itinerary.day.${name}`)}: ${figures[name]}`).join(", ");
+  useAnnouncement(totals, { changesOnly: true });
+
   function showOnMap() {
     setMappedDate(date);
     openTab({ screen: "Map", params: { show: "itinerary" } });
@@ -51,8 +57,8 @@ export function DaySummaryCard({ itinerary, status }: { itinerary: Itinerary; st
 
   return (
     <>
-      <Card style={[styles.figures, { backgroundColor: colors.secondaryContainer }]}>
-        {(["stops", "walking", "finish"] as const).map((name) => (
+      <Card role="status" style={[styles.figures, { backgroundColor: colors.secondaryContainer }]}>
+        {FIGURES.map((name) => (
           <View key={name} accessible style={styles.figure}>
             <Text variant="headlineSmall" style={{ color: colors.onSecondaryContainer }}>
               {figures[name]}

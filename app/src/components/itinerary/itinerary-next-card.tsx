@@ -17,6 +17,7 @@ import { useParkNow } from "@/hooks/use-park-now";
 import { formatLeg } from "@/utils/format-itinerary";
 import { Button } from "../button";
 import { Card } from "../card";
+import { Columns } from "../columns";
 import { MutedText } from "../muted-text";
 import { Thumbnail } from "../park-image";
 import { Section } from "../section";
@@ -49,7 +50,7 @@ function NextStop({ date, timing: { stop, walk, begins, ends } }: { date: ParkDa
   const { t } = useTranslation();
   const colors = useColors();
   const now = toMinutesOfDay(useParkNow().time);
-  const { title, subtitle, icon, imageUrl } = useStopLook(stop);
+  const { title, subtitle, icon, imageUrl } = useStopLook(date, stop);
   const { setStatus, walkThere } = useStopActions(date, stop);
   const isOn = begins <= now && now < ends;
 
@@ -70,28 +71,14 @@ function NextStop({ date, timing: { stop, walk, begins, ends } }: { date: ParkDa
             {describeWhen()}
           </Text>
           <Text variant="titleMedium">{title}</Text>
-          {subtitle !== "" && <MutedText numberOfLines={2}>{subtitle}</MutedText>}
+          {subtitle !== "" && <MutedText>{subtitle}</MutedText>}
           {!isOn && walk.meters > 0 && <MutedText>{formatLeg(walk)}</MutedText>}
         </View>
       </View>
-      <View style={styles.row}>
-        {walkThere && (
-          <Button
-            kind="tonal"
-            icon="walk"
-            label={t("itinerary.stop.walkThere")}
-            onPress={walkThere}
-            style={styles.grow}
-          />
-        )}
-        <Button
-          kind="tonal"
-          icon="check"
-          label={t("itinerary.stop.done")}
-          onPress={() => setStatus("done")}
-          style={styles.grow}
-        />
-      </View>
+      <Columns>
+        {walkThere && <Button kind="tonal" icon="walk" label={t("itinerary.stop.walkThere")} onPress={walkThere} />}
+        <Button kind="tonal" icon="check" label={t("itinerary.stop.done")} onPress={() => setStatus("done")} />
+      </Columns>
     </Card>
   );
 }

@@ -27,7 +27,7 @@ interface Props {
 export function StopDialog({ date, stop, timing, onDismiss }: Props) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const { title, subtitle, imageUrl } = useStopLook(stop);
+  const { title, subtitle, imageUrl } = useStopLook(date, stop);
   const { setStatus, setExtraMinutes, walkThere } = useStopActions(date, stop);
   const { extraMinutes } = stop;
   const times = timing && formatTimeRange(toClockTime(timing.begins), toClockTime(timing.ends));

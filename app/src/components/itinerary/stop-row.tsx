@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useStopActions } from "@/hooks/itinerary/use-stop-actions";
 import { useStopLook } from "@/hooks/itinerary/use-stop-look";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { formatMinutes } from "@/utils/format-itinerary";
 import { IconButton } from "../icon-button";
 import { Thumbnail } from "../park-image";
@@ -27,8 +28,9 @@ interface Props {
 export function StopRow({ date, stop, timing, isNext, change }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { title, subtitle, icon, imageUrl } = useStopLook(stop);
+  const { title, subtitle, icon, imageUrl } = useStopLook(date, stop);
   const { setStatus } = useStopActions(date, stop);
+  const isLarge = useLargeText();
   const [open, setOpen] = useState(false);
   const done = stop.status === "done";
   const lateMinutes = done ? 0 : (timing?.lateMinutes ?? 0);
@@ -56,7 +58,7 @@ export function StopRow({ date, stop, timing, isNext, change }: Props) {
         <RowCard
           title={title}
           details={[subtitle]}
-          leading={<Thumbnail url={imageUrl} icon={icon} size={52} />}
+          leading={!isLarge && <Thumbnail url={imageUrl} icon={icon} size={52} />}
           trailing={tick}
           tags={[
             isNext && !change && { tone: "primary", label: t("itinerary.timeline.next") },

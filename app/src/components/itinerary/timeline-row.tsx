@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Icon, type IconName } from "../icon";
 import { MutedText } from "../muted-text";
 
@@ -20,17 +21,27 @@ interface Props {
 export function TimelineRow({ marker, time, children }: PropsWithChildren<Props>) {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  // Large text would make the rail too wide, so the time moves above the row.
+  const isLarge = useLargeText();
+  const clock = time !== undefined && (
+    <Text variant="labelMedium" style={isLarge && styles.timeAbove}>
+      {toClockTime(time)}
+    </Text>
+  );
   const line = <View style={[styles.line, { backgroundColor: colors.outlineVariant }]} />;
 
   return (
     <View style={styles.row}>
-      <View style={[styles.rail, { width: RAIL_WIDTH * fontScale }]}>
+      <View style={[styles.rail, { width: isLarge ? RAIL_WIDTH : RAIL_WIDTH * fontScale }]}>
         {line}
         {marker}
-        {time !== undefined && <Text variant="labelMedium">{toClockTime(time)}</Text>}
+        {!isLarge && clock}
         {line}
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {isLarge && clock}
+        {children}
+      </View>
     </View>
   );
 }
@@ -78,5 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   content: { flex: 1, justifyContent: "center" },
+  timeAbove: { paddingLeft: GAP.small },
   note: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: GAP.tiny, paddingLeft: GAP.small },
 });

@@ -7,6 +7,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP } from "@/constants/layout";
 import { useWishes } from "@/hooks/itinerary/use-wishes";
+import { useLargeText } from "@/hooks/use-large-text";
+import { Button } from "../button";
 import { Chip, ChipRow } from "../chip";
 import { MutedText } from "../muted-text";
 import { SearchBox } from "../search-box";
@@ -15,12 +17,17 @@ import { WishTile } from "./wish-tile";
 
 const SHELVES = ["chosen", "species", "show", "attraction"] as const;
 type Shelf = (typeof SHELVES)[number];
+/** The tiles lie in the form's own scroll view, where hundreds at once would be slow. */
+const TILES_PER_PAGE = 24;
+const byName = new Intl.Collator("en").compare;
 
 export function WishPicker({ choices: { park, wishes } }: { choices: DayChoices }) {
   const { t } = useTranslation();
   const { isWanted, toggle } = useWishes();
   const [shelf, setShelf] = useState<Shelf>(wishes.length > 0 ? "chosen" : "species");
   const [query, setQuery] = useState("");
+  const [tileLimit, setTileLimit] = useState(TILES_PER_PAGE);
+  const cellWidth = useLargeText() ? "100%" : "33.33%";
 
   const wishesOf = (kind: Wish["kind"], rows: { id: string }[]) => rows.map(({ id }) => ({ kind, id }));
   const shelves: Record<Shelf, Wish[]> = {
@@ -35,11 +42,12 @@ export function WishPicker({ choices: { park, wishes } }: { choices: DayChoices 
       const subject = findWishSubject(park, wish);
       return subject && matches(foldForSearch(subject.name)) ? { wish, subject } : [];
     })
-    .sort((a, b) => a.subject.name.localeCompare(b.subject.name));
+    .sort((a, b) => byName(a.subject.name, b.subject.name));
 
   function openShelf(next: Shelf) {
     setQuery("");
     setShelf(next);
+    setTileLimit(TILES_PER_PAGE);
   }
 
   return (
@@ -62,8 +70,8 @@ export function WishPicker({ choices: { park, wishes } }: { choices: DayChoices 
         </MutedText>
       )}
       <View style={styles.grid}>
-        {tiles.map(({ wish, subject }) => (
-          <View key={wishKey(wish)} style={styles.cell}>
+        {tiles.slice(0, tileLimit).map(({ wish, subject }) => (
+          <View key={wishKey(wish)} style={[styles.cell, { width: cellWidth }]}>
             <WishTile
               name={subject.name}
               imageUrl={subject.imageUrl}
@@ -73,11 +81,18 @@ export function WishPicker({ choices: { park, wishes } }: { choices: DayChoices 
           </View>
         ))}
       </View>
+      {tiles.length > tileLimit && (
+        <Button
+          kind="tonal"
+          label={t("itinerary.form.more")}
+          onPress={() => setTileLimit(tileLimit + TILES_PER_PAGE)}
+        />
+      )}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -GAP.tiny },
-  cell: { width: "33.33%", padding: GAP.tiny },
+  cell: { padding: GAP.tiny },
 });

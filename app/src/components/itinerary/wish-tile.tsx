@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Icon } from "../icon";
 import { ParkImage } from "../park-image";
 import { Tappable } from "../tappable";
@@ -15,6 +16,8 @@ interface Props {
 
 export function WishTile({ name, imageUrl, wanted, onPress }: Props) {
   const colors = useColors();
+  // A name in large text needs the whole width, so the tile becomes a row.
+  const isRow = useLargeText();
   const fill = wanted ? colors.tertiary : colors.surface;
 
   return (
@@ -23,10 +26,10 @@ export function WishTile({ name, imageUrl, wanted, onPress }: Props) {
       label={name}
       aria-checked={wanted}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.surface, borderColor: fill }]}
+      style={[styles.tile, isRow && styles.row, { backgroundColor: colors.surface, borderColor: fill }]}
     >
-      <ParkImage url={imageUrl} style={styles.picture} />
-      <View style={[styles.heart, { backgroundColor: fill }]}>
+      <ParkImage url={imageUrl} style={[styles.picture, isRow && styles.thumbnail]} />
+      <View style={[styles.heart, isRow ? styles.left : styles.right, { backgroundColor: fill }]}>
         <Icon name={wanted ? "heart" : "heart-outline"} size={16} color={wanted ? colors.onTertiary : undefined} />
       </View>
       <Text variant="labelMedium" style={styles.name}>
@@ -38,16 +41,19 @@ export function WishTile({ name, imageUrl, wanted, onPress }: Props) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: RADIUS + 2, borderWidth: 2 },
+  row: { flexDirection: "row", alignItems: "center" },
+  thumbnail: { width: 96 },
   picture: { aspectRatio: 4 / 3 },
   heart: {
     position: "absolute",
     top: GAP.tiny,
-    right: GAP.tiny,
     width: 26,
     height: 26,
     borderRadius: 13,
     alignItems: "center",
     justifyContent: "center",
   },
-  name: { padding: 6 },
+  left: { left: GAP.tiny },
+  right: { right: GAP.tiny },
+  name: { flexShrink: 1, padding: 6 },
 });

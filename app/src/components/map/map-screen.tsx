@@ -1,14 +1,14 @@
 import { findById } from "@park/domain/content/content-lookup";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useReducer } from "react";
+import { useDeferredValue, useReducer } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMapContent } from "@/hooks/map/use-map-content";
 import { useMapState, type MapParams } from "@/hooks/map/use-map-state";
 import { useSpots } from "@/hooks/map/use-spots";
 import { useVisitor } from "@/hooks/map/use-visitor";
 import { useDefaultOrigin, useWalk } from "@/hooks/map/use-walk";
-import { useWalkingNetwork } from "@/hooks/map/use-walking-network";
 import { feelSelection } from "@/services/haptics";
+import { InertView } from "../inert-view";
 import { LocateButton } from "./locate-button";
 import { MapSheet } from "./map-sheet";
 import { MapShortcuts } from "./map-shortcuts";
@@ -24,22 +24,23 @@ const keepMeasured = (last: number, height: number) => height || last;
 
 export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
   const [state, dispatch] = useMapState(route.params);
-  const network = useWalkingNetwork();
   const spots = useSpots(state.droppedAt);
-  const visitor = useVisitor(network);
+  const visitor = useVisitor();
   const origin = useDefaultOrigin(visitor);
-  const walk = useWalk(state.walk, spots, network, visitor);
-  const { content, shot, hasItinerary } = useMapContent(state, spots, walk, visitor);
+  const walk = useWalk(state.walk, spots, visitor);
+  // A chip or a sheet answers at once, and the pins follow as soon as they are laid out.
+  const mapState = useDeferredValue(state);
+  const { content, shot } = useMapContent(mapState, spots, walk, visitor);
   const selected = findById(spots, state.selectedId);
 
   const [top, setTop] = useReducer(keepMeasured, 0);
   const [bottom, setBottom] = useReducer(keepMeasured, 0);
   const hasSheet = Boolean(selected ?? walk);
-  const finding = { spots, network, origin, dispatch };
+  const finding = { spots, origin, dispatch };
 
   return (
     <View style={styles.screen}>
-      <View style={styles.screen} aria-hidden={Boolean(state.list)}>
+      <InertView inert={Boolean(state.list)} style={styles.screen}>
         <MapTopBar
           state={state}
           isWalking={Boolean(walk)}
@@ -47,38 +48,28 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
           dispatch={dispatch}
           onHeight={setTop}
         />
-        {/* The camera opens on what the controls leave clear, so they are measured first. */}
-        {top > 0 && bottom > 0 && (
-          <ParkMap
-            content={content}
-            shot={shot}
-            cover={{ top, bottom }}
-            hasZoomButtons={!hasSheet}
-            button={
-              <LocateButton
-                visitor={visitor}
-                isFollowing={state.aim?.at === "visitor"}
-                onFollow={() => dispatch({ type: "aim", aim: { at: "visitor" } })}
-              />
-            }
-            onMove={() => dispatch({ type: "aim", aim: undefined })}
-            onPressPin={(id) => dispatch({ type: "select", id, keepScale: true })}
-            onPressStack={(onlyIds) => dispatch({ type: "openList", list: { purpose: "browse", onlyIds } })}
-            onPressGround={() => dispatch({ type: "deselect" })}
-            onLongPress={(at) => {
-              feelSelection();
-              dispatch({ type: "dropPin", at });
-            }}
-          />
-        )}
-        {!hasSheet && (
-          <MapShortcuts
-            hasItinerary={hasItinerary}
-            showsItinerary={state.showsItinerary}
-            bottom={bottom}
-            dispatch={dispatch}
-          />
-        )}
+        <ParkMap
+          content={content}
+          shot={shot}
+          cover={top > 0 && bottom > 0 ? { top, bottom } : "unmeasured"}
+          hasZoomButtons={!hasSheet}
+          button={
+            <LocateButton
+              visitor={visitor}
+              isFollowing={mapState.aim?.at === "visitor"}
+              onFollow={() => dispatch({ type: "aim", aim: { at: "visitor" } })}
+            />
+          }
+          onMove={() => dispatch({ type: "aim", aim: undefined })}
+          onPressPin={(id) => dispatch({ type: "select", id, keepScale: true })}
+          onPressStack={(onlyIds) => dispatch({ type: "openList", list: { purpose: "browse", onlyIds } })}
+          onPressGround={() => dispatch({ type: "deselect" })}
+          onLongPress={(at) => {
+            feelSelection();
+            dispatch({ type: "dropPin", at });
+          }}
+        />
+        {!hasSheet && <MapShortcuts showsItinerary={state.showsItinerary} bottom={bottom} dispatch={dispatch} />}
         {hasSheet ? (
           <MapSheet
             key={selected ? "spot" : "walk"}
@@ -86,12 +77,12 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
             onSwipeAway={selected && (() => dispatch({ type: "back" }))}
           >
             {selected && <SpotCard {...finding} spot={selected} isWalking={Boolean(walk)} />}
-            {!selected && walk && <WalkCard walk={walk} network={network} dispatch={dispatch} />}
+            {!selected && walk && <WalkCard walk={walk} dispatch={dispatch} />}
           </MapSheet>
         ) : (
           <NearestBar {...finding} onHeight={setBottom} />
         )}
-      </View>
+      </InertView>
       {state.list && <SpotList {...finding} list={state.list} filters={state.filters} onLocate={visitor.locate} />}
     </View>
   );

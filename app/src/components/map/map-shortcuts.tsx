@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
+import { useMappedItinerary } from "@/hooks/itinerary/use-itinerary-overlay";
 import { SPOT_IDS, type MapAction } from "@/hooks/map/map-state";
 import { MapButton } from "./map-button";
 
 interface Props {
-  hasItinerary: boolean;
   showsItinerary: boolean;
   /** How much of the map's bottom is covered. */
   bottom: number;
@@ -18,8 +18,9 @@ interface Props {
 const GOOGLE_LOGO_HEIGHT = 32;
 
 /** The visitor's own day and car, each once there is one. */
-export function MapShortcuts({ hasItinerary, showsItinerary, bottom, dispatch }: Props) {
+export function MapShortcuts({ showsItinerary, bottom, dispatch }: Props) {
   const { t } = useTranslation();
+  const hasItinerary = useMappedItinerary() !== undefined;
   const hasCar = useAtomValue(parkingSpotAtom) !== undefined;
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER, RADIUS, TOUCH_SIZE } from "@/constants/layout";
 import type { MapAction, MapState } from "@/hooks/map/map-state";
 import { useFloatingStyle } from "@/hooks/map/use-floating-style";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Icon } from "../icon";
 import { IconButton } from "../icon-button";
 import { MutedText } from "../muted-text";
@@ -23,6 +24,7 @@ interface Props {
 export function MapTopBar({ state, isWalking, isOutside, dispatch, onHeight }: Props) {
   const { t } = useTranslation();
   const floating = useFloatingStyle();
+  const isLarge = useLargeText();
   const onlyIds = state.highlightedIds.length > 0 ? state.highlightedIds : undefined;
   const openList = (purpose: "search" | "browse") => dispatch({ type: "openList", list: { purpose, onlyIds } });
 
@@ -33,8 +35,8 @@ export function MapTopBar({ state, isWalking, isOutside, dispatch, onHeight }: P
           <View style={[styles.box, floating]}>
             <Tappable label={t("map.list.search")} onPress={() => openList("search")} style={styles.search}>
               <Icon name="magnify" />
-              <MutedText variant="bodyLarge" numberOfLines={1} style={styles.prompt}>
-                {t("map.list.search")}
+              <MutedText variant="bodyLarge" style={styles.prompt}>
+                {t(isLarge ? "common.search" : "map.list.search")}
               </MutedText>
             </Tappable>
             <IconButton icon="format-list-bulleted" label={t("map.list.open")} onPress={() => openList("browse")} />

@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 import { GAP, GUTTER, RADIUS, TOUCH_SIZE } from "@/constants/layout";
 import { PIN_STYLES } from "@/constants/map-pins";
 import { useFloatingStyle } from "@/hooks/map/use-floating-style";
+import { useWalkingNetwork } from "@/hooks/map/use-walking-network";
 import { useColors } from "@/hooks/use-colors";
 import { Icon } from "../icon";
 import { MutedText } from "../muted-text";
@@ -16,7 +17,6 @@ const NEEDS = ["restroom", "food", "firstaid", "exit"] as const;
 /** One tap starts the walk to whichever is nearest on foot. */
 export function NearestBar({
   spots,
-  network,
   origin,
   dispatch,
   onHeight,
@@ -24,16 +24,12 @@ export function NearestBar({
   const { t } = useTranslation();
   const colors = useColors();
   const floating = useFloatingStyle();
+  const getNetwork = useWalkingNetwork();
   const needs = NEEDS.filter((need) => spots.some(({ kind }) => kind === need));
 
   function walkToNearest(need: (typeof NEEDS)[number]) {
-    const [nearest] = origin
-      ? rankByWalk(
-          network,
-          spots.filter(({ kind }) => kind === need),
-          origin,
-        )
-      : [];
+    const candidates = spots.filter(({ kind }) => kind === need);
+    const [nearest] = origin ? rankByWalk(getNetwork(), candidates, origin) : [];
     if (nearest) dispatch({ type: "walkTo", id: nearest.place.id });
   }
 

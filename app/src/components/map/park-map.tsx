@@ -1,13 +1,14 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
 import type { Cover, Viewport } from "@park/domain/map/camera";
-import { createParkGround } from "@park/domain/map/park-ground";
+import { getParkGround } from "@park/domain/map/park-ground";
 import { canPart, type PlacedPin } from "@park/domain/map/pin-layout";
-import { useState, type ReactNode } from "react";
+import { startTransition, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { GAP, GUTTER, RADIUS } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useMapCamera, type Shot } from "@/hooks/map/use-map-camera";
+import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { useMapProvider } from "@/hooks/map/use-map-provider";
 import { useMapScene, type MapContent } from "@/hooks/map/use-map-scene";
 import { useColors } from "@/hooks/use-colors";
@@ -20,7 +21,8 @@ import type { MapViewProps } from "./map-view-props";
 interface Props {
   content: MapContent;
   shot: Shot | null;
-  cover?: Cover;
+  /** The camera opens on what the controls leave clear, so the map waits until they are measured. */
+  cover?: Cover | "unmeasured";
   hasZoomButtons?: boolean;
   /** Goes in the corner, beneath the zoom buttons. */
   button?: ReactNode;
@@ -36,14 +38,21 @@ interface Props {
 const UNCOVERED = { top: 0, bottom: 0 };
 
 /** The park's map, on Google Maps where that works and drawn from the park's own content everywhere else. */
-export function ParkMap(props: Props) {
+export function ParkMap({ cover = UNCOVERED, ...props }: Props) {
+  const palette = useMapPalette();
   const [viewport, setViewport] = useState<Viewport>();
-  // A hidden screen measures nothing, and should come back as it was.
-  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.height > 0 && setViewport(layout);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const { width, height } = layout;
+    // A hidden screen measures nothing, and should come back as it was.
+    if (height === 0 || (width === viewport?.width && height === viewport.height)) return;
+    // Drawing a park takes many frames, in which taps must still be answered.
+    startTransition(() => setViewport({ width, height }));
+  }
 
   return (
-    <View testID="park-map" style={styles.map} onLayout={measure}>
-      {viewport && <MeasuredMap {...props} viewport={viewport} />}
+    <View testID="park-map" style={[styles.map, { backgroundColor: palette.outside }]} onLayout={measure}>
+      {viewport && cover !== "unmeasured" && <MeasuredMap {...props} cover={cover} viewport={viewport} />}
     </View>
   );
 }
@@ -51,16 +60,16 @@ export function ParkMap(props: Props) {
 function MeasuredMap({
   content,
   shot,
-  cover = UNCOVERED,
+  cover,
   viewport,
   hasZoomButtons,
   button,
   ...on
-}: Props & { viewport: Viewport }) {
+}: Props & { cover: Cover; viewport: Viewport }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { parkInfo, mapPoints } = useParkContent();
-  const ground = createParkGround(parkInfo, mapPoints);
+  const ground = getParkGround(parkInfo, mapPoints);
   const { usesGoogle, onGoogleFail } = useMapProvider();
   const { view, camera, limits, report, zoomBy, zoomInto } = useMapCamera(ground, content.pins, viewport, cover, shot);
   const scene = useMapScene(ground, content, camera, viewport);
@@ -106,7 +115,11 @@ function MeasuredMap({
           {button}
         </View>
         {parkInfo.attribution && (
-          <MutedText variant="bodySmall" style={[styles.credit, { backgroundColor: colors.surface }]}>
+          <MutedText
+            variant="bodySmall"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.credit, { backgroundColor: colors.surface }]}
+          >
             {parkInfo.attribution}
           </MutedText>
         )}

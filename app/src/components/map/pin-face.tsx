@@ -1,4 +1,4 @@
-import type { PlacedPin } from "@park/domain/map/pin-layout";
+import { isRinged, type PlacedPin } from "@park/domain/map/pin-layout";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { MAP_INK, PIN_STYLES } from "@/constants/map-pins";
@@ -9,18 +9,20 @@ import { ParkImage } from "../park-image";
 export const PIN_BLEED = 12;
 const RIM = 2;
 const RING = 4;
+const DIGIT_WIDTH = 6.5;
 const SHADOW = "0 1px 3px rgba(0, 0, 0, 0.4)";
 
 /** A pin as both views draw it: an icon, a stop's number or an animal's picture, with a count when it is a cluster. */
 export function PinFace({ pin }: { pin: PlacedPin }) {
-  const { kind, size, imageUrl, number, emphasis, others } = pin;
+  const { kind, size, imageUrl, number, others } = pin;
   const { icon, color } = PIN_STYLES[kind];
-  const isRinged = emphasis === "selected" || emphasis === "highlighted";
+  // A place that is visited twice has both numbers.
+  const width = Math.max(size, (number?.length ?? 0) * DIGIT_WIDTH + 4 * RIM);
 
   return (
     <View style={[styles.pin, circle(size)]}>
-      {isRinged && <View style={[styles.ring, circle(size + 2 * RING)]} />}
-      <View style={[styles.disc, circle(size), { backgroundColor: color }]}>
+      {isRinged(pin) && <View style={[styles.ring, circle(size + 2 * RING)]} />}
+      <View style={[styles.disc, circle(size), { width, backgroundColor: color }]}>
         {number ? (
           <PinText text={number} color={MAP_INK.rim} />
         ) : (

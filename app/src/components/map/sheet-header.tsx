@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLargeText } from "@/hooks/use-large-text";
 import { IconButton } from "../icon-button";
 
 interface Props {
@@ -17,7 +18,7 @@ export function SheetHeader({ title, leading, closeLabel, onClose, children }: P
 
   return (
     <View style={styles.header}>
-      {leading}
+      {!useLargeText() && leading}
       <View style={styles.words}>
         <Text variant="titleMedium" role="heading" aria-level={2}>
           {title}

@@ -3,16 +3,17 @@ import { findRoute } from "@park/domain/paths/find-route";
 import { findWalkTarget } from "@park/domain/paths/places";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { GAP } from "@/constants/layout";
 import { usePlaceFacts } from "@/hooks/map/use-place-facts";
 import type { Spot } from "@/hooks/map/use-spots";
 import { isSpot } from "@/hooks/map/use-walk";
+import { useWalkingNetwork } from "@/hooks/map/use-walking-network";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { formatBeeline, formatWalk } from "@/utils/format-walk";
-import { StripAction } from "../action-strip";
+import { ActionStrip, StripAction } from "../action-strip";
 import { Button } from "../button";
+import { Columns } from "../columns";
 import { WantToSeeAction } from "../itinerary/want-to-see-action";
 import { MutedText } from "../muted-text";
 import { MeetHereAction } from "../sharing/meet-here-action";
@@ -25,7 +26,6 @@ const SIGHTS: Spot["kind"][] = ["animal", "attraction", "show"];
 export function SpotCard({
   spot,
   spots,
-  network,
   origin,
   isWalking,
   dispatch,
@@ -33,15 +33,23 @@ export function SpotCard({
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
+  const getNetwork = useWalkingNetwork();
+  const isLarge = useLargeText();
   const { next, subject } = usePlaceFacts(spot.place);
   const target = findWalkTarget(spot, spots);
 
   function describeWalk(): string {
     if (!origin || (isSpot(origin) && origin.id === target.id)) return t(`map.kind.${spot.kind}`);
-    const route = findRoute(network, origin, target);
+    const route = findRoute(getNetwork(), origin, target);
     const walk = route ? formatWalk(route.meters) : formatBeeline(measureBeeline(origin, target));
     return isSpot(origin) ? t("map.sheet.fromPlace", { walk, name: origin.name }) : t("map.sheet.fromYou", { walk });
   }
+
+  const description = spot.description !== "" && (
+    <Text variant="bodyMedium" numberOfLines={subject && !isLarge ? 3 : undefined}>
+      {spot.description}
+    </Text>
+  );
 
   return (
     <>
@@ -63,28 +71,24 @@ export function SpotCard({
           </Text>
         )}
       </SheetHeader>
-      {spot.description !== "" && (
-        <Text variant="bodyMedium" numberOfLines={subject ? 2 : undefined}>
-          {spot.description}
-        </Text>
-      )}
-      <View style={styles.row}>
+      {!isLarge && description}
+      <Columns>
         {subject && (
           <Button
             kind="tonal"
             label={t("map.sheet.details")}
             onPress={() => navigation.navigate(subject.screen, { id: subject.id })}
-            style={styles.button}
           />
         )}
         <Button
           icon="walk"
           label={t("map.sheet.walkThere")}
           onPress={() => dispatch({ type: "walkTo", id: spot.id })}
-          style={styles.button}
         />
-      </View>
-      <View style={[styles.row, styles.strip]}>
+      </Columns>
+      {/* In large text it would push the buttons out of sight. */}
+      {isLarge && description}
+      <ActionStrip flush>
         {SIGHTS.includes(spot.kind) && <WantToSeeAction kind={subject?.kind ?? "place"} id={subject?.id ?? spot.id} />}
         {spot.kind !== "meeting" && (
           <MeetHereAction position={{ lat: target.lat, lng: target.lng }} mapPointId={target.place?.id} />
@@ -96,13 +100,7 @@ export function SpotCard({
             onPress={() => dispatch({ type: "startFrom", id: spot.id })}
           />
         )}
-      </View>
+      </ActionStrip>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: GAP.small },
-  button: { flex: 1 },
-  strip: { marginVertical: -GAP.tiny },
-});

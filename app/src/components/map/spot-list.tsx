@@ -4,9 +4,10 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import type { MapState } from "@/hooks/map/map-state";
 import { passesFilters } from "@/hooks/map/use-map-content";
-import { useSpotRows } from "@/hooks/map/use-spot-rows";
+import { useSpotRows, type SpotMatch } from "@/hooks/map/use-spot-rows";
 import { isSpot } from "@/hooks/map/use-walk";
 import { useColors } from "@/hooks/use-colors";
+import { formatWalk } from "@/utils/format-walk";
 import { EmptyView } from "../empty-view";
 import { IconButton } from "../icon-button";
 import { IconTile } from "../icon-tile";
@@ -27,7 +28,7 @@ interface Props extends FindingProps {
 const PICTURE_SIZE = 48;
 
 /** Everything on the map as a list, nearest first. It covers the map, which keeps its place underneath. */
-export function SpotList({ list, filters, spots, network, origin, dispatch, onLocate }: Props) {
+export function SpotList({ list, filters, spots, origin, dispatch, onLocate }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const listStyle = useListStyle();
@@ -35,10 +36,12 @@ export function SpotList({ list, filters, spots, network, origin, dispatch, onLo
   const isChoosingStart = list.purpose === "start";
   // Ranked once, as the list opens: rows that moved with every step would be hard to tap.
   const [from] = useState(origin);
-  const rows = useSpotRows(spots, network, from, query).filter(({ spot }) => {
+  const rows = useSpotRows(spots, from, query).filter(({ spot }) => {
     if (query.trim() !== "" || isChoosingStart) return true;
     return list.onlyIds?.includes(spot.id) ?? passesFilters(spot, filters);
   });
+
+  const choose = (id: string) => dispatch({ type: isChoosingStart ? "startFrom" : "select", id });
 
   function startFromVisitor() {
     dispatch({ type: "startFrom", id: undefined });
@@ -67,6 +70,7 @@ export function SpotList({ list, filters, spots, network, origin, dispatch, onLo
         data={rows}
         keyExtractor={({ spot }) => spot.id}
         keyboardShouldPersistTaps="handled"
+        windowSize={5}
         keyboardDismissMode="on-drag"
         contentContainerStyle={listStyle}
         ListHeaderComponent={
@@ -81,18 +85,29 @@ export function SpotList({ list, filters, spots, network, origin, dispatch, onLo
           ) : null
         }
         ListEmptyComponent={
-          <EmptyView icon="map-search-outline" title={t("map.list.empty")} hint={t("map.list.emptyHint")} />
+          <EmptyView announced icon="map-search-outline" title={t("map.list.empty")} hint={t("map.list.emptyHint")} />
         }
-        renderItem={({ item: { spot, details } }) => (
-          <RowCard
-            title={spot.name}
-            details={details}
-            leading={<SpotPicture spot={spot} size={PICTURE_SIZE} />}
-            onPress={() => dispatch({ type: isChoosingStart ? "startFrom" : "select", id: spot.id })}
-          />
-        )}
+        renderItem={({ item }) => <SpotRow {...item} onChoose={choose} />}
       />
     </View>
+  );
+}
+
+function SpotRow({ spot, meters, speciesName, onChoose }: SpotMatch & { onChoose: (id: string) => void }) {
+  const { t } = useTranslation();
+  const kind = t(`map.kind.${spot.kind}`);
+  const walk = meters === Infinity ? t("map.walk.noRoute") : formatWalk(meters);
+
+  return (
+    <RowCard
+      title={spot.name}
+      details={[
+        meters < 1 ? kind : `${kind} · ${walk}`,
+        speciesName && t("map.list.livesHere", { species: speciesName }),
+      ]}
+      leading={<SpotPicture spot={spot} size={PICTURE_SIZE} />}
+      onPress={() => onChoose(spot.id)}
+    />
   );
 }
 

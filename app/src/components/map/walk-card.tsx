@@ -8,11 +8,13 @@ import { stepFreeAtom } from "@/atoms/walking-atoms";
 import { GAP, TOUCH_SIZE } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
 import { isSpot, type Walk } from "@/hooks/map/use-walk";
+import { useWalkingNetwork } from "@/hooks/map/use-walking-network";
 import { useColors } from "@/hooks/use-colors";
 import { useReportedSave } from "@/hooks/use-feedback";
-import { formatBeeline, formatWalk } from "@/utils/format-walk";
+import { formatBeeline, formatWalk, formatWalkTime } from "@/utils/format-walk";
 import { Chip } from "../chip";
 import { Icon } from "../icon";
+import { LiveText } from "../live-text";
 import { MutedText } from "../muted-text";
 import { Tappable } from "../tappable";
 import { DirectionArrow } from "./direction-arrow";
@@ -22,7 +24,7 @@ import { SpotPicture } from "./spot-picture";
 
 const MOST_LANDMARKS = 3;
 
-export function WalkCard({ walk, network, dispatch }: Pick<FindingProps, "network" | "dispatch"> & { walk: Walk }) {
+export function WalkCard({ walk, dispatch }: Pick<FindingProps, "dispatch"> & { walk: Walk }) {
   const { t } = useTranslation();
   const colors = useColors();
   const reportSave = useReportedSave();
@@ -32,24 +34,35 @@ export function WalkCard({ walk, network, dispatch }: Pick<FindingProps, "networ
   const isThere = route !== null && !isSpot(from) && hasArrived(route);
   const startLabel = isSpot(from) ? t("map.walk.from", { name: from.name }) : t("map.walk.fromYou");
 
-  function headline(): string {
+  function headline(format: (meters: number) => string): string {
+    if (isSpot(from) && from.id === target.id) return t("map.walk.startsThere");
     if (!route) return t(stepFree ? "map.walk.noStepFreeRoute" : "map.walk.noRoute");
-    return isThere ? t("map.walk.arrived") : formatWalk(route.meters);
+    return isThere ? t("map.walk.arrived") : format(route.meters);
+  }
+
+  function title(): string {
+    if (destination.kind === "car") return t("parking.card.back");
+    return destination.kind === "meeting" ? destination.name : t("map.walk.to", { name: destination.name });
   }
 
   return (
     <>
       <SheetHeader
-        title={destination.kind === "car" ? t("parking.card.back") : t("map.walk.to", { name: destination.name })}
+        title={title()}
         leading={
           route ? <SpotPicture spot={destination} size={52} /> : <DirectionArrow bearing={beeline.bearing} size={52} />
         }
         closeLabel={t("map.walk.end")}
         onClose={() => dispatch({ type: "back" })}
       >
-        <Text variant="titleLarge" aria-live="polite" style={{ color: route ? colors.primary : colors.error }}>
-          {headline()}
-        </Text>
+        {/* The distance changes every few steps, which is too often to be told. */}
+        <LiveText
+          variant="titleLarge"
+          spoken={headline(formatWalkTime)}
+          style={{ color: route ? colors.primary : colors.error }}
+        >
+          {headline(formatWalk)}
+        </LiveText>
       </SheetHeader>
       {!destination.place && destination.description !== "" && (
         <Text variant="titleSmall">{destination.description}</Text>
@@ -58,14 +71,14 @@ export function WalkCard({ walk, network, dispatch }: Pick<FindingProps, "networ
         <Text variant="bodyMedium">{t("map.walk.seenFrom", { name: destination.name, via: target.name })}</Text>
       )}
       {!route && <MutedText>{t("map.walk.beeline", { beeline: formatBeeline(beeline) })}</MutedText>}
-      <WalkInWords walk={walk} network={network} />
+      <WalkInWords walk={walk} />
       <View style={styles.options}>
         <Tappable
           label={startLabel}
           onPress={() => dispatch({ type: "openList", list: { purpose: "start" } })}
           style={styles.start}
         >
-          <Text variant="labelLarge" numberOfLines={2} style={[styles.startLabel, { color: colors.primary }]}>
+          <Text variant="labelLarge" style={[styles.startLabel, { color: colors.primary }]}>
             {startLabel}
           </Text>
           <Icon name="chevron-down" color={colors.primary} />
@@ -81,10 +94,15 @@ export function WalkCard({ walk, network, dispatch }: Pick<FindingProps, "networ
   );
 }
 
-function WalkInWords({ walk: { route, from, target }, network }: Pick<FindingProps, "network"> & { walk: Walk }) {
+function WalkInWords({ walk: { route, from, target } }: { walk: Walk }) {
   const { t } = useTranslation();
   const { mapPoints } = useParkContent();
-  const summary = route && !hasArrived(route) && summarizeRoute(network, route, mapPoints);
+  const getNetwork = useWalkingNetwork();
+  const summary =
+    route &&
+    !hasArrived(route) &&
+    !(isSpot(from) && from.id === target.id) &&
+    summarizeRoute(getNetwork(), route, mapPoints);
   if (!summary) return null;
 
   const ends = [target.id, isSpot(from) && from.id];
@@ -100,7 +118,7 @@ function WalkInWords({ walk: { route, from, target }, network }: Pick<FindingPro
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", alignItems: "center", gap: GAP.small },
-  start: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center" },
+  options: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: GAP.small },
+  start: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center" },
   startLabel: { flexShrink: 1 },
 });

@@ -2,16 +2,13 @@ import { useAtom, useAtomValue } from "jotai";
 import { StyleSheet, View } from "react-native";
 import { Portal, Snackbar, Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { hasOpenDialogAtom } from "@/atoms/dialog-atoms";
+import { footerHeightAtom, hasOpenDialogAtom } from "@/atoms/overlay-atoms";
 import { snackbarAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
-import { GAP, RADIUS, TOUCH_SIZE } from "@/constants/layout";
+import { GAP, RADIUS, TAB_BAR_HEIGHT, TOUCH_SIZE } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import { Tappable } from "../tappable";
-
-/** Clear of the tab bar and of a screen's footer button. */
-const LIFT = 76;
 
 export function MessageSnackbar() {
   const [message, setMessage] = useAtom(snackbarAtom);
@@ -27,9 +24,12 @@ export function MessageSnackbar() {
 
 function MessageBar({ text, action, onDismiss }: SnackbarMessage & { onDismiss: () => void }) {
   const colors = useColors();
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const footerHeight = useAtomValue(footerHeightAtom);
   // A tall dialog has its buttons where the snackbar would be.
-  const position = useAtomValue(hasOpenDialogAtom) ? { top } : { bottom: LIFT };
+  const position = useAtomValue(hasOpenDialogAtom)
+    ? { top: insets.top }
+    : { bottom: footerHeight ? footerHeight - insets.bottom : TAB_BAR_HEIGHT };
   const animation = { scale: useReducedMotion() ? 0 : 1 };
   useAnnouncement(text);
 

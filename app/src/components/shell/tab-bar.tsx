@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { TAB_BAR_HEIGHT } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import { Tappable } from "../tappable";
 
@@ -38,5 +39,5 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, height: 58, alignItems: "center", justifyContent: "center", gap: 1 },
+  tab: { flex: 1, height: TAB_BAR_HEIGHT, alignItems: "center", justifyContent: "center", gap: 1 },
 });

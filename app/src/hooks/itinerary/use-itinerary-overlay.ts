@@ -1,7 +1,7 @@
-import type { ParkPath } from "@park/domain/content/park-info-schema";
+import type { ParkInfo } from "@park/domain/content/park-info-schema";
 import type { LatLng } from "@park/domain/geo/lat-lng";
 import { findRoute } from "@park/domain/paths/find-route";
-import { createWalkingNetwork } from "@park/domain/paths/walking-network";
+import { getWalkingNetwork } from "@park/domain/paths/walking-network";
 import type { Itinerary } from "@park/domain/planner/itinerary-schema";
 import { toTimeline } from "@park/domain/planner/timeline";
 import { useAtomValue } from "jotai";
@@ -16,22 +16,23 @@ export interface ItineraryOverlay {
   stops: { number: number; position: LatLng; title: string; mapPointId?: string; done: boolean }[];
 }
 
-/** The itinerary that was last opened on the map, or else the next to come. */
-export function useItineraryOverlay(): ItineraryOverlay | undefined {
-  const { paths } = useParkContent().parkInfo;
+/** It takes a search for each walk, so it is made only while it is shown. */
+export function useItineraryOverlay(isShown: boolean): ItineraryOverlay | undefined {
+  const { parkInfo } = useParkContent();
   const itinerary = useMappedItinerary();
-  return itinerary && toOverlay(itinerary, paths);
+  return isShown && itinerary ? toOverlay(itinerary, parkInfo) : undefined;
 }
 
-function useMappedItinerary(): Itinerary | undefined {
+/** The itinerary that was last opened on the map, or else the next to come. */
+export function useMappedItinerary(): Itinerary | undefined {
   const today = useParkNow().date;
   const mappedDate = useAtomValue(mappedDateAtom);
   const upcoming = useAtomValue(itineraries.allAtom).filter(({ date }) => date >= today);
   return upcoming.find(({ date }) => date === mappedDate) ?? upcoming[0];
 }
 
-function toOverlay(itinerary: Itinerary, paths: ParkPath[]): ItineraryOverlay {
-  const network = createWalkingNetwork(paths, itinerary.options);
+function toOverlay(itinerary: Itinerary, parkInfo: ParkInfo): ItineraryOverlay {
+  const network = getWalkingNetwork(parkInfo, itinerary.options);
   const { stops } = toTimeline(itinerary);
   const destinations = [...stops.map(({ stop }) => stop.position), itinerary.exit];
 

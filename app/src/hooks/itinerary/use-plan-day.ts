@@ -1,5 +1,5 @@
 import type { OpenDay } from "@park/domain/content/park-info-schema";
-import { createWalkingNetwork } from "@park/domain/paths/walking-network";
+import { getWalkingNetwork } from "@park/domain/paths/walking-network";
 import { defaultOptions, earliestArrival, keepToHours } from "@park/domain/planner/day-options";
 import { planHighlights } from "@park/domain/planner/highlights";
 import type { DayOptions } from "@park/domain/planner/itinerary-schema";
@@ -27,7 +27,7 @@ interface Order {
 /** Plans a day and stores it. A day that has an itinerary carries on from what was done, and from here and now. */
 export function usePlanDay(day: OpenDay) {
   const store = useStore();
-  const { paths } = useParkContent().parkInfo;
+  const { parkInfo } = useParkContent();
   const now = useParkNow();
   const choices = useDayChoices(day.date);
   const readPosition = useReadPositionInPark();
@@ -49,7 +49,7 @@ export function usePlanDay(day: OpenDay) {
     const arrive = !current && options.arrive < earliest ? earliest : options.arrive;
     const request = { ...choices, options: keepToHours({ ...options, arrive }, day) };
     const progress = await findProgress(request.options);
-    const network = createWalkingNetwork(paths, options);
+    const network = getWalkingNetwork(parkInfo, options);
     const planned = highlights
       ? await runInSlices(planHighlights(request, network, progress))
       : { itinerary: await runInSlices(planDay(request, network, progress)), wishes: [] };

@@ -1,6 +1,7 @@
-import { findById } from "@park/domain/content/content-lookup";
+import { findById, scheduleOn } from "@park/domain/content/content-lookup";
 import type { Stop } from "@park/domain/planner/itinerary-schema";
 import { foldForSearch } from "@park/domain/text/search-text";
+import type { ParkDate } from "@park/domain/time/time-schema";
 import type { IconName } from "@/components/icon";
 import { stopTitle } from "@/utils/format-itinerary";
 import { useParkContent } from "../content/use-content";
@@ -15,10 +16,10 @@ const ICONS: Record<Stop["kind"], IconName> = {
   lunch: "silverware-fork-knife",
 };
 
-export function useStopLook(stop: Stop) {
+export function useStopLook(date: ParkDate, stop: Stop) {
   const { mapPoints, schedule, shows } = useParkContent();
   const place = findById(mapPoints, stop.placeId);
-  const show = findById(shows, findById(schedule, stop.id)?.showId);
+  const show = findById(shows, findById(scheduleOn(schedule, date), stop.id)?.showId);
   const title = stopTitle(stop);
   const names = new Set([...stop.covers.map(({ name }) => name), place?.name]);
 

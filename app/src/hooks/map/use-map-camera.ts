@@ -34,7 +34,7 @@ export function useMapCamera(ground: ParkGround, pins: LatLng[], viewport: Viewp
   const frameWholePark = () => frame(ground.grounds.flat(), Infinity, WHOLE_PARK_PADDING);
   const [camera, setCamera] = useState(() => (shot ? frameShot(shot, 0) : frameWholePark()));
 
-  // A second tap during a glide builds on where the first one is destination.
+  // A second tap during a glide builds on where the first one is heading.
   const destination = useRef<Camera>(null);
   function glideTo(getTarget: (from: Camera) => Camera) {
     destination.current = getTarget(destination.current ?? camera);

@@ -20,8 +20,7 @@ export function toPin({ id, name, kind, lat, lng, place }: Spot): MapPin {
 
 /** Turns the Map tab's state into what the map shows and where its camera looks. */
 export function useMapContent(state: MapState, spots: Spot[], walk: Walk | undefined, visitor: Visitor) {
-  const overlay = useItineraryOverlay();
-  const itinerary = state.showsItinerary ? overlay : undefined;
+  const itinerary = useItineraryOverlay(state.showsItinerary);
   const pins = usePins(state, spots, itinerary, walk?.target.id, walk && isSpot(walk.from) ? walk.from.id : undefined);
   const lines = useLines(walk?.route?.points, itinerary?.lines);
 
@@ -47,7 +46,7 @@ export function useMapContent(state: MapState, spots: Spot[], walk: Walk | undef
 
   const shot = findShot();
   const content: MapContent = { pins, lines, fix: visitor.fix };
-  return { content, shot: shot?.positions.length ? shot : null, hasItinerary: overlay !== undefined };
+  return { content, shot: shot?.positions.length ? shot : null };
 }
 
 function frameWalk({ from, target, route }: Walk, { nearbyFix }: Visitor): LatLng[] {
@@ -71,7 +70,8 @@ function usePins(
   }
 
   const stops = itinerary ? toStopPins(itinerary) : [];
-  const isWanted = (spot: Spot) => !itinerary && spot.kind !== "dropped" && passesFilters(spot, filters);
+  const isWanted = (spot: Spot) =>
+    itinerary ? spot.place?.mainEntrance : spot.kind !== "dropped" && passesFilters(spot, filters);
   const shown = spots.filter((spot) => (emphasize(spot) || isWanted(spot)) && !stops.some(({ id }) => id === spot.id));
 
   return [...stops, ...shown.map(toPin)].map((pin) => ({

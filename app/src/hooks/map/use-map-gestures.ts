@@ -1,12 +1,16 @@
 import type { Point } from "@park/domain/geo/plane";
 import type { Viewport } from "@park/domain/map/camera";
 import { Gesture, PointerType } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { LiveCamera } from "./use-live-camera";
 
 interface MapGestureHandlers {
   onMove: () => void;
-  onTap: (point: Point) => void;
+  /** As soon as a tap ends, though it may be half of a double tap. */
+  onTouch: (point: Point) => void;
+  /** After `onTouch`, once no second tap has come. */
+  onSingleTap: () => void;
   onLongPress: (point: Point) => void;
 }
 
@@ -16,9 +20,9 @@ const TAP_SLOP = 10;
 export function useMapGestures(
   { pointAt, zoomedAt, jumpTo, glideTo, panBy, coast }: LiveCamera,
   { width, height }: Viewport,
-  { onMove, onTap, onLongPress }: MapGestureHandlers,
+  { onMove, onTouch, onSingleTap, onLongPress }: MapGestureHandlers,
 ) {
-  "use memo";
+  const touched = useSharedValue<Point>({ x: 0, y: 0 });
   const fromMiddle = (x: number, y: number): Point => {
     "worklet";
     return { x: x - width / 2, y: y - height / 2 };
@@ -44,16 +48,25 @@ export function useMapGestures(
       glideTo(zoomedAt(fromMiddle(x, y), 2));
     });
 
-  const tap = Gesture.Tap()
+  const touch = Gesture.Tap()
     .maxDistance(TAP_SLOP)
-    .onStart(({ x, y, pointerType }) => {
+    // The map may be gliding, so what counts is the ground that was under the finger when it came down.
+    .onBegin(({ x, y }) => touched.set(pointAt(fromMiddle(x, y))))
+    .onStart(({ pointerType }) => {
       // In a browser, Enter on a focused pin also arrives as a tap, somewhere else.
-      if (pointerType !== PointerType.KEY) scheduleOnRN(onTap, pointAt(fromMiddle(x, y)));
+      if (pointerType !== PointerType.KEY) scheduleOnRN(onTouch, touched.get());
+    });
+
+  const singleTap = Gesture.Tap()
+    .maxDistance(TAP_SLOP)
+    .onStart(({ pointerType }) => {
+      if (pointerType !== PointerType.KEY) scheduleOnRN(onSingleTap);
     });
 
   const longPress = Gesture.LongPress()
     .maxDistance(TAP_SLOP)
     .onStart(({ x, y }) => scheduleOnRN(onLongPress, pointAt(fromMiddle(x, y))));
 
-  return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, Gesture.Exclusive(doubleTap, tap));
+  const taps = Gesture.Simultaneous(touch, Gesture.Exclusive(doubleTap, singleTap));
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, taps);
 }

@@ -5,7 +5,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { meetings } from "@/atoms/meeting-atoms";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
-import { formatDay } from "@/utils/format-date";
+import { formatDate } from "@/utils/format-date";
 import { useParkContent } from "../content/use-content";
 import { useParkNow } from "../use-park-now";
 import { SPOT_IDS } from "./map-state";
@@ -41,11 +41,11 @@ export function useSpots(droppedAt: LatLng | undefined): Spot[] {
     ...(car ? [own("car", car, car.note)] : []),
     ...(droppedAt ? [own("dropped", droppedAt)] : []),
     ...upcoming.map(({ id, date, time, note, position }): Spot => {
-      const when = date === today ? time : `${formatDay(date, today, "monthDay")}, ${time}`;
+      const name = t(date === today ? "map.meeting" : "map.laterMeeting", { time, day: formatDate(date, "monthDay") });
       return {
         ...position,
         id: SPOT_IDS.meeting(id),
-        name: t("map.meeting", { when }),
+        name,
         kind: "meeting",
         description: note,
       };

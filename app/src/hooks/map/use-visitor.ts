@@ -1,16 +1,16 @@
 import { isOutsidePark, type Fix } from "@park/domain/geo/whereabouts";
 import { findRoute } from "@park/domain/paths/find-route";
 import { findMainEntrance } from "@park/domain/paths/places";
-import type { WalkingNetwork } from "@park/domain/paths/walking-network";
 import { useTranslation } from "react-i18next";
 import { openAppSettings } from "@/services/external-links";
 import { useParkContent } from "../content/use-content";
 import { useSnackbar } from "../use-feedback";
 import { useLiveFix } from "./use-live-fix";
+import { useWalkingNetwork } from "./use-walking-network";
 
 export interface Visitor {
   fix: Fix | null;
-  /** The fix, when walks can start from it: in the park, or on a path that leads in, as from a car park. */
+  /** The fix, when walks can start from it: in the park, or on a path that leads in, as from a parking lot. */
   nearbyFix: Fix | null;
   isOutside: boolean;
   isLocating: boolean;
@@ -18,15 +18,16 @@ export interface Visitor {
   locate: () => Promise<void>;
 }
 
-export function useVisitor(network: WalkingNetwork): Visitor {
+export function useVisitor(): Visitor {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const { parkInfo, mapPoints } = useParkContent();
+  const getNetwork = useWalkingNetwork();
   const { fix, isLocating, requestFix } = useLiveFix();
 
   const entrance = findMainEntrance(mapPoints);
   const isOutside = fix !== null && isOutsidePark(fix, parkInfo);
-  const canWalkIn = isOutside && entrance && findRoute(network, fix, entrance);
+  const canWalkIn = isOutside && entrance && findRoute(getNetwork(), fix, entrance);
 
   async function locate() {
     if (fix || isLocating) return;

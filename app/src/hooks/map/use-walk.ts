@@ -10,6 +10,7 @@ import { useParkContent } from "../content/use-content";
 import type { MapState } from "./map-state";
 import { toSpot, type Spot } from "./use-spots";
 import type { Visitor } from "./use-visitor";
+import { useWalkingNetwork } from "./use-walking-network";
 
 /** Where a walk starts: at the visitor, or at a pin. */
 export type Origin = Fix | Spot;
@@ -30,7 +31,7 @@ export function useDefaultOrigin({ nearbyFix }: Visitor): Origin | undefined {
   return nearbyFix ?? (entrance && toSpot(entrance));
 }
 
-export function useWalk(request: MapState["walk"], spots: Spot[], network: WalkingNetwork, visitor: Visitor) {
+export function useWalk(request: MapState["walk"], spots: Spot[], visitor: Visitor) {
   const defaultOrigin = useDefaultOrigin(visitor);
   const destination = findById(spots, request?.toId);
   const start = findById(spots, request?.fromId);
@@ -39,17 +40,19 @@ export function useWalk(request: MapState["walk"], spots: Spot[], network: Walki
   const automatic = (destination?.kind === "car" && visitor.fix) || defaultOrigin;
   const from = start ? findWalkTarget(start, spots) : automatic;
 
-  const route = useRoute(network, from, target);
+  const route = useRoute(from, target);
   return destination && target && from ? ({ from, destination, target, route } satisfies Walk) : undefined;
 }
 
 const isSamePosition = (a: LatLng, b: LatLng) => a.lat === b.lat && a.lng === b.lng;
 
 /** Remembers the last route, which the next fix shortens or replaces. */
-function useRoute(network: WalkingNetwork, from: Origin | undefined, to: LatLng | undefined): Route | null {
+function useRoute(from: Origin | undefined, to: LatLng | undefined): Route | null {
   const [last, setLast] = useState<{ network: WalkingNetwork; from: Origin; to: LatLng; route: Route | null }>();
+  const getNetwork = useWalkingNetwork();
   if (!from || !to) return null;
 
+  const network = getNetwork();
   const previous = last?.network === network && isSamePosition(last.to, to) ? last : undefined;
   if (previous && isSamePosition(previous.from, from)) return previous.route;
 

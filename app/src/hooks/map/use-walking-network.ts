@@ -1,23 +1,11 @@
-import type { ParkPath } from "@park/domain/content/park-info-schema";
-import { createWalkingNetwork, type WalkingNetwork } from "@park/domain/paths/walking-network";
+import { getWalkingNetwork, type WalkingNetwork } from "@park/domain/paths/walking-network";
 import { useAtomValue } from "jotai";
 import { stepFreeAtom } from "@/atoms/walking-atoms";
 import { useParkContent } from "../content/use-content";
 
-// One network for each version of the paths, shared by every screen. A walk under way relies on its identity.
-const networks = {
-  anyWay: new WeakMap<ParkPath[], WalkingNetwork>(),
-  stepFree: new WeakMap<ParkPath[], WalkingNetwork>(),
-};
-
-function getNetwork(paths: ParkPath[], stepFree: boolean): WalkingNetwork {
-  const built = networks[stepFree ? "stepFree" : "anyWay"];
-  const network = built.get(paths) ?? createWalkingNetwork(paths, { stepFree });
-  built.set(paths, network);
-  return network;
-}
-
-/** The park's paths, ready to route on, honoring the step-free setting. */
-export function useWalkingNetwork(): WalkingNetwork {
-  return getNetwork(useParkContent().parkInfo.paths, useAtomValue(stepFreeAtom) ?? false);
+/** The park's paths, honoring the step-free setting. A function, so that the map can open before they are joined up. */
+export function useWalkingNetwork(): () => WalkingNetwork {
+  const { parkInfo } = useParkContent();
+  const stepFree = useAtomValue(stepFreeAtom) ?? false;
+  return () => getWalkingNetwork(parkInfo, { stepFree });
 }

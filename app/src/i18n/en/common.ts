@@ -10,6 +10,7 @@ export const common = {
   undo: "Undo",
   loading: "Loading",
   openSettings: "Open settings",
+  search: "Search",
   clearSearch: "Clear search",
   today: "Today",
   tomorrow: "Tomorrow",

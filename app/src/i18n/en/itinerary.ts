@@ -34,6 +34,7 @@ export const itinerary = {
     fixed_other: "Your {{count}} starred items and meeting points keep their times.",
     search: "Search what to see",
     shelves: { chosen: "Chosen ({{count}})", species: "Animals", show: "Shows", attraction: "Attractions" },
+    more: "Show more",
     noneChosen: "Nothing chosen yet. Tap some animals, or let us pick the highlights.",
     noMatch: "Nothing here by that name.",
   },

@@ -30,14 +30,19 @@ export function DrawnMapView({ ref, ground, scene, viewport, camera, limits, ...
 
   // Handlers that never change, so that a pan re-renders no pin and rebuilds no gesture.
   const activate = useLatestCallback(on.onPressPin);
-  const tap = useLatestCallback((point: Point) => {
+  // A pin answers at once. Bare ground waits, because a second tap there would mean "zoom".
+  const touchedGround = useRef<Point>(null);
+  const onTouch = useLatestCallback((point: Point) => {
     const pin = findPinAt(scene.pins, point, scale.get());
+    touchedGround.current = pin ? null : point;
     if (pin) on.onPressPin(pin);
-    else on.onPressGround(point);
   });
+  const onSingleTap = useLatestCallback(() => touchedGround.current && on.onPressGround(touchedGround.current));
+  const onMove = useLatestCallback(on.onGesture);
+  const onLongPress = useLatestCallback(on.onLongPress);
 
-  const gesture = useMapGestures(live, viewport, { onMove: on.onGesture, onTap: tap, onLongPress: on.onLongPress });
-  useWheelZoom(surface, live, on.onGesture);
+  const gesture = useMapGestures(live, viewport, { onMove, onTouch, onSingleTap, onLongPress });
+  useWheelZoom(surface, live, onMove);
   useImperativeHandle(ref, () => ({ glideTo: live.glideTo }));
 
   const panned = useAnimatedStyle(() => ({

@@ -2,6 +2,7 @@ import type { MapLabel } from "@park/domain/map/label-layout";
 import type { PlacedPin } from "@park/domain/map/pin-layout";
 import { Pressable, StyleSheet, type GestureResponderEvent } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
+import { TOUCH_SIZE } from "@/constants/layout";
 import { usePinDescription } from "@/hooks/map/use-pin-description";
 import { LABEL_BLEED, LabelText } from "../label-text";
 import { PinFace } from "../pin-face";
@@ -16,7 +17,7 @@ interface DrawnPinProps {
 
 export function DrawnPin({ pin, scale, onActivate }: DrawnPinProps) {
   const description = usePinDescription(pin);
-  const reach = Math.max(pin.size, 44);
+  const reach = Math.max(pin.size, TOUCH_SIZE);
   // A browser counts the clicks of a mouse or a finger in `detail`.
   const press = ({ nativeEvent }: GestureResponderEvent) => {
     if ("detail" in nativeEvent && nativeEvent.detail === 0) onActivate(pin);

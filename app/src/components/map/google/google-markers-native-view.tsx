@@ -1,7 +1,7 @@
 import { heightOf, widthOf } from "@park/domain/geo/box";
 import type { Plane } from "@park/domain/geo/plane";
 import type { MapLabel } from "@park/domain/map/label-layout";
-import type { PlacedPin } from "@park/domain/map/pin-layout";
+import { isRinged, type PlacedPin } from "@park/domain/map/pin-layout";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle, Marker, type MapMarkerProps } from "react-native-maps";
@@ -39,7 +39,7 @@ export function GooglePin({
     zIndex: pin.emphasis ? Z_INDEX.emphasized : Z_INDEX.pin,
     onPress: () => onPress(pin),
   };
-  const additions = [pin.imageUrl, pin.number, pin.others.length, pin.emphasis !== "prominent" && pin.emphasis];
+  const additions = [pin.imageUrl, pin.number, pin.others.length, isRinged(pin)];
   if (!additions.some(Boolean)) return <Marker {...marker} image={PIN_IMAGES[pin.kind]} tracksViewChanges={false} />;
 
   return (
