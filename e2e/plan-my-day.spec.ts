@@ -29,6 +29,7 @@ test("a visitor buys tickets, plans the day offline, follows it on the map, and 
   await test.step("plan with no signal", async () => {
     await context.setOffline(true);
     await button(page, "Plan my day").click();
+    await button(page, "Show more").click();
     for (const name of ["African lion", "Plains zebra", "Reticulated giraffe", "Indian peafowl"]) {
       await checkbox(page, name).click();
     }
