@@ -14,14 +14,14 @@ export function withContentLock<Result>(db: Database, work: (db: Database) => Pr
   });
 }
 
-export async function readPublishedPark(db: Database) {
-  return (await db.select().from(publishedPark)).at(0);
+export async function readPublishedSource(db: Database) {
+  const { syncedAt, date, source } = publishedPark;
+  return (await db.select({ syncedAt, date, source }).from(publishedPark)).at(0);
 }
 
-export async function readPublishedSource(db: Database) {
-  return (await db.select({ syncedAt: publishedPark.syncedAt, source: publishedPark.source }).from(publishedPark)).at(
-    0,
-  );
+export async function readPublishedContent(db: Database) {
+  const { syncedAt, content } = publishedPark;
+  return (await db.select({ syncedAt, content }).from(publishedPark)).at(0);
 }
 
 export async function savePublishedPark(db: Database, park: typeof publishedPark.$inferInsert): Promise<void> {
@@ -42,9 +42,7 @@ export async function readHead(db: Database) {
 }
 
 export async function readHistory(db: Database): Promise<ContentHistory | undefined> {
-  const [park] = await db
-    .select({ syncedAt: publishedPark.syncedAt, content: publishedPark.content })
-    .from(publishedPark);
+  const park = await readPublishedContent(db);
   if (!park) return undefined;
   const { syncedAt } = contentVersions;
   const versions = await db.select().from(contentVersions).where(lte(syncedAt, park.syncedAt)).orderBy(asc(syncedAt));

@@ -1,7 +1,13 @@
 import { listImageUrls } from "@park/domain/content/image-urls";
 import type { PaymentSetup } from "@park/domain/content/park-info-schema";
-import { findChanges } from "../content/content-changes";
-import { readPublishedPark, savePublishedPark, saveVersion, withContentLock } from "../content/content-store";
+import { findChanges, isSameJson } from "../content/content-changes";
+import {
+  readPublishedContent,
+  readPublishedSource,
+  savePublishedPark,
+  saveVersion,
+  withContentLock,
+} from "../content/content-store";
 import { imageKeyOf } from "../content/image-address";
 import { findMissingImages, keepOnlyUsedImages } from "../content/image-store";
 import type { Database } from "../db/database";
@@ -19,36 +25,38 @@ export interface PublishingSettings {
   payment: PaymentSetup;
 }
 
-type PublishedPark = Awaited<ReturnType<typeof readPublishedPark>>;
-
 export function publishSource(
   settings: PublishingSettings,
   source: ParkSource,
   { publisher, previewed }: PublishRequest,
 ): Promise<PublishResult> {
   return withContentLock(settings.db, async (db) => {
-    const previous = await readPublishedPark(db);
+    const previous = await readPublishedSource(db);
     if (previewed !== undefined && previewed !== (previous?.syncedAt ?? "")) {
       throw new ApiError(409, "content_changed", "The park changed after the preview. Publish again to see how.");
     }
-    if (previous) {
-      const now = settings.now();
-      const edits = compareSources(previous.source, source, todayIn(source, now)).flatMap((change) => change.edits);
-      if (edits.length > 0) await savePublication(db, { publisher, publishedAt: new Date(now), edits });
+    const now = settings.now();
+    const today = todayIn(source, now);
+    if (previous?.date === today && isSameJson(previous.source, source)) {
+      return { syncedAt: previous.syncedAt, changed: false };
     }
-    return commit({ ...settings, db }, source, previous);
+
+    const edits = previous ? compareSources(previous.source, source, today).flatMap((change) => change.edits) : [];
+    if (edits.length > 0) await savePublication(db, { publisher, publishedAt: new Date(now), edits });
+    return commit({ ...settings, db }, source);
   });
 }
 
 /** Makes today's content from the stored source. When several servers do so at once, all but one find no change. */
 export function rollForward(settings: PublishingSettings): Promise<void> {
   return withContentLock(settings.db, async (db) => {
-    const park = await readPublishedPark(db);
-    if (park) await commit({ ...settings, db }, park.source, park);
+    const park = await readPublishedSource(db);
+    if (park) await commit({ ...settings, db }, park.source);
   });
 }
 
-async function commit({ db, now, payment }: PublishingSettings, source: ParkSource, previous: PublishedPark) {
+async function commit({ db, now, payment }: PublishingSettings, source: ParkSource): Promise<PublishResult> {
+  const previous = await readPublishedContent(db);
   const today = todayIn(source, now());
   // Real time, not the park's clock, which a demo can set back. It rises even if this machine's clock is behind.
   const nextVersion = new Date(Math.max(Date.now(), previous ? Date.parse(previous.syncedAt) + 1 : 0)).toISOString();

@@ -22,6 +22,8 @@ export interface PicturePlan {
   height: number;
   /** Whether the file already suits a phone. */
   asItIs: boolean;
+  /** A WebP's header states its length, so one that is cut short does not get as far as a plan. */
+  knownWhole: boolean;
 }
 
 export async function planPicture(original: Buffer, use: PictureUse): Promise<PicturePlan> {
@@ -43,7 +45,8 @@ export async function planPicture(original: Buffer, use: PictureUse): Promise<Pi
   const [width, height] = [Math.round(upright.width * scale) || 1, Math.round(upright.height * scale) || 1];
   // Hashing the original, not the result, lets a publish skip the work for pictures that the server has.
   const hash = createHash("sha256").update(original).update(`${width}x${height}`).digest("hex").slice(0, 20);
-  return { key: `${hash}.${format}`, format, width, height, asItIs: keptFormat !== undefined };
+  const knownWhole = metadata.format === "webp";
+  return { key: `${hash}.${format}`, format, width, height, asItIs: keptFormat !== undefined, knownWhole };
 }
 
 /** Nothing that could say who took it or where, and nothing that phones might draw differently. */
@@ -52,12 +55,14 @@ function isPlain({ exif, xmp, iptc, icc, comments, space, pages = 1 }: Metadata)
 }
 
 /** Decoding a thumbnail is the cheapest way to learn that a file is not cut short. */
-export async function checkWhole(original: Buffer): Promise<void> {
+export async function checkWhole(original: Buffer, { knownWhole }: PicturePlan): Promise<void> {
+  if (knownWhole) return;
   await orUnusable(() => open(original).resize(8, 8, { fit: "fill", kernel: "nearest" }).raw().toBuffer());
 }
 
-export async function encodePicture(original: Buffer, { format, width, height, asItIs }: PicturePlan): Promise<Buffer> {
-  if (asItIs) return checkWhole(original).then(() => original);
+export async function encodePicture(original: Buffer, plan: PicturePlan): Promise<Buffer> {
+  const { format, width, height, asItIs } = plan;
+  if (asItIs) return checkWhole(original, plan).then(() => original);
   return orUnusable(() =>
     open(original).autoOrient().resize(width, height, { fit: "fill" }).toFormat(format).toBuffer(),
   );

@@ -214,6 +214,8 @@ describe("pictures", () => {
 
   it("are refused when cut short, or when they are drawings that could hold scripts", async () => {
     const whole = await picture(600, 600).jpeg().toBuffer();
+    const webp = await picture(600, 600).webp().toBuffer();
+    expect(await problemsIn(withPhoto("lion.jpg", webp.subarray(0, -8)))).toMatch(/is damaged/);
     const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>');
     expect(await problemsIn(withPhoto("lion.jpg", whole.subarray(0, whole.length / 2)))).toMatch(/is damaged/);
     expect(await problemsIn(withPhoto("lion.jpg", svg))).toMatch(/not a kind of picture/);
