@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { version } from "../../../package.json";
 import { admitCommand } from "./commands/admit-command";
 import { checkCommand } from "./commands/check-command";
 import { demoCommand } from "./commands/demo-command";
@@ -21,7 +22,9 @@ const COMMANDS = [
 
 /** A command imports the server, the database or sharp only when it runs, so that the others start fast. */
 export function createProgram(): Command {
-  const program = new Command("wildlife-park").description("The server and staff tools of Wildlife Park Guide");
+  const program = new Command("wildlife-park")
+    .version(version)
+    .description("The server and staff tools of Wildlife Park Guide");
   for (const command of COMMANDS) program.addCommand(command());
   return program;
 }

@@ -4,7 +4,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import { isDatabaseDown } from "./database-errors";
 
 interface BatchStatement {
-  /** Returns the ids of the rows that it wrote or found. */
+  /** Returns the ids of the rows that it wrote. */
   execute(values: { batch: string }): Promise<{ id: string }[]>;
 }
 
@@ -17,7 +17,7 @@ export function batchTable(columns: Record<string, PgColumn>): SQL {
 }
 
 /**
- * Runs a statement over `batchTable` for one row, and says whether it returned that row. Rows that arrive in the same
+ * Runs a statement over `batchTable` for one row, and says whether it wrote that row. Rows that arrive in the same
  * turn of the event loop share a round trip and a commit, which cost far more than a row does. None waits for a timer
  * or for an earlier batch, and none is answered before its commit.
  */

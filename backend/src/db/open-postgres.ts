@@ -4,7 +4,7 @@ import pg from "pg";
 import { OperatorError } from "../operator-error";
 import { MIGRATIONS_DIR } from "../package-paths";
 import type { Database, DatabaseConnection } from "./database";
-import { isDatabaseDown } from "./database-errors";
+import { isDatabaseDown, unwrapQueryError } from "./database-errors";
 
 const CONNECT_TIMEOUT_MS = 5_000;
 /** A database that hangs becomes a 503 before the app's own 15 seconds are up. */
@@ -15,7 +15,7 @@ const ignoreLostConnection = () => {};
 
 export async function openPostgres(connectionString: string): Promise<DatabaseConnection> {
   const settings = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-  await migrateOneAtATime(new pg.Client(settings));
+  await migrateOneAtATime(settings);
 
   const pool = new pg.Pool({ ...settings, query_timeout: QUERY_TIMEOUT_MS });
   pool.on("error", ignoreLostConnection);
@@ -38,14 +38,31 @@ function transactionOn(pool: pg.Pool): Database["transaction"] {
   };
 }
 
-async function migrateOneAtATime(client: pg.Client): Promise<void> {
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot connect to the database: ${error.message || error.code}`);
-  });
+async function migrateOneAtATime(settings: pg.ClientConfig): Promise<void> {
+  const client = await connect(settings);
   try {
     await client.query("select pg_advisory_lock(hashtext('wildlife-park migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } catch (error) {
+    throw new OperatorError(`Cannot update the database's tables: ${reasonOf(error)}`);
   } finally {
     await client.end();
   }
+}
+
+async function connect(settings: pg.ClientConfig): Promise<pg.Client> {
+  try {
+    const client = new pg.Client(settings).on("error", ignoreLostConnection);
+    await client.connect();
+    return client;
+  } catch (error) {
+    throw new OperatorError(`Cannot connect to the database: ${reasonOf(error)}`);
+  }
+}
+
+function reasonOf(error: unknown): string | undefined {
+  const { message, code } = unwrapQueryError(error) as NodeJS.ErrnoException;
+  return code === "ERR_INVALID_URL"
+    ? "its URL is not valid. Percent-encode any # / or ? in the password."
+    : message || code;
 }

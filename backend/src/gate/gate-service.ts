@@ -2,6 +2,7 @@ import type { Scan, Verdict } from "@park/domain/orders/gate-schema";
 import { countTickets } from "@park/domain/orders/pricing";
 import { toParkMoment } from "@park/domain/time/park-time";
 import type { Database } from "../db/database";
+import { ApiError } from "../http/api-error";
 import { readOrderNumber, readTicketCode } from "../orders/order-codes";
 import { type LockedOrder, withLockedOrder } from "./gate-store";
 
@@ -26,7 +27,9 @@ export async function judgeScan(db: Database, scan: Scan, now: number, timeZone:
 
     const { people = remaining } = scan;
     if (people > remaining) return { ...party, result: "too_many", remaining };
-    await admit({ scanId: scan.id, orderId: order.id, people, at: new Date(now) });
+    if (!(await admit({ scanId: scan.id, orderId: order.id, people, at: new Date(now) }))) {
+      throw new ApiError(409, "scan_conflict", "This id belongs to a scan of another ticket.");
+    }
     return { ...party, result: "admit", people, remaining: remaining - people };
   }
 

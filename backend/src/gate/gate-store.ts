@@ -7,7 +7,8 @@ export interface LockedOrder {
   order: Order;
   /** Latest first. */
   admitted: Admission[];
-  admit(admission: Admission): Promise<unknown>;
+  /** False if the scan's id is taken, in which case nobody is counted. */
+  admit(admission: Admission): Promise<boolean>;
 }
 
 /** Holds the order's row while `decide` runs, so that another gate or a refund waits for the decision. */
@@ -25,6 +26,8 @@ export function withLockedOrder<Result>(
       .from(admissions)
       .where(eq(admissions.orderId, order.id))
       .orderBy(desc(admissions.at));
-    return decide({ order, admitted, admit: (admission) => tx.insert(admissions).values(admission) });
+    const admit = async (admission: Admission) =>
+      (await tx.insert(admissions).values(admission).onConflictDoNothing().returning()).length > 0;
+    return decide({ order, admitted, admit });
   });
 }

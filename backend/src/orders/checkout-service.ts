@@ -40,7 +40,7 @@ export function createCheckoutService(dependencies: Dependencies) {
     if (totalMinor < minimumMinor) {
       throw new ApiError(400, "invalid", `Card payments start at ${formatMoney(minimumMinor)}.`);
     }
-    await brake.check(id, address);
+    await brake.check(address);
     return { ...draft, createdAt, status: "pending", sweepAt: nextSweep() };
   }
 

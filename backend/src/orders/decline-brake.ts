@@ -1,12 +1,12 @@
-import { lte, sql } from "drizzle-orm";
-import { batchTable, inBatches } from "../db/batches";
+import { and, count, gt, gte, lte, max } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { ApiError } from "../http/api-error";
 import { declines } from "./decline-tables";
-import { orders } from "./order-tables";
 
-const WINDOW = sql`interval '10 minutes'`;
-const PAUSE = sql`interval '30 seconds'`;
+const WINDOW_MS = 10 * 60_000;
+const PAUSE_MS = 30_000;
+/** In a rush, the orders of this long share one reading. Another server's decline is noticed that much later. */
+const FRESH_MS = 100;
 
 export type DeclineBrake = ReturnType<typeof createDeclineBrake>;
 
@@ -17,29 +17,36 @@ export type DeclineBrake = ReturnType<typeof createDeclineBrake>;
 export function createDeclineBrake(db: Database, now: () => number, writeRateLimit: number) {
   // An operator raises the write limit when more visitors share an address, and they have more honest declines too.
   const allowance = Math.max(10, Math.floor(writeRateLimit / 12));
+  const ago = (ms: number) => new Date(now() - ms);
+  let reading: { takenAt: number; paused: Promise<Set<string>> } | undefined;
 
-  const mustPause = inBatches<{ id: string; address: string; at: Date }>(
-    db
-      .select({ id: sql<string>`batch.id` })
-      .from(batchTable({ id: orders.id, address: declines.address, at: declines.at }))
-      .where(
-        sql`(select count(*) >= ${allowance} and max(${declines.at}) > batch.at - ${PAUSE}
-          from ${declines} where ${declines.address} = batch.address and ${declines.at} > batch.at - ${WINDOW})`,
-      )
-      .prepare("find_paused_orders"),
-  );
+  async function readPausedAddresses(): Promise<Set<string>> {
+    const rows = await db
+      .select({ address: declines.address })
+      .from(declines)
+      // A demo's clock can be set back, which leaves declines in its future.
+      .where(and(gt(declines.at, ago(WINDOW_MS)), lte(declines.at, ago(0))))
+      .groupBy(declines.address)
+      .having(and(gte(count(), allowance), gt(max(declines.at), ago(PAUSE_MS))));
+    return new Set(rows.map(({ address }) => address));
+  }
 
   return {
-    async check(orderId: string, address: string): Promise<void> {
-      if (await mustPause({ id: orderId, address, at: new Date(now()) })) {
+    async check(address: string): Promise<void> {
+      if (!reading || Math.abs(now() - reading.takenAt) >= FRESH_MS) {
+        reading = { takenAt: now(), paused: readPausedAddresses() };
+        reading.paused.catch(() => (reading = undefined));
+      }
+      if ((await reading.paused).has(address)) {
         throw new ApiError(429, "rate_limited", "Too many cards were declined. Try again in half a minute.");
       }
     },
     async record(address: string): Promise<void> {
       await db.insert(declines).values({ address, at: new Date(now()) });
+      reading = undefined;
     },
     async forgetOld(): Promise<void> {
-      await db.delete(declines).where(lte(sql`${declines.at} + ${WINDOW}`, new Date(now())));
+      await db.delete(declines).where(lte(declines.at, ago(WINDOW_MS)));
     },
   };
 }

@@ -4,12 +4,14 @@ import { parkDateSchema, timestampSchema } from "../time/time-schema";
 import { orderLineSchema, orderStatusSchema } from "./order-schema";
 
 const orderNumberSchema = z.string().max(100);
+/** A mistyped year could be one that the database cannot read. */
+const searchDateSchema = parkDateSchema.startsWith("2");
 
 /** A date that is left out means the park's today. */
 export const orderSearchSchema = z.discriminatedUnion("by", [
   z.object({ by: z.literal("number"), orderNumber: orderNumberSchema }),
   z.object({ by: z.literal("email"), email: emailSchema }),
-  z.object({ by: z.enum(["visitDate", "saleDate"]), date: parkDateSchema.optional() }),
+  z.object({ by: z.enum(["visitDate", "saleDate"]), date: searchDateSchema.optional() }),
 ]);
 export type OrderSearch = z.infer<typeof orderSearchSchema>;
 

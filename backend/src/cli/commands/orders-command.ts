@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { foundOrdersSchema, type OrderSearch, orderSearchSchema } from "@park/domain/orders/office-schema";
 import { OperatorError } from "../../operator-error";
+import { readOrderNumber } from "../../orders/order-codes";
 import { ordersAsCsv, ordersAsTable, ordersAsTotals } from "../order-text";
 import { createStaffClient, serverOption } from "../staff-client";
 
@@ -13,18 +14,18 @@ export const ordersCommand = () =>
     .addOption(serverOption())
     .action(async (query: string | undefined, options: { server: string; sold?: true; csv?: true }) => {
       const search = orderSearchSchema.safeParse(toSearch(query, options.sold));
-      if (!search.success) throw new OperatorError(`"${query}" is not an order number, e-mail address or date.`);
+      if (!search.success)
+        throw new OperatorError(`"${query}" is not an order number, e-mail address or date (YYYY-MM-DD).`);
       const client = createStaffClient(options.server);
       const { orders } = await client.request("/staff/orders/search", foundOrdersSchema, { json: search.data });
 
       if (options.csv) process.stdout.write(ordersAsCsv(orders));
-      else
-        console.log(orders.length > 0 ? `${ordersAsTable(orders)}\n\n${ordersAsTotals(orders)}` : "No orders found.");
+      else if (orders.length === 0) console.log("No orders found.");
+      else console.log(`${ordersAsTable(orders)}\n\n${ordersAsTotals(orders)}`);
     });
 
 function toSearch(query: string | undefined, sold?: true): OrderSearch {
   if (query?.includes("@")) return { by: "email", email: query };
-  if (!query || sold || /^\d+[-/.]\d+[-/.]\d+$/.test(query))
-    return { by: sold ? "saleDate" : "visitDate", date: query };
-  return { by: "number", orderNumber: query };
+  const isDate = !query || sold || /^\d+-\d+-\d+$/.test(query) || !readOrderNumber(query);
+  return isDate ? { by: sold ? "saleDate" : "visitDate", date: query } : { by: "number", orderNumber: query };
 }

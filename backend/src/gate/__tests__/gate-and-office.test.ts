@@ -90,6 +90,16 @@ describe("the gate", () => {
     expect(responses.filter((response) => response.json().result === "admit")).toHaveLength(3);
   });
 
+  it("refuses a scan's id for a second ticket, and counts nobody on it", async () => {
+    const [first, second] = [await api.buy(), await api.buy()];
+    const id = randomUUID();
+    const scan = (ticket: string) =>
+      server.app.inject({ method: "POST", url: "/gate/scans", headers: asGate, payload: { id, ticket } });
+    await scan(first.codePayload);
+    expect((await scan(second.codePayload)).json().code).toBe("scan_conflict");
+    expect(await admit(second.codePayload)).toEqual([expect.stringMatching(/^ADMIT 3 people/)]);
+  });
+
   it("needs its token, which can do nothing else", async () => {
     expect((await server.app.inject({ method: "POST", url: "/gate/scans" })).statusCode).toBe(401);
     const { orderNumber, id } = await api.buy();
@@ -111,8 +121,10 @@ describe("the ticket office", () => {
       );
       expect(stdout).toContain("Paid: 1 order, $75.00");
     }
-    expect((await run("orders", order.codePayload)).stdout).toBe("No orders found.\n");
-    expect(await run("orders", "2027-02-30")).toMatchObject({ exitCode: 1 });
+    expect((await run("orders", "AAAA-AAAA")).stdout).toBe("No orders found.\n");
+    for (const query of [order.codePayload, "Grace Hopper", "2027-02-30", "0000-01-01"]) {
+      expect((await run("orders", query)).stderr).toContain("is not an order number, e-mail address or date");
+    }
   });
 
   it("totals a day of visits, and a day of sales by the park's calendar", async () => {

@@ -57,6 +57,11 @@ describe.runIf(POSTGRES_URL)("on PostgreSQL", () => {
     expect(new Set(rows.map(({ hash }) => hash)).size).toBe(rows.length);
   });
 
+  it("says why when it may not make its tables", async () => {
+    const readOnly = `${await newDatabase()}?options=-c default_transaction_read_only=on`;
+    await expect(openPostgres(readOnly)).rejects.toThrow(/^Cannot update the database's tables: .* read-only/);
+  });
+
   it("answers 503 while the database is away, and sells again by itself", async () => {
     const cable = await plugIn(await newDatabase());
     const { app, db } = await startServerOn(cable.url, writeParkFolder(PARK));

@@ -23,6 +23,15 @@ describe("serve's settings", () => {
     for (const name of names) expect(stderr).toContain(`${name} is missing`);
   });
 
+  it("explain a password that breaks the database's URL, without printing it", async () => {
+    const { stderr } = await runCommand(["serve"], {
+      ...SETTINGS,
+      DATABASE_URL: "postgres://park:hun#ter@127.0.0.1/x",
+    });
+    expect(stderr).toContain("Percent-encode");
+    expect(stderr).not.toContain("hun");
+  });
+
   it.each([
     ["PUBLIC_URL", "tickets.example.com"],
     ["PUBLIC_URL", "https://example.com/tickets"],
