@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { parkDateSchema } from "../time/time-schema";
+import { type ScheduleItem, scheduleItemSchema } from "./content-schema";
+
+/** An item less its date, which is also cut out of its id. */
+const slotSchema = scheduleItemSchema.omit({ id: true, date: true }).extend({ idAroundDate: z.array(z.string()) });
+type Slot = z.infer<typeof slotSchema>;
+
+/** A year's schedule is one timetable over and over. Folded, it is about a hundredth of the size. */
+export const foldedScheduleSchema = z.object({
+  dates: z.array(parkDateSchema),
+  /** `heldOn` has a character for each of `dates`: 1 where the slot is held. */
+  slots: z.array(z.object({ slot: slotSchema, heldOn: z.string() })),
+});
+type FoldedSchedule = z.infer<typeof foldedScheduleSchema>;
+
+export function foldSchedule(schedule: readonly ScheduleItem[]): FoldedSchedule {
+  const repeats = new Map<string, { slot: Slot; days: Set<string> }>();
+  for (const { id, date, ...rest } of schedule) {
+    const slot = { idAroundDate: id.split(date), ...rest };
+    const key = JSON.stringify(slot);
+    const repeat = repeats.get(key) ?? { slot, days: new Set() };
+    repeat.days.add(date);
+    repeats.set(key, repeat);
+  }
+
+  const dates = [...new Set(schedule.map(({ date }) => date))];
+  const slots = [...repeats.values()].map(({ slot, days }) => ({
+    slot,
+    heldOn: dates.map((date) => Number(days.has(date))).join(""),
+  }));
+  return { dates, slots };
+}
+
+export function unfoldSchedule({ dates, slots }: FoldedSchedule): ScheduleItem[] {
+  return slots.flatMap(({ slot: { idAroundDate, ...rest }, heldOn }) =>
+    dates.filter((_, day) => heldOn[day] === "1").map((date) => ({ ...rest, id: idAroundDate.join(date), date })),
+  );
+}
