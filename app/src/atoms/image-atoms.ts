@@ -1,4 +1,5 @@
-import { atom } from "jotai";
+import { type Atom, atom } from "jotai";
+import { unwrap } from "jotai/utils";
 import pLimit from "p-limit";
 import { fetchImage } from "@/api/content-api";
 import { openFileFolder } from "@/services/file-folder";
@@ -11,30 +12,41 @@ const PARALLEL_DOWNLOADS = 4;
 /** A content image's URL holds its hash, so the name alone says whether a kept copy is current. */
 export const imageFileName = (url: string) => url.slice(1).replaceAll("/", "-");
 
-/** The local uri of each kept image, by file name. */
-export const keptImagesAtom = atom<ReadonlyMap<string, string>>(new Map());
+/** The file names of the images on the phone. */
+export const keptImagesAtom = atom<ReadonlySet<string>>(new Set<string>());
 
-export const loadKeptImagesAtom = atom(null, async (_get, set) => {
-  const names = await folder.list();
-  const entries = await Promise.all(names.map(async (name) => [name, await folder.resolve(name)] as const));
-  set(keptImagesAtom, new Map(entries.flatMap(([name, uri]) => (uri ? [[name, uri]] : []))));
-});
+export const loadKeptImagesAtom = atom(null, async (_get, set) => set(keptImagesAtom, new Set(await folder.list())));
+
+const keptUriAtoms = new Map<string, Atom<string | null | undefined>>();
+
+/** The uri of an image's copy on the phone, or null if there is none. Undefined while it is first looked up. */
+export function keptUriAtom(url: string) {
+  const known = keptUriAtoms.get(url);
+  if (known) return known;
+
+  const name = imageFileName(url);
+  const isKeptAtom = atom((get) => get(keptImagesAtom).has(name));
+  const lookUpAtom = atom((get) => (get(isKeptAtom) ? folder.resolve(name).catch(() => null) : null));
+  const uriAtom = unwrap(lookUpAtom, (previous) => previous);
+  keptUriAtoms.set(url, uriAtom);
+  return uriAtom;
+}
 
 /** Downloads what is missing and drops what the content no longer uses. Rejects if any download failed. */
 export const keepImagesAtom = atom(null, async (get, set, urls: string[], signal: AbortSignal) => {
   const wanted = new Set(urls.map(imageFileName));
-  const unused = [...get(keptImagesAtom).keys()].filter((name) => !wanted.has(name));
-  set(keptImagesAtom, (kept) => new Map([...kept].filter(([name]) => wanted.has(name))));
+  const unused = [...get(keptImagesAtom)].filter((name) => !wanted.has(name));
+  if (unused.length > 0) set(keptImagesAtom, (kept) => new Set([...kept].filter((name) => wanted.has(name))));
   await Promise.all(unused.map((name) => folder.remove(name)));
 
   const limit = pLimit(PARALLEL_DOWNLOADS);
   const keep = async (url: string) => {
+    if (signal.aborted) return;
     const name = imageFileName(url);
-    if (signal.aborted || get(keptImagesAtom).has(name)) return;
     await folder.write(name, await fetchImage(url));
-    const uri = await folder.resolve(name);
-    if (uri) set(keptImagesAtom, (kept) => new Map(kept).set(name, uri));
+    set(keptImagesAtom, (kept) => new Set(kept).add(name));
   };
-  const outcomes = await Promise.allSettled(urls.map((url) => limit(keep, url)));
+  const missing = urls.filter((url) => !get(keptImagesAtom).has(imageFileName(url)));
+  const outcomes = await Promise.allSettled(missing.map((url) => limit(keep, url)));
   if (outcomes.some(({ status }) => status === "rejected")) throw new Error("Some pictures could not be kept.");
 });

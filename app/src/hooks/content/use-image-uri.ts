@@ -1,21 +1,37 @@
+import { listImageUrls } from "@park/domain/content/image-urls";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
-import { imageFileName, keptImagesAtom } from "@/atoms/image-atoms";
+import { keptUriAtom } from "@/atoms/image-atoms";
 import { SERVER_URL } from "@/constants/server";
+import { useContent } from "./use-content";
+
+const noImageAtom = atom(undefined);
 
 /** Where to load a content image from: the phone's copy once there is one, else the server. */
-export function resolveImageUri(kept: ReadonlyMap<string, string>, url: string): string {
-  return kept.get(imageFileName(url)) ?? SERVER_URL + url;
-}
-
 export function useImageUri(url: string | undefined): string | undefined {
-  // An atom of its own, so that one download re-renders one picture.
-  const uriAtom = useMemo(() => atom((get) => url && resolveImageUri(get(keptImagesAtom), url)), [url]);
-  return useAtomValue(uriAtom);
+  const kept = useAtomValue(url ? keptUriAtom(url) : noImageAtom);
+  return kept === null ? SERVER_URL + url : kept;
 }
 
-/** For work that must not wait on a signal: finds the phone's copy of an image, if it has one. */
+/** For work that must not wait on a signal: the phone's copies of these images by URL, once all are looked up. */
+export function useKeptImageUris(urls: string[]): ReadonlyMap<string, string | null> | undefined {
+  // As text, so that a new list of the same images makes no new atom.
+  const listed = urls.join("\n");
+  const urisAtom = useMemo(
+    () =>
+      atom((get) => {
+        const found = listed.split("\n").map((url) => [url, get(keptUriAtom(url))] as const);
+        return found.some(([, uri]) => uri === undefined)
+          ? undefined
+          : new Map(found.map(([url, uri]) => [url, uri ?? null]));
+      }),
+    [listed],
+  );
+  return useAtomValue(urisAtom);
+}
+
 export function useStoredImageUris(): (url: string) => string | undefined {
-  const kept = useAtomValue(keptImagesAtom);
-  return (url) => kept.get(imageFileName(url));
+  const content = useContent();
+  const uris = useKeptImageUris(content ? listImageUrls(content) : []);
+  return (url) => uris?.get(url) ?? undefined;
 }

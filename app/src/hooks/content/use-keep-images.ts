@@ -1,38 +1,41 @@
 import { listImageUrls } from "@park/domain/content/image-urls";
-import { useQuery } from "@tanstack/react-query";
+import { useIsFetching, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useAtomValue, useSetAtom } from "jotai";
 import { imageFileName, keepImagesAtom, keptImagesAtom } from "@/atoms/image-atoms";
-import { useContent } from "./use-content";
+import { useContent, useParkContent } from "./use-content";
 
-function useImageDownload(enabled: boolean) {
+const DOWNLOAD = "kept-images";
+
+/** Downloads the content's pictures for keeps. What fails is tried again on foreground and on reconnecting. */
+export function useKeepImages(): void {
   const content = useContent();
   const keepImages = useSetAtom(keepImagesAtom);
   const urls = content ? listImageUrls(content) : [];
 
-  const query = useQuery({
-    queryKey: ["kept-images", urls],
+  useQuery({
+    queryKey: [DOWNLOAD, urls.join()],
     queryFn: ({ signal }) => keepImages(urls, signal).then(() => true),
-    enabled: enabled && content !== undefined,
+    enabled: content !== undefined,
     staleTime: Infinity,
     gcTime: 0,
     retry: 2,
   });
-  return { urls, query };
 }
 
-/** Downloads the content's pictures for keeps. What fails is tried again on foreground and on reconnecting. */
-export function useKeepImages(): void {
-  useImageDownload(true);
+/** A hook of its own, so that the compiler keeps the list from one download to the next. */
+function useWantedNames(): string[] {
+  return listImageUrls(useParkContent()).map(imageFileName);
 }
 
 export function useImageProgress() {
-  const { urls, query } = useImageDownload(false);
+  const queryClient = useQueryClient();
+  const wanted = useWantedNames();
   const kept = useAtomValue(keptImagesAtom);
 
   return {
-    total: urls.length,
-    done: urls.filter((url) => kept.has(imageFileName(url))).length,
-    downloading: query.fetchStatus === "fetching",
-    retry: query.refetch,
+    total: wanted.length,
+    done: wanted.filter((name) => kept.has(name)).length,
+    downloading: useIsFetching({ queryKey: [DOWNLOAD] }) > 0,
+    retry: () => queryClient.refetchQueries({ queryKey: [DOWNLOAD] }),
   };
 }
