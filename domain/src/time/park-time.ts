@@ -1,7 +1,7 @@
 import moment from "moment-timezone";
 import type { ClockTime, ParkDate } from "./time-schema";
 
-const DATE_FORMAT = "YYYY-MM-DD";
+// These run on every order and every clock tick, so they keep to ISO text: moment's own formats cost far more.
 
 /** What the park's own calendar and clocks show, wherever the phone or the server is. */
 export interface ParkMoment {
@@ -10,8 +10,8 @@ export interface ParkMoment {
 }
 
 export function toParkMoment(epochMs: number, timeZone: string): ParkMoment {
-  const local = moment.tz(epochMs, timeZone);
-  return { date: local.format(DATE_FORMAT), time: local.format("HH:mm") };
+  const local = moment.tz(epochMs, timeZone).toISOString(true);
+  return { date: local.slice(0, 10), time: local.slice(11, 16) };
 }
 
 export function toEpochMs({ date, time }: ParkMoment, timeZone: string): number {
@@ -23,7 +23,7 @@ export function isTimeZone(name: string): boolean {
 }
 
 export function addDays(date: ParkDate, days: number): ParkDate {
-  return moment.utc(date, DATE_FORMAT).add(days, "days").format(DATE_FORMAT);
+  return moment.utc(Date.parse(date)).add(days, "days").toISOString().slice(0, 10);
 }
 
 export function toMinutesOfDay(time: ClockTime): number {
