@@ -2,26 +2,27 @@ import "@/i18n/i18n";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Provider as AtomProvider } from "jotai";
 import { useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { enableScreens } from "react-native-screens";
 import { createQueryClient } from "@/api/query-client";
 import { AppShell } from "@/components/shell/app-shell";
+import { InputRoot } from "@/components/shell/input-root";
+
+// Already so on phones. In a browser it takes the tabs behind the open one out of the layout and the keyboard's reach.
+enableScreens();
 
 export function App() {
   const [queryClient] = useState(createQueryClient);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <AtomProvider>
-            <QueryClientProvider client={queryClient}>
-              <AppShell />
-            </QueryClientProvider>
-          </AtomProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <InputRoot>
+        <AtomProvider>
+          <QueryClientProvider client={queryClient}>
+            <AppShell />
+          </QueryClientProvider>
+        </AtomProvider>
+      </InputRoot>
+    </SafeAreaProvider>
   );
 }

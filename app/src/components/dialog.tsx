@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type HostInstance, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal, Portal, Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
@@ -9,6 +8,7 @@ import { useDialogLayer } from "@/hooks/use-dialog-layer";
 import { lendFocus } from "@/services/screen-reader";
 import { Card } from "./card";
 import { InertView } from "./inert-view";
+import { KeyboardAvoidingView } from "./keyboard-views";
 
 interface Props {
   title: string;

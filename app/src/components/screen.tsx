@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type PropsWithChildren, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import { useSnackbarClearance } from "@/hooks/use-snackbar-clearance";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard-views";
 
 /** Room for a field's error line, and for the footer that rides on the keyboard. */
 const KEYBOARD_CLEARANCE = { plain: 48, withFooter: 120 };

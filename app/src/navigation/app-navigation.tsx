@@ -8,6 +8,7 @@ import { contentQuery } from "@/hooks/content/content-query";
 import { useContent } from "@/hooks/content/use-content";
 import { createLinking } from "./linking";
 import { navigationRef } from "./navigation-ref";
+import { usePrefetchScreens } from "./on-demand/on-demand";
 import { RootStack } from "./root-stack";
 
 const Navigation = createStaticNavigation(RootStack);
@@ -18,6 +19,7 @@ export function AppNavigation({ theme }: { theme: Theme }) {
   const receiveShare = useSetAtom(receiveShareAtom);
   const [linking] = useState(() => createLinking(receiveShare));
   const parkName = useContent()?.parkInfo.name ?? t("common.appName");
+  usePrefetchScreens();
 
   return (
     <Navigation

@@ -2,12 +2,12 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@reac
 import { AnimalsScreen } from "@/components/animals/animals-screen";
 import { HomeScreen } from "@/components/home/home-screen";
 import { Icon, type IconName } from "@/components/icon";
-import { MapScreen } from "@/components/map/map-screen";
 import { MoreScreen } from "@/components/more/more-screen";
 import { ScheduleScreen } from "@/components/schedule/schedule-screen";
 import { AppHeader } from "@/components/shell/app-header";
 import { TabBar } from "@/components/shell/tab-bar";
 import { t } from "@/i18n/i18n";
+import { gestureScreen } from "./on-demand/on-demand";
 import { withContent } from "./screen-layouts";
 
 function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTabNavigationOptions {
@@ -22,7 +22,12 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { header: () => <AppHeader /> },
   screens: {
     Home: { screen: HomeScreen, linking: "", options: tab(t("home.title"), "home-outline", "home") },
-    Map: { screen: MapScreen, linking: "map", options: tab(t("map.title"), "map-outline", "map"), layout: withContent },
+    Map: {
+      screen: gestureScreen("MapScreen"),
+      linking: "map",
+      options: tab(t("map.title"), "map-outline", "map"),
+      layout: withContent,
+    },
     Schedule: {
       screen: ScheduleScreen,
       linking: "schedule",

@@ -1,7 +1,9 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import moment from "moment";
 import { useState } from "react";
-import { Calendar, type DateData } from "react-native-calendars";
+import type { DateData } from "react-native-calendars";
+// The package's root would add its agenda and timeline, and all of lodash.
+import Calendar from "react-native-calendars/src/calendar";
 import { CalendarDay } from "./calendar-day";
 import { CalendarContext, type CalendarOptions, useCalendar } from "./calendar-context";
 import { CalendarHeader } from "./calendar-header";

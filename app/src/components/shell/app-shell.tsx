@@ -9,6 +9,7 @@ import { ConfirmDialog } from "./confirm-dialog";
 import { ContentProvider } from "./content-provider";
 import { CrashBoundary } from "./crash-boundary";
 import { MessageSnackbar } from "./message-snackbar";
+import { UnderDialogs } from "./under-dialogs";
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
@@ -27,7 +28,9 @@ export function AppShell() {
         <StatusBar style={theme.paper.dark ? "light" : "dark"} />
         <CrashBoundary>
           <Portal.Host>
-            <AppNavigation theme={theme.navigation} />
+            <UnderDialogs>
+              <AppNavigation theme={theme.navigation} />
+            </UnderDialogs>
           </Portal.Host>
           <BackgroundWork />
         </CrashBoundary>

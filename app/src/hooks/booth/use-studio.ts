@@ -5,7 +5,8 @@ const studioQuery = queryOptions({
   queryKey: ["studio"],
   queryFn: async () => {
     await startSkia();
-    return import("@/components/booth/studio");
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would put Reanimated into every start
+    return require("@/components/booth/studio") as Studio;
   },
   networkMode: "always",
   staleTime: Infinity,

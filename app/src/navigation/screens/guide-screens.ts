@@ -4,12 +4,10 @@ import { ShowScreen } from "@/components/sights/show-screen";
 import { AttractionsScreen } from "@/components/sights/attractions-screen";
 import { AttractionScreen } from "@/components/sights/attraction-screen";
 import { EventsScreen } from "@/components/events/events-screen";
-import { EventScreen } from "@/components/events/event-screen";
 import { GuideScreen } from "@/components/guide/guide-screen";
-import { GuideSectionScreen } from "@/components/guide/guide-section-screen";
-import { AboutScreen } from "@/components/guide/about-screen";
 import { SubscribeScreen } from "@/components/subscribe/subscribe-screen";
 import { t } from "@/i18n/i18n";
+import { documentScreen } from "../on-demand/on-demand";
 import { withContent, withConnection } from "../screen-layouts";
 
 export const guideScreens = {
@@ -34,15 +32,25 @@ export const guideScreens = {
     layout: withContent,
   },
   Events: { screen: EventsScreen, linking: "events", options: { title: t("events.title") }, layout: withContent },
-  Event: { screen: EventScreen, linking: "events/:id", options: { title: t("events.title") }, layout: withContent },
+  Event: {
+    screen: documentScreen("EventScreen"),
+    linking: "events/:id",
+    options: { title: t("events.title") },
+    layout: withContent,
+  },
   Guide: { screen: GuideScreen, linking: "guide", options: { title: t("guide.title") }, layout: withContent },
   GuideSection: {
-    screen: GuideSectionScreen,
+    screen: documentScreen("GuideSectionScreen"),
     linking: "guide/:id",
     options: { title: t("guide.title") },
     layout: withContent,
   },
-  About: { screen: AboutScreen, linking: "about", options: { title: t("guide.about") }, layout: withContent },
+  About: {
+    screen: documentScreen("AboutScreen"),
+    linking: "about",
+    options: { title: t("guide.about") },
+    layout: withContent,
+  },
   Subscribe: {
     screen: SubscribeScreen,
     linking: "subscribe",

@@ -1,6 +1,6 @@
-import { ParkingScreen } from "@/components/parking/parking-screen";
 import { t } from "@/i18n/i18n";
+import { gestureScreen } from "../on-demand/on-demand";
 
 export const parkingScreens = {
-  Parking: { screen: ParkingScreen, linking: "parking", options: { title: t("parking.title") } },
+  Parking: { screen: gestureScreen("ParkingScreen"), linking: "parking", options: { title: t("parking.title") } },
 };
