@@ -3,13 +3,9 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { Provider as AtomProvider } from "jotai";
 import { useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { enableScreens } from "react-native-screens";
 import { createQueryClient } from "@/api/query-client";
 import { AppShell } from "@/components/shell/app-shell";
 import { InputRoot } from "@/components/shell/input-root";
-
-// Already so on phones. In a browser it takes the tabs behind the open one out of the layout and the keyboard's reach.
-enableScreens();
 
 export function App() {
   const [queryClient] = useState(createQueryClient);
