@@ -1,12 +1,14 @@
 import { boxOf, centerOf, doBoxesTouch, growBox, heightOf, widthOf, type Box } from "../geo/box";
-import type { Point } from "../geo/plane";
+import { distanceBetween, type Point } from "../geo/plane";
 import { findAreas, type GroundArea, type GroundLine, type ParkGround } from "./park-ground";
-import { plantScenery, type SceneryKind } from "./scenery";
+import { plantScenery, type Plant } from "./scenery";
 
 /** A tile's side in its own drawing units, which are about one dp each on screen. */
 export const TILE_UNITS = 256;
 /** Strokes and trees reach this far into a tile from outside it. */
 const BLEED_UNITS = 16;
+/** Nothing smaller can be made out, and from afar most of a large park's corners and sheds are. */
+const DETAIL_UNITS = { bend: 1, area: 3 };
 
 /** A square of the park, named by its north-west corner. */
 export interface Tile extends Point {
@@ -19,7 +21,6 @@ export interface TileDrawing {
   grounds: string;
   areas: { kind: GroundArea["kind"]; layer: number; outline: string }[];
   lines: Record<GroundLine["kind"], string>;
-  scenery: (Point & { kind: SceneryKind })[];
 }
 
 /** Tiles halve with each doubling of the scale, so small zooms and all pans keep the ones already drawn. */
@@ -44,7 +45,9 @@ export function findOverviewTile({ bounds }: ParkGround): Tile {
 export function drawTile(ground: ParkGround, tile: Tile): TileDrawing {
   const unitsPerMeter = TILE_UNITS / tile.meters;
   const reach = reachOf(tile);
-  const trace = (points: Point[]) => toPathData(points.map((point) => toUnits(tile, point)));
+  const trace = (points: Point[]) =>
+    toPathData(thinOut(points, DETAIL_UNITS.bend / unitsPerMeter).map((point) => toUnits(tile, point)));
+  const isLargeEnough = (area: Box) => Math.max(widthOf(area), heightOf(area)) * unitsPerMeter >= DETAIL_UNITS.area;
   const outline = (rings: Point[][]) => rings.map((ring) => `${trace(ring)}Z`).join("");
 
   const lines = { path: "", steps: "", road: "", safari: "" };
@@ -53,10 +56,19 @@ export function drawTile(ground: ParkGround, tile: Tile): TileDrawing {
   return {
     unitsPerMeter,
     grounds: outline(ground.grounds),
-    areas: findAreas(ground, reach).map(({ kind, layer, rings }) => ({ kind, layer, outline: outline(rings) })),
+    areas: findAreas(ground, reach)
+      .filter(isLargeEnough)
+      .map(({ kind, layer, rings }) => ({ kind, layer, outline: outline(rings) })),
     lines,
-    scenery: plantScenery(ground, reach, unitsPerMeter).map((item) => ({ ...item, ...toUnits(tile, item) })),
   };
+}
+
+/** In the tile's units. */
+export function plantTile(ground: ParkGround, tile: Tile): Plant[] {
+  return plantScenery(ground, reachOf(tile), TILE_UNITS / tile.meters).map((plant) => ({
+    ...plant,
+    ...toUnits(tile, plant),
+  }));
 }
 
 /** The segments of a line that touch the tile. As a walk shortens, most tiles thus have nothing to redraw. */
@@ -67,6 +79,16 @@ export function traceInTile(tile: Tile, line: Point[]): string {
     .filter((segment) => doBoxesTouch(boxOf(segment), reach))
     .map((segment) => toPathData(segment.map((point) => toUnits(tile, point))))
     .join("");
+}
+
+/** Leaves out each point that lies within `gap` of the last one kept. Both ends stay. */
+function thinOut(points: Point[], gap: number): Point[] {
+  let kept: Point | undefined;
+  return points.filter((point, index) => {
+    if (kept && index < points.length - 1 && distanceBetween(point, kept) < gap) return false;
+    kept = point;
+    return true;
+  });
 }
 
 function reachOf({ x, y, meters }: Tile): Box {

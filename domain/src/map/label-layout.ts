@@ -16,6 +16,8 @@ export interface MapLabel extends Point {
 
 export const LABEL_LINE_HEIGHT = 13;
 const LINE_LETTERS = 15;
+const linesOfUpTo = (letters: number) => new RegExp(`\\S.{0,${letters - 1}}(?=\\s|$)|\\S+`, "gu");
+const LINE_BREAKS = { place: linesOfUpTo(LINE_LETTERS), water: linesOfUpTo(LINE_LETTERS), zone: linesOfUpTo(10) };
 /** Generous averages for Inter at 11 dp; zones are set in spaced capitals. */
 const LETTER_WIDTH = { place: 6.5, water: 6.5, zone: 9.4, ideograph: 12 };
 /** These pins explain themselves, so their names wait until there is room to spare. */
@@ -41,12 +43,15 @@ export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: numb
     }),
   );
 
-  function placeFirstFree(candidates: MapLabel[]): MapLabel[] {
+  const staysInside = ({ x, box }: MapLabel) =>
+    !sides || (x + box.minX / scale >= sides.minX && x + box.maxX / scale <= sides.maxX);
+
+  function placeFirstFree(candidates: MapLabel[], isAllowed: (label: MapLabel) => boolean): MapLabel[] {
     for (const label of candidates) {
       const { x, y } = toDp(label);
       const { minX, minY, maxX, maxY } = label.box;
       const box = { minX: x + minX, minY: y + minY, maxX: x + maxX, maxY: y + maxY };
-      if (!taken.collides(box)) {
+      if (!taken.collides(box) && isAllowed(label)) {
         taken.insert(box);
         return [label];
       }
@@ -54,19 +59,20 @@ export function layOutLabels(pins: PlacedPin[], areas: GroundArea[], scale: numb
     return [];
   }
 
+  const labelPin = (pin: PlacedPin) =>
+    placeFirstFree(proposeForPin(pin), (label) => isRinged(pin) || staysInside(label));
+  const labelArea = (area: GroundArea) =>
+    placeFirstFree(proposeForArea(area, scale), (label) => staysInside(label) && isInsideRings(label, area.rings));
   const named = pins.filter(
     ({ kind, emphasis, landmark }) =>
       emphasis || landmark || scale >= FACILITY_LABEL_SCALE || !FACILITIES.includes(kind),
   );
-  const staysInside = ({ x, box }: MapLabel) =>
-    !sides || (x + box.minX / scale >= sides.minX && x + box.maxX / scale <= sides.maxX);
-  const proposeInside = (pin: PlacedPin) => proposeForPin(pin).filter((label) => isRinged(pin) || staysInside(label));
 
   return [
-    ...named.filter(({ emphasis }) => emphasis).map(proposeInside),
-    ...areas.map((area) => proposeForArea(area, scale).filter(staysInside)),
-    ...named.filter(({ emphasis }) => !emphasis).map(proposeInside),
-  ].flatMap(placeFirstFree);
+    ...named.filter(({ emphasis }) => emphasis).flatMap(labelPin),
+    ...areas.flatMap(labelArea),
+    ...named.filter(({ emphasis }) => !emphasis).flatMap(labelPin),
+  ];
 }
 
 function proposeForPin({ id, name, x, y, size, emphasis }: PlacedPin): MapLabel[] {
@@ -80,22 +86,22 @@ function proposeForPin({ id, name, x, y, size, emphasis }: PlacedPin): MapLabel[
 }
 
 function proposeForArea(area: GroundArea, scale: number): MapLabel[] {
-  const { kind, name, rings, layer } = area;
+  const { kind, name, layer } = area;
   if (!name || (kind !== "zone" && kind !== "water")) return [];
   const { lines, halfWidth, halfHeight } = setText(kind === "zone" ? name.toUpperCase() : name, kind);
   if (widthOf(area) * scale < 1.5 * halfWidth) return [];
 
   const center = centerOf(area);
   const box = boxAround({ x: 0, y: 0 }, halfWidth, halfHeight);
-  return AREA_SPOTS.map(({ x, y }) => ({ x: center.x + x * widthOf(area), y: center.y + y * heightOf(area) }))
-    .filter((spot) => isInsideRings(spot, rings))
-    .map((spot) => ({ ...spot, id: `area ${layer}`, kind, lines, align: "middle", box }));
+  const id = `area ${layer}`;
+  return AREA_SPOTS.map(({ x, y }) => {
+    return { id, kind, x: center.x + x * widthOf(area), y: center.y + y * heightOf(area), lines, align: "middle", box };
+  });
 }
 
 /** Breaks a name into at most two short lines. Its width is estimated, as measuring text would take a render. */
 function setText(name: string, kind: MapLabel["kind"]) {
-  const limit = kind === "zone" ? 10 : LINE_LETTERS;
-  const [first = "", ...rest] = name.match(new RegExp(`\\S.{0,${limit - 1}}(?=\\s|$)|\\S+`, "gu")) ?? [];
+  const [first = "", ...rest] = name.match(LINE_BREAKS[kind]) ?? [];
   const lines = [first, rest.join(" ")].filter(Boolean).map(shorten);
   const measure = (line: string) =>
     [...line].reduce((width, letter) => width + LETTER_WIDTH[letter >= "\u2E80" ? "ideograph" : kind], 0);

@@ -5,6 +5,10 @@ import { findAreas, type GroundArea, type ParkGround } from "./park-ground";
 
 export type SceneryKind = "oak" | "pine" | "acacia" | "bush" | "tuft" | "rock" | "wave";
 
+export interface Plant extends Point {
+  kind: SceneryKind;
+}
+
 type Surface = GroundArea["kind"] | "grounds" | "outside";
 
 /** Each planting spot draws one entry of its surface's list; null leaves it bare. */
@@ -26,7 +30,7 @@ const CLEARANCE = 9;
 const PATH_HALF_WIDTH_METERS = 2;
 
 /** Decoration for a part of the park. It depends only on position, so neighboring tiles agree along their edge. */
-export function plantScenery(ground: ParkGround, box: Box, unitsPerMeter: number): (Point & { kind: SceneryKind })[] {
+export function plantScenery(ground: ParkGround, box: Box, unitsPerMeter: number): Plant[] {
   const spacing = SPACING / unitsPerMeter;
   const clearance = CLEARANCE / unitsPerMeter;
   const planted = [];

@@ -1,6 +1,6 @@
 import { findById } from "@park/domain/content/content-lookup";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useDeferredValue, useReducer } from "react";
+import { useDeferredValue, useReducer, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMapContent } from "@/hooks/map/use-map-content";
 import { useMapState, type MapParams } from "@/hooks/map/use-map-state";
@@ -38,9 +38,16 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
   const hasSheet = Boolean(selected ?? walk);
   const finding = { spots, origin, dispatch };
 
+  // A sheet that was swiped away stays closed, so a walk beneath it needs a new one.
+  const [swipes, setSwipes] = useState(0);
+  function swipeAway() {
+    dispatch({ type: "back" });
+    setSwipes(swipes + 1);
+  }
+
   return (
     <View style={styles.screen}>
-      <InertView inert={Boolean(state.list)} style={styles.screen}>
+      <InertView inert={Boolean(state.list && mapState.list)} style={styles.screen}>
         <MapTopBar
           state={state}
           isWalking={Boolean(walk)}
@@ -71,11 +78,7 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
         />
         {!hasSheet && <MapShortcuts showsItinerary={state.showsItinerary} bottom={bottom} dispatch={dispatch} />}
         {hasSheet ? (
-          <MapSheet
-            key={selected ? "spot" : "walk"}
-            onHeight={setBottom}
-            onSwipeAway={selected && (() => dispatch({ type: "back" }))}
-          >
+          <MapSheet key={swipes} onHeight={setBottom} onSwipeAway={selected && swipeAway}>
             {selected && <SpotCard {...finding} spot={selected} isWalking={Boolean(walk)} />}
             {!selected && walk && <WalkCard walk={walk} dispatch={dispatch} />}
           </MapSheet>

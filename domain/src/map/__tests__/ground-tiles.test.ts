@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { boxAround } from "../../geo/box";
 import { at, path } from "../../paths/__tests__/path-fixtures";
 import { aimAt, scaleToFit, visibleBox } from "../camera";
-import { drawTile, findTiles } from "../ground-tiles";
+import { drawTile, findTiles, plantTile } from "../ground-tiles";
 import { createParkGround } from "../park-ground";
 
 const square = (x, y, side) => [at(x, y), at(x + side, y), at(x + side, y + side), at(x, y + side), at(x, y)];
@@ -21,22 +21,27 @@ const ground = createParkGround(
   },
   [animal("fenced", 100, 100), animal("unfenced", 180, 100)],
 );
-const west = drawTile(ground, { x: 0, y: 0, meters: 256 });
+const WEST = { x: 0, y: 0, meters: 256 };
+const west = plantTile(ground, WEST);
 
 describe("the drawn ground", () => {
   it("paints a pond over its enclosure, and a clearing only for the animal without one", () => {
-    expect(west.areas.map(({ kind }) => kind)).toEqual(["zone", "clearing", "enclosure", "water"]);
+    expect(drawTile(ground, WEST).areas.map(({ kind }) => kind)).toEqual(["zone", "clearing", "enclosure", "water"]);
+  });
+
+  it("leaves out, from afar, an area too small to see", () => {
+    const { areas } = drawTile(ground, { x: 0, y: 0, meters: 2048 });
+    expect(areas.map(({ kind }) => kind)).toEqual(["zone", "clearing", "enclosure"]);
   });
 
   it("plants trees, but none on the path", () => {
-    expect(west.scenery.filter(({ kind }) => kind === "oak").length).toBeGreaterThan(10);
-    expect(west.scenery.filter(({ y }) => Math.abs(y - 200) < 10)).toEqual([]);
+    expect(west.filter(({ kind }) => kind === "oak").length).toBeGreaterThan(10);
+    expect(west.filter(({ y }) => Math.abs(y - 200) < 10)).toEqual([]);
   });
 
   it("draws a tree on the edge of a tile in both tiles", () => {
-    const east = drawTile(ground, { x: 256, y: 0, meters: 256 });
-    const along = (edge, { scenery }) =>
-      scenery.filter(({ x }) => Math.abs(x - edge) < 10).map(({ kind, y }) => [kind, y]);
+    const east = plantTile(ground, { x: 256, y: 0, meters: 256 });
+    const along = (edge, scenery) => scenery.filter(({ x }) => Math.abs(x - edge) < 10).map(({ kind, y }) => [kind, y]);
     expect(along(256, west)).not.toEqual([]);
     expect(along(256, west)).toEqual(along(0, east));
   });

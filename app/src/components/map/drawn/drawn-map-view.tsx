@@ -2,7 +2,7 @@ import type { Point } from "@park/domain/geo/plane";
 import { visibleBox } from "@park/domain/map/camera";
 import { findOverviewTile, findTiles } from "@park/domain/map/ground-tiles";
 import { findPinAt } from "@park/domain/map/pin-layout";
-import { useImperativeHandle, useRef } from "react";
+import { useDeferredValue, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -27,6 +27,9 @@ export function DrawnMapView({ ref, ground, scene, viewport, camera, limits, ...
   const live = useLiveCamera(camera, limits, on.onCameraChange);
   const { offsetX, offsetY, scale } = live;
   const { visitor } = scene;
+  // The map opens with its pins on the coarse tile, and sharpens a moment later.
+  const isSharp = useDeferredValue(true, false);
+  const tiles = isSharp ? findTiles(visibleBox(camera, viewport, TILE_MARGIN), camera.scale) : [];
 
   // Handlers that never change, so that a pan re-renders no pin and rebuilds no gesture.
   const activate = useLatestCallback(on.onPressPin);
@@ -60,7 +63,7 @@ export function DrawnMapView({ ref, ground, scene, viewport, camera, limits, ...
         <Animated.View style={[styles.middle, PAN_LAYER_STYLE, panned]}>
           <Animated.View aria-hidden style={[styles.ground, zoomed]}>
             <GroundTile {...findOverviewTile(ground)} ground={ground} lines={scene.lines} plain />
-            {findTiles(visibleBox(camera, viewport, TILE_MARGIN), camera.scale).map((tile) => (
+            {tiles.map((tile) => (
               <GroundTile key={`${tile.x} ${tile.y} ${tile.meters}`} {...tile} ground={ground} lines={scene.lines} />
             ))}
             {visitor && <AccuracyDisc {...visitor} />}

@@ -1,4 +1,4 @@
-import { drawTile, TILE_UNITS, traceInTile, type Tile } from "@park/domain/map/ground-tiles";
+import { drawTile, plantTile, TILE_UNITS, traceInTile, type Tile } from "@park/domain/map/ground-tiles";
 import type { ParkGround } from "@park/domain/map/park-ground";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
@@ -51,7 +51,7 @@ function Terrain({ x, y, meters, ground, plain }: Omit<GroundTileProps, "lines">
       ))}
       <Path d={drawing.grounds} stroke={palette.hedge} strokeWidth={3} />
       <TileWays drawing={drawing} palette={palette} />
-      {!plain && <TileScenery scenery={drawing.scenery} palette={palette} />}
+      {!plain && <TileScenery scenery={plantTile(ground, tile)} palette={palette} />}
       <Path d={WHOLE_TILE + drawing.grounds} fill={palette.veil} />
     </>
   );

@@ -1,5 +1,5 @@
-import { toPathData, type TileDrawing } from "@park/domain/map/ground-tiles";
-import type { SceneryKind } from "@park/domain/map/scenery";
+import { toPathData } from "@park/domain/map/ground-tiles";
+import type { Plant, SceneryKind } from "@park/domain/map/scenery";
 import { Path } from "react-native-svg";
 import type { MapPalette } from "@/constants/map-palette";
 
@@ -32,7 +32,7 @@ const PICTURES: Record<SceneryKind, Partial<Record<Paint, string>>> = {
 };
 
 interface TileSceneryProps {
-  scenery: TileDrawing["scenery"];
+  scenery: Plant[];
   palette: MapPalette;
 }
 

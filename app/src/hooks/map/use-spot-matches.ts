@@ -14,7 +14,7 @@ export interface SpotMatch {
 }
 
 /** The spots that match a query, nearest first. */
-export function useSpotRows(spots: Spot[], from: LatLng | undefined, query: string): SpotMatch[] {
+export function useSpotMatches(spots: Spot[], from: LatLng | undefined, query: string): SpotMatch[] {
   const { ranked, search } = useSpotIndex(spots, from);
   const matches = search(query);
 
