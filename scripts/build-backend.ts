@@ -8,7 +8,7 @@ const DIST = path.join(ROOT, "backend", "dist");
 export const COMMAND = path.join(DIST, "wildlife-park.mjs");
 
 export function buildBackend(): Promise<void> {
-  return whenStale(DIST, ["backend/src", "backend/tsdown.config.ts", "domain/src"], () =>
+  return whenStale(DIST, ["backend/src", "backend/tsdown.config.ts", "domain/src", "package.json"], () =>
     run(["tsdown", "--log-level", "warn"], { cwd: path.join(ROOT, "backend") }),
   );
 }

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import { OperatorError } from "../operator-error";
 
-export interface StaffRequest {
+interface StaffRequest {
   method?: "GET" | "POST" | "PUT";
   json?: unknown;
   /** Sent as application/octet-stream. */

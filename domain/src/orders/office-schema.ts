@@ -18,7 +18,7 @@ export type OrderSearch = z.infer<typeof orderSearchSchema>;
 export const refundRequestSchema = z.object({ orderNumber: orderNumberSchema });
 
 /** `requested` has not reached the card processor yet; `pending` has, and waits there. */
-export const refundStatusSchema = z.enum(["requested", "pending", "succeeded", "failed"]);
+const refundStatusSchema = z.enum(["requested", "pending", "succeeded", "failed"]);
 export type RefundStatus = z.infer<typeof refundStatusSchema>;
 
 /** An order as staff see it. Its id and its ticket code stay the buyer's secrets. */
