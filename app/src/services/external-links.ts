@@ -1,8 +1,9 @@
 import { openSettings, openURL } from "expo-linking";
+import { Platform } from "react-native";
 
 export async function openExternalLink(url: string): Promise<void> {
   await openURL(url);
 }
 
-/** Absent where an app cannot open its own settings. */
-export const openAppSettings: (() => Promise<void>) | undefined = openSettings;
+/** Absent in a browser, where a page cannot open its site's settings. */
+export const openAppSettings = Platform.OS === "web" ? undefined : openSettings;
