@@ -1,4 +1,6 @@
+import { sendIntent } from "expo-linking";
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { z } from "zod";
 import { t } from "@/i18n/i18n";
 
@@ -16,6 +18,15 @@ export type Reminder = z.infer<typeof reminderSchema>;
 
 export const REMINDERS_NEED_OPEN_PAGE: boolean = false;
 const CHANNEL_ID = "reminders";
+
+/**
+ * From Android 14, exact alarms are denied until the visitor allows them. expo-notifications then falls back to inexact
+ * ones and cannot say which it used, so the setting is always offered there.
+ */
+export const openAlarmSettings =
+  Platform.OS === "android" && Platform.Version >= 34
+    ? () => sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM")
+    : undefined;
 
 export async function canNotify(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;

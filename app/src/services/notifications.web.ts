@@ -3,6 +3,8 @@ import type { Reminder } from "./notifications";
 /** A browser has no alarm clock for a closed page, short of a push service. */
 export const REMINDERS_NEED_OPEN_PAGE: boolean = true;
 
+export const openAlarmSettings = undefined;
+
 /** Checked on a short beat, because one long timer stops while a device sleeps. */
 const BEAT_MS = 5_000;
 

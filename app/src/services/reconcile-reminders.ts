@@ -25,3 +25,13 @@ export function reconcileReminders(wanted: Reminder[]): Promise<void> {
     }
   });
 }
+
+/**
+ * Sets the pending reminders afresh. On Android, one that was set before exact alarms were allowed stays inexact, and
+ * a forced stop drops the alarms while expo-notifications still lists them.
+ */
+export function renewReminders(): Promise<void> {
+  return inTurn(async () => {
+    for (const reminder of await listScheduled()) if (reminder.fireAt > Date.now()) await schedule(reminder);
+  });
+}

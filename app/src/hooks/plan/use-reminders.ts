@@ -7,7 +7,7 @@ import { canNotifyAtom } from "@/atoms/reminder-atoms";
 import { t } from "@/i18n/i18n";
 import { navigationRef } from "@/navigation/navigation-ref";
 import { canNotify, type Reminder, watchTaps } from "@/services/notifications";
-import { reconcileReminders } from "@/services/reconcile-reminders";
+import { reconcileReminders, renewReminders } from "@/services/reconcile-reminders";
 import { entryPlace, entryTitle } from "@/utils/plan-entry-text";
 import { useContent } from "../content/use-content";
 import { useOnForeground } from "../use-on-foreground";
@@ -20,8 +20,18 @@ function openPlanAt({ date, entryId }: Reminder) {
       { screen: "Schedule", params: { date, view: "plan", item: entryId } },
       { pop: true },
     );
-  if (navigationRef.isReady()) open();
-  else navigationRef.addListener("ready", open);
+  if (navigationRef.isReady()) return open();
+
+  const stopListening = navigationRef.addListener("ready", () => {
+    stopListening();
+    open();
+  });
+}
+
+/** The system's settings can change whenever the app is not in front. */
+function followSettings(setAllowed: (allowed: boolean) => void) {
+  void canNotify().then(setAllowed);
+  renewReminders().catch(() => undefined);
 }
 
 /** Keeps the system's reminders in step with the plan, after every star, sync and launch, and opens a tapped one. */
@@ -32,8 +42,8 @@ export function useReminders(): void {
   const clockOffset = useAtomValue(clockOffsetAtom);
   const [allowed, setAllowed] = useAtom(canNotifyAtom);
 
-  useEffect(() => void canNotify().then(setAllowed), [setAllowed]);
-  useOnForeground(() => void canNotify().then(setAllowed));
+  useEffect(() => followSettings(setAllowed), [setAllowed]);
+  useOnForeground(() => followSettings(setAllowed));
   useEffect(() => watchTaps(openPlanAt), []);
 
   useEffect(() => {
