@@ -1,10 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
 import { type Ref, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { ActivityIndicator, Button, Text, useTheme } from "react-native-paper";
-import type { Buyer } from "@park/domain/orders/order-schema";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { GAP, RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/use-colors";
 import { startStripe } from "@/services/stripe";
+import { Button } from "../button";
+import { ErrorText } from "../error-text";
+import { MutedText } from "../muted-text";
+import type { PaymentFormHandle } from "./payment-form";
 import { StripeCardNativeView } from "./stripe-card-native-view";
 import type { StripeCardHandle } from "./stripe-card-props";
 
@@ -12,16 +17,15 @@ import type { StripeCardHandle } from "./stripe-card-props";
 const READABLE_ERRORS = ["card_error", "validation_error"];
 
 interface Props {
-  /** `createToken` resolves with nothing when the card cannot be used. The form then says why. */
-  ref: Ref<{ createToken(buyer: Buyer): Promise<string | undefined> }>;
+  ref: Ref<PaymentFormHandle>;
   publishableKey: string;
-  disabled?: boolean;
+  disabled: boolean;
 }
 
 /** The card is typed into Stripe's own field, so its number never passes through our code. */
-export function StripePaymentForm({ ref, publishableKey, disabled = false }: Props) {
+export function StripePaymentForm({ ref, publishableKey, disabled }: Props) {
   const { t } = useTranslation();
-  const { colors, roundness } = useTheme();
+  const colors = useColors();
   const card = useRef<StripeCardHandle>(null);
   const [complete, setComplete] = useState(false);
   const [focused, setFocused] = useState(false);
@@ -47,14 +51,10 @@ export function StripePaymentForm({ ref, publishableKey, disabled = false }: Pro
   const borderColor = error ? colors.error : focused ? colors.primary : colors.outline;
   return (
     <View style={styles.form}>
-      <Text variant="titleSmall">{t("stripe.label")}</Text>
-      <View style={[styles.box, { borderColor, borderRadius: roundness, backgroundColor: colors.surface }]}>
-        {start.isPending && <ActivityIndicator accessibilityLabel={t("stripe.loading")} />}
-        {start.isError && (
-          <Button accessibilityLabel={t("stripe.retry")} onPress={() => void start.refetch()}>
-            {t("stripe.retry")}
-          </Button>
-        )}
+      <Text variant="labelMedium">{t("stripe.label")}</Text>
+      <View style={[styles.box, { borderColor, backgroundColor: colors.surface }]}>
+        {start.isPending && <ActivityIndicator color={colors.primary} aria-label={t("stripe.loading")} />}
+        {start.isError && <Button kind="text" icon="refresh" label={t("common.retry")} onPress={start.refetch} />}
         {start.isSuccess && (
           <StripeCardNativeView
             ref={card}
@@ -69,14 +69,12 @@ export function StripePaymentForm({ ref, publishableKey, disabled = false }: Pro
           />
         )}
       </View>
-      <Text variant="bodySmall" aria-live="polite" style={{ color: error ? colors.error : colors.onSurfaceVariant }}>
-        {error ?? t("stripe.privacy")}
-      </Text>
+      {error ? <ErrorText>{error}</ErrorText> : <MutedText variant="bodySmall">{t("stripe.privacy")}</MutedText>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 4 },
-  box: { minHeight: 54, justifyContent: "center", borderWidth: 1, overflow: "hidden" },
+  form: { gap: GAP.tiny },
+  box: { minHeight: 54, justifyContent: "center", borderWidth: 1, borderRadius: RADIUS, overflow: "hidden" },
 });

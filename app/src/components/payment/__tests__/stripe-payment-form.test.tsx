@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createInstance } from "i18next";
 import { createRef } from "react";
 import { I18nextProvider } from "react-i18next";
+import { common } from "@/i18n/en/common";
 import { stripe } from "@/i18n/en/stripe";
 import { authenticateWithStripe } from "@/services/stripe";
 import { StripePaymentForm } from "../stripe-payment-form";
@@ -13,7 +14,7 @@ const BUYER = { name: "Ada Lovelace", email: "ada@example.org" };
 function showForm() {
   const ref = createRef();
   const i18n = createInstance();
-  void i18n.init({ lng: "en", resources: { en: { translation: { stripe } } } });
+  void i18n.init({ lng: "en", resources: { en: { translation: { common, stripe } } } });
   render(
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
@@ -58,7 +59,7 @@ it.each([
 it("offers another try when Stripe does not start, and gives its field only hex colors", async () => {
   initStripe.mockRejectedValueOnce(new Error("no"));
   showForm();
-  fireEvent.press(await screen.findByText(stripe.retry, {}, { timeout: 10_000 }));
+  fireEvent.press(await screen.findByText(common.retry, {}, { timeout: 10_000 }));
   const colors = Object.entries((await findField()).props.cardStyle).filter(([name]) => name.endsWith("Color"));
   expect(colors.map(([, color]) => color)).toEqual(Array(5).fill(expect.stringMatching(/^#[\da-f]{6}$/)));
 });
