@@ -4,16 +4,24 @@ import { expect, test } from "./support/test";
 
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 
-test("check 1: a fresh install with no connection asks to connect once", async ({ page }) => {
-  // The app itself is installed, but nothing of the park can be reached.
-  await page.route("**/content/**", (route) => route.abort("internetdisconnected"));
-  await page.goto("/animals");
-  await expect(text(page, "Connect once to download park info")).toBeVisible();
-  await expect(button(page, "Retry")).toBeVisible();
+test.describe("with the app installed", () => {
+  test.use({ serviceWorkers: "allow" });
 
-  await page.unroute("**/content/**");
-  await page.reload();
-  await expect(button(page, /^African lion/)).toBeVisible();
+  test("check 1: a fresh install with no connection asks to connect once", async ({ page, context }) => {
+    // Installing brings the app alone, as a store does.
+    await context.route("**/content/**", (route) => route.abort());
+    await page.goto("/");
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, { timeout: 60_000 });
+    await context.setOffline(true);
+    await context.unroute("**/content/**");
+
+    await page.reload();
+    await openTab(page, "Animals");
+    await expect(text(page, "Connect once to download park info").last()).toBeVisible();
+
+    await context.setOffline(false);
+    await expect(button(page, /^African lion/)).toBeVisible();
+  });
 });
 
 test("check 2: in airplane mode a species shows its text, its pictures and when it was updated", async ({ page }) => {
@@ -31,6 +39,7 @@ test("check 2: in airplane mode a species shows its text, its pictures and when 
   await expect(text(page, /^Last updated Mar 10/)).toBeVisible();
   await radio(page, "Reticulated giraffe, photo 3 of 3").click();
   const picture = page.getByRole("img", { name: "Reticulated giraffe, photo 3 of 3" }).last();
+  await expect(picture).toBeInViewport({ ratio: 0.9 });
   await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 
   await button(page, "Find on map").click();
@@ -67,6 +76,7 @@ test("an event leads from the calendar to its tickets, and the guide and About c
   await button(page, /^Summer Twilights/).click();
   await button(page, "Tickets").click();
   await expect(page).toHaveURL(/tickets\?eventId=summer-twilights/);
+  await expect(button(page, "Choose a date, Saturday, July 10")).toBeVisible();
 
   await page.goto("/guide");
   await button(page, "Hours").click();

@@ -28,8 +28,16 @@ test("check 6: a starred show is in My plan, and its reminder fires 15 minutes b
   expect(await shown()).toEqual([{ title: "Wings of the Wild", body: expect.stringContaining("Starts at 11:30") }]);
 });
 
-test("overlapping stars are flagged, outlast a reload and can be deleted", async ({ page }) => {
+test("at 13:00 what has ended is folded away, and overlapping stars are flagged, kept and deleted", async ({
+  page,
+}) => {
+  await page.clock.setSystemTime("2027-03-10T21:00:00Z");
   await page.goto("/schedule");
+  await expect(button(page, /^13:00, Gorilla Keeper Talk.*On now/)).toBeInViewport();
+  await expect(star(page, "Penguin Breakfast")).toHaveCount(0);
+  await button(page, "Show 6 that have ended").click();
+  await expect(star(page, "Penguin Breakfast")).toBeVisible();
+
   await star(page, "Scales and Tails at 13:30").click();
   await star(page, "Lion Feeding at 13:45").click();
   await expect(text(page, "Overlaps Lion Feeding")).toBeVisible();
@@ -37,6 +45,8 @@ test("overlapping stars are flagged, outlast a reload and can be deleted", async
   await page.goto("/schedule?view=plan");
   await button(page, "Delete Lion Feeding from my plan").click();
   await expect(text(page, "Overlaps")).toHaveCount(0);
+  await button(page, "Undo").click();
+  await button(page, "Delete Lion Feeding from my plan").click();
   await button(page, "Delete Scales and Tails from my plan").click();
   await expect(text(page, "Nothing in your plan yet — star items in the schedule")).toBeVisible();
 });

@@ -11,6 +11,8 @@ import { orders, recheckOrderAtom, recordAnswerAtom, sendingOrderIdAtom, type Ti
 
 interface Basket {
   date?: ParkDate;
+  /** The event from which that day was chosen. */
+  eventId?: string;
   quantities: Record<string, number>;
   /** The price list that the backend sent with a refusal, which is newer than the content's. */
   correctedTypes?: TicketType[];

@@ -28,6 +28,11 @@ export function formatDay(date: ParkDate, today: ParkDate, format: keyof typeof 
   return formatDate(date, format);
 }
 
+/** "tomorrow" or the date, for a day ahead that is named within a sentence. */
+export function formatDayInSentence(date: ParkDate, today: ParkDate): string {
+  return date === addDays(today, 1) ? t("common.tomorrow").toLowerCase() : formatDate(date);
+}
+
 /** Something that happened on this phone, by this phone's clock: "Mar 13, 14:05". */
 export function formatInstant(instant: number | string): string {
   return moment(instant).format("MMM D, HH:mm");

@@ -10,3 +10,11 @@ export function entryTitle({ title }: Pick<PlanEntry, "title">): string {
 export function entryPlace({ mapPointId }: Pick<PlanEntry, "mapPointId">, content: ParkContent): string | undefined {
   return findById(content.mapPoints, mapPointId)?.name;
 }
+
+/** The show's picture, or else that of the place. */
+export function entryImage(
+  { showId, mapPointId }: Pick<PlanEntry, "showId" | "mapPointId">,
+  content: ParkContent,
+): string | undefined {
+  return findById(content.shows, showId)?.imageUrl ?? findById(content.mapPoints, mapPointId)?.imageUrl;
+}

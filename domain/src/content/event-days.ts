@@ -1,6 +1,10 @@
 import type { ParkDate } from "../time/time-schema";
 import type { ParkEvent } from "./content-schema";
 
+export function runsOn({ startDate, endDate }: ParkEvent, date: ParkDate): boolean {
+  return startDate <= date && date <= endDate;
+}
+
 /** The events that have not ended before this day, by their first day. */
 export function eventsFrom(events: readonly ParkEvent[], date: ParkDate): ParkEvent[] {
   return events
@@ -9,5 +13,6 @@ export function eventsFrom(events: readonly ParkEvent[], date: ParkDate): ParkEv
 }
 
 export function eventsOn(events: readonly ParkEvent[], date: ParkDate): ParkEvent[] {
-  return eventsFrom(events, date).filter((event) => event.startDate <= date);
+  const running = events.filter((event) => runsOn(event, date));
+  return eventsFrom(running, date);
 }

@@ -1,7 +1,8 @@
-import { byStartTime, findById } from "../content/content-lookup";
+import { byStartTime, findById, scheduleOn } from "../content/content-lookup";
 import type { ScheduleItem, ScheduleType } from "../content/content-schema";
 import type { ParkContent } from "../content/sync-schema";
 import type { LatLng } from "../geo/lat-lng";
+import type { ParkMoment } from "../time/park-time";
 import type { ClockTime, ParkDate } from "../time/time-schema";
 import type { Meeting, PlanItem } from "./plan-schema";
 
@@ -47,7 +48,7 @@ export function listPlanEntries(
 }
 
 function starredEntry({ scheduleItemId: id, date, reminderId, asStarred }: PlanItem, content: ParkContent): PlanEntry {
-  const current = findById(content.schedule, id);
+  const current = findById(scheduleOn(content.schedule, date), id);
   if (!current) {
     // Past days drop out of the content, which says nothing against what was on then.
     const [firstDay] = content.parkInfo.openDays;
@@ -76,6 +77,13 @@ function meetingEntry({ id, date, time, note, position, mapPointId, reminderId }
 }
 
 type TimeSlot = Pick<PlanEntry, "id" | "date" | "start" | "end">;
+
+/** A meeting, which has no length, is running for the minute at which it starts. */
+export function slotTiming({ date, start, end }: TimeSlot, now: ParkMoment): "ahead" | "running" | "over" {
+  if (date !== now.date) return date > now.date ? "ahead" : "over";
+  if (now.time < start) return "ahead";
+  return now.time < end || now.time === start ? "running" : "over";
+}
 
 /** The entries that are still on and share some time with `slot`. One ending as the other starts is no overlap. */
 export function findOverlaps(slot: TimeSlot, entries: readonly PlanEntry[]): PlanEntry[] {

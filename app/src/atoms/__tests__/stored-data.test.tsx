@@ -75,7 +75,7 @@ test("a phone that holds the first release's data opens with no signal and shows
   await expectPicture("photos/parking-1804703421810.jpg");
 
   await launchApp("/my-tickets");
-  for (const ticket of [/Paid.*WMR7-P949/, /Pending/, /Failed/, /1 × Senior/]) await findButton(ticket);
+  for (const ticket of [/Paid, WMR7-P949/, /Pending/, /Failed/, /1 × Senior/]) await findButton(ticket);
 
   await launchApp("/animals/african-lion");
   await screen.findByText("Seen today");

@@ -9,6 +9,7 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { Button } from "../button";
 import { Chip, ChipRow } from "../chip";
 import { EmptyView } from "../empty-view";
+import { LiveText } from "../live-text";
 import { Thumbnail } from "../park-image";
 import { SeenCount } from "../recap/seen-count";
 import { RowCard } from "../row-card";
@@ -26,6 +27,7 @@ export function AnimalsScreen() {
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<SpeciesGroup>();
   const filtered = query !== "" || group !== undefined;
+  const matches = search(query, group);
 
   function showAll() {
     setQuery("");
@@ -47,11 +49,12 @@ export function AnimalsScreen() {
             />
           ))}
         </ChipRow>
+        <LiveText variant="bodySmall">{t("animals.matches", { count: matches.length })}</LiveText>
       </View>
       <RowList
         // New results start at the top.
         key={`${group}/${query}`}
-        rows={search(query, group)}
+        rows={matches}
         renderRow={(species) => <SpeciesRow species={species} />}
         header={filtered ? undefined : <SeenCount />}
         empty={

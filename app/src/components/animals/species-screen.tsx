@@ -2,7 +2,7 @@ import { findById } from "@park/domain/content/content-lookup";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { usePlaces } from "@/hooks/content/use-places";
+import { usePlaces } from "@/hooks/detail/use-places";
 import { DetailPage } from "../detail/detail-page";
 import { FindOnMapAction } from "../detail/find-on-map-action";
 import { GoneView } from "../gone-view";
@@ -15,7 +15,7 @@ import { ShareAction } from "../sharing/share-action";
 export function SpeciesScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const species = findById(useParkContent().species, route.params.id);
-  const { places, whereFact } = usePlaces(species?.mapPointIds ?? []);
+  const { places, whereFact } = usePlaces(species?.mapPointIds ?? [], species?.commonName);
   if (!species) return <GoneView />;
 
   return (

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
+import { useLargeText } from "@/hooks/use-large-text";
 import { ActionStrip } from "../action-strip";
 import { Card } from "../card";
 import { MutedText } from "../muted-text";
@@ -22,6 +23,7 @@ interface Props {
 /** The layout that species, shows, attractions and events share. Its children follow the description. */
 export function DetailPage(props: PropsWithChildren<Props>) {
   const { title, subtitle, imageUrls, actions, description, footer, children } = props;
+  const isLargeText = useLargeText();
   const facts = props.facts.filter(({ value }) => value);
 
   return (
@@ -35,7 +37,7 @@ export function DetailPage(props: PropsWithChildren<Props>) {
       <PhotoGallery key={title} title={title} urls={imageUrls.filter((url) => url !== undefined)} />
       <Card style={styles.facts}>
         {facts.map(({ label, value }) => (
-          <View key={label} accessible style={styles.fact}>
+          <View key={label} accessible style={[styles.fact, isLargeText && styles.ownLine]}>
             <MutedText variant="labelSmall" style={styles.label}>
               {label}
             </MutedText>
@@ -57,5 +59,6 @@ export function DetailPage(props: PropsWithChildren<Props>) {
 const styles = StyleSheet.create({
   facts: { flexDirection: "row", flexWrap: "wrap" },
   fact: { flexBasis: "45%", flexGrow: 1, gap: GAP.tiny / 2 },
+  ownLine: { flexBasis: "100%" },
   label: { textTransform: "uppercase" },
 });

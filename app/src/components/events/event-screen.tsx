@@ -1,4 +1,5 @@
 import { findById } from "@park/domain/content/content-lookup";
+import { formatMoney } from "@park/domain/orders/pricing";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
@@ -14,14 +15,22 @@ export function EventScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const adding = useAddToCalendar();
-  const event = findById(useParkContent().events, route.params.id);
+  const { events, ticketTypes } = useParkContent();
+  const event = findById(events, route.params.id);
   if (!event) return <GoneView />;
+
+  const prices = ticketTypes
+    .filter(({ id, active }) => active && event.ticketTypeIds.includes(id))
+    .map(({ name, priceMinor }) => `${name}: ${priceMinor === 0 ? t("tickets.free") : formatMoney(priceMinor)}`);
 
   return (
     <DetailPage
       title={event.title}
       imageUrls={[event.imageUrl]}
-      facts={[{ label: t("events.dates"), value: formatDateRange(event.startDate, event.endDate) }]}
+      facts={[
+        { label: t("events.dates"), value: formatDateRange(event.startDate, event.endDate) },
+        { label: t("events.prices"), value: prices.join("\n") },
+      ]}
       actions={
         <>
           <StripAction

@@ -7,6 +7,7 @@ import { useOpenLink } from "@/hooks/use-open-link";
 import { ParkImage } from "../park-image";
 
 const SAFE_LINK = /^(https?|mailto|tel):/i;
+const LIST_MARKER = { markerBoxStyle: { paddingRight: GAP.tiny } };
 const FONTS = Object.values(FONT);
 
 /** Only the park's own pictures, which are kept for offline use. The library's renderer would fetch any address. */
@@ -20,16 +21,17 @@ const RENDERERS = { img: Picture };
 export function RichText({ html }: { html: string }) {
   const { colors, fonts } = useTheme();
   const openLink = useOpenLink();
-  const heading = { marginTop: GAP.large, marginBottom: GAP.tiny };
-  const block = { marginTop: GAP.tiny, marginBottom: GAP.small };
+  const heading = { marginTop: 0, marginBottom: GAP.tiny };
+  const block = { marginTop: 0, marginBottom: GAP.large };
+  const list = { ...block, paddingLeft: 24 };
   const bold = { fontFamily: FONT.semibold, fontWeight: "400" } as const;
   const tagsStyles: MixedStyleRecord = {
     h1: { ...fonts.titleLarge, ...heading },
     h2: { ...fonts.titleMedium, ...heading },
     ...Object.fromEntries(["h3", "h4", "h5", "h6"].map((tag) => [tag, { ...fonts.titleSmall, ...heading }])),
     p: block,
-    ul: block,
-    ol: block,
+    ul: list,
+    ol: list,
     li: { marginBottom: GAP.tiny },
     strong: bold,
     b: bold,
@@ -48,10 +50,15 @@ export function RichText({ html }: { html: string }) {
       emSize={fonts.bodyLarge.fontSize}
       enableCSSInlineProcessing={false}
       systemFonts={FONTS}
-      baseStyle={{ ...fonts.bodyLarge, color: colors.onSurface }}
+      // The last block's margin would double the card's own padding.
+      baseStyle={{ ...fonts.bodyLarge, color: colors.onSurface, marginBottom: -GAP.medium }}
       tagsStyles={tagsStyles}
       renderers={RENDERERS}
-      renderersProps={{ a: { onPress: (_event, href) => SAFE_LINK.test(href) && openLink(href) } }}
+      renderersProps={{
+        ul: LIST_MARKER,
+        ol: LIST_MARKER,
+        a: { onPress: (_event, href) => SAFE_LINK.test(href) && openLink(href) },
+      }}
     />
   );
 }

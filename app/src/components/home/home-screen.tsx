@@ -1,5 +1,8 @@
+import { findMainEntrance } from "@park/domain/paths/places";
+import { openingStatus } from "@park/domain/time/opening-hours";
 import { useTranslation } from "react-i18next";
 import { useContent, useParkContent } from "@/hooks/content/use-content";
+import { useTrialVisit } from "@/hooks/home/use-trial-visit";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { useParkNow } from "@/hooks/use-park-now";
 import { drivingDirectionsUrl } from "@/services/directions";
@@ -10,6 +13,7 @@ import { ParkingCard } from "../parking/parking-card";
 import { RowCard } from "../row-card";
 import { Screen } from "../screen";
 import { WaitingShareCard } from "../sharing/waiting-share-card";
+import { DiscoverCards } from "./discover-cards";
 import { HoursCard } from "./hours-card";
 import { NextShows } from "./next-shows";
 import { OfflineReadiness } from "./offline-readiness";
@@ -40,17 +44,22 @@ function ParkToday() {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { parkInfo, mapPoints } = useParkContent();
-  const today = useParkNow().date;
-  const { notice, address, boundary } = parkInfo;
-  const entrance = mapPoints.find(({ mainEntrance }) => mainEntrance) ?? boundary[0];
+  const now = useParkNow();
+  const { notice, address, boundary, openDays } = parkInfo;
+  const status = openingStatus(openDays, now);
+  const entrance = findMainEntrance(mapPoints) ?? boundary[0];
+  // Out of hours, the trial is the best thing to do here. While it runs, it explains the clock.
+  const trialComesFirst = useTrialVisit().running || status.state !== "open";
 
   return (
     <>
       <VisitCards />
-      <HoursCard />
-      {notice && today <= notice.until && <Notice tone="accent" icon="bullhorn-outline" text={notice.text} />}
+      <HoursCard status={status} />
+      {trialComesFirst && <TrialVisitNotice />}
+      {notice && now.date <= notice.until && <Notice tone="accent" icon="bullhorn-outline" text={notice.text} />}
       <ParkingCard />
       <NextShows />
+      <DiscoverCards />
       {entrance && (
         <RowCard
           title={t("home.directions")}
@@ -60,7 +69,7 @@ function ParkToday() {
         />
       )}
       <OfflineReadiness />
-      <TrialVisitNotice />
+      {!trialComesFirst && <TrialVisitNotice />}
     </>
   );
 }

@@ -1,47 +1,62 @@
-import { type OpeningStatus, openingStatus } from "@park/domain/time/opening-hours";
-import type { ParkDate } from "@park/domain/time/time-schema";
+import { findOpenDay, type OpeningStatus } from "@park/domain/time/opening-hours";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
+import { useMyOrders } from "@/hooks/tickets/use-my-orders";
 import { useColors } from "@/hooks/use-colors";
 import { useParkNow } from "@/hooks/use-park-now";
-import { t } from "@/i18n/i18n";
-import { formatDay } from "@/utils/format-date";
+import { formatDayInSentence } from "@/utils/format-date";
 import { formatTimeRange } from "@/utils/format-time";
 import { Button } from "../button";
 import { Card } from "../card";
 import { ParkImage } from "../park-image";
 
-function describeHours(status: OpeningStatus, today: ParkDate): string {
-  if ("today" in status)
-    return t("home.hoursToday", { hours: formatTimeRange(status.today.openTime, status.today.closeTime) });
-  if (!status.next) return t("home.noHours");
-  return t("home.nextOpening", { day: formatDay(status.next.date, today), time: status.next.openTime });
-}
-
-export function HoursCard() {
+export function HoursCard({ status }: { status: OpeningStatus }) {
+  const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
   const { parkInfo, about } = useParkContent();
-  const now = useParkNow();
-  const status = openingStatus(parkInfo.openDays, now);
+  const today = useParkNow().date;
+  const hours = findOpenDay(parkInfo.openDays, today);
+  const hasTicket = useMyOrders().upcoming.some(({ status, visitDate }) => status === "paid" && visitDate === today);
+  // During a visit this card steps back, for the ticket and the day ahead.
+  const isVisiting = hasTicket && "today" in status;
+  const banner = isVisiting ? undefined : about.imageUrls[0];
   const ink = { color: colors.onSecondaryContainer };
 
   return (
     <Card style={[styles.card, { backgroundColor: colors.secondaryContainer }]}>
-      {about.imageUrls[0] && <ParkImage url={about.imageUrls[0]} style={styles.banner} />}
+      {banner && <ParkImage url={banner} style={styles.banner} />}
       <View style={styles.body}>
         <View>
-          <Text variant="headlineSmall" style={ink}>
+          <Text variant="headlineSmall" role="heading" aria-level={2} style={ink}>
             {t(`home.hours.${status.state}`)}
           </Text>
-          <Text variant="bodyLarge" style={ink}>
-            {describeHours(status, now.date)}
-          </Text>
+          {hours && (
+            <Text variant="bodyLarge" style={ink}>
+              {t("home.hoursToday", { hours: formatTimeRange(hours.openTime, hours.closeTime) })}
+            </Text>
+          )}
+          {"next" in status && (
+            <Text variant="bodyLarge" style={ink}>
+              {status.next
+                ? t("home.nextOpening", {
+                    day: formatDayInSentence(status.next.date, today),
+                    time: status.next.openTime,
+                  })
+                : t("home.noHours")}
+            </Text>
+          )}
         </View>
-        <Button icon="ticket-outline" label={t("home.buyTickets")} onPress={() => navigation.navigate("Tickets")} />
+        <Button
+          kind={isVisiting ? "tonal" : "primary"}
+          icon="ticket-outline"
+          label={t("home.buyTickets")}
+          onPress={() => navigation.navigate("Tickets")}
+        />
       </View>
     </Card>
   );

@@ -1,56 +1,49 @@
-import { findById, scheduleOn } from "@park/domain/content/content-lookup";
-import { visitableDays } from "@park/domain/time/opening-hours";
-import type { ParkDate } from "@park/domain/time/time-schema";
-import { useNavigation } from "@react-navigation/native";
+import { scheduleOn } from "@park/domain/content/content-lookup";
+import { findUpcoming } from "@park/domain/plan/upcoming-items";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
+import { useOpenEntry } from "@/hooks/plan/use-open-entry";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useParkNow } from "@/hooks/use-park-now";
-import { formatDay } from "@/utils/format-date";
-import { entryPlace } from "@/utils/plan-entry-text";
+import { formatDate } from "@/utils/format-date";
+import { entryImage, entryPlace } from "@/utils/plan-entry-text";
 import { Button } from "../button";
+import { Columns } from "../columns";
 import { MutedText } from "../muted-text";
-import { Thumbnail } from "../park-image";
-import { RowCard } from "../row-card";
 import { Section } from "../section";
+import { PictureCard } from "./picture-card";
 
 const SHOW_COUNT = 3;
-const DAYS_TO_SEARCH = 7;
 
 export function NextShows() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openTab = useOpenTab();
+  const openEntry = useOpenEntry();
   const content = useParkContent();
   const now = useParkNow();
 
-  const showsOn = (date: ParkDate) =>
-    scheduleOn(content.schedule, date).filter(({ type, cancelled }) => type === "show" && !cancelled);
-  const shows = visitableDays(content.parkInfo.openDays, now)
-    .slice(0, DAYS_TO_SEARCH)
-    .flatMap(({ date }) => showsOn(date))
-    .filter(({ date, start }) => date > now.date || start >= now.time)
-    .slice(0, SHOW_COUNT);
+  const shows = findUpcoming(content, now, ({ type }) => type === "show", SHOW_COUNT);
+  const firstDate = shows[0]?.date;
+  const hadShows = scheduleOn(content.schedule, now.date).some(({ type, cancelled }) => type === "show" && !cancelled);
+  const seeAll = () =>
+    openTab({ screen: "Schedule", params: { date: firstDate === now.date ? undefined : firstDate } });
 
   return (
-    <Section
-      title={t("home.nextShows")}
-      action={<Button kind="text" label={t("home.seeAll")} onPress={() => openTab({ screen: "Schedule" })} />}
-    >
-      {shows[0]?.date !== now.date && (
-        <MutedText>{t(showsOn(now.date).length > 0 ? "home.noMoreShows" : "schedule.noShowsToday")}</MutedText>
-      )}
-      {shows.map(({ id, title, date, start, showId, mapPointId }) => (
-        <RowCard
-          key={id}
-          title={title}
-          details={[`${formatDay(date, now.date, "short")}, ${start}`, entryPlace({ mapPointId }, content)]}
-          leading={<Thumbnail url={findById(content.shows, showId)?.imageUrl} icon="drama-masks" />}
-          onPress={() =>
-            showId ? navigation.navigate("Show", { id: showId }) : openTab({ screen: "Schedule", params: { date } })
-          }
-        />
-      ))}
+    <Section title={t("home.nextShows")} action={<Button kind="text" label={t("home.seeAll")} onPress={seeAll} />}>
+      {firstDate !== now.date && <MutedText>{t(hadShows ? "home.noMoreShows" : "schedule.noShowsToday")}</MutedText>}
+      <Columns>
+        {shows.map((show) => (
+          <PictureCard
+            key={show.id}
+            title={show.title}
+            when={`${show.date === now.date ? t("common.today") : formatDate(show.date, "weekday")}, ${show.start}`}
+            detail={entryPlace(show, content)}
+            imageUrl={entryImage(show, content)}
+            icon="drama-masks"
+            onPress={() => openEntry(show)}
+          />
+        ))}
+      </Columns>
     </Section>
   );
 }

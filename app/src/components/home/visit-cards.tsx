@@ -7,9 +7,9 @@ import { useMyOrders } from "@/hooks/tickets/use-my-orders";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useParkNow } from "@/hooks/use-park-now";
 import { formatDay } from "@/utils/format-date";
-import { entryPlace, entryTitle } from "@/utils/plan-entry-text";
-import { IconTile } from "../icon-tile";
+import { entryImage, entryPlace, entryTitle } from "@/utils/plan-entry-text";
 import { ItineraryNextCard } from "../itinerary/itinerary-next-card";
+import { Thumbnail } from "../park-image";
 import { RowCard } from "../row-card";
 import { OrderRow } from "../tickets/order-row";
 
@@ -40,7 +40,7 @@ export function VisitCards() {
             <RowCard
               title={t("home.nextInPlan", { title: entryTitle(next) })}
               details={[[next.start, entryPlace(next, content)].filter(Boolean).join(" · ")]}
-              leading={<IconTile icon="star" tone="accent" size={52} />}
+              leading={<Thumbnail url={entryImage(next, content)} icon="star" />}
               onPress={() => openTab({ screen: "Schedule", params: { view: "plan", item: next.id } })}
             />
           )

@@ -1,67 +1,78 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { GAP } from "@/constants/layout";
 import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
 import { useParkNow } from "@/hooks/use-park-now";
-import { REMINDERS_NEED_OPEN_PAGE } from "@/services/notifications";
 import { formatDay } from "@/utils/format-date";
 import { EmptyView } from "../empty-view";
 import { IconTile } from "../icon-tile";
 import { ItinerarySection } from "../itinerary/itinerary-section";
-import { MutedText } from "../muted-text";
 import { RowCard } from "../row-card";
+import { Screen } from "../screen";
 import { Section } from "../section";
 import { SharePlanButton } from "../sharing/share-plan-button";
 import { PlanRow } from "./plan-row";
+import { ReminderNote } from "./reminder-note";
 
 interface Props {
   date: ParkDate;
-  highlightedId: string | undefined;
+  /** The entry that a reminder or Home opened. It comes first, since a long day would push it out of sight. */
+  openedId: string | undefined;
   onPickDate: (date: ParkDate) => void;
 }
 
-export function MyPlan({ date, highlightedId, onPickDate }: Props) {
+export function MyPlan({ date, openedId, onPickDate }: Props) {
   const { t } = useTranslation();
-  const today = useParkNow().date;
+  const now = useParkNow();
   const plan = usePlanEntries();
   const entriesOn = (day: ParkDate) => plan.filter((entry) => entry.date === day);
   const entries = entriesOn(date);
+  const opened = entries.find(({ id }) => id === openedId);
+  const others = entries.filter((entry) => entry !== opened);
+
   const otherDays = [...new Set(plan.map((entry) => entry.date))].filter((day) => day !== date);
+  const daysAheadFirst = [
+    ...otherDays.filter((day) => day >= now.date),
+    ...otherDays.filter((day) => day < now.date).reverse(),
+  ];
 
   return (
-    <>
+    <Screen>
+      {opened && (
+        <Section title={t("schedule.upNext")}>
+          <PlanRow entry={opened} plan={plan} now={now} />
+        </Section>
+      )}
       <ItinerarySection date={date} />
+      {others.length > 0 && (
+        <Section title={t(opened ? "schedule.alsoPlanned" : "schedule.planned")}>
+          {others.map((entry) => (
+            <PlanRow key={entry.id} entry={entry} plan={plan} now={now} />
+          ))}
+        </Section>
+      )}
       {entries.length === 0 ? (
         <EmptyView icon="star-outline" title={t("schedule.emptyPlan")} />
       ) : (
-        <View style={styles.list}>
-          {entries.map((entry) => (
-            <PlanRow key={entry.id} entry={entry} highlighted={entry.id === highlightedId} />
-          ))}
-          <MutedText variant="bodySmall">
-            {t(REMINDERS_NEED_OPEN_PAGE ? "schedule.remindersInBrowser" : "schedule.remindersOnPhone")}
-          </MutedText>
-          <SharePlanButton date={date} />
-        </View>
+        date >= now.date && (
+          <>
+            <SharePlanButton date={date} />
+            <ReminderNote />
+          </>
+        )
       )}
       {otherDays.length > 0 && (
         <Section title={t("schedule.otherDays")}>
-          {otherDays.map((day) => (
+          {daysAheadFirst.map((day) => (
             <RowCard
               key={day}
-              title={formatDay(day, today)}
+              title={formatDay(day, now.date)}
               details={[t("schedule.itemCount", { count: entriesOn(day).length })]}
-              leading={<IconTile icon="calendar-star" />}
+              leading={<IconTile icon="calendar-star" tone={day < now.date ? "neutral" : "primary"} />}
               onPress={() => onPickDate(day)}
             />
           ))}
         </Section>
       )}
-    </>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: GAP.small },
-});

@@ -1,5 +1,6 @@
 import type { PlanEntry } from "@park/domain/plan/plan-entries";
 import { reminderTime } from "@park/domain/plan/reminder-times";
+import type { ParkMoment } from "@park/domain/time/park-time";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { nowAtom } from "@/atoms/clock-atoms";
@@ -11,16 +12,16 @@ import { entryTitle } from "@/utils/plan-entry-text";
 import { IconButton } from "../icon-button";
 import { SlotCard } from "./slot-card";
 
-export function PlanRow({ entry, highlighted }: { entry: PlanEntry; highlighted: boolean }) {
+export function PlanRow({ entry, plan, now }: { entry: PlanEntry; plan: PlanEntry[]; now: ParkMoment }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { remove, toggleReminder } = usePlanActions();
+  const { removeWithUndo, toggleReminder } = usePlanActions();
   const isAhead = reminderTime(entry, useParkContent().parkInfo.timeZone) > useAtomValue(nowAtom);
   const reminds = useAtomValue(canNotifyAtom) === true && entry.reminderId !== undefined;
   const title = entryTitle(entry);
 
   return (
-    <SlotCard entry={entry} highlighted={highlighted}>
+    <SlotCard entry={entry} plan={plan} now={now}>
       {isAhead && entry.status === "on" && (
         <IconButton
           role="switch"
@@ -31,7 +32,11 @@ export function PlanRow({ entry, highlighted }: { entry: PlanEntry; highlighted:
           onPress={() => void toggleReminder(entry)}
         />
       )}
-      <IconButton icon="trash-can-outline" label={t("schedule.remove", { title })} onPress={() => void remove(entry)} />
+      <IconButton
+        icon="trash-can-outline"
+        label={t("schedule.remove", { title })}
+        onPress={() => void removeWithUndo(entry)}
+      />
     </SlotCard>
   );
 }

@@ -1,28 +1,24 @@
 import type { ScheduleItem } from "@park/domain/content/content-schema";
-import { useTranslation } from "react-i18next";
-import { usePlanActions } from "@/hooks/plan/use-plan-actions";
-import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
-import { useColors } from "@/hooks/use-colors";
-import { IconButton } from "../icon-button";
+import type { PlanEntry } from "@park/domain/plan/plan-entries";
+import type { ParkMoment } from "@park/domain/time/park-time";
 import { SlotCard } from "./slot-card";
+import { StarButton } from "./star-button";
 
-export function ScheduleRow({ item }: { item: ScheduleItem }) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { star, remove } = usePlanActions();
-  const starred = usePlanEntries().find(({ id }) => id === item.id);
+interface Props {
+  item: ScheduleItem;
+  plan: PlanEntry[];
+  now: ParkMoment;
+  onPress?: () => void;
+}
 
+export function ScheduleRow({ item, plan, now, onPress }: Props) {
+  const starred = plan.find(({ id }) => id === item.id);
+  const listed: PlanEntry = { ...item, status: item.cancelled ? "cancelled" : "on" };
+
+  // Only a starred row gets the plan, so that a star redraws no others.
   return (
-    <SlotCard entry={starred ?? { ...item, status: item.cancelled ? "cancelled" : "on" }}>
-      <IconButton
-        role="checkbox"
-        label={t("schedule.star", { title: item.title, time: item.start })}
-        aria-checked={Boolean(starred)}
-        icon={starred ? "star" : "star-outline"}
-        color={starred && colors.tertiary}
-        disabled={item.cancelled && !starred}
-        onPress={() => void (starred ? remove(item) : star([item]))}
-      />
+    <SlotCard entry={starred ?? listed} plan={starred && plan} now={now} onPress={onPress}>
+      <StarButton item={item} starred={starred !== undefined} />
     </SlotCard>
   );
 }

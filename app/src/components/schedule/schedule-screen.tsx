@@ -1,38 +1,33 @@
-import { scheduleOn } from "@park/domain/content/content-lookup";
-import { DAYS_AHEAD, findOpenDay } from "@park/domain/time/opening-hours";
+import { DAYS_AHEAD } from "@park/domain/time/opening-hours";
 import { addDays } from "@park/domain/time/park-time";
 import { type ParkDate, parkDateSchema } from "@park/domain/time/time-schema";
-import { type StaticScreenProps } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
-import { useParkContent } from "@/hooks/content/use-content";
 import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useParkNow } from "@/hooks/use-park-now";
 import { DatePicker } from "../calendar/date-picker";
-import { EmptyView } from "../empty-view";
-import { Screen } from "../screen";
 import { SegmentedControl } from "../segmented-control";
+import { DaySchedule } from "./day-schedule";
 import { MyPlan } from "./my-plan";
-import { ScheduleRow } from "./schedule-row";
 
 type Params = { date?: string; view?: "all" | "plan"; item?: string };
 
 export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { schedule, parkInfo } = useParkContent();
   const today = useParkNow().date;
   const plan = usePlanEntries();
 
-  const date = parkDateSchema.safeParse(route.params?.date).data ?? today;
   const view = route.params?.view === "plan" ? "plan" : "all";
+  const asked = parkDateSchema.safeParse(route.params?.date).data ?? today;
+  // A plan outlives its day, but the park's schedule does not.
+  const date = view === "all" && asked < today ? today : asked;
   const show = (change: Params) =>
-    openTab({ screen: "Schedule", params: { date: route.params?.date, view, ...change } });
+    openTab({ screen: "Schedule", params: { date: date === today ? undefined : date, view, ...change } });
   const pickDate = (day: ParkDate) => show({ date: day === today ? undefined : day });
-  const items = scheduleOn(schedule, date);
-  const isClosed = parkInfo.openDays.length > 0 && !findOpenDay(parkInfo.openDays, date);
 
   return (
     <>
@@ -57,28 +52,15 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
           onSelect={pickDate}
         />
       </View>
-      <Screen key={`${view}/${date}`}>
-        {view === "plan" ? (
-          <MyPlan date={date} highlightedId={route.params?.item} onPickDate={pickDate} />
-        ) : items.length === 0 ? (
-          <EmptyView
-            icon="calendar-blank-outline"
-            title={t(date === today ? "schedule.noShowsToday" : "schedule.noShows")}
-            hint={isClosed ? t("schedule.closed") : undefined}
-          />
-        ) : (
-          <View style={styles.list}>
-            {items.map((item) => (
-              <ScheduleRow key={item.id} item={item} />
-            ))}
-          </View>
-        )}
-      </Screen>
+      {view === "plan" ? (
+        <MyPlan key={`${date}/${route.params?.item}`} date={date} openedId={route.params?.item} onPickDate={pickDate} />
+      ) : (
+        <DaySchedule key={date} date={date} onPickDate={pickDate} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { padding: GUTTER, paddingBottom: GAP.tiny, gap: GAP.small },
-  list: { gap: GAP.small },
 });

@@ -1,90 +1,106 @@
-import { findOverlaps, type PlanEntry } from "@park/domain/plan/plan-entries";
-import { useNavigation } from "@react-navigation/native";
+import { findOverlaps, type PlanEntry, slotTiming } from "@park/domain/plan/plan-entries";
+import type { ParkMoment } from "@park/domain/time/park-time";
 import type { PropsWithChildren } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
-import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
+import { useOpenEntry } from "@/hooks/plan/use-open-entry";
 import { useColors } from "@/hooks/use-colors";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { useParkNow } from "@/hooks/use-park-now";
-import { entryPlace, entryTitle } from "@/utils/plan-entry-text";
+import { useLargeText } from "@/hooks/use-large-text";
+import { t } from "@/i18n/i18n";
+import { formatTimeRange } from "@/utils/format-time";
+import { entryImage, entryPlace, entryTitle } from "@/utils/plan-entry-text";
 import { Card } from "../card";
 import { MutedText } from "../muted-text";
-import { Tag } from "../tag";
+import { Thumbnail } from "../park-image";
+import { Tag, type TagProps } from "../tag";
 import { Tappable } from "../tappable";
 
-const TYPE_TONES = { show: "accent", feeding: "primary", talk: "sand", other: "neutral", meeting: "primary" } as const;
+const TYPE_LOOKS = {
+  show: { tone: "accent", icon: "drama-masks" },
+  feeding: { tone: "primary", icon: "paw" },
+  talk: { tone: "sand", icon: "bullhorn-outline" },
+  other: { tone: "neutral", icon: "calendar-star" },
+  meeting: { tone: "primary", icon: "account-group-outline" },
+} as const;
+
+function listStates(entry: PlanEntry, plan: PlanEntry[], now: ParkMoment): TagProps[] {
+  if (entry.status !== "on") return [{ label: t(`schedule.${entry.status}`), tone: "error" }];
+  const timing = slotTiming(entry, now);
+  if (timing === "over") return [{ label: t("schedule.over") }];
+
+  const states: TagProps[] = [];
+  const overlaps = findOverlaps(entry, plan).map(entryTitle).join(", ");
+  if (timing === "running") states.push({ label: t("schedule.running"), tone: "primary", icon: "clock-outline" });
+  if (entry.movedFrom) states.push({ label: t("schedule.movedFrom", { time: entry.movedFrom }), tone: "error" });
+  if (overlaps) states.push({ label: t("schedule.overlaps", { titles: overlaps }), tone: "error" });
+  return states;
+}
+
+interface Props {
+  entry: PlanEntry;
+  /** What the entry may overlap. */
+  plan: PlanEntry[] | undefined;
+  now: ParkMoment;
+  /** In place of opening the entry's show or place. */
+  onPress?: () => void;
+}
 
 /** One timed item, in the schedule or the plan. Its children are the controls at its right. */
-export function SlotCard({
-  entry,
-  highlighted,
-  children,
-}: PropsWithChildren<{ entry: PlanEntry; highlighted?: boolean }>) {
-  const { t } = useTranslation();
+export function SlotCard({ entry, plan, now, onPress, children }: PropsWithChildren<Props>) {
   const colors = useColors();
-  const navigation = useNavigation();
-  const openTab = useOpenTab();
-  const now = useParkNow();
-  const plan = usePlanEntries();
-  const place = entryPlace(entry, useParkContent());
+  const content = useParkContent();
+  const openEntry = useOpenEntry();
+  const isLargeText = useLargeText();
 
-  const { id, type, date, start, end, status, movedFrom, showId, mapPointId } = entry;
-  const isOff = status !== "on";
-  const isOver = date < now.date || (date === now.date && end < now.time);
-  const overlaps = !isOff && plan.some((other) => other.id === id) ? findOverlaps(entry, plan) : [];
-  const warnings = [
-    isOff && t(`schedule.${status}`),
-    !isOff && movedFrom && t("schedule.movedFrom", { time: movedFrom }),
-    overlaps.length > 0 && t("schedule.overlaps", { titles: overlaps.map(entryTitle).join(", ") }),
-  ].filter((warning) => typeof warning === "string");
-  const heading = [isOff && styles.struck, (isOff || isOver) && { color: colors.onSurfaceVariant }];
-
-  const open = () => {
-    if (showId) navigation.navigate("Show", { id: showId });
-    else openTab({ screen: "Map", params: type === "meeting" ? { meeting: id } : { focus: mapPointId } });
-  };
+  const { type, start, end, status } = entry;
+  const { tone, icon } = TYPE_LOOKS[type];
+  const title = entryTitle(entry);
+  const place = entryPlace(entry, content);
+  const typeName = t(`schedule.types.${type}`);
+  const states = listStates(entry, plan ?? [], now);
+  const isPassedOver = status !== "on" || slotTiming(entry, now) === "over";
+  const heading = [status !== "on" && styles.struck, isPassedOver && { color: colors.onSurfaceVariant }];
 
   return (
-    <Card style={[styles.card, { borderColor: highlighted ? colors.tertiary : colors.surface }]}>
+    <Card style={styles.card}>
       <Tappable
-        label={[start, entryTitle(entry), t(`schedule.types.${type}`), place, ...warnings].filter(Boolean).join(", ")}
-        onPress={open}
+        label={[start, title, typeName, place, ...states.map(({ label }) => label)].filter(Boolean).join(", ")}
+        onPress={onPress ?? (() => openEntry(entry))}
         style={styles.body}
       >
-        <View style={styles.times}>
-          <Text variant="titleSmall" style={heading}>
-            {start}
-          </Text>
-          {end !== start && <MutedText variant="bodySmall">{end}</MutedText>}
-        </View>
+        {!isLargeText && <Thumbnail url={entryImage(entry, content)} icon={icon} />}
         <View style={styles.words}>
-          <Text variant="titleSmall" style={heading}>
-            {entryTitle(entry)}
-          </Text>
-          {place && <MutedText>{place}</MutedText>}
-          <View style={styles.tags}>
-            <Tag label={t(`schedule.types.${type}`)} tone={TYPE_TONES[type]} />
-            {isOver && !isOff && <Tag label={t("schedule.over")} />}
-            {warnings.map((warning) => (
-              <Tag key={warning} label={warning} tone="error" />
-            ))}
+          <View style={styles.line}>
+            <Text variant="titleSmall" style={heading}>
+              {end === start ? start : formatTimeRange(start, end)}
+            </Text>
+            <Tag label={typeName} tone={tone} />
           </View>
+          <Text variant="bodyLarge" style={heading}>
+            {title}
+          </Text>
+          {place && <MutedText variant="bodySmall">{place}</MutedText>}
+          {states.length > 0 && (
+            <View style={[styles.line, styles.states]}>
+              {states.map((state) => (
+                <Tag key={state.label} {...state} />
+              ))}
+            </View>
+          )}
         </View>
       </Tappable>
-      {children}
+      <View>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", padding: 0, paddingRight: GAP.tiny, gap: 0, borderWidth: 2 },
-  body: { flex: 1, flexDirection: "row", gap: GAP.medium, padding: 10, paddingRight: 0 },
-  times: { minWidth: 42 },
+  card: { flexDirection: "row", alignItems: "center", padding: 0, paddingRight: GAP.tiny, gap: 0 },
+  body: { flex: 1, flexDirection: "row", alignItems: "center", gap: GAP.medium, padding: 10, paddingRight: 0 },
   words: { flex: 1, gap: 2 },
-  tags: { flexDirection: "row", flexWrap: "wrap", gap: GAP.tiny, marginTop: 2 },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: GAP.small, rowGap: GAP.tiny },
+  states: { marginTop: 2 },
   struck: { textDecorationLine: "line-through" },
 });

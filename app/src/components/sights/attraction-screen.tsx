@@ -2,7 +2,7 @@ import { findById } from "@park/domain/content/content-lookup";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { usePlaces } from "@/hooks/content/use-places";
+import { usePlaces } from "@/hooks/detail/use-places";
 import { formatAttractionHours } from "@/utils/format-attraction-hours";
 import { DetailPage } from "../detail/detail-page";
 import { FindOnMapAction } from "../detail/find-on-map-action";
@@ -14,7 +14,7 @@ import { ShareAction } from "../sharing/share-action";
 export function AttractionScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const attraction = findById(useParkContent().attractions, route.params.id);
-  const { places, whereFact } = usePlaces(attraction ? [attraction.mapPointId] : []);
+  const { places, whereFact } = usePlaces(attraction ? [attraction.mapPointId] : [], attraction?.name);
   if (!attraction) return <GoneView />;
 
   const { id, durationMin, accessibility } = attraction;

@@ -1,9 +1,9 @@
 import { findById } from "@park/domain/content/content-lookup";
 import type { Attraction } from "@park/domain/content/content-schema";
-import { findZoneName } from "@park/domain/geo/zones";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
+import { describePlace } from "@/utils/describe-place";
 import { formatAttractionHours } from "@/utils/format-attraction-hours";
 import { EmptyView } from "../empty-view";
 import { Thumbnail } from "../park-image";
@@ -13,12 +13,11 @@ import { RowList } from "../row-list";
 export function AttractionsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { attractions, mapPoints, parkInfo } = useParkContent();
+  const { attractions, mapPoints } = useParkContent();
 
-  // An attraction's place usually bears its own name, so the zone says more.
-  function locate({ mapPointId }: Attraction) {
+  function locate({ name, mapPointId }: Attraction) {
     const place = findById(mapPoints, mapPointId);
-    return place && (findZoneName(place, parkInfo.areas) ?? place.name);
+    return place && describePlace(place, name, mapPoints);
   }
 
   return (

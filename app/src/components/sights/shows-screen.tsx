@@ -1,9 +1,10 @@
-import { findById } from "@park/domain/content/content-lookup";
+import { scheduleOn } from "@park/domain/content/content-lookup";
 import type { Show } from "@park/domain/content/content-schema";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useShowTimes } from "@/hooks/content/use-show-times";
+import { useParkNow } from "@/hooks/use-park-now";
+import { entryPlace } from "@/utils/plan-entry-text";
 import { EmptyView } from "../empty-view";
 import { Thumbnail } from "../park-image";
 import { RowCard } from "../row-card";
@@ -11,31 +12,27 @@ import { RowList } from "../row-list";
 
 export function ShowsScreen() {
   const { t } = useTranslation();
-  const { shows } = useParkContent();
+  const navigation = useNavigation();
+  const content = useParkContent();
+  const today = scheduleOn(content.schedule, useParkNow().date).filter(({ cancelled }) => !cancelled);
+
+  function describeTimes(show: Show) {
+    const times = today.filter(({ showId }) => showId === show.id).map(({ start }) => start);
+    return times.length > 0 ? t("sights.todayAt", { times: times.join(", ") }) : t("schedule.noShowsToday");
+  }
+
   return (
     <RowList
-      rows={[...shows].sort((a, b) => a.title.localeCompare(b.title))}
-      renderRow={(show) => <ShowRow show={show} />}
+      rows={[...content.shows].sort((a, b) => a.title.localeCompare(b.title))}
+      renderRow={(show) => (
+        <RowCard
+          title={show.title}
+          details={[entryPlace(show, content), describeTimes(show)]}
+          leading={<Thumbnail url={show.imageUrl} icon="drama-masks" />}
+          onPress={() => navigation.navigate("Show", { id: show.id })}
+        />
+      )}
       empty={<EmptyView icon="drama-masks" title={t("sights.noShows")} />}
-    />
-  );
-}
-
-function ShowRow({ show }: { show: Show }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const place = findById(useParkContent().mapPoints, show.mapPointId);
-  const times = useShowTimes(show.id)
-    .filter((item) => !item.cancelled)
-    .map((item) => item.start)
-    .join(", ");
-
-  return (
-    <RowCard
-      title={show.title}
-      details={[place?.name, times ? t("sights.todayAt", { times }) : t("sights.noShowsToday")]}
-      leading={<Thumbnail url={show.imageUrl} icon="drama-masks" />}
-      onPress={() => navigation.navigate("Show", { id: show.id })}
     />
   );
 }

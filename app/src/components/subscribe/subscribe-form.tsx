@@ -36,7 +36,9 @@ export function SubscribeForm({ email, status, onSubmit }: Props) {
         />
       }
     >
-      <Text variant="headlineSmall">{t("subscribe.pitch")}</Text>
+      <Text variant="headlineSmall" role="heading" aria-level={2}>
+        {t("subscribe.pitch")}
+      </Text>
       {status === "failed" && <Notice tone="error" text={t("subscribe.failed")} />}
       <Card>
         <EmailField control={control} name="email" label={t("subscribe.email")} />

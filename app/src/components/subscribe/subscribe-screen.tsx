@@ -12,7 +12,12 @@ export function SubscribeScreen() {
 
   return (
     <Screen>
-      <EmptyView icon="email-check-outline" title={t(`subscribe.${outcome}`)} hint={t("subscribe.sentTo", { email })}>
+      <EmptyView
+        announced
+        icon="email-check-outline"
+        title={t(`subscribe.${outcome}`)}
+        hint={t("subscribe.sentTo", { email })}
+      >
         <Button kind="text" label={t("subscribe.another")} onPress={startOver} />
       </EmptyView>
     </Screen>

@@ -11,6 +11,7 @@ import { buyerDraftAtom } from "@/atoms/checkout-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useBasket } from "@/hooks/tickets/use-basket";
 import { useCheckout } from "@/hooks/tickets/use-checkout";
+import { useLargeText } from "@/hooks/use-large-text";
 import { formatDate } from "@/utils/format-date";
 import { Button } from "../button";
 import { Card } from "../card";
@@ -28,6 +29,7 @@ export function CheckoutScreen() {
   const { payment } = useParkContent().parkInfo;
   const { day, dayLapsed, lines, total } = useBasket();
   const { pay, busy, problem } = useCheckout();
+  const isLargeText = useLargeText();
   const cardForm = useRef<PaymentFormHandle>(null);
   const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(buyerSchema),
@@ -49,12 +51,14 @@ export function CheckoutScreen() {
       pay({ visitDate: day.date, lines, buyer, createToken: async () => cardForm.current?.createToken(buyer) }),
     )();
   const payLabel = total === 0 ? t("tickets.getFree") : t("tickets.pay", { total: formatMoney(total) });
+  const notice = problem && <Notice tone="error" text={t(`tickets.problems.${problem}`)} />;
 
   return (
     <Screen
       footer={
         <>
-          {problem && <Notice tone="error" text={t(`tickets.problems.${problem}`)} />}
+          {/* In large text, it would leave the form no room above the footer. */}
+          {!isLargeText && notice}
           <Button
             icon="lock-outline"
             label={problem === "unconfirmed" ? t("common.retry") : payLabel}
@@ -79,6 +83,7 @@ export function CheckoutScreen() {
       />
       <EmailField control={control} name="email" label={t("tickets.email")} />
       {total > 0 && <PaymentForm ref={cardForm} setup={payment} disabled={busy} />}
+      {isLargeText && notice}
     </Screen>
   );
 }

@@ -15,27 +15,23 @@ const LOOKS = {
   dayClosed: { icon: "calendar-remove-outline", tone: "error" },
 } as const;
 
-export function OrderRow({
-  order,
-  title = formatDate(order.visitDate, "full"),
-}: {
-  order: TicketOrder;
-  title?: string;
-}) {
+export function OrderRow({ order, title }: { order: TicketOrder; title?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isClosedOn = useIsClosedOn();
-  const dayClosed = order.status === "paid" && isClosedOn(order.visitDate);
+  const { status, visitDate, lines, orderNumber } = order;
+  const dayClosed = status === "paid" && isClosedOn(visitDate);
 
   return (
     <RowCard
-      title={title}
-      details={[
-        dayClosed ? t("tickets.dayClosed") : undefined,
-        describeParty(order.lines),
-        [t(`tickets.status.${order.status}`), order.orderNumber].filter(Boolean).join(" · "),
+      title={title ?? formatDate(visitDate, "full")}
+      details={[describeParty(lines)]}
+      tags={[
+        dayClosed && { label: t("tickets.dayClosed"), tone: "error" },
+        { label: t(`tickets.status.${status}`), tone: LOOKS[status].tone },
+        orderNumber !== undefined && { label: orderNumber },
       ]}
-      leading={<IconTile size={52} {...LOOKS[dayClosed ? "dayClosed" : order.status]} />}
+      leading={<IconTile size={64} {...LOOKS[dayClosed ? "dayClosed" : status]} />}
       onPress={() => navigation.navigate("Ticket", { order: orderKey(order) })}
     />
   );

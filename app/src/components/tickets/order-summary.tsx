@@ -16,7 +16,7 @@ function AmountRow({
   variant: "bodyLarge" | "titleMedium";
 }) {
   return (
-    <View style={styles.row}>
+    <View accessible style={styles.row}>
       <Text variant={variant} style={styles.label}>
         {label}
       </Text>
@@ -25,12 +25,8 @@ function AmountRow({
   );
 }
 
-export function TotalRow({ lines }: { lines: OrderLine[] }) {
-  const { t } = useTranslation();
-  return <AmountRow variant="titleMedium" label={t("tickets.total")} amount={totalMinor(lines)} />;
-}
-
 export function OrderSummary({ lines }: { lines: OrderLine[] }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.lines}>
       {lines.map((line) => (
@@ -41,7 +37,7 @@ export function OrderSummary({ lines }: { lines: OrderLine[] }) {
           amount={totalMinor([line])}
         />
       ))}
-      <TotalRow lines={lines} />
+      <AmountRow variant="titleMedium" label={t("tickets.total")} amount={totalMinor(lines)} />
     </View>
   );
 }

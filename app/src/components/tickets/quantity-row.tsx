@@ -6,8 +6,10 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Card } from "../card";
 import { IconButton } from "../icon-button";
+import { LiveText } from "../live-text";
 import { MutedText } from "../muted-text";
 
 export function QuantityRow({
@@ -21,12 +23,13 @@ export function QuantityRow({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useLargeText();
   const { name, description, priceMinor } = type;
   const step = { color: colors.onPrimaryContainer, style: { backgroundColor: colors.primaryContainer } };
 
   return (
     <Card style={styles.row}>
-      <View style={styles.words}>
+      <View style={[styles.words, isLargeText && styles.ownLine]}>
         <Text variant="titleSmall">{name}</Text>
         {description && <MutedText variant="bodySmall">{description}</MutedText>}
         <Text variant="labelLarge" style={{ color: colors.primary }}>
@@ -40,9 +43,9 @@ export function QuantityRow({
         onPress={() => onChange(qty - 1)}
         {...step}
       />
-      <Text variant="titleMedium" aria-live="polite" style={styles.count}>
-        {qty}
-      </Text>
+      <LiveText variant="titleMedium" spoken={`${qty} ${name}`} style={styles.count}>
+        {String(qty)}
+      </LiveText>
       <IconButton
         icon="plus"
         label={t("tickets.addOne", { name })}
@@ -55,7 +58,8 @@ export function QuantityRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: GAP.tiny },
-  words: { flex: 1, gap: 2, marginRight: GAP.tiny },
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", alignItems: "center", gap: GAP.tiny },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2, marginRight: GAP.tiny },
+  ownLine: { flexBasis: "100%" },
   count: { minWidth: 26, textAlign: "center" },
 });

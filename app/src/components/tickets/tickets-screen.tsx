@@ -1,27 +1,28 @@
+import { countTickets, formatMoney } from "@park/domain/orders/pricing";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GAP } from "@/constants/layout";
 import { useBasket } from "@/hooks/tickets/use-basket";
-import { useParkNow } from "@/hooks/use-park-now";
 import { formatDateRange } from "@/utils/format-date";
-import { formatTimeRange } from "@/utils/format-time";
 import { Button } from "../button";
-import { DatePicker } from "../calendar/date-picker";
 import { EmptyView } from "../empty-view";
+import { LiveText } from "../live-text";
 import { MutedText } from "../muted-text";
 import { Notice } from "../notice";
 import { Screen } from "../screen";
 import { Section } from "../section";
-import { TotalRow } from "./order-summary";
 import { QuantityRow } from "./quantity-row";
+import { VisitDayPicker } from "./visit-day-picker";
 
 export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } | undefined>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useParkNow().date;
-  const { event, days, day, types, quantities, lines, setDate, setQuantity } = useBasket(route.params?.eventId);
+  const basket = useBasket(route.params?.eventId);
+  const { event, days, day, types, quantities, total, setDate, setQuantity } = basket;
   if (!day) return <EmptyView icon="ticket-outline" title={t("tickets.noneOnSale")} />;
 
-  const openDates = new Set(days.map(({ date }) => date));
+  const count = countTickets(basket.lines);
   const goToCheckout = () => {
     setDate(day.date);
     navigation.navigate("Checkout");
@@ -31,8 +32,15 @@ export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } 
     <Screen
       footer={
         <>
-          <TotalRow lines={lines} />
-          <Button label={t("tickets.continue")} disabled={lines.length === 0} onPress={goToCheckout} />
+          <View style={styles.total}>
+            <MutedText variant="bodyLarge" style={styles.label}>
+              {count === 0 ? t("tickets.total") : t("tickets.totalFor", { count })}
+            </MutedText>
+            <LiveText variant="titleLarge" spoken={`${t("tickets.total")} ${formatMoney(total)}`}>
+              {formatMoney(total)}
+            </LiveText>
+          </View>
+          <Button label={t("tickets.continue")} disabled={count === 0} onPress={goToCheckout} />
         </>
       }
     >
@@ -40,15 +48,8 @@ export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } 
         <Notice icon="calendar-star" title={event.title} text={formatDateRange(event.startDate, event.endDate)} />
       )}
       <Section title={t("tickets.when")}>
-        <DatePicker
-          today={today}
-          selected={day.date}
-          minDate={today}
-          maxDate={days.at(-1)?.date ?? today}
-          describeDay={(date) => (openDates.has(date) ? {} : { disabled: true, note: t("tickets.closed") })}
-          onSelect={setDate}
-        />
-        <MutedText>{t("tickets.openHours", { hours: formatTimeRange(day.openTime, day.closeTime) })}</MutedText>
+        {basket.dayLapsed && <Notice tone="error" text={t("tickets.dayLapsed")} />}
+        <VisitDayPicker days={days} day={day} event={event} onSelect={setDate} />
       </Section>
       <Section title={t("tickets.who")}>
         {types.length === 0 && <MutedText>{t("tickets.noneOnSale")}</MutedText>}
@@ -64,3 +65,8 @@ export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { flexDirection: "row", alignItems: "center", gap: GAP.small },
+  label: { flex: 1 },
+});

@@ -9,6 +9,7 @@ import { canNotifyAtom } from "@/atoms/reminder-atoms";
 import { openAppSettings } from "@/services/external-links";
 import { feelSelection } from "@/services/haptics";
 import { askToNotify } from "@/services/notifications";
+import { entryTitle } from "@/utils/plan-entry-text";
 import { useReportedSave, useSnackbar } from "../use-feedback";
 
 /** Each action saves first and resolves with whether that worked. Reminders follow the saved plan by themselves. */
@@ -36,6 +37,9 @@ export function usePlanActions() {
     return saved;
   }
 
+  const remove = ({ id, type }: Pick<PlanEntry, "id" | "type">) =>
+    report(store.set((type === "meeting" ? meetings : planItems).removeAtom, id));
+
   return {
     star(items: ScheduleItem[], meetingPoints: Meeting[] = []) {
       const addedAt = new Date(Date.now()).toISOString();
@@ -47,8 +51,18 @@ export function usePlanActions() {
       );
     },
     addMeeting: (meeting: Meeting) => saveWithReminder(store.set(meetings.saveAtom, meeting)),
-    remove: ({ id, type }: Pick<PlanEntry, "id" | "type">) =>
-      report(store.set((type === "meeting" ? meetings : planItems).removeAtom, id)),
+    remove,
+    /** For My plan, where the row goes with the entry and leaves no star to tap again. */
+    async removeWithUndo(entry: PlanEntry) {
+      const item = store.get(planItems.allAtom).find(({ scheduleItemId }) => scheduleItemId === entry.id);
+      const meeting = store.get(meetings.allAtom).find(({ id }) => id === entry.id);
+      const restore = async () => {
+        if (item) await store.set(planItems.saveAtom, item);
+        if (meeting) await store.set(meetings.saveAtom, meeting);
+      };
+      const undo = { label: t("common.undo"), onPress: () => void report(restore()) };
+      if (await remove(entry)) showSnackbar(t("schedule.removed", { title: entryTitle(entry) }), undo);
+    },
     toggleReminder({ id, type, reminderId: current }: PlanEntry) {
       const reminderId = current && store.get(canNotifyAtom) ? undefined : id;
       const saving =

@@ -1,9 +1,9 @@
 import { findById } from "@park/domain/content/content-lookup";
+import { runsOn } from "@park/domain/content/event-days";
 import { priceLines, ticketTypesOnSale, totalMinor } from "@park/domain/orders/pricing";
 import { visitableDays } from "@park/domain/time/opening-hours";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useAtom } from "jotai";
-import { useEffect } from "react";
 import { basketAtom } from "@/atoms/checkout-atoms";
 import { useParkContent } from "../content/use-content";
 import { useParkNow } from "../use-park-now";
@@ -15,12 +15,11 @@ export function useBasket(eventId?: string) {
   const days = visitableDays(content.parkInfo.openDays, useParkNow());
   const event = findById(content.events, eventId);
 
-  const eventDate = event && days.find(({ date }) => event.startDate <= date && date <= event.endDate)?.date;
-  useEffect(() => {
-    if (eventDate) setBasket((current) => ({ ...current, date: eventDate }));
-  }, [eventDate, setBasket]);
+  // A day that was chosen for another outing gives way to the event's.
+  const chosen = event && basket.eventId !== event.id ? undefined : basket.date;
+  const suggested = (event && days.find(({ date }) => runsOn(event, date))) ?? days[0];
+  const day = days.find(({ date }) => date === chosen) ?? suggested;
 
-  const day = days.find(({ date }) => date === basket.date) ?? days[0];
   const priceList = basket.correctedTypes ?? content.ticketTypes;
   const rank = (id: string) => (event?.ticketTypeIds.includes(id) ? 0 : 1);
   const wanted = Object.entries(basket.quantities).map(([ticketTypeId, qty]) => ({ ticketTypeId, qty }));
@@ -31,12 +30,12 @@ export function useBasket(eventId?: string) {
     days,
     day,
     /** The day that the visitor chose is no longer on sale, and `day` is only a suggestion. */
-    dayLapsed: basket.date !== undefined && basket.date !== day?.date,
+    dayLapsed: chosen !== undefined && chosen !== day?.date,
     types: day ? ticketTypesOnSale(priceList, day.date).sort((a, b) => rank(a.id) - rank(b.id)) : [],
     quantities: basket.quantities,
     lines,
     total: totalMinor(lines),
-    setDate: (date: ParkDate) => setBasket((current) => ({ ...current, date })),
+    setDate: (date: ParkDate) => setBasket((current) => ({ ...current, date, eventId })),
     setQuantity: (id: string, qty: number) =>
       setBasket((current) => ({ ...current, quantities: { ...current.quantities, [id]: qty } })),
   };

@@ -7,14 +7,16 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Refusal } from "@/api/orders-api";
 import { basketAtom, sendOrderAtom, settlePendingOrdersAtom, storePendingOrderAtom } from "@/atoms/checkout-atoms";
-import { orderKey, orders } from "@/atoms/order-atoms";
+import { orderKey, orders, type TicketOrder } from "@/atoms/order-atoms";
 import { feelSuccess } from "@/services/haptics";
 import { createId } from "@/services/ids";
+import { formatDate } from "@/utils/format-date";
+import { describeParty } from "@/utils/order-text";
 import { useParkContent } from "../content/use-content";
 import { useSyncState } from "../content/use-sync-state";
 import { useConfirm } from "../use-feedback";
 
-export type CheckoutProblem = FailureReason | Refusal["refused"] | "unconfirmed" | "no_room";
+type CheckoutProblem = FailureReason | Refusal["refused"] | "unconfirmed" | "no_room";
 
 interface Attempt {
   visitDate: ParkDate;
@@ -24,7 +26,11 @@ interface Attempt {
   createToken: () => Promise<string | undefined>;
 }
 
-const partyOf = (lines: OrderLine[]) => lines.map(({ ticketTypeId, qty }) => `${qty} ${ticketTypeId}`).join();
+type Tickets = Pick<Attempt, "visitDate" | "lines">;
+
+/** Equal for the same party on the same day, whatever it cost. */
+const ticketsKey = ({ visitDate, lines }: Tickets) =>
+  [visitDate, ...lines.map(({ ticketTypeId, qty }) => `${qty} ${ticketTypeId}`).sort()].join();
 
 export function useCheckout() {
   const { t } = useTranslation();
@@ -44,40 +50,44 @@ export function useCheckout() {
   useEffect(() => {
     if (!paidKey) return;
     feelSuccess();
-    navigation.reset({ routes: [{ name: "Tabs" }, { name: "Ticket", params: { order: paidKey } }], index: 1 });
+    navigation.reset({
+      routes: [{ name: "Tabs" }, { name: "Ticket", params: { order: paidKey, booked: "yes" } }],
+      index: 1,
+    });
     store.set(basketAtom, { quantities: {} });
   }, [navigation, paidKey, store]);
 
-  async function attempt({ createToken, ...wanted }: Attempt): Promise<CheckoutProblem | undefined> {
-    const settledAsPaid = await store.set(settlePendingOrdersAtom);
-    if (settledAsPaid) return void setOrderId(settledAsPaid.id);
+  const buysAnyway = (title: string, message: string) =>
+    confirm({ title, message, confirmLabel: t("tickets.twinBuy"), cancelLabel: t("tickets.twinShow") });
 
-    const twin = store
-      .get(orders.allAtom)
-      .find(
-        ({ status, visitDate, lines }) =>
-          status === "paid" && visitDate === wanted.visitDate && partyOf(lines) === partyOf(wanted.lines),
-      );
-    const question = {
-      title: t("tickets.twinTitle"),
-      message: t("tickets.twinMessage"),
-      confirmLabel: t("tickets.twinBuy"),
-      cancelLabel: t("tickets.twinShow"),
-    };
-    if (twin && !(await confirm(question))) return void setOrderId(twin.id);
+  /** Settles pending orders, and finds a paid one that the buyer wants in place of another charge. */
+  async function findAlreadyBought(wanted: Tickets): Promise<TicketOrder | undefined> {
+    const isWanted = (order: TicketOrder) => ticketsKey(order) === ticketsKey(wanted);
+    const justPaid = await store.set(settlePendingOrdersAtom);
+    if (justPaid) {
+      if (isWanted(justPaid)) return justPaid;
+      const paidFor = { party: describeParty(justPaid.lines), date: formatDate(justPaid.visitDate) };
+      if (!(await buysAnyway(t("tickets.earlierPaidTitle"), t("tickets.earlierPaidMessage", paidFor)))) return justPaid;
+    }
+
+    const twin = store.get(orders.allAtom).find((order) => order.status === "paid" && isWanted(order));
+    return twin && !(await buysAnyway(t("tickets.twinTitle"), t("tickets.twinMessage"))) ? twin : undefined;
+  }
+
+  async function attempt({ createToken, ...wanted }: Attempt): Promise<CheckoutProblem | undefined> {
+    const bought = await findAlreadyBought(wanted);
+    if (bought) return void setOrderId(bought.id);
 
     const isFree = totalMinor(wanted.lines) === 0;
     const token = isFree ? undefined : await createToken();
     if (!isFree && !token) return undefined;
 
     const purchase = { ...wanted, id: createId() };
-    if (
-      !(await store.set(storePendingOrderAtom, purchase).then(
-        () => true,
-        () => false,
-      ))
-    )
+    try {
+      await store.set(storePendingOrderAtom, purchase);
+    } catch {
       return "no_room";
+    }
     setOrderId(purchase.id);
 
     const answer = await store.set(sendOrderAtom, purchase, token, payment);

@@ -11,6 +11,8 @@ export const animals = {
     other: "Other",
   } satisfies Record<SpeciesGroup, string>,
   none: "No animals are listed yet",
+  matches_one: "{{count}} animal",
+  matches_other: "{{count}} animals",
   noMatch: "No animals match",
   noMatchHint: "Try part of the name, or another group.",
   showAll: "Show all animals",

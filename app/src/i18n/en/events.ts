@@ -5,6 +5,7 @@ export const events = {
   noneThisDay: "No events on this day",
   comingUp: "Coming up",
   dates: "Dates",
+  prices: "Price",
   addToCalendar: "Add to device calendar",
   calendarFailed: "Your calendar could not be opened.",
   calendarDenied: "Allow calendar access to add this event.",

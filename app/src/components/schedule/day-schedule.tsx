@@ -1,0 +1,71 @@
+import { scheduleOn } from "@park/domain/content/content-lookup";
+import { slotTiming } from "@park/domain/plan/plan-entries";
+import { visitableDays } from "@park/domain/time/opening-hours";
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useParkContent } from "@/hooks/content/use-content";
+import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
+import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
+import { useParkNow } from "@/hooks/use-park-now";
+import { formatDayInSentence } from "@/utils/format-date";
+import { Button } from "../button";
+import { EmptyView } from "../empty-view";
+import { Notice } from "../notice";
+import { RowList } from "../row-list";
+import { ScheduleRow } from "./schedule-row";
+
+/** With this many ended items above it, what is next would start low on a small phone's screen. */
+const FOLD_FROM = 3;
+
+export function DaySchedule({ date, onPickDate }: { date: ParkDate; onPickDate: (date: ParkDate) => void }) {
+  const { t } = useTranslation();
+  const { schedule, parkInfo } = useParkContent();
+  const now = useParkNow();
+  const plan = usePlanEntries();
+  const isClosedOn = useIsClosedOn();
+  const [unfolded, setUnfolded] = useState(false);
+
+  const items = scheduleOn(schedule, date);
+  const toCome = items.filter((item) => slotTiming(item, now) !== "over");
+  const endedCount = items.length - toCome.length;
+  const isFolded = !unfolded && endedCount >= FOLD_FROM && toCome.length > 0;
+
+  const nextDate = visitableDays(parkInfo.openDays, now).find((day) => day.date > date)?.date;
+  const nextDayButton = (kind: "tonal" | "text") =>
+    nextDate && (
+      <Button
+        kind={kind}
+        label={t("schedule.seeDay", { day: formatDayInSentence(nextDate, now.date) })}
+        onPress={() => onPickDate(nextDate)}
+      />
+    );
+
+  return (
+    <RowList
+      rows={isFolded ? toCome : items}
+      renderRow={(item) => <ScheduleRow item={item} plan={plan} now={now} />}
+      header={
+        isFolded ? (
+          <Button
+            kind="text"
+            icon="history"
+            label={t("schedule.showEnded", { count: endedCount })}
+            onPress={() => setUnfolded(true)}
+          />
+        ) : endedCount > 0 && toCome.length === 0 ? (
+          <Notice icon="weather-night" text={t("schedule.dayOver")} actions={nextDayButton("text")} />
+        ) : undefined
+      }
+      empty={
+        <EmptyView
+          icon="calendar-blank-outline"
+          title={t(date === now.date ? "schedule.noShowsToday" : "schedule.noShows")}
+          hint={isClosedOn(date) ? t("schedule.closed") : undefined}
+        >
+          {nextDayButton("tonal")}
+        </EmptyView>
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { canNotifyAtom } from "@/atoms/reminder-atoms";
+import { useSnackbar } from "@/hooks/use-feedback";
+import { openAppSettings } from "@/services/external-links";
+import { openAlarmSettings, REMINDERS_NEED_OPEN_PAGE } from "@/services/notifications";
+import { Button } from "../button";
+import { Notice } from "../notice";
+
+function describeReminders(allowed: boolean) {
+  if (!allowed) return { note: "off", openSettings: openAppSettings } as const;
+  if (openAlarmSettings) return { note: "mayBeLate", openSettings: openAlarmSettings } as const;
+  return { note: REMINDERS_NEED_OPEN_PAGE ? "inBrowser" : "onPhone" } as const;
+}
+
+/** What to expect of reminders on this device, and the setting that would make them better. */
+export function ReminderNote() {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const allowed = useAtomValue(canNotifyAtom) !== false;
+  const { note, openSettings } = describeReminders(allowed);
+
+  return (
+    <Notice
+      tone="neutral"
+      icon={allowed ? "bell-outline" : "bell-off-outline"}
+      text={t(`schedule.reminders.${note}`)}
+      actions={
+        openSettings && (
+          <Button
+            kind="text"
+            label={t("common.openSettings")}
+            onPress={() => openSettings().catch(() => showSnackbar(t("common.linkFailed")))}
+          />
+        )
+      }
+    />
+  );
+}

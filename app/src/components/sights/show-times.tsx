@@ -1,0 +1,47 @@
+import { scheduleOn } from "@park/domain/content/content-lookup";
+import type { ScheduleItem } from "@park/domain/content/content-schema";
+import { findUpcoming } from "@park/domain/plan/upcoming-items";
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { useTranslation } from "react-i18next";
+import { useParkContent } from "@/hooks/content/use-content";
+import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useParkNow } from "@/hooks/use-park-now";
+import { formatDay } from "@/utils/format-date";
+import { MutedText } from "../muted-text";
+import { ScheduleRow } from "../schedule/schedule-row";
+import { Section } from "../section";
+
+/** A show's times today and, once none is left, on the next day that it plays. */
+export function ShowTimes({ showId }: { showId: string }) {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const content = useParkContent();
+  const now = useParkNow();
+  const plan = usePlanEntries();
+
+  const isThisShow = (item: ScheduleItem) => item.showId === showId;
+  const [next] = findUpcoming(content, now, isThisShow, 1);
+  const rowsOn = (date: ParkDate) =>
+    scheduleOn(content.schedule, date)
+      .filter(isThisShow)
+      .map((item) => (
+        <ScheduleRow
+          key={item.id}
+          item={item}
+          plan={plan}
+          now={now}
+          onPress={() => openTab({ screen: "Schedule", params: { date } })}
+        />
+      ));
+  const todaysRows = rowsOn(now.date);
+
+  return (
+    <>
+      <Section title={t("sights.timesToday")}>
+        {todaysRows.length > 0 ? todaysRows : <MutedText>{t("schedule.noShowsToday")}</MutedText>}
+      </Section>
+      {next && next.date > now.date && <Section title={formatDay(next.date, now.date)}>{rowsOn(next.date)}</Section>}
+    </>
+  );
+}
