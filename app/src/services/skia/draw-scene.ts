@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   createPicture,
   FilterMode,
   MipmapMode,
@@ -27,7 +28,13 @@ function drawImage(canvas: SkCanvas, image: SkImage, from: Rect, to: Rect, look:
   if (matrix) paint.setColorFilter(Skia.ColorFilter.MakeMatrix(matrix));
   // Mipmaps stop a much reduced image from sparkling, but would soften one drawn near its own size.
   const mipmaps = to.width < from.width / 2 ? MipmapMode.Linear : MipmapMode.None;
-  canvas.drawImageRectOptions(image, from, to, FilterMode.Linear, mipmaps, paint);
+  // The whole image behind a clip, because `drawImageRectOptions` ignores mipmaps.
+  canvas.save();
+  canvas.clipRect(to, ClipOp.Intersect, true);
+  canvas.translate(to.x, to.y);
+  canvas.scale(to.width / from.width, to.height / from.height);
+  canvas.drawImageOptions(image, -from.x, -from.y, FilterMode.Linear, mipmaps, paint);
+  canvas.restore();
   paint.dispose();
 }
 

@@ -100,6 +100,16 @@ describe("the export", () => {
 });
 
 describe("a scene", () => {
+  it("averages fine detail that is drawn small, rather than let it sparkle", async () => {
+    const lines = `<pattern id="p" width="8" height="1" patternUnits="userSpaceOnUse"><rect width="2" height="1"/></pattern>`;
+    const sticker = await picture({ width: 1900, height: 1900 }, filled("white") + lines + filled("url(#p)"));
+    const scene = addLayer(await sceneOf(PREVIEW, ""), pictureArt(sticker.uri), sticker, SPOTS.sticker);
+
+    const colorAt = await sampler(await previewed(scene));
+    const row = Array.from({ length: 20 }, (_, pixel) => colorAt((180.5 + pixel) / PREVIEW.width, 0.42));
+    expect(row).toEqual(Array(20).fill(about([191, 191, 191])));
+  });
+
   it("flips a sticker and nothing else", async () => {
     const sticker = await picture({ width: 100, height: 100 }, halves("red", "blue"));
     const plain = await sceneOf(PREVIEW, halves("lime", "white"));
