@@ -5,7 +5,7 @@ import { boundsOf, type SceneImages } from "@/services/skia/draw-scene";
 import { loadArt } from "@/services/skia/load-art";
 import { reduceEditor, startEditing } from "@/utils/booth/editor-state";
 import type { Art, Frame, Layer, Rect, Scene } from "@/utils/booth/scene";
-import { addLayer, duplicateLayer, MAX_LAYERS, replaceArt } from "@/utils/booth/scene-edits";
+import { addLayer, duplicateLayer, MAX_LAYERS, replaceCaption } from "@/utils/booth/scene-edits";
 import { findSelectedLayer, type Selection } from "@/utils/booth/scene-moves";
 import type { Size } from "@/utils/size";
 
@@ -55,7 +55,7 @@ export function useSceneEditor(opening: { scene: Scene; images: SceneImages }) {
       if (!before) return;
       const { width, height } = boundsOf(before);
       editWith(art, (current, shape) =>
-        replaceArt(current, layer.id, art, { width: shape.width / width, height: shape.height / height }),
+        replaceCaption(current, layer.id, art, { width: shape.width / width, height: shape.height / height }),
       );
     },
     setFrame(frame: Frame) {

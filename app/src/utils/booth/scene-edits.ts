@@ -43,14 +43,13 @@ export function duplicateLayer(scene: Scene, layer: Layer): Scene {
   return stack(scene, layer);
 }
 
-/** Swaps a layer's art, keeping its place, its turn and how large its art's pixels are drawn. */
-export function replaceArt(scene: Scene, id: number, art: Art, growth: Size): Scene {
-  return changeLayer(scene, id, (layer) => ({
-    ...layer,
-    art,
-    width: layer.width * growth.width,
-    height: layer.height * growth.height,
-  }));
+/** Swaps a caption's art, keeping its place, its turn and the size of its letters, unless it would outgrow its room. */
+export function replaceCaption(scene: Scene, id: number, art: Art, growth: Size): Scene {
+  return changeLayer(scene, id, (layer) => {
+    const grown = { width: layer.width * growth.width, height: layer.height * growth.height };
+    const room = { width: Math.max(layer.width, SPOTS.caption.width), height: grown.height };
+    return { ...layer, art, ...fitInside(grown, room) };
+  });
 }
 
 export function flipLayer(scene: Scene, { id }: Layer): Scene {

@@ -3,7 +3,7 @@ import { bareFrame, overlayFrame, stripFrame } from "../frames";
 import { record, redo, startHistory, undo } from "../history";
 import { captionArt, readCaption, wrapWords } from "../labels";
 import { newShot, pictureArt, type Scene } from "../scene";
-import { addLayer, bringForward, duplicateLayer } from "../scene-edits";
+import { addLayer, bringForward, duplicateLayer, replaceCaption, SPOTS } from "../scene-edits";
 import { cropShot, findLayerAt, placeHandle, placeLayer } from "../scene-geometry";
 import { applyMove, LAYER_SIZE, moveByHandle, takeHold } from "../scene-moves";
 
@@ -111,6 +111,15 @@ describe("a sticker", () => {
 });
 
 describe("a caption", () => {
+  it("keeps its letters' size when it is shortened, and shrinks rather than leave the picture when lengthened", () => {
+    const art = captionArt({ text: "Hi", style: "white" });
+    const scene = addLayer(sceneOf(), art, { width: 2, height: 1 }, SPOTS.caption);
+    const sizeAfter = (width) => replaceCaption(scene, 1, art, { width, height: 1 }).layers[0];
+
+    expect(sizeAfter(0.5)).toMatchObject({ width: expect.closeTo(0.2), height: expect.closeTo(0.2) });
+    expect(sizeAfter(6)).toMatchObject({ width: expect.closeTo(0.72), height: expect.closeTo(0.06) });
+  });
+
   it("wraps into even lines", () => {
     expect(wrapWords("  Best day ever with the\nwhole wild family ", 24)).toEqual([
       "Best day ever with ",
