@@ -3,6 +3,7 @@ import { useBoothArt } from "@/hooks/booth/use-booth-art";
 import { useBoothFlow } from "@/hooks/booth/use-booth-flow";
 import { usePreloadStudio } from "@/hooks/booth/use-studio";
 import { FixedScreen } from "../fixed-screen";
+import { LoadingView } from "../loading-view";
 import { BoothStart } from "./booth-start";
 import { BoothCamera } from "./camera/booth-camera";
 import { EditorLoader } from "./editor-loader";
@@ -18,7 +19,7 @@ export function BoothScreen() {
 }
 
 function BoothStep() {
-  const { frames, defaultFrame } = useBoothArt();
+  const { isLookingUp, frames, defaultFrame } = useBoothArt();
   const [frameId, setFrameId] = useState<string>();
   const frame = frames.find((choice) => choice.frame.id === frameId)?.frame ?? defaultFrame;
   const flow = useBoothFlow(frame);
@@ -30,6 +31,7 @@ function BoothStep() {
 
   switch (step.name) {
     case "start":
+      if (isLookingUp) return <LoadingView />;
       return (
         <BoothStart
           frame={frame}

@@ -9,6 +9,7 @@ import type { RecapShape } from "@/utils/recap/recap-scene";
 import { Chip, ChipRow } from "../chip";
 import { EmptyView } from "../empty-view";
 import { FixedScreen } from "../fixed-screen";
+import { LoadingView } from "../loading-view";
 import { RecapPreview } from "./recap-preview";
 
 const SHAPES = [
@@ -18,7 +19,7 @@ const SHAPES = [
 
 export function RecapScreen() {
   const { t } = useTranslation();
-  const { today, dates, cardFor } = useRecap();
+  const { isLookingUp, today, dates, cardFor } = useRecap();
   const [chosenDate, setChosenDate] = useState<ParkDate>();
   const [shape, setShape] = useState<RecapShape>("story");
   const shownDate = dates.find((date) => date === chosenDate) ?? dates[0];
@@ -53,7 +54,7 @@ export function RecapScreen() {
           </ChipRow>
         )}
       </View>
-      <RecapPreview card={cardFor(shownDate)} shape={shape} />
+      {isLookingUp ? <LoadingView /> : <RecapPreview card={cardFor(shownDate)} shape={shape} />}
     </FixedScreen>
   );
 }

@@ -3,7 +3,7 @@ import { BUILT_IN_FRAME, BUILT_IN_STICKERS } from "@/constants/booth-art";
 import { bareFrame, overlayFrame, STRIP_PAPER_IDS, stripFrame } from "@/utils/booth/frames";
 import { pictureArt, type Frame, type PictureArt, type Shot } from "@/utils/booth/scene";
 import { useContent } from "../content/use-content";
-import { useStoredImageUris } from "../content/use-image-uri";
+import { useKeptImageUris } from "../content/use-image-uri";
 
 export interface Sticker {
   name: string;
@@ -25,13 +25,13 @@ function nameFromFile(url: string): string {
 export function useBoothArt() {
   const { t } = useTranslation();
   const published = useContent()?.boothFrames ?? [];
-  const storedUri = useStoredImageUris();
+  const kept = useKeptImageUris(published.flatMap(({ overlayUrl, stickerUrls }) => [overlayUrl, ...stickerUrls]));
 
   const parkFrames = published.flatMap(({ id, name, overlayUrl, stickerUrls, width, height }): FrameChoice[] => {
-    const overlay = storedUri(overlayUrl);
+    const overlay = kept?.get(overlayUrl);
     if (!overlay) return [];
     const stickers = stickerUrls.flatMap((url) => {
-      const uri = storedUri(url);
+      const uri = kept?.get(url);
       return uri ? [{ name: nameFromFile(url), art: pictureArt(uri) }] : [];
     });
     return [{ name, frame: overlayFrame(id, pictureArt(overlay), { width, height }), stickers }];
@@ -40,6 +40,7 @@ export function useBoothArt() {
   const frames = [...parkFrames, builtIn];
 
   return {
+    isLookingUp: kept === undefined,
     frames,
     defaultFrame: (parkFrames[0] ?? builtIn).frame,
     framesFor([first, ...others]: Shot[]): FrameChoice[] {

@@ -1,9 +1,7 @@
-import { listImageUrls } from "@park/domain/content/image-urls";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { keptUriAtom } from "@/atoms/image-atoms";
 import { SERVER_URL } from "@/constants/server";
-import { useContent } from "./use-content";
 
 const noImageAtom = atom(undefined);
 
@@ -28,10 +26,4 @@ export function useKeptImageUris(urls: string[]): ReadonlyMap<string, string | n
     [listed],
   );
   return useAtomValue(urisAtom);
-}
-
-export function useStoredImageUris(): (url: string) => string | undefined {
-  const content = useContent();
-  const uris = useKeptImageUris(content ? listImageUrls(content) : []);
-  return (url) => uris?.get(url) ?? undefined;
 }

@@ -50,7 +50,6 @@ export function usePlanActions() {
         ]),
       );
     },
-    addMeeting: (meeting: Meeting) => saveWithReminder(store.set(meetings.saveAtom, meeting)),
     remove,
     /** For My plan, where the row goes with the entry and leaves no star to tap again. */
     async removeWithUndo(entry: PlanEntry) {

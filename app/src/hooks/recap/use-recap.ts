@@ -8,16 +8,19 @@ import { SERVER_URL } from "@/constants/server";
 import { formatDate } from "@/utils/format-date";
 import { RECAP_LIMITS, type RecapCard } from "@/utils/recap/recap-scene";
 import { useParkContent } from "../content/use-content";
-import { useStoredImageUris } from "../content/use-image-uri";
+import { useKeptImageUris } from "../content/use-image-uri";
 import { useParkNow } from "../use-park-now";
 
 /** The days that there is something to look back on, latest first, and the card for any of them. */
 export function useRecap() {
   const { t } = useTranslation();
   const { parkInfo, species, schedule } = useParkContent();
-  const storedUri = useStoredImageUris();
   const now = useParkNow();
   const seen = useAtomValue(sightings.allAtom);
+  const everSeenIds = new Set(seen.map(({ speciesId }) => speciesId));
+  const kept = useKeptImageUris(
+    species.flatMap(({ id, imageUrls }) => (everSeenIds.has(id) ? imageUrls.slice(0, 1) : [])),
+  );
   const photos = useAtomValue(boothPhotosAtom);
   const cancelledIds = new Set(schedule.filter(({ cancelled }) => cancelled).map(({ id }) => id));
   const watched = useAtomValue(planItems.allAtom)
@@ -51,7 +54,7 @@ export function useRecap() {
       link: SERVER_URL.replace(/^https?:\/\//, ""),
       animals: animals
         .flatMap(({ commonName: name, imageUrls: [url] }) => {
-          const picture = url && storedUri(url);
+          const picture = url && kept?.get(url);
           return picture ? { name, picture } : [];
         })
         .slice(0, RECAP_LIMITS.animals),
@@ -62,5 +65,5 @@ export function useRecap() {
   }
 
   const dates = [...new Set([...seen, ...watched, ...photos].map(({ date }) => date))].sort().reverse();
-  return { today: now.date, dates, cardFor };
+  return { isLookingUp: kept === undefined, today: now.date, dates, cardFor };
 }

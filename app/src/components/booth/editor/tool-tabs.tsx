@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Icon } from "../../icon";
 import { Tappable } from "../../tappable";
 
@@ -24,8 +24,9 @@ interface Props {
 export function ToolTabs({ selected, onSelect }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLarge = useLargeText();
   return (
-    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+    <View role="tablist" style={styles.tabs}>
       {TOOLS.map(({ id, icon }) => {
         const isSelected = id === selected;
         const color = isSelected ? colors.primary : colors.onSurfaceVariant;
@@ -36,7 +37,7 @@ export function ToolTabs({ selected, onSelect }: Props) {
             aria-selected={isSelected}
             label={t(`booth.tools.${id}`)}
             onPress={() => onSelect(id)}
-            style={[styles.tab, isSelected && { borderTopColor: color }]}
+            style={[styles.tab, isLarge && styles.wideTab, isSelected && { borderTopColor: color }]}
           >
             <Icon name={icon} size={22} color={color} />
             <Text variant="bodySmall" style={{ color }}>
@@ -45,20 +46,20 @@ export function ToolTabs({ selected, onSelect }: Props) {
           </Tappable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1 },
+  tabs: { flexDirection: "row", flexWrap: "wrap" },
   tab: {
     flexGrow: 1,
-    minWidth: 64,
-    paddingHorizontal: GAP.small,
+    flexBasis: "20%",
     minHeight: 52,
     alignItems: "center",
     justifyContent: "center",
     borderTopWidth: 2,
     borderTopColor: "transparent",
   },
+  wideTab: { flexBasis: "33%" },
 });
