@@ -11,8 +11,3 @@ export function eventsFrom(events: readonly ParkEvent[], date: ParkDate): ParkEv
     .filter((event) => event.endDate >= date)
     .sort((a, b) => (`${a.startDate}${a.id}` < `${b.startDate}${b.id}` ? -1 : 1));
 }
-
-export function eventsOn(events: readonly ParkEvent[], date: ParkDate): ParkEvent[] {
-  const running = events.filter((event) => runsOn(event, date));
-  return eventsFrom(running, date);
-}

@@ -30,10 +30,9 @@ export function totalMinor(lines: readonly OrderLine[]): number {
   return lines.reduce((total, line) => total + line.qty * line.priceMinor, 0);
 }
 
-const dollars = new Intl.NumberFormat("en-US", { style: "currency", currency: "USD" });
-
+/** Not `Intl.NumberFormat`, whose start alone takes most of the time that a tap has to answer. */
 export function formatMoney(amountMinor: number): string {
-  return dollars.format(amountMinor / 100);
+  return `$${(amountMinor / 100).toFixed(2).replace(/\B(?=(\d{3})+\.)/g, ",")}`;
 }
 
 export function countTickets(lines: readonly { qty: number }[]): number {

@@ -1,7 +1,7 @@
 import { type Species, type SpeciesGroup, speciesGroupSchema } from "@park/domain/content/content-schema";
 import { createSpeciesSearch } from "@park/domain/content/species-search";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
@@ -26,8 +26,11 @@ export function AnimalsScreen() {
   const search = useSpeciesSearch();
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<SpeciesGroup>();
-  const filtered = query !== "" || group !== undefined;
-  const matches = search(query, group);
+  // The field and the chips answer first, and the list follows.
+  const listedQuery = useDeferredValue(query);
+  const listedGroup = useDeferredValue(group);
+  const filtered = listedQuery !== "" || listedGroup !== undefined;
+  const matches = search(listedQuery, listedGroup);
 
   function showAll() {
     setQuery("");
@@ -53,7 +56,7 @@ export function AnimalsScreen() {
       </View>
       <RowList
         // New results start at the top.
-        key={`${group}/${query}`}
+        key={`${listedGroup}/${listedQuery}`}
         rows={matches}
         renderRow={(species) => <SpeciesRow species={species} />}
         header={filtered ? undefined : <SeenCount />}
@@ -71,7 +74,7 @@ export function AnimalsScreen() {
   );
 }
 
-function SpeciesRow({ species }: { species: Species }) {
+const SpeciesRow = memo(function SpeciesRow({ species }: { species: Species }) {
   const navigation = useNavigation();
   return (
     <RowCard
@@ -81,7 +84,7 @@ function SpeciesRow({ species }: { species: Species }) {
       onPress={() => navigation.navigate("Species", { id: species.id })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: GUTTER, paddingTop: GUTTER, gap: GAP.tiny },

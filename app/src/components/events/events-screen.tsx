@@ -1,12 +1,12 @@
 import type { ParkEvent } from "@park/domain/content/content-schema";
-import { eventsFrom, eventsOn } from "@park/domain/content/event-days";
+import { eventsFrom, runsOn } from "@park/domain/content/event-days";
 import { DAYS_AHEAD } from "@park/domain/time/opening-hours";
 import { addDays } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useParkNow } from "@/hooks/use-park-now";
@@ -16,10 +16,8 @@ import { Card } from "../card";
 import { MutedText } from "../muted-text";
 import { Thumbnail } from "../park-image";
 import { RowCard } from "../row-card";
-import { Screen } from "../screen";
+import { RowList } from "../row-list";
 import { Section } from "../section";
-
-const COMING_UP_COUNT = 5;
 
 export function EventsScreen() {
   const { t } = useTranslation();
@@ -27,53 +25,64 @@ export function EventsScreen() {
   const today = useParkNow().date;
   const [chosen, setChosen] = useState(today);
   const day = chosen < today ? today : chosen;
-  const running = eventsOn(events, day);
-  const comingUp = eventsFrom(events, day).slice(running.length, running.length + COMING_UP_COUNT);
+
+  // Those that are on that day come first, since they began earliest.
+  const listed = eventsFrom(events, day);
+  const firstLater = listed.find((event) => !runsOn(event, day));
 
   function describeDay(date: ParkDate) {
-    const count = eventsOn(events, date).length;
+    const count = events.filter((event) => runsOn(event, date)).length;
     return count > 0 ? { dotted: true, note: t("events.count", { count }) } : {};
   }
 
   return (
-    <Screen>
-      <Card style={styles.calendar}>
-        <MonthCalendar
-          today={today}
-          selected={day}
-          minDate={today}
-          maxDate={addDays(today, DAYS_AHEAD)}
-          describeDay={describeDay}
-          onSelect={setChosen}
-          onMonthChange={setChosen}
-        />
-      </Card>
-      <Section title={formatDay(day, today)}>
-        {running.length === 0 && <MutedText>{t("events.noneThisDay")}</MutedText>}
-        <EventRows events={running} />
-      </Section>
-      {comingUp.length > 0 && (
-        <Section title={t("events.comingUp")}>
-          <EventRows events={comingUp} />
-        </Section>
-      )}
-    </Screen>
+    <RowList
+      rows={listed}
+      header={
+        <View style={styles.header}>
+          <Card style={styles.calendar}>
+            <MonthCalendar
+              today={today}
+              selected={day}
+              minDate={today}
+              maxDate={addDays(today, DAYS_AHEAD)}
+              describeDay={describeDay}
+              onSelect={setChosen}
+              onMonthChange={setChosen}
+            />
+          </Card>
+          <Section title={formatDay(day, today)}>
+            {firstLater && firstLater === listed[0] && <MutedText>{t("events.noneThisDay")}</MutedText>}
+          </Section>
+        </View>
+      }
+      renderRow={(event) =>
+        event === firstLater ? (
+          <Section title={t("events.comingUp")}>
+            <EventRow event={event} />
+          </Section>
+        ) : (
+          <EventRow event={event} />
+        )
+      }
+      empty={<MutedText>{t("events.noneThisDay")}</MutedText>}
+    />
   );
 }
 
-function EventRows({ events }: { events: ParkEvent[] }) {
+const EventRow = memo(function EventRow({ event: { id, title, startDate, endDate, imageUrl } }: { event: ParkEvent }) {
   const navigation = useNavigation();
-  return events.map(({ id, title, startDate, endDate, imageUrl }) => (
+  return (
     <RowCard
-      key={id}
       title={title}
       details={[formatDateRange(startDate, endDate)]}
       leading={<Thumbnail url={imageUrl} icon="calendar-star" />}
       onPress={() => navigation.navigate("Event", { id })}
     />
-  ));
-}
+  );
+});
 
 const styles = StyleSheet.create({
+  header: { gap: GAP.medium },
   calendar: { padding: GAP.tiny, gap: 0 },
 });

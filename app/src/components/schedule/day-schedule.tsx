@@ -5,7 +5,7 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
+import { useOpenEntry } from "@/hooks/plan/use-open-entry";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useParkNow } from "@/hooks/use-park-now";
 import { formatDayInSentence } from "@/utils/format-date";
@@ -13,7 +13,7 @@ import { Button } from "../button";
 import { EmptyView } from "../empty-view";
 import { Notice } from "../notice";
 import { RowList } from "../row-list";
-import { ScheduleRow } from "./schedule-row";
+import { useScheduleRows } from "./schedule-row";
 
 /** With this many ended items above it, what is next would start low on a small phone's screen. */
 const FOLD_FROM = 3;
@@ -22,7 +22,7 @@ export function DaySchedule({ date, onPickDate }: { date: ParkDate; onPickDate: 
   const { t } = useTranslation();
   const { schedule, parkInfo } = useParkContent();
   const now = useParkNow();
-  const plan = usePlanEntries();
+  const renderRow = useScheduleRows(useOpenEntry());
   const isClosedOn = useIsClosedOn();
   const [unfolded, setUnfolded] = useState(false);
 
@@ -44,7 +44,7 @@ export function DaySchedule({ date, onPickDate }: { date: ParkDate; onPickDate: 
   return (
     <RowList
       rows={isFolded ? toCome : items}
-      renderRow={(item) => <ScheduleRow item={item} plan={plan} now={now} />}
+      renderRow={renderRow}
       header={
         isFolded ? (
           <Button

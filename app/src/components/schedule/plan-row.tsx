@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { nowAtom } from "@/atoms/clock-atoms";
 import { canNotifyAtom } from "@/atoms/reminder-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
+import { useOpenEntry } from "@/hooks/plan/use-open-entry";
 import { usePlanActions } from "@/hooks/plan/use-plan-actions";
 import { useColors } from "@/hooks/use-colors";
 import { entryTitle } from "@/utils/plan-entry-text";
@@ -15,13 +16,14 @@ import { SlotCard } from "./slot-card";
 export function PlanRow({ entry, plan, now }: { entry: PlanEntry; plan: PlanEntry[]; now: ParkMoment }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const openEntry = useOpenEntry();
   const { removeWithUndo, toggleReminder } = usePlanActions();
   const isAhead = reminderTime(entry, useParkContent().parkInfo.timeZone) > useAtomValue(nowAtom);
   const reminds = useAtomValue(canNotifyAtom) === true && entry.reminderId !== undefined;
   const title = entryTitle(entry);
 
   return (
-    <SlotCard entry={entry} plan={plan} now={now}>
+    <SlotCard entry={entry} plan={plan} now={now} onOpen={openEntry}>
       {isAhead && entry.status === "on" && (
         <IconButton
           role="switch"

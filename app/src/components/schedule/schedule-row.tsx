@@ -1,24 +1,54 @@
 import type { ScheduleItem } from "@park/domain/content/content-schema";
 import type { PlanEntry } from "@park/domain/plan/plan-entries";
 import type { ParkMoment } from "@park/domain/time/park-time";
+import { memo, type ReactElement } from "react";
+import { usePlanActions } from "@/hooks/plan/use-plan-actions";
+import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
+import { useColors } from "@/hooks/use-colors";
+import { useParkNow } from "@/hooks/use-park-now";
+import { t } from "@/i18n/i18n";
+import { IconButton } from "../icon-button";
 import { SlotCard } from "./slot-card";
-import { StarButton } from "./star-button";
 
 interface Props {
   item: ScheduleItem;
-  plan: PlanEntry[];
+  /** Given only when the item is in it, so that a star redraws no unstarred row. */
+  plan: PlanEntry[] | undefined;
   now: ParkMoment;
-  onPress?: () => void;
+  onOpen: (entry: PlanEntry) => void;
+  onToggle: (item: ScheduleItem, starred: boolean) => void;
 }
 
-export function ScheduleRow({ item, plan, now, onPress }: Props) {
-  const starred = plan.find(({ id }) => id === item.id);
+// A list makes its rows in a callback, where the compiler cannot keep them.
+const ScheduleRow = memo(function ScheduleRow({ item, plan, now, onOpen, onToggle }: Props) {
+  const colors = useColors();
   const listed: PlanEntry = { ...item, status: item.cancelled ? "cancelled" : "on" };
+  const starred = plan !== undefined;
 
-  // Only a starred row gets the plan, so that a star redraws no others.
   return (
-    <SlotCard entry={starred ?? listed} plan={starred && plan} now={now} onPress={onPress}>
-      <StarButton item={item} starred={starred !== undefined} />
+    <SlotCard entry={plan?.find(({ id }) => id === item.id) ?? listed} plan={plan} now={now} onOpen={onOpen}>
+      <IconButton
+        role="checkbox"
+        label={t("schedule.star", { title: item.title, time: item.start })}
+        aria-checked={starred}
+        icon={starred ? "star" : "star-outline"}
+        color={starred ? colors.tertiary : undefined}
+        disabled={item.cancelled && !starred}
+        onPress={() => onToggle(item, starred)}
+      />
     </SlotCard>
   );
+});
+
+/** Draws schedule items with their stars. What the rows have in common is read once, here. */
+export function useScheduleRows(onOpen: Props["onOpen"]): (item: ScheduleItem) => ReactElement {
+  const plan = usePlanEntries();
+  const now = useParkNow();
+  const { star, remove } = usePlanActions();
+  const toggle = (item: ScheduleItem, starred: boolean) => void (starred ? remove(item) : star([item]));
+
+  return function renderRow(item) {
+    const itsPlan = plan.some(({ id }) => id === item.id) ? plan : undefined;
+    return <ScheduleRow key={item.id} item={item} plan={itsPlan} now={now} onOpen={onOpen} onToggle={toggle} />;
+  };
 }

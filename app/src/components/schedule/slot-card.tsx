@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useOpenEntry } from "@/hooks/plan/use-open-entry";
 import { useColors } from "@/hooks/use-colors";
 import { useLargeText } from "@/hooks/use-large-text";
 import { t } from "@/i18n/i18n";
@@ -43,15 +42,13 @@ interface Props {
   /** What the entry may overlap. */
   plan: PlanEntry[] | undefined;
   now: ParkMoment;
-  /** In place of opening the entry's show or place. */
-  onPress?: () => void;
+  onOpen: (entry: PlanEntry) => void;
 }
 
 /** One timed item, in the schedule or the plan. Its children are the controls at its right. */
-export function SlotCard({ entry, plan, now, onPress, children }: PropsWithChildren<Props>) {
+export function SlotCard({ entry, plan, now, onOpen, children }: PropsWithChildren<Props>) {
   const colors = useColors();
   const content = useParkContent();
-  const openEntry = useOpenEntry();
   const isLargeText = useLargeText();
 
   const { type, start, end, status } = entry;
@@ -67,7 +64,7 @@ export function SlotCard({ entry, plan, now, onPress, children }: PropsWithChild
     <Card style={styles.card}>
       <Tappable
         label={[start, title, typeName, place, ...states.map(({ label }) => label)].filter(Boolean).join(", ")}
-        onPress={onPress ?? (() => openEntry(entry))}
+        onPress={() => onOpen(entry)}
         style={styles.body}
       >
         {!isLargeText && <Thumbnail url={entryImage(entry, content)} icon={icon} />}

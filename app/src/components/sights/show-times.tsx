@@ -4,12 +4,11 @@ import { findUpcoming } from "@park/domain/plan/upcoming-items";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useParkNow } from "@/hooks/use-park-now";
 import { formatDay } from "@/utils/format-date";
 import { MutedText } from "../muted-text";
-import { ScheduleRow } from "../schedule/schedule-row";
+import { useScheduleRows } from "../schedule/schedule-row";
 import { Section } from "../section";
 
 /** A show's times today and, once none is left, on the next day that it plays. */
@@ -18,22 +17,11 @@ export function ShowTimes({ showId }: { showId: string }) {
   const openTab = useOpenTab();
   const content = useParkContent();
   const now = useParkNow();
-  const plan = usePlanEntries();
+  const renderRow = useScheduleRows(({ date }) => openTab({ screen: "Schedule", params: { date } }));
 
   const isThisShow = (item: ScheduleItem) => item.showId === showId;
   const [next] = findUpcoming(content, now, isThisShow, 1);
-  const rowsOn = (date: ParkDate) =>
-    scheduleOn(content.schedule, date)
-      .filter(isThisShow)
-      .map((item) => (
-        <ScheduleRow
-          key={item.id}
-          item={item}
-          plan={plan}
-          now={now}
-          onPress={() => openTab({ screen: "Schedule", params: { date } })}
-        />
-      ));
+  const rowsOn = (date: ParkDate) => scheduleOn(content.schedule, date).filter(isThisShow).map(renderRow);
   const todaysRows = rowsOn(now.date);
 
   return (

@@ -1,15 +1,14 @@
-import { toParkMoment } from "@park/domain/time/park-time";
 import { useAtomValue } from "jotai";
-import { nowAtom } from "@/atoms/clock-atoms";
 import { orders, type TicketOrder } from "@/atoms/order-atoms";
 import { useContent } from "../content/use-content";
+import { clockAtomFor } from "../use-park-now";
 
 /** The furthest-behind clock on Earth: with no content, no ticket is taken for past too soon. */
 const LATEST_ZONE = "Etc/GMT+12";
 
 /** The orders on this phone: usable ones soonest first, and the rest newest first. Needs no content. */
 export function useMyOrders() {
-  const today = toParkMoment(useAtomValue(nowAtom), useContent()?.parkInfo.timeZone ?? LATEST_ZONE).date;
+  const today = useAtomValue(clockAtomFor(useContent()?.parkInfo.timeZone ?? LATEST_ZONE)).date;
   const all = useAtomValue(orders.allAtom).filter(({ hidden }) => !hidden);
   const isUpcoming = ({ status, visitDate }: TicketOrder) =>
     status === "pending" || (status === "paid" && visitDate >= today);
