@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { eventsFrom, eventsOn } from "../event-days";
+import { eventsFrom, runsOn } from "../event-days";
 import { createSpeciesSearch } from "../species-search";
 
 const search = createSpeciesSearch([
@@ -23,6 +23,12 @@ test("an event runs on every day from its first to its last", () => {
   const fair = { id: "fair", startDate: "2027-09-30", endDate: "2027-10-02" };
   const talk = { id: "talk", startDate: "2027-10-01", endDate: "2027-10-01" };
   const days = ["2027-09-29", "2027-09-30", "2027-10-01", "2027-10-02", "2027-10-03"];
-  expect(days.map((day) => eventsOn([talk, fair], day))).toEqual([[], [fair], [fair, talk], [fair], []]);
+  expect(days.map((day) => [fair, talk].filter((event) => runsOn(event, day)))).toEqual([
+    [],
+    [fair],
+    [fair, talk],
+    [fair],
+    [],
+  ]);
   expect(eventsFrom([talk, fair], "2027-09-29")).toEqual([fair, talk]);
 });
