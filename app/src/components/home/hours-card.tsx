@@ -22,9 +22,8 @@ export function HoursCard({ status }: { status: OpeningStatus }) {
   const today = useParkNow().date;
   const hours = findOpenDay(parkInfo.openDays, today);
   const hasTicket = useMyOrders().upcoming.some(({ status, visitDate }) => status === "paid" && visitDate === today);
-  // During a visit this card steps back, for the ticket and the day ahead.
-  const isVisiting = hasTicket && "today" in status;
-  const banner = isVisiting ? undefined : about.imageUrls[0];
+  // During a visit, the ticket and the day ahead need the picture's room.
+  const banner = hasTicket && "today" in status ? undefined : about.imageUrls[0];
   const ink = { color: colors.onSecondaryContainer };
 
   return (
@@ -51,12 +50,7 @@ export function HoursCard({ status }: { status: OpeningStatus }) {
             </Text>
           )}
         </View>
-        <Button
-          kind={isVisiting ? "tonal" : "primary"}
-          icon="ticket-outline"
-          label={t("home.buyTickets")}
-          onPress={() => navigation.navigate("Tickets")}
-        />
+        <Button icon="ticket-outline" label={t("home.buyTickets")} onPress={() => navigation.navigate("Tickets")} />
       </View>
     </Card>
   );
