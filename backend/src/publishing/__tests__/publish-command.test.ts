@@ -57,7 +57,7 @@ it("shows what is added and changed, uploads only the new picture, and needs no 
   expect(exitCode).toBe(0);
   expect(stdout.replace(/version \S+/, "version V:")).toMatchInlineSnapshot(`
     "Will be added:
-      cancellation "Owls on 2027-06-20"
+      cancellation "Owls at 14:00 on 2027-06-20"
 
     Will be changed:
       opening on 31 days between 2027-07-01 and 2027-07-31: hours from "09:00–17:00" to "09:00–19:00"
@@ -112,7 +112,7 @@ it("says whose work an old copy would undo, even in a row that it edits itself, 
   expect(stdout.slice(stdout.indexOf("Is this"))).toMatchInlineSnapshot(`
     "Is this an old copy? It would UNDO what "sam" published on 2027-06-15 at 10:00:
       change back ticket type "Grown-up": price from "$35.00" to "$30.00"
-      remove cancellation "Owls on 2027-06-20"
+      remove cancellation "Owls at 14:00 on 2027-06-20"
 
     "
   `);

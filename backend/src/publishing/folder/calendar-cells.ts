@@ -25,6 +25,7 @@ function readings(written: string, formats: string[]): string[] {
 }
 
 function readDate(written: string, context: z.RefinementCtx, example: string): string {
+  if (/^\d{5}$/.test(written)) return refuse(context, written, "is a plain number. Format the cell as a date.");
   const day = written.replace(MIDNIGHT_SUFFIX, "");
   // With slashes or dashes the month comes first, as everywhere in the US. With dots it could be either way.
   const dotted = /^\d\d?\.\d/.test(day);
@@ -50,6 +51,7 @@ export const calendarDay = text.transform((written, context) => {
 export const time = text.transform((written, context) => {
   if (/^[1-6]:\d\d(:00)?$/.test(written))
     return refuse(context, written, "could be morning or afternoon. Add AM or PM.");
+  if (/^0\.\d{3,}$/.test(written)) return refuse(context, written, "is a plain number. Format the cell as a time.");
   if (written.startsWith("24:")) return refuse(context, written, "is in the next day. Write 23:59 for midnight.");
   const clock = moment.utc(written.replace(/\s*([ap])\.?m\.?$/i, "$1m"), TIME_FORMATS, true);
   return clock.isValid()

@@ -6,6 +6,8 @@ import { OperatorError } from "../../operator-error";
 import { Problems } from "./problems";
 
 const MAX_FILE_MB = 25;
+/** For what people type: the settings, and each page. */
+export const MAX_PAGE_LENGTH = 50_000;
 /** What a US park's programs write when they write no byte order mark. */
 const ENCODINGS = { includeEncodings: ["utf-8", "windows-1252"], maxBytes: MAX_FILE_MB * 2 ** 20 };
 
@@ -55,17 +57,18 @@ export class ParkFolder {
   }
 
   /** A file's text with "\n" line ends, or undefined once the reason has been reported. */
-  readText(file: string): Promise<string | undefined> {
+  readText(file: string, maxLength = Infinity): Promise<string | undefined> {
     return this.orReport(file, async () => {
       const bytes = await this.readBytes(file);
       const text = legacyHookDecode(bytes, chardet.detect(bytes, ENCODINGS).encoding ?? undefined);
       if (/[\uFFFD\0]/.test(text)) throw new UnusableFile("is not plain text, or is damaged. Save it again as UTF-8.");
+      if (text.length > maxLength) throw new UnusableFile(`is over ${maxLength} characters. Shorten it.`);
       return tidyText(text);
     });
   }
 
   /** The result of `read`, or undefined once the reason why it cannot use the file has been reported. */
-  async orReport<Result>(file: string, read: () => Promise<Result>): Promise<Result | undefined> {
+  async orReport<Result>(file: string, read: () => Result | Promise<Result>): Promise<Result | undefined> {
     try {
       return await read();
     } catch (error) {
@@ -77,6 +80,8 @@ export class ParkFolder {
 
 export function reasonOf(error: unknown): string {
   if (error instanceof UnusableFile) return error.message;
+  // Parsers call themselves for each bracket or quote within another.
+  if (error instanceof RangeError && error.message.includes("call stack")) return "is nested too deeply. Simplify it.";
   throw error;
 }
 

@@ -16,7 +16,7 @@ export async function readMapFile(folder: ParkFolder, pictures: Pictures): Promi
   if (json === undefined) return unreadable;
 
   const syntaxErrors: ParseError[] = [];
-  const geojson: unknown = parse(json, syntaxErrors, { allowTrailingComma: true });
+  const geojson: unknown = await folder.orReport(FILE, () => parse(json, syntaxErrors, { allowTrailingComma: true }));
   if (syntaxErrors[0]) {
     const line = createLineFinder(json)(syntaxErrors[0].offset);
     problems.add(
@@ -25,6 +25,7 @@ export async function readMapFile(folder: ParkFolder, pictures: Pictures): Promi
     );
     return unreadable;
   }
+  if (geojson === undefined) return unreadable;
 
   const report = reportIn(json, folder);
   const countBefore = problems.count;

@@ -2,20 +2,19 @@ import { unescape } from "node:querystring";
 import type { AboutPage, GuideSection } from "@park/domain/content/content-schema";
 import { marked } from "marked";
 import { replacePictures } from "../rich-text";
-import type { ParkFolder } from "./park-folder";
+import { MAX_PAGE_LENGTH, type ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
 import { createLineFinder } from "./problems";
 
-const MAX_PAGE_LENGTH = 50_000;
 const MAX_PAGES = 200;
 const GUIDE_FILE = /^(?:(\d{1,6})[-_ .]+)?([\p{L}\p{N}][\p{L}\p{N} _-]*)\.md$/iu;
-const TITLE = /^# +(.+?)[ #]*$|^(\S.*)\n=+ *$/m;
+const TITLE = /^# (.+)$|^(\S.*)\n=+ *$/m;
 /** Pages with no number in their names come after those with one. */
 const UNNUMBERED = 1_000_000;
 
 export async function readAbout(folder: ParkFolder, pictures: Pictures): Promise<AboutPage> {
   const file = "about.md";
-  const markdown = (folder.names.includes(file) && (await readPage(folder, file))) || "";
+  const markdown = (folder.names.includes(file) && (await folder.readText(file, MAX_PAGE_LENGTH))) || "";
   const { html, urls } = await render(markdown, file, folder, pictures);
   return { body: replacePictures(html, () => undefined), imageUrls: [...urls.values()] };
 }
@@ -35,11 +34,11 @@ export async function readGuide(folder: ParkFolder, pictures: Pictures): Promise
       problems.add({ file }, "is not named as a guide page. Name it like 01-hours.md, or move it out of the folder.");
       continue;
     }
-    const markdown = await readPage(folder, file);
+    const markdown = await folder.readText(file, MAX_PAGE_LENGTH);
     if (markdown === undefined) continue;
 
     const heading = TITLE.exec(markdown);
-    const title = (heading?.[1] ?? heading?.[2] ?? "").replaceAll("*", "");
+    const title = (heading?.[1] ?? heading?.[2] ?? "").replaceAll("*", "").trim().replace(/ #+$/, "");
     if (!title) problems.add({ file, line: 1 }, 'has no title. Start it with a line such as "# Opening hours".');
     if (sections.some((section) => section.id === id)) {
       problems.add({ file, value: id }, "is the name of another page too. Rename one of them.");
@@ -52,16 +51,9 @@ export async function readGuide(folder: ParkFolder, pictures: Pictures): Promise
   return sections;
 }
 
-async function readPage(folder: ParkFolder, file: string): Promise<string | undefined> {
-  const markdown = await folder.readText(file);
-  if (!markdown || markdown.length <= MAX_PAGE_LENGTH) return markdown;
-  folder.problems.add({ file }, `is over ${MAX_PAGE_LENGTH} characters. Shorten it.`);
-  return undefined;
-}
-
 /** The page as HTML that is not yet safe, and the published address of each picture that it names. */
 async function render(markdown: string, file: string, folder: ParkFolder, pictures: Pictures) {
-  const html = await marked.parse(markdown);
+  const html = (await folder.orReport(file, () => marked.parse(markdown))) ?? "";
   const sources = new Set<string>();
   replacePictures(html, (source) => void sources.add(source));
 

@@ -3,7 +3,7 @@ import { isNode, parseDocument, visit, type Document } from "yaml";
 import { z } from "zod";
 import { calendarDay } from "./calendar-cells";
 import { cell, text } from "./cells";
-import type { ParkFolder } from "./park-folder";
+import { MAX_PAGE_LENGTH, type ParkFolder } from "./park-folder";
 import { createLineFinder } from "./problems";
 
 const FILE = "park.yaml";
@@ -39,7 +39,7 @@ const settingsSchema = z.object(
 
 export async function readSettings(folder: ParkFolder): Promise<z.output<typeof settingsSchema> | undefined> {
   const { problems } = folder;
-  const yaml = await folder.readText(FILE);
+  const yaml = await folder.readText(FILE, MAX_PAGE_LENGTH);
   if (yaml === undefined) return undefined;
 
   // With the failsafe schema every value stays as typed, so a phone number keeps its leading zero.

@@ -3,6 +3,8 @@ import type { Problems } from "./problems";
 
 /** Room for a title and a few remarks. */
 export const MOST_ROWS_ABOVE_HEADER = 20;
+const MAX_COLUMNS = 200;
+const LONGEST_HEADING = 100;
 
 export interface SheetRow {
   /** Its number, as a spreadsheet shows it. */
@@ -29,11 +31,18 @@ const stemOf = (heading: string) =>
     .replace("cancelled", "canceled");
 
 export function columnNamed(heading: string, columnNames: string[]): string | undefined {
-  return columnNames.find((name) => stemOf(name) === stemOf(heading));
+  const stem = stemOf(heading.slice(0, LONGEST_HEADING));
+  return stem ? columnNames.find((name) => stemOf(name) === stem) : undefined;
 }
 
 /** The row of column names and the rows below it, or undefined once the reason has been reported. */
 export function findTable(sheets: Sheet[], { name, file, columnNames }: WantedTable, problems: Problems) {
+  const overfull = sheets.flatMap(({ rows }) => rows).find(({ cells }) => cells.filter(Boolean).length > MAX_COLUMNS);
+  if (overfull) {
+    problems.add({ file, row: overfull.row }, `has over ${MAX_COLUMNS} columns. Remove those that are not needed.`);
+    return undefined;
+  }
+
   const tables = sheets.flatMap((sheet) => {
     const namesOnRow = sheet.rows
       .slice(0, MOST_ROWS_ABOVE_HEADER + 1)

@@ -22,6 +22,7 @@ export interface MapFeature extends Shapes {
   chosen: boolean;
 }
 
+const MAX_FEATURES = 50_000;
 const OSM_ID = /^((node|way|relation)\/|[nwra])?-?\d+$/;
 const NOT_DEGREES = "is not a position in degrees. Export the map as WGS 84 (EPSG:4326), longitude first.";
 
@@ -57,9 +58,13 @@ const collectionSchema = z.object({ features: z.array(z.unknown()) });
 
 export function readFeatures(geojson: unknown, report: ReportAt): MapFeature[] {
   const collection = collectionSchema.safeParse(geojson);
-  if (!collection.success) report([], "is not a GeoJSON FeatureCollection. Export the map as GeoJSON.");
+  if (!collection.success || collection.data.features.length > MAX_FEATURES) {
+    const tooLarge = `has over ${MAX_FEATURES} features. Export only the park and its parking.`;
+    report([], collection.success ? tooLarge : "is not a GeoJSON FeatureCollection. Export the map as GeoJSON.");
+    return [];
+  }
 
-  return (collection.data?.features ?? []).flatMap((raw, index) => {
+  return collection.data.features.flatMap((raw, index) => {
     const { data, error } = featureSchema.safeParse(raw);
     if (data) return toFeature(data, index);
     // In a wrong projection every coordinate fails, and one per feature says enough.

@@ -16,7 +16,8 @@ export interface ParkItem {
 /** Everything in a source that still matters on `today`. */
 export function listItems(source: ParkSource, today: ParkDate): ParkItem[] {
   const { boundary, boundaryAnnexes, paths, areas, notice, ...settings } = source.info;
-  const titles = new Map(source.timetable.map(({ id, title }) => [id, title]));
+  // A show that runs twice a day has the same title on both of its rows.
+  const names = new Map(source.timetable.map(({ id, title, start }) => [id, `${title} at ${start}`]));
   const comingChanges = source.changes.filter(({ date }) => isYearly(date) || date >= today);
 
   return [
@@ -32,11 +33,11 @@ export function listItems(source: ParkSource, today: ParkDate): ParkItem[] {
         "timetable row",
         id,
         { ...row, weekdays: weekdays.map((day) => moment.weekdaysShort(day)).join("|") },
-        row.title,
+        names.get(id),
       ),
     ),
     ...comingChanges.map(({ timetableId, date, ...row }) => ({
-      ...item("change", `${timetableId} ${date}`, row, `${titles.get(timetableId) ?? timetableId} on ${date}`),
+      ...item("change", `${timetableId} ${date}`, row, `${names.get(timetableId) ?? timetableId} on ${date}`),
       kind: row.cancelled ? "cancellation" : "new time",
     })),
     ...source.ticketTypes.map(({ id, priceMinor, order, ...row }) =>

@@ -148,6 +148,10 @@ describe("problems", () => {
     ["changes.csv", "timetableId,date,cancelled\nowls,2027-06-20,true", /"owls" is not an id in timetable.csv/],
     ["events.csv", "id,title,startDate,ticketTypeIds\na,A,2027-06-20,vip", /"vip" is not an id in tickets.csv/],
     ["guide/01-food.md", "No heading", /01-food.md, line 1 has no title/],
+    ["park.yaml", "#".repeat(50_001), /park.yaml is over 50000 characters/],
+    ["map.geojson", JSON.stringify({ features: Array(50_001).fill({}) }), /has over 50000 features/],
+    ["map.geojson", "[".repeat(100_000), /^map.geojson is nested too deeply. Simplify it.\n\n1 problem/],
+    ["about.md", ">".repeat(40_000), /about.md is nested too deeply/],
     ["guide/food.docx", "", /is not named as a guide page/],
     ["about.md", "Hi\n\n![](https://example.org/a.jpg)", /about.md, line 3: .* is not a file in the images folder/],
   ])("in %s are named (%#)", async (file, content, message) => {

@@ -82,6 +82,7 @@ describe("a table that cannot be used", async () => {
     [{ "tickets.csv": "id,name,price\na,A,19,99" }, /row 2: "99" is under no column name/],
     [{ "tickets.csv": 'id,name,price\na,A,1\nb,"B,2\n' }, /line 3 has a quotation mark out of place/],
     [{ "tickets.csv": rows(10_001) }, /has over 10000 rows/],
+    [{ "tickets.csv": `id,name,price${",x".repeat(198)}` }, /row 1 has over 200 columns/],
     [{ "tickets.csv": rows(500) }, /tickets.csv has 399 more/],
   ])("is named with its cause (%#)", async (files, message) => {
     expect(await problemsIn(files)).toMatch(message);
