@@ -1,24 +1,43 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useLayoutEffect, useRef } from "react";
 import { FlatList } from "react-native";
 import { useListStyle } from "./screen";
+
+/** About one screen of rows, so that no batch holds up a tap for long. */
+const BATCH_SIZE = 7;
 
 interface Props<Row> {
   rows: Row[];
   renderRow: (row: Row) => ReactElement;
+  /** Rows with the same key share a view. Their id, unless given. */
+  keyOf?: (row: Row) => string;
+  /** The list returns to its top whenever this changes. */
+  resetKey?: string;
   header?: ReactElement;
   empty: ReactElement;
 }
 
 /** A virtualised list that fills a screen. */
-export function RowList<Row extends { id: string }>({ rows, renderRow, header, empty }: Props<Row>) {
+export function RowList<Row extends { id: string }>({ rows, renderRow, keyOf, resetKey, header, empty }: Props<Row>) {
+  const list = useRef<FlatList<Row>>(null);
+  const shownKey = useRef(resetKey);
+  useLayoutEffect(() => {
+    // Scrolling makes a browser lay the page out, which a new list can do without.
+    if (shownKey.current !== resetKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownKey.current = resetKey;
+  }, [resetKey]);
+
   return (
     <FlatList
+      ref={list}
       data={rows}
       renderItem={({ item }) => renderRow(item)}
+      keyExtractor={keyOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={useListStyle()}
-      windowSize={7}
+      initialNumToRender={BATCH_SIZE}
+      maxToRenderPerBatch={BATCH_SIZE}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
     />
   );

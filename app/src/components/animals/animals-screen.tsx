@@ -55,8 +55,7 @@ export function AnimalsScreen() {
         <LiveText variant="bodySmall">{t("animals.matches", { count: matches.length })}</LiveText>
       </View>
       <RowList
-        // New results start at the top.
-        key={`${listedGroup}/${listedQuery}`}
+        resetKey={`${listedGroup}/${listedQuery}`}
         rows={matches}
         renderRow={(species) => <SpeciesRow species={species} />}
         header={filtered ? undefined : <SeenCount />}

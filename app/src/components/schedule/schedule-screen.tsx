@@ -2,6 +2,7 @@ import { DAYS_AHEAD } from "@park/domain/time/opening-hours";
 import { addDays } from "@park/domain/time/park-time";
 import { type ParkDate, parkDateSchema } from "@park/domain/time/time-schema";
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
@@ -25,6 +26,8 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
   const asked = parkDateSchema.safeParse(route.params?.date).data ?? today;
   // A plan outlives its day, but the park's schedule does not.
   const date = view === "all" && asked < today ? today : asked;
+  // The date picker answers first, and the list follows.
+  const listedDate = useDeferredValue(date);
   const show = (change: Params) =>
     openTab({ screen: "Schedule", params: { date: date === today ? undefined : date, view, ...change } });
   const pickDate = (day: ParkDate) => show({ date: day === today ? undefined : day });
@@ -55,7 +58,7 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
       {view === "plan" ? (
         <MyPlan key={`${date}/${route.params?.item}`} date={date} openedId={route.params?.item} onPickDate={pickDate} />
       ) : (
-        <DaySchedule key={date} date={date} onPickDate={pickDate} />
+        <DaySchedule date={listedDate} onPickDate={pickDate} />
       )}
     </>
   );
