@@ -16,6 +16,7 @@ import { formatDate } from "@/utils/format-date";
 import { Button } from "../button";
 import { Card } from "../card";
 import { EmptyView } from "../empty-view";
+import { ErrorText } from "../error-text";
 import { EmailField, FormField } from "../form-field";
 import { Notice } from "../notice";
 import { PaymentForm, type PaymentFormHandle } from "../payment/payment-form";
@@ -51,14 +52,14 @@ export function CheckoutScreen() {
       pay({ visitDate: day.date, lines, buyer, createToken: async () => cardForm.current?.createToken(buyer) }),
     )();
   const payLabel = total === 0 ? t("tickets.getFree") : t("tickets.pay", { total: formatMoney(total) });
-  const notice = problem && <Notice tone="error" text={t(`tickets.problems.${problem}`)} />;
+  const message = problem && t(`tickets.problems.${problem}`);
 
   return (
     <Screen
       footer={
         <>
-          {/* In large text, it would leave the form no room above the footer. */}
-          {!isLargeText && notice}
+          {/* In large text, a whole notice would leave the form no room above the footer. */}
+          {message && (isLargeText ? <ErrorText>{message}</ErrorText> : <Notice tone="error" text={message} />)}
           <Button
             icon="lock-outline"
             label={problem === "unconfirmed" ? t("common.retry") : payLabel}
@@ -83,7 +84,6 @@ export function CheckoutScreen() {
       />
       <EmailField control={control} name="email" label={t("tickets.email")} />
       {total > 0 && <PaymentForm ref={cardForm} setup={payment} disabled={busy} />}
-      {isLargeText && notice}
     </Screen>
   );
 }
