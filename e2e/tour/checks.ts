@@ -2,8 +2,9 @@ import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
 export async function findAxeFaults(page: Page): Promise<string[]> {
-  // Legacy mode only saves opening a second page, which is for merging the results of cross-origin frames.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
+  // Loading axe again, and the second page that merges the results of frames, would each take longer than the run.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? "undefined" : undefined;
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ["violations"] });
   const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

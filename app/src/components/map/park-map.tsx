@@ -133,5 +133,5 @@ const styles = StyleSheet.create({
   // It leaves the left corner to Google's logo.
   corner: { position: "absolute", left: 80, right: GAP.tiny, alignItems: "flex-end", pointerEvents: "box-none" },
   buttons: { alignItems: "center", gap: GAP.small, margin: GUTTER - GAP.tiny, pointerEvents: "box-none" },
-  credit: { paddingHorizontal: GAP.tiny, borderRadius: RADIUS },
+  credit: { paddingHorizontal: GAP.tiny, borderRadius: RADIUS, pointerEvents: "none" },
 });
