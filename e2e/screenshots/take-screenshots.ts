@@ -8,9 +8,8 @@ const FOR_THE_README = [
   "home-light",
   "tickets-light",
   "itinerary-light",
-  "map-light",
-  "map-walk-dark",
-  "species-dark",
+  "map-walk-light",
+  "map-sheet-dark",
   "booth-editor-dark",
 ];
 

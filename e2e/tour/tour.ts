@@ -61,7 +61,9 @@ async function ticketsAndPlan(page: Page, stop: Stop) {
   await stop("plan-my-day", checkbox(page, /^Lunch break/));
   await button(page, "Plan a day of highlights").click();
   await stop("itinerary", text(page, "Start at the entrance"));
-  await button(page, /^Seal Splash, .* min/).first().click();
+  await button(page, /^Seal Splash, .* min/)
+    .first()
+    .click();
   await stop("stop-dialog", dialog(page, "Seal Splash"));
   await answer(page, "Close");
   await button(page, "Show on map").click();
@@ -150,12 +152,18 @@ async function boothAndFriends(page: Page, stop: Stop) {
   await page.getByRole("tab", { name: "Frames" }).click();
   await page.getByRole("radio", { name: "Frame: Jungle" }).click();
   await page.getByRole("tab", { name: "Stickers" }).click();
-  await button(page, "Add monkey").click();
+  await button(page, /^Add sunglasses/i)
+    .first()
+    .click();
   await stop("booth-editor", button(page, "Delete sticker"));
   for (const tool of ["Text", "Looks", "Adjust"]) {
     await page.getByRole("tab", { name: tool }).click();
     await stop(`booth-${tool.toLowerCase()}`, page.getByRole("tab", { name: tool, selected: true }));
   }
+  await page.getByRole("tab", { name: "Text" }).click();
+  await button(page, "Add caption").click();
+  await stop("caption-dialog", dialog(page, "Add caption"));
+  await answer(page, "Cancel");
   await button(page, "Save").click();
   await button(page, "View").click();
   await stop("booth-photos", button(page, /^Booth photo from/));

@@ -35,6 +35,8 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
 
   const [top, setTop] = useReducer(keepMeasured, 0);
   const [bottom, setBottom] = useReducer(keepMeasured, 0);
+  // In step with `mapState`, or the camera would refit the last shot to the new sheet.
+  const cover = { top: useDeferredValue(top), bottom: useDeferredValue(bottom) };
   const hasSheet = Boolean(selected ?? walk);
   const finding = { spots, origin, dispatch };
 
@@ -58,7 +60,7 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
         <ParkMap
           content={content}
           shot={shot}
-          cover={top > 0 && bottom > 0 ? { top, bottom } : "unmeasured"}
+          cover={cover.top > 0 && cover.bottom > 0 ? cover : "unmeasured"}
           hasZoomButtons={!hasSheet}
           button={
             <LocateButton

@@ -17,6 +17,12 @@ interface MapGestureHandlers {
 /** A finger may wander this many dp and still be tapping. */
 const TAP_SLOP = 10;
 
+/** In a browser, Enter on a focused pin also arrives as a tap, somewhere else. */
+function isKey(pointerType: PointerType): boolean {
+  "worklet";
+  return pointerType === PointerType.KEY;
+}
+
 export function useMapGestures(
   { pointAt, zoomedAt, jumpTo, glideTo, panBy, coast }: LiveCamera,
   { width, height }: Viewport,
@@ -43,7 +49,8 @@ export function useMapGestures(
     .numberOfTaps(2)
     .maxDelay(220)
     .maxDistance(3 * TAP_SLOP)
-    .onStart(({ x, y }) => {
+    .onStart(({ x, y, pointerType }) => {
+      if (isKey(pointerType)) return;
       scheduleOnRN(onMove);
       glideTo(zoomedAt(fromMiddle(x, y), 2));
     });
@@ -53,14 +60,13 @@ export function useMapGestures(
     // The map may be gliding, so what counts is the ground that was under the finger when it came down.
     .onBegin(({ x, y }) => touched.set(pointAt(fromMiddle(x, y))))
     .onStart(({ pointerType }) => {
-      // In a browser, Enter on a focused pin also arrives as a tap, somewhere else.
-      if (pointerType !== PointerType.KEY) scheduleOnRN(onTouch, touched.get());
+      if (!isKey(pointerType)) scheduleOnRN(onTouch, touched.get());
     });
 
   const singleTap = Gesture.Tap()
     .maxDistance(TAP_SLOP)
     .onStart(({ pointerType }) => {
-      if (pointerType !== PointerType.KEY) scheduleOnRN(onSingleTap);
+      if (!isKey(pointerType)) scheduleOnRN(onSingleTap);
     });
 
   const longPress = Gesture.LongPress()

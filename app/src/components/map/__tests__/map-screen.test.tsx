@@ -2,6 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import * as Location from "expo-location";
+import { AccessibilityInfo } from "react-native";
 import MapView from "react-native-maps";
 import { MapScreen } from "../map-screen";
 import { at, layOut, press, showInPark, standInForLocation, wait } from "./phone-stand-ins";
@@ -102,6 +103,18 @@ it("gives direction and distance, and draws no line, where there is no step-free
   expect(screen.getByText("No step-free route")).toBeOnTheScreen();
   expect(screen.getByText("It is 220 m northwest, in a straight line.")).toBeOnTheScreen();
   expect(screen.queryByTestId("route-line")).toBeNull();
+});
+
+it("has the screen reader say the walk, each new minute of it, and nothing once the map is out of sight", async () => {
+  const said = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
+  await showInPark(MapScreen, { walkTo: "lions" });
+  await press("My location");
+  for (const metersNorth of [100, 110, 140]) await gps.moveTo(at(0, -metersNorth));
+  expect(said()).toEqual(["To Lions", "3 min", "2 min", "1 min"]);
+
+  fireEvent.press(screen.getByText("Elsewhere"));
+  await wait();
+  expect(said()).toHaveLength(4);
 });
 
 it("starts a walk from any place in the list", async () => {
