@@ -61,6 +61,11 @@ test("a selfie is dressed with a dragged, scaled and turned sticker, and exporte
   await booth.button("Delete sticker").waitFor();
   const outline = page.getByTestId("selection-outline");
   const placed = await outline.boundingBox();
+  await booth.twist(placed, 2);
+  // Twice the size, and an eighth of a turn makes a square's box √2 as wide.
+  await expect.poll(async () => (await outline.boundingBox()).width / placed.width).toBeCloseTo(2 * Math.SQRT2, 0);
+  await booth.button("Undo").click();
+  await expect.poll(() => outline.boundingBox()).toEqual(placed);
   for (const [marker, dx, dy] of [
     ["selection-outline", -40, 30],
     ["selection-handle", -10, 50],

@@ -51,6 +51,20 @@ export function boothPage(page: Page) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button("From library").click()]);
       await chooser.setFiles({ name: "photo", mimeType, buffer });
     },
+    /** Two fingers in the middle of `box` spread by `scale` while they make an eighth of a turn. */
+    async twist(box: { x: number; y: number; width: number; height: number }, scale: number) {
+      const screen = await page.context().newCDPSession(page);
+      for (let step = 0; step <= 6; step++) {
+        const [reach, angle] = [20 * scale ** (step / 6), (step / 6) * (Math.PI / 4)];
+        const touchPoints = [-reach, reach].map((side, id) => ({
+          id,
+          x: box.x + box.width / 2 + side * Math.cos(angle),
+          y: box.y + box.height / 2 + side * Math.sin(angle),
+        }));
+        await screen.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
+      }
+      await screen.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    },
     download,
     save: () => download("Save"),
     /** Desktop Chromium has none. */

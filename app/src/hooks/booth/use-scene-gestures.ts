@@ -7,9 +7,11 @@ import {
   applyMove,
   findSelectedLayer,
   moveByHandle,
+  moveBySpan,
   takeHold,
   type Move,
   type Selection,
+  type Span,
 } from "@/utils/booth/scene-moves";
 import type { Size } from "@/utils/size";
 
@@ -29,6 +31,7 @@ export function useSceneGestures({ scene, selection, size, onRelease }: Options)
   const selectionBefore = useSharedValue(selection);
   /** Where the finger on the handle last was, or null if the handle is not held. */
   const handleTouch = useSharedValue<Point | null>(null);
+  const lastSpan = useSharedValue<Span | null>(null);
   const hasMoved = useSharedValue(false);
 
   useEffect(() => liveScene.set(scene), [liveScene, scene]);
@@ -40,8 +43,7 @@ export function useSceneGestures({ scene, selection, size, onRelease }: Options)
     hasMoved.set(true);
   };
 
-  const drag = Gesture.Pan()
-    .withTestId("scene-drag")
+  const gesture = Gesture.Pan()
     .minDistance(2)
     .averageTouches(true)
     .onBegin(({ x, y }) => {
@@ -51,12 +53,21 @@ export function useSceneGestures({ scene, selection, size, onRelease }: Options)
       handleTouch.set(hold.byHandle ? { x, y } : null);
     })
     .onTouchesDown(({ numberOfTouches }) => {
+      lastSpan.set(null);
       if (numberOfTouches < 2) return;
       handleTouch.set(null);
       // Two fingers rarely fit on a sticker, so a pinch beside the selected one is meant for it.
       const isBeside = liveSelection.get().kind === "shot" && selectionBefore.get().kind === "layer";
       if (isBeside) liveSelection.set(selectionBefore.get());
     })
+    // Not `Gesture.Pinch`, which ignores the first 45 dp of a pinch: most of one on a sticker.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      const from = lastSpan.get();
+      const span: Span | null = first && second ? [first, second] : null;
+      if (from && span) move(moveBySpan(from, span));
+      lastSpan.set(span);
+    })
+    .onTouchesUp(() => lastSpan.set(null))
     .onChange(({ x, y, changeX, changeY }) => {
       const from = handleTouch.get();
       const layer = findSelectedLayer(liveScene.get(), liveSelection.get());
@@ -71,12 +82,6 @@ export function useSceneGestures({ scene, selection, size, onRelease }: Options)
       scheduleOnRN(onRelease, liveSelection.get(), hasMoved.get() ? liveScene.get() : undefined);
       hasMoved.set(false);
     });
-  const pinch = Gesture.Pinch()
-    .withTestId("scene-pinch")
-    .onChange(({ scaleChange }) => move({ scale: scaleChange }));
-  const turn = Gesture.Rotation()
-    .withTestId("scene-turn")
-    .onChange(({ rotationChange }) => move({ rotation: rotationChange }));
 
-  return { gesture: Gesture.Simultaneous(drag, pinch, turn), liveScene, liveSelection };
+  return { gesture, liveScene, liveSelection };
 }

@@ -81,11 +81,20 @@ export function takeHold(scene: Scene, selected: Selection, touch: Point, size: 
   return { selection, byHandle: false };
 }
 
-/** Dragging the handle scales and turns a layer about its center, as a second finger would. */
+/** Where two fingers are. */
+export type Span = [Point, Point];
+
+/** The scaling and turning that keeps a thing under two fingers as they move. */
+export function moveBySpan(from: Span, to: Span): Move {
+  "worklet";
+  const length = ([a, b]: Span) => Math.max(1, Math.hypot(b.x - a.x, b.y - a.y));
+  const angle = ([a, b]: Span) => Math.atan2(b.y - a.y, b.x - a.x);
+  return { scale: length(to) / length(from), rotation: angle(to) - angle(from) };
+}
+
+/** Dragging the handle scales and turns a layer as if another finger held its center. */
 export function moveByHandle(layer: Layer, from: Point, to: Point, size: Size): Move {
   "worklet";
   const center = placeLayer(layer, size);
-  const reach = ({ x, y }: Point) => Math.max(1, Math.hypot(x - center.x, y - center.y));
-  const angle = ({ x, y }: Point) => Math.atan2(y - center.y, x - center.x);
-  return { scale: reach(to) / reach(from), rotation: angle(to) - angle(from) };
+  return moveBySpan([center, from], [center, to]);
 }
