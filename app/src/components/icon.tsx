@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { StyleSheet, Text } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -9,8 +10,23 @@ interface Props {
   color?: string;
 }
 
-/** Decoration only: the control around it carries the label. */
+/**
+ * Decoration only: the control around it carries the label. Plain text in the icon font, which is loaded at start,
+ * because the library's component looks for its font again with every icon.
+ */
 export function Icon({ name, size = 22, color }: Props) {
   const colors = useColors();
-  return <MaterialCommunityIcons name={name} size={size} color={color ?? colors.onSurfaceVariant} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? colors.onSurfaceVariant }]}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: "none" },
+});

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { GoneView } from "@/components/gone-view";
 import { AppHeader } from "@/components/shell/app-header";
+import { afterHeader, atOnce } from "./screen-layouts";
 import { boothScreens } from "./screens/booth-screens";
 import { guideScreens } from "./screens/guide-screens";
 import { itineraryScreens } from "./screens/itinerary-screens";
@@ -10,6 +11,7 @@ import { ticketScreens } from "./screens/ticket-screens";
 import { Tabs } from "./tabs";
 
 export const RootStack = createNativeStackNavigator({
+  screenLayout: afterHeader,
   screenOptions: {
     header: ({ navigation, options }) => (
       <AppHeader
@@ -20,7 +22,7 @@ export const RootStack = createNativeStackNavigator({
     ),
   },
   screens: {
-    Tabs: { screen: Tabs, options: { headerShown: false } },
+    Tabs: { screen: Tabs, options: { headerShown: false }, layout: atOnce },
     ...ticketScreens,
     ...itineraryScreens,
     ...parkingScreens,

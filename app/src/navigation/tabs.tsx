@@ -8,7 +8,7 @@ import { AppHeader } from "@/components/shell/app-header";
 import { TabBar } from "@/components/shell/tab-bar";
 import { t } from "@/i18n/i18n";
 import { gestureScreen } from "./on-demand/on-demand";
-import { withContent } from "./screen-layouts";
+import { afterHeader, withContent } from "./screen-layouts";
 
 function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -19,13 +19,14 @@ function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTab
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
-  screenOptions: { header: () => <AppHeader /> },
+  screenOptions: { header: () => <AppHeader />, lazy: false },
   screens: {
     Home: { screen: HomeScreen, linking: "", options: tab(t("home.title"), "home-outline", "home") },
     Map: {
       screen: gestureScreen("MapScreen"),
       linking: "map",
-      options: tab(t("map.title"), "map-outline", "map"),
+      // Too much drawing to spend on a visitor who never opens it.
+      options: { ...tab(t("map.title"), "map-outline", "map"), lazy: true },
       layout: withContent,
     },
     Schedule: {
@@ -40,6 +41,11 @@ export const Tabs = createBottomTabNavigator({
       options: tab(t("animals.title"), "paw-outline", "paw"),
       layout: withContent,
     },
-    More: { screen: MoreScreen, linking: "more", options: tab(t("more.title"), "view-grid-outline", "view-grid") },
+    More: {
+      screen: MoreScreen,
+      linking: "more",
+      options: tab(t("more.title"), "view-grid-outline", "view-grid"),
+      layout: afterHeader,
+    },
   },
 });
