@@ -1,20 +1,15 @@
 import type { ExpoConfig } from "expo/config";
-import { type ConfigPlugin, withGradleProperties } from "expo/config-plugins";
+import { type ConfigPlugin, withEntitlementsPlist, withGradleProperties } from "expo/config-plugins";
+import { settings } from "./build-settings";
 
-const {
-  PUBLIC_URL = "http://localhost:4000",
-  APP_ID = "com.example.wildlifeparkguide",
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-} = process.env;
+const { name, id, server, googleMapsKeys } = settings;
 
 const IMAGES = "./src/assets/images";
 const GREEN = "#1D5138";
 const CAMERA_REASON = "The camera takes booth photos, a photo of your parking spot, and scans friends' codes.";
 
-const { protocol, hostname } = new URL(PUBLIC_URL);
 /** Phones open a web address in the app only when it is served over HTTPS. */
-const linkedHosts = protocol === "https:" ? [hostname] : [];
+const linkedHosts = server.protocol === "https:" ? [server.hostname] : [];
 
 /** Android caps AsyncStorage at 6 MB, and a sync briefly holds the old content beside the new. */
 const withRoomyStorage: ConfigPlugin = (config) =>
@@ -24,8 +19,15 @@ const withRoomyStorage: ConfigPlugin = (config) =>
     return { ...gradle, modResults: [...others, { type: "property", key, value: "50" }] };
   });
 
+/** Reminders are set on the phone itself, so the push entitlement that expo-notifications adds is not needed. */
+const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (plist) => {
+    delete plist.modResults["aps-environment"];
+    return plist;
+  });
+
 const config: ExpoConfig = {
-  name: "Wildlife Park Guide",
+  name,
   slug: "wildlife-park-guide",
   scheme: "wildlifepark",
   version: "0.1.0",
@@ -33,12 +35,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: `${IMAGES}/icon.png`,
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: id,
     associatedDomains: linkedHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APP_ID,
+    package: id,
     adaptiveIcon: { foregroundImage: `${IMAGES}/adaptive-icon.png`, backgroundColor: GREEN },
     intentFilters: linkedHosts.map((host) => ({
       action: "VIEW",
@@ -48,6 +50,7 @@ const config: ExpoConfig = {
     })),
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
+      "ACCESS_WIFI_STATE",
       "RECORD_AUDIO",
       "READ_CALENDAR",
       "WRITE_CALENDAR",
@@ -62,8 +65,8 @@ const config: ExpoConfig = {
   web: { favicon: `${IMAGES}/favicon.png`, output: "single", themeColor: GREEN },
   experiments: { reactCompiler: true },
   extra: {
-    publicUrl: PUBLIC_URL,
-    googleMaps: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+    publicUrl: server.origin,
+    googleMaps: { android: Boolean(googleMapsKeys.android), ios: Boolean(googleMapsKeys.ios) },
   },
   plugins: [
     [
@@ -82,28 +85,38 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: "Your location shows where you are in the park and where you left the car.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     ["expo-camera", { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
     [
       "expo-image-picker",
       {
-        photosPermission: "Choose a picture for the photo booth or your parking spot.",
+        photosPermission: "Choose a picture for the photo booth or your parking spot, or one of a friend's code.",
         cameraPermission: CAMERA_REASON,
         microphonePermission: false,
       },
     ],
     [
       "expo-media-library",
-      { savePhotosPermission: "Booth photos are saved to your gallery.", granularPermissions: [] },
+      {
+        savePhotosPermission: "Booth photos and cards of your day are saved to your gallery.",
+        granularPermissions: [],
+      },
     ],
-    ["expo-calendar", { calendarPermission: "Park events that you choose are added to your calendar." }],
     [
-      "react-native-maps",
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+      "expo-calendar",
+      {
+        // Asked for only before iOS 17. Since then, the system's own form needs no permission of either kind.
+        calendarPermission: "Park events that you choose are added to your calendar.",
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
+      },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKeys.android, iosGoogleMapsApiKey: googleMapsKeys.ios }],
     ["@stripe/stripe-react-native", {}],
   ],
 };
 
-export default withRoomyStorage(config);
+export default withoutPush(withRoomyStorage(config));

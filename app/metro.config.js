@@ -3,6 +3,7 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { tz } = require("moment-timezone");
 require("moment-timezone/moment-timezone-utils");
+const { checkReleaseServer } = require("./build-settings");
 
 const TIME_ZONE_YEARS = [2026, 2050];
 
@@ -21,6 +22,9 @@ const config = getDefaultConfig(__dirname);
 const timeZonesFile = writeTrimmedTimeZones();
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // Every release passes through here, whether Xcode, Gradle or Expo builds it.
+  if (!context.dev && platform !== "web") checkReleaseServer();
+
   const importer = context.originModulePath.split(path.sep);
   if (importer.includes("moment-timezone") && name.endsWith("latest.json")) {
     return { type: "sourceFile", filePath: timeZonesFile };

@@ -13,6 +13,7 @@ const INPUTS = [
   "app/src",
   "app/public",
   "app/*.{ts,js}",
+  "app/.env*",
   "app/package.json",
   "domain/src",
   "scripts/{build-web,web-assets}.ts",
