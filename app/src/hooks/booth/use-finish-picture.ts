@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { keepBoothPhotoAtom } from "@/atoms/booth-atoms";
+import { snackbarAtom } from "@/atoms/feedback-atoms";
 import { addToGallery } from "@/services/gallery";
 import { feelSuccess } from "@/services/haptics";
 import type { SceneImages } from "@/services/skia/draw-scene";
@@ -27,6 +28,10 @@ export function useFinishPicture(scene: Scene, images: SceneImages) {
   const [busyWith, setBusyWith] = useState<Job>();
   // State would let through a second tap that lands before the next render.
   const isBusy = useRef(false);
+
+  // News of this picture would otherwise lie over the buttons that start the next.
+  const setSnackbar = useSetAtom(snackbarAtom);
+  useEffect(() => () => setSnackbar(null), [setSnackbar]);
 
   async function withExport(job: Job, deliver: (uri: string) => Promise<unknown>) {
     if (isBusy.current) return;
