@@ -5,7 +5,9 @@ import { GAP } from "@/constants/layout";
 import { useContent } from "@/hooks/content/use-content";
 import { useSyncState } from "@/hooks/content/use-sync-state";
 import { useColors } from "@/hooks/use-colors";
+import { useOnline } from "@/hooks/use-online";
 import { formatInstant } from "@/utils/format-date";
+import { Button } from "./button";
 import { ErrorView } from "./error-view";
 import { Icon } from "./icon";
 import { MutedText } from "./muted-text";
@@ -39,17 +41,25 @@ export function ContentMissing() {
 export function LastUpdated() {
   const { t } = useTranslation();
   const colors = useColors();
-  const { staleSince } = useSyncState();
+  const { staleSince, failed, syncing, refresh } = useSyncState();
+  const online = useOnline();
   if (staleSince === undefined) return null;
 
   return (
     <View style={[styles.line, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name="cloud-off-outline" size={14} />
-      <MutedText variant="bodySmall">{t("common.lastUpdated", { time: formatInstant(staleSince) })}</MutedText>
+      <MutedText variant="bodySmall" style={styles.words}>
+        {t("common.lastUpdated", { time: formatInstant(staleSince) })}
+      </MutedText>
+      {failed && online && (
+        <Button kind="text" label={t("common.retry")} busy={syncing} onPress={refresh} style={styles.retry} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, padding: GAP.tiny },
+  words: { flexShrink: 1 },
+  retry: { marginVertical: -GAP.tiny },
 });

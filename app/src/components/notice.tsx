@@ -19,13 +19,14 @@ interface Props {
 }
 
 /** A message that stays in the page. */
-export function Notice({ text, title, tone = "sand", icon, actions, announced = tone === "error" }: Props) {
+export function Notice({ text, title, tone = "sand", icon, actions, announced }: Props) {
   const { fill, ink } = toneColors(useColors(), tone);
-  useAnnouncement(announced ? [title, text].filter(Boolean).join(". ") : undefined);
+  const isAlert = announced ?? tone === "error";
+  useAnnouncement(isAlert ? [title, text].filter(Boolean).join(". ") : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
-      <View style={styles.row} role={announced ? "alert" : undefined}>
+      <View style={styles.row} role={isAlert ? "alert" : undefined}>
         <Icon
           name={icon ?? (tone === "error" ? "alert-circle-outline" : "information-outline")}
           size={20}

@@ -22,14 +22,14 @@ export interface GroundLine extends Box {
 /** The park laid flat, in meters, and indexed for drawing any part of it. */
 export interface ParkGround {
   plane: Plane;
-  /** Holds the grounds and every place, car parks outside the fence included. */
+  /** Holds the grounds and every place, parking lots outside the fence included. */
   bounds: Box;
   grounds: Point[][];
   areas: RBush<GroundArea>;
   lines: RBush<GroundLine>;
 }
 
-export type ParkGeography = Pick<ParkInfo, "boundary" | "boundaryAnnexes" | "paths" | "areas">;
+type ParkGeography = Pick<ParkInfo, "boundary" | "boundaryAnnexes" | "paths" | "areas">;
 
 const CLEARING_METERS = 19;
 const CLEARING_CORNERS = 20;
@@ -44,7 +44,7 @@ export function getParkGround(park: ParkGeography, places: MapPoint[]): ParkGrou
   return ground;
 }
 
-export function createParkGround(park: ParkGeography, places: MapPoint[]): ParkGround {
+function createParkGround(park: ParkGeography, places: MapPoint[]): ParkGround {
   const plane = createPlane(park.boundary[0] ?? places[0] ?? { lat: 0, lng: 0 });
   const grounds = [park.boundary, ...park.boundaryAnnexes].map((ring) => ring.map(plane.toPoint));
 

@@ -32,7 +32,7 @@ export function hasArrived(route: Route): boolean {
   return route.meters - route.endGapMeters < ARRIVAL_METERS;
 }
 
-export interface RouteSummary {
+interface RouteSummary {
   setOff: Beeline["compassPoint"];
   /** The places beside the route, in the order that they are passed. */
   passes: MapPoint[];

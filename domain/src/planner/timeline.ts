@@ -22,7 +22,7 @@ export interface TimedStop {
   lateMinutes: number;
 }
 
-export interface Timeline {
+interface Timeline {
   /** Without those that were skipped. */
   stops: TimedStop[];
   walkOut: Walk;

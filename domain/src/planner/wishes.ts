@@ -2,7 +2,7 @@ import { findById } from "../content/content-lookup";
 import type { DayChoices } from "./day-request";
 import type { Want, Wish } from "./itinerary-schema";
 
-export interface WishSubject {
+interface WishSubject {
   name: string;
   imageUrl?: string;
   placeIds: string[];

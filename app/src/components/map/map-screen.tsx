@@ -3,6 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useDeferredValue, useReducer, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMapContent } from "@/hooks/map/use-map-content";
+import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { useMapState, type MapParams } from "@/hooks/map/use-map-state";
 import { useSpots } from "@/hooks/map/use-spots";
 import { useVisitor } from "@/hooks/map/use-visitor";
@@ -23,7 +24,18 @@ import { WalkCard } from "./walk-card";
 const keepMeasured = (last: number, height: number) => height || last;
 
 export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
-  const [state, dispatch] = useMapState(route.params);
+  const palette = useMapPalette();
+  // The tab turns at once, on bare ground, and the rest follows in renders that a tap can interrupt.
+  const hasTurned = useDeferredValue(true, false);
+  return (
+    <View style={[styles.screen, { backgroundColor: palette.outside }]}>
+      {hasTurned && <MapTab params={route.params} />}
+    </View>
+  );
+}
+
+function MapTab({ params }: { params: MapParams | undefined }) {
+  const [state, dispatch] = useMapState(params);
   const spots = useSpots(state.droppedAt);
   const visitor = useVisitor();
   const origin = useDefaultOrigin(visitor);
@@ -48,7 +60,7 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
   }
 
   return (
-    <View style={styles.screen}>
+    <>
       <InertView inert={Boolean(state.list && mapState.list)} style={styles.screen}>
         <MapTopBar
           state={state}
@@ -89,7 +101,7 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
         )}
       </InertView>
       {state.list && <SpotList {...finding} list={state.list} filters={state.filters} onLocate={visitor.locate} />}
-    </View>
+    </>
   );
 }
 

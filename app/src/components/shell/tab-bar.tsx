@@ -17,7 +17,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       ]}
     >
       {state.routes.map((route, index) => {
-        const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
+        const options = descriptors[route.key]?.options;
+        const title = options?.title ?? route.name;
         const focused = index === state.index;
         const color = focused ? colors.primary : colors.onSurfaceVariant;
         const open = () => {
@@ -26,7 +27,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         };
         return (
           <Tappable key={route.key} role="tab" label={title} aria-selected={focused} onPress={open} style={styles.tab}>
-            {tabBarIcon?.({ focused, color, size: 25 })}
+            {options?.tabBarIcon?.({ focused, color, size: 25 })}
             <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color }}>
               {title}
             </Text>

@@ -5,8 +5,7 @@ import type { LatLng } from "@park/domain/geo/lat-lng";
 export const SPOT_IDS = { car: "@car", dropped: "@dropped", meeting: (id: string) => `@meeting ${id}` };
 
 /** What the camera holds in view, until the visitor moves the map. */
-export type Aim =
-  { at: "spots"; ids: string[]; keepScale?: boolean } | { at: "filtered" | "walk" | "visitor" | "itinerary" };
+type Aim = { at: "spots"; ids: string[]; keepScale?: boolean } | { at: "filtered" | "walk" | "visitor" | "itinerary" };
 
 export interface MapState {
   filters: MapCategory[];

@@ -3,12 +3,12 @@ import { boxAround } from "../../geo/box";
 import { at, path } from "../../paths/__tests__/path-fixtures";
 import { aimAt, scaleToFit, visibleBox } from "../camera";
 import { drawTile, findTiles, plantTile } from "../ground-tiles";
-import { createParkGround } from "../park-ground";
+import { getParkGround } from "../park-ground";
 
 const square = (x, y, side) => [at(x, y), at(x + side, y), at(x + side, y + side), at(x, y + side), at(x, y)];
 const animal = (id, x, y) => ({ id, name: id, category: "animal", ...at(x, y) });
 
-const ground = createParkGround(
+const ground = getParkGround(
   {
     boundary: square(0, 0, 512),
     boundaryAnnexes: [],
