@@ -23,7 +23,7 @@ const timeZonesFile = writeTrimmedTimeZones();
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // Every release passes through here, whether Xcode, Gradle or Expo builds it.
-  if (!context.dev && platform !== "web") checkReleaseServer();
+  if (!context.dev && ["android", "ios"].includes(platform)) checkReleaseServer();
 
   const importer = context.originModulePath.split(path.sep);
   if (importer.includes("moment-timezone") && name.endsWith("latest.json")) {
