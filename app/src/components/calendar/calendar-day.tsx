@@ -40,7 +40,7 @@ export function CalendarDay({
         maxFontSizeMultiplier={1.4}
         style={[{ color: ink }, inRange && disabled && styles.struck]}
       >
-        {formatDate(date, "day")}
+        {Number(date.slice(-2))}
       </Text>
       {dotted && <View style={[styles.dot, { backgroundColor: isSelected ? ink : colors.tertiary }]} />}
     </Tappable>

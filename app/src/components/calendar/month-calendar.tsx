@@ -1,6 +1,6 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import moment from "moment";
-import { useState } from "react";
+import { startTransition, useDeferredValue, useState } from "react";
 import type { DateData } from "react-native-calendars";
 // The package's root would add its agenda and timeline, and all of lodash.
 import Calendar from "react-native-calendars/src/calendar";
@@ -21,11 +21,13 @@ export function MonthCalendar({
   ...options
 }: CalendarOptions & { onMonthChange?: (firstDay: ParkDate) => void }) {
   const [month, setMonth] = useState(() => firstOfMonth(options.selected ?? options.today, 0));
+  // The title answers a tap at once, and the days follow.
+  const drawnMonth = useDeferredValue(month);
 
   const turn = (months: number) => {
     const next = firstOfMonth(month, months);
     setMonth(next);
-    onMonthChange?.(next);
+    startTransition(() => onMonthChange?.(next));
   };
 
   return (
@@ -36,8 +38,8 @@ export function MonthCalendar({
         onNext={firstOfMonth(month, 1) <= options.maxDate ? () => turn(1) : undefined}
       />
       <Calendar
-        key={month}
-        initialDate={month}
+        key={drawnMonth}
+        initialDate={drawnMonth}
         hideExtraDays
         customHeader={NoHeader}
         dayComponent={Day}
