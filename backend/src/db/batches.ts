@@ -1,7 +1,18 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { isDatabaseDown } from "./database-errors";
+
+/**
+ * Four rows already save most of the cost. In larger batches the requests fall into step, and then the server and the
+ * database take turns to wait for each other.
+ */
+const MOST_ROWS = 4;
+
+interface Batch<Row> {
+  rows: Map<string, Row>;
+  written: Promise<Set<string>>;
+  send(): void;
+}
 
 interface BatchStatement {
   /** Returns the ids of the rows that it wrote. */
@@ -22,31 +33,37 @@ export function batchTable(columns: Record<string, PgColumn>): SQL {
  * or for an earlier batch, and none is answered before its commit.
  */
 export function inBatches<Row extends { id: string }>(statement: BatchStatement): (row: Row) => Promise<boolean> {
-  let open: { rows: Map<string, Row>; returned: Promise<Set<string>> } | undefined;
+  let open: Batch<Row> | undefined;
 
-  async function run(rows: Row[]): Promise<Set<string>> {
-    const returned = await statement.execute({ batch: JSON.stringify(rows) });
-    return new Set(returned.map(({ id }) => id));
+  async function write(rows: Row[]): Promise<Set<string>> {
+    const written = await statement.execute({ batch: JSON.stringify(rows) });
+    return new Set(written.map(({ id }) => id));
   }
 
-  async function runNextTurn(rows: Map<string, Row>): Promise<Set<string>> {
-    await nextTurn();
-    if (open?.rows === rows) open = undefined;
-    return run([...rows.values()]);
+  function startBatch(): Batch<Row> {
+    const rows = new Map<string, Row>();
+    let send = () => {};
+    const written = new Promise<Set<string>>((resolve) => {
+      send = () => {
+        clearImmediate(nextTurn);
+        open = undefined;
+        resolve(write([...rows.values()]));
+      };
+    });
+    const nextTurn = setImmediate(send);
+    return { rows, written, send };
   }
 
   return async (row) => {
     // Two rows with one id are rivals, and the answer could not tell them apart.
-    if (!open || open.rows.has(row.id)) {
-      const rows = new Map<string, Row>();
-      open = { rows, returned: runNextTurn(rows) };
-    }
-    const { rows, returned } = open;
-    rows.set(row.id, row);
-    const ids = await returned.catch((error: unknown) => {
+    if (open?.rows.has(row.id)) open.send();
+    const { rows, written, send } = (open ??= startBatch());
+    if (rows.set(row.id, row).size === MOST_ROWS) send();
+
+    const ids = await written.catch((error: unknown) => {
       if (rows.size === 1 || isDatabaseDown(error)) throw error;
       // The database refused the whole batch, perhaps because of another's row.
-      return run([row]);
+      return write([row]);
     });
     return ids.has(row.id);
   };

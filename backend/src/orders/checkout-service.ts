@@ -32,16 +32,16 @@ export function createCheckoutService(dependencies: Dependencies) {
     if (!offer) throw new ApiError(422, "date_closed", "The park has not published any open days.");
     const { id, visitDate, buyer, expectedTotalMinor: totalMinor } = request;
     const lines = quoteOrder(request, offer, now());
-    const draft = { id, visitDate, lines, totalMinor, buyerName: buyer.name, buyerEmail: buyer.email };
     const createdAt = new Date(now());
-    if (totalMinor === 0) return { ...draft, createdAt, ...asPaid() };
+    const draft = { id, visitDate, lines, totalMinor, buyerName: buyer.name, buyerEmail: buyer.email, createdAt };
+    if (totalMinor === 0) return { ...draft, ...asPaid() };
 
     if (!request.paymentToken) throw new ApiError(400, "invalid", "This order needs a paymentToken.");
     if (totalMinor < minimumMinor) {
       throw new ApiError(400, "invalid", `Card payments start at ${formatMoney(minimumMinor)}.`);
     }
     await brake.check(address);
-    return { ...draft, createdAt, status: "pending", sweepAt: nextSweep() };
+    return { status: "pending", sweepAt: nextSweep(), ...draft };
   }
 
   async function findOrCreate(request: OrderRequest, address: string) {

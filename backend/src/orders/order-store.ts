@@ -35,7 +35,7 @@ export function createOrderStore(db: Database) {
 
   /** Stores the draft, unless its id is taken. Either way, returns the order that has the id. */
   async function insert(draft: OrderDraft): Promise<{ order: Order; created: boolean }> {
-    const order = { ...UNSET, ...draft, orderNumber: newOrderNumber() };
+    const order = { orderNumber: newOrderNumber(), ...UNSET, ...draft };
     try {
       const created = await write(order);
       return { order: created ? order : await findWinner(order.id), created };

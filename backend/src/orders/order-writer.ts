@@ -37,10 +37,10 @@ export function createOrderWriter(db: Database): (order: Order, seen?: Order) =>
 
   return (order, seen) => {
     const row = {
-      ...order,
       seenStatus: seen?.status,
       seenPaymentId: seen?.paymentId,
       seenRefundStatus: seen?.refundStatus,
+      ...order,
     };
     return write(row);
   };
