@@ -8,16 +8,14 @@ const BATCH_SIZE = 7;
 interface Props<Row> {
   rows: Row[];
   renderRow: (row: Row) => ReactElement;
-  /** Rows with the same key share a view. Their id, unless given. */
-  keyOf?: (row: Row) => string;
-  /** The list returns to its top whenever this changes. */
+  /** The list returns to its top whenever this changes. If all its rows change too, a new `key` shows them sooner. */
   resetKey?: string;
   header?: ReactElement;
   empty: ReactElement;
 }
 
 /** A virtualised list that fills a screen. */
-export function RowList<Row extends { id: string }>({ rows, renderRow, keyOf, resetKey, header, empty }: Props<Row>) {
+export function RowList<Row extends { id: string }>({ rows, renderRow, resetKey, header, empty }: Props<Row>) {
   const list = useRef<FlatList<Row>>(null);
   const shownKey = useRef(resetKey);
   useLayoutEffect(() => {
@@ -31,7 +29,6 @@ export function RowList<Row extends { id: string }>({ rows, renderRow, keyOf, re
       ref={list}
       data={rows}
       renderItem={({ item }) => renderRow(item)}
-      keyExtractor={keyOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={useListStyle()}

@@ -55,7 +55,8 @@ export function AnimalsScreen() {
         <LiveText variant="bodySmall">{t("animals.matches", { count: matches.length })}</LiveText>
       </View>
       <RowList
-        resetKey={`${listedGroup}/${listedQuery}`}
+        key={listedGroup}
+        resetKey={listedQuery}
         rows={matches}
         renderRow={(species) => <SpeciesRow species={species} />}
         header={filtered ? undefined : <SeenCount />}

@@ -44,9 +44,6 @@ export function DaySchedule({ date, onPickDate }: { date: ParkDate; onPickDate: 
   return (
     <RowList
       rows={isFolded ? toCome : items}
-      // An id ends in its date. Without that, the next day updates the same views.
-      keyOf={({ id }) => id.replace(date, "")}
-      resetKey={date}
       renderRow={renderRow}
       header={
         isFolded ? (

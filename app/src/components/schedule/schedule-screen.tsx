@@ -58,7 +58,7 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
       {view === "plan" ? (
         <MyPlan key={`${date}/${route.params?.item}`} date={date} openedId={route.params?.item} onPickDate={pickDate} />
       ) : (
-        <DaySchedule date={listedDate} onPickDate={pickDate} />
+        <DaySchedule key={listedDate} date={listedDate} onPickDate={pickDate} />
       )}
     </>
   );
