@@ -86,7 +86,7 @@ describe("the plan, on a phone in Chicago", () => {
 describe("with no signal", () => {
   test("content outlasts a 500, a login page, a hang and 30 days offline", async () => {
     await launchApp("/schedule");
-    await screen.findByText("Giraffe Feeding");
+    await screen.findByText("Seal Splash");
     setNow("2027-04-09T18:30:00Z");
 
     const failWith = (code) => (request) => Promise.reject(new AxiosError(code, code, request));
@@ -99,13 +99,13 @@ describe("with no signal", () => {
 
     network.setConnected(false);
     await launchApp("/schedule");
-    expect(await screen.findByText("Giraffe Feeding")).toBeOnTheScreen();
+    expect(await screen.findByText("Seal Splash")).toBeOnTheScreen();
     expect(screen.getByText(/^Last updated Mar 10/)).toBeOnTheScreen();
   });
 
   test("3 MB of content is stored and read back, and a failed write leaves it whole", async () => {
     await launchApp("/schedule");
-    await screen.findByText("Giraffe Feeding");
+    await screen.findByText("Seal Splash");
     const { content } = await readCachedContent();
     const body = randomBytes(2_250_000).toString("base64");
     await writeCachedContent({
