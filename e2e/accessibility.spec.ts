@@ -1,5 +1,5 @@
 import { expect, test } from "./support/test";
-import { findAxeFaults, findClippedText, findSmallTargets } from "./tour/checks";
+import { COLOR_RULES, findAxeFaults, findClippedText, findSmallTargets } from "./tour/checks";
 import { allowFontScale, setFontScale, setTheme, settle } from "./tour/looks";
 import { TOUR } from "./tour/tour";
 
@@ -20,7 +20,7 @@ for (const [title, leg] of Object.entries(TOUR)) {
       note(themes[0], [...(await findAxeFaults(page)), ...(await findSmallTargets(page))]);
       // The next stop begins in the theme that this one ends in, which saves a switch.
       await setTheme(page, themes.reverse()[0]);
-      note(themes[0], await findAxeFaults(page));
+      note(themes[0], await findAxeFaults(page, COLOR_RULES));
       await setFontScale(page, 2);
       note("200%", await findClippedText(page));
       await setFontScale(page, 1);

@@ -1,10 +1,13 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
-export async function findAxeFaults(page: Page): Promise<string[]> {
+/** The rules that read colors, which are all that a theme changes. */
+export const COLOR_RULES = ["color-contrast", "link-in-text-block"];
+
+export async function findAxeFaults(page: Page, runOnly?: string[]): Promise<string[]> {
   // Loading axe again, and the second page that merges the results of frames, would each take longer than the run.
   const axeSource = (await page.evaluate(() => "axe" in window)) ? "undefined" : undefined;
-  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ["violations"] });
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ runOnly, resultTypes: ["violations"] });
   const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

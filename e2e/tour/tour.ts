@@ -1,6 +1,6 @@
 import { sharePath } from "@park/domain/sharing/share-link";
 import type { Locator, Page } from "@playwright/test";
-import { button, openSynced, openTab, text } from "../support/steps";
+import { button, openTab, text } from "../support/steps";
 import { NOW, TODAY } from "../support/test";
 import { fillCheckout, TEST_CARD } from "../support/ticket-steps";
 
@@ -30,8 +30,8 @@ async function choosePhoto(page: Page, opener: string) {
 }
 
 async function ticketsAndPlan(page: Page, stop: Stop) {
-  await openSynced(page);
-  await stop("home", button(page, "Buy tickets"));
+  await page.goto("/");
+  await stop("home", text(page, "Open now"));
   await fillCheckout(page, "decline");
   await button(page, /^Pay/).click();
   await stop("checkout-declined", text(page, /^Your card was declined/));
@@ -142,9 +142,8 @@ async function readingAbout(page: Page, stop: Stop) {
 
 async function boothAndFriends(page: Page, stop: Stop) {
   await page.context().grantPermissions(["camera"]);
-  await openSynced(page);
-  await go(page, "/booth");
-  await stop("booth", button(page, "Take a photo"));
+  await page.goto("/booth");
+  await stop("booth", page.getByRole("radio", { name: "Frame: Jungle" }));
   await button(page, "Take a photo").click();
   await stop("booth-camera", button(page, "Take the photo"));
   await button(page, "Close the camera").click();

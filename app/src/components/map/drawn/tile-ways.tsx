@@ -1,5 +1,5 @@
 import type { TileDrawing } from "@park/domain/map/ground-tiles";
-import { Path } from "react-native-svg";
+import { Path, type PathProps } from "react-native-svg";
 import type { MapPalette } from "@/constants/map-palette";
 
 interface TileWaysProps {
@@ -14,21 +14,15 @@ export function TileWays({ drawing: { lines, unitsPerMeter }, palette }: TileWay
   const roadWidth = 1.5 * pathWidth;
   const footways = lines.path + lines.steps;
 
-  return (
-    <>
-      <Path d={lines.road} stroke={palette.roadEdge} strokeWidth={roadWidth + 1.5} />
-      <Path d={lines.road} stroke={palette.road} strokeWidth={roadWidth} />
-      <Path d={lines.safari} stroke={palette.safariEdge} strokeWidth={roadWidth + 1.5} />
-      <Path d={lines.safari} stroke={palette.safari} strokeWidth={roadWidth} />
-      <Path
-        d={lines.safari}
-        stroke={palette.path}
-        strokeWidth={roadWidth / 7}
-        strokeDasharray={[roadWidth, roadWidth]}
-      />
-      <Path d={footways} stroke={palette.pathEdge} strokeWidth={pathWidth + 1.5} />
-      <Path d={footways} stroke={palette.path} strokeWidth={pathWidth} />
-      <Path d={lines.steps} stroke={palette.steps} strokeWidth={pathWidth} strokeDasharray="1 2" strokeLinecap="butt" />
-    </>
-  );
+  const strokes: PathProps[] = [
+    { d: lines.road, stroke: palette.roadEdge, strokeWidth: roadWidth + 1.5 },
+    { d: lines.road, stroke: palette.road, strokeWidth: roadWidth },
+    { d: lines.safari, stroke: palette.safariEdge, strokeWidth: roadWidth + 1.5 },
+    { d: lines.safari, stroke: palette.safari, strokeWidth: roadWidth },
+    { d: lines.safari, stroke: palette.path, strokeWidth: roadWidth / 7, strokeDasharray: [roadWidth, roadWidth] },
+    { d: footways, stroke: palette.pathEdge, strokeWidth: pathWidth + 1.5 },
+    { d: footways, stroke: palette.path, strokeWidth: pathWidth },
+    { d: lines.steps, stroke: palette.steps, strokeWidth: pathWidth, strokeDasharray: "1 2", strokeLinecap: "butt" },
+  ];
+  return strokes.map((stroke, index) => (stroke.d ? <Path key={index} {...stroke} /> : null));
 }
