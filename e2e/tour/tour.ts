@@ -79,12 +79,13 @@ async function mapAndParking(page: Page, stop: Stop) {
   await stop("map-list", text(page, /^Nearest to/));
   await page.getByRole("searchbox").fill("lion rock");
   await button(page, /^Lion Rock/).click();
-  await stop("map-sheet", button(page, "Walk there"));
+  // A neighbor leaves its cluster once the map has come close and been laid out again.
+  await stop("map-sheet", button(page, "Giraffe Deck, Animal"));
   await button(page, "Meet here").click();
   await stop("meeting-dialog", dialog(page, "Meet me here"));
   await page.keyboard.press("Escape");
   await button(page, "Walk there").click();
-  await stop("map-walk", button(page, "End walk"));
+  await stop("map-walk", button(page, "Main Entrance, Exit"));
 
   await go(page, "/parking");
   await stop("parking-new", button(page, "Save here"));

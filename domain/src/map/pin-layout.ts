@@ -77,7 +77,7 @@ export const isRinged = ({ emphasis }: Pin) => emphasis === "selected" || emphas
 
 /** Whether an ordinary pin would hide part of a line. */
 export function coversLine(pin: PlacedPin, line: Point[], scale: number): boolean {
-  return !pin.emphasis && closestOnLine(pin, line).distance * scale < pin.size / 2 + PIN_GAP;
+  return !pin.emphasis && !pin.landmark && closestOnLine(pin, line).distance * scale < pin.size / 2 + PIN_GAP;
 }
 
 /** Whether a cluster comes apart by the time that the map is zoomed in this far. */
