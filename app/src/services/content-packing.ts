@@ -1,14 +1,14 @@
-import { parkInfoSchema } from "@park/domain/content/park-info-schema";
-import { foldedScheduleSchema, foldSchedule, unfoldSchedule } from "@park/domain/content/schedule-folding";
+import type { ParkInfo } from "@park/domain/content/park-info-schema";
+import { type FoldedSchedule, foldSchedule, unfoldSchedule } from "@park/domain/content/schedule-folding";
 import { type ParkContent, parkContentSchema } from "@park/domain/content/sync-schema";
 import { gunzipSync, gzipSync, strFromU8, strToU8 } from "fflate";
 
-type Ground = Pick<ParkContent["parkInfo"], "paths" | "areas">;
+type Ground = Pick<ParkInfo, "paths" | "areas">;
 
-const essentialsSchema = parkContentSchema.extend({
-  schedule: foldedScheduleSchema,
-  parkInfo: parkInfoSchema.omit({ paths: true, areas: true }),
-});
+interface Essentials extends Omit<ParkContent, "schedule" | "parkInfo"> {
+  schedule: FoldedSchedule;
+  parkInfo: Omit<ParkInfo, keyof Ground>;
+}
 
 /** No character of Base64. */
 const SEPARATOR = ".";
@@ -26,10 +26,10 @@ export function packContent({ schedule, parkInfo: { paths, areas, ...parkInfo },
     .join(SEPARATOR);
 }
 
-/** The ground is expanded when it is first read, too late to refuse it: check that `packed` is whole beforehand. */
+/** Trusts `packed` to be exactly what `packContent` gave: that content passed its schema once, as it arrived. */
 export function unpackContent(packed: string): ParkContent {
   const [essentials = "", packedGround = ""] = packed.split(SEPARATOR);
-  const { schedule, parkInfo, ...rest } = essentialsSchema.parse(expand(essentials));
+  const { schedule, parkInfo, ...rest } = expand(essentials) as Essentials;
   let ground: Ground | undefined;
   const readGround = () => (ground ??= expand(packedGround) as Ground);
 
@@ -37,7 +37,7 @@ export function unpackContent(packed: string): ParkContent {
     ...rest,
     schedule: unfoldSchedule(schedule),
     // Not a spread, which a compiler may turn into a copy that reads the getters.
-    parkInfo: Object.defineProperties(parkInfo as typeof parkInfo & Ground, {
+    parkInfo: Object.defineProperties(parkInfo as ParkInfo, {
       paths: { enumerable: true, get: () => readGround().paths },
       areas: { enumerable: true, get: () => readGround().areas },
     }),

@@ -1,18 +1,15 @@
-import { z } from "zod";
-import { parkDateSchema } from "../time/time-schema";
-import { type ScheduleItem, scheduleItemSchema } from "./content-schema";
+import type { ParkDate } from "../time/time-schema";
+import type { ScheduleItem } from "./content-schema";
 
 /** An item less its date, which is also cut out of its id. */
-const slotSchema = scheduleItemSchema.omit({ id: true, date: true }).extend({ idAroundDate: z.array(z.string()) });
-type Slot = z.infer<typeof slotSchema>;
+type Slot = Omit<ScheduleItem, "id" | "date"> & { idAroundDate: string[] };
 
 /** A year's schedule is one timetable over and over. Folded, it is about a hundredth of the size. */
-export const foldedScheduleSchema = z.object({
-  dates: z.array(parkDateSchema),
+export interface FoldedSchedule {
+  dates: ParkDate[];
   /** `heldOn` has a character for each of `dates`: 1 where the slot is held. */
-  slots: z.array(z.object({ slot: slotSchema, heldOn: z.string() })),
-});
-type FoldedSchedule = z.infer<typeof foldedScheduleSchema>;
+  slots: { slot: Slot; heldOn: string }[];
+}
 
 export function foldSchedule(schedule: readonly ScheduleItem[]): FoldedSchedule {
   const repeats = new Map<string, { slot: Slot; days: Set<string> }>();

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { foldedScheduleSchema, foldSchedule, unfoldSchedule } from "../schedule-folding";
+import { foldSchedule, unfoldSchedule } from "../schedule-folding";
 
 const DATES = ["2027-03-10", "2027-03-11", "2027-12-31"];
 const byId = (items) => items.toSorted((a, b) => (a.id < b.id ? -1 : 1));
@@ -22,7 +22,7 @@ const item = fc.record(
 test("a folded schedule unfolds to the same items, whatever their ids", () => {
   fc.assert(
     fc.property(fc.uniqueArray(item, { selector: ({ id }) => id, maxLength: 30 }), (schedule) => {
-      const stored = foldedScheduleSchema.parse(JSON.parse(JSON.stringify(foldSchedule(schedule))));
+      const stored = JSON.parse(JSON.stringify(foldSchedule(schedule)));
       expect(byId(unfoldSchedule(stored))).toEqual(byId(schedule));
     }),
     { seed: 1 },
