@@ -38,7 +38,7 @@ export function formatInstant(instant: number | string): string {
   return moment(instant).format("MMM D, HH:mm");
 }
 
-/** "Sat, Mar 13 – Sun, Mar 21", or the one day. */
+/** "Sat, Mar 13 – Sun, Mar 21", or the one day. A line breaks only between the two. */
 export function formatDateRange(first: ParkDate, last: ParkDate): string {
-  return [...new Set([first, last])].map((date) => formatDate(date, "short")).join(" – ");
+  return [...new Set([first, last])].map((date) => formatDate(date, "short").replaceAll(" ", "\u00a0")).join(" – ");
 }

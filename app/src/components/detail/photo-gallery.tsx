@@ -20,7 +20,8 @@ export function PhotoGallery({ title, urls }: { title: string; urls: string[] })
 
   return (
     <View style={styles.gallery}>
-      <View style={styles.picture} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {/* A browser measures a screen that is behind another as zero. */}
+      <View style={styles.picture} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
         <ScrollView
           ref={pager}
           horizontal
