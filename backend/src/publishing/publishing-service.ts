@@ -25,6 +25,9 @@ export interface PublishingSettings {
   payment: PaymentSetup;
 }
 
+/** From the source, because today's content leaves out a yearly event that is still more than a year away. */
+const listImageKeys = (source: ParkSource) => listImageUrls(source).map((url) => imageKeyOf(url) ?? url);
+
 export function publishSource(
   settings: PublishingSettings,
   source: ParkSource,
@@ -39,6 +42,11 @@ export function publishSource(
     const today = todayIn(source, now);
     if (previous?.date === today && isSameJson(previous.source, source)) {
       return { syncedAt: previous.syncedAt, changed: false };
+    }
+
+    const missing = await findMissingImages(db, listImageKeys(source));
+    if (missing.length > 0) {
+      throw new ApiError(409, "images_missing", "Some pictures have not been uploaded. Publish again.", { missing });
     }
 
     const edits = previous ? compareSources(previous.source, source, today).flatMap((change) => change.edits) : [];
@@ -62,12 +70,7 @@ async function commit({ db, now, payment }: PublishingSettings, source: ParkSour
   const nextVersion = new Date(Math.max(Date.now(), previous ? Date.parse(previous.syncedAt) + 1 : 0)).toISOString();
   const content = buildContent(source, { today, payment, updatedAt: nextVersion, previous: previous?.content });
 
-  const imageKeys = listImageUrls(content).map((url) => imageKeyOf(url) ?? url);
-  const missing = await findMissingImages(db, imageKeys);
-  if (missing.length > 0) {
-    throw new ApiError(409, "images_missing", "Some pictures have not been uploaded. Publish again.", { missing });
-  }
-  await keepOnlyUsedImages(db, imageKeys);
+  await keepOnlyUsedImages(db, listImageKeys(source));
 
   // No phone has a version before the first, so that one needs no list of changes.
   const changes = previous ? findChanges(previous.content, content) : {};

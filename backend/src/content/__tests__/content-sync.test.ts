@@ -154,6 +154,22 @@ describe("publishing", () => {
     await publish();
     expect(await server.db.$count(sql`images`)).toBe(1);
   });
+
+  it("keeps the picture of a yearly event until that comes within a year", async () => {
+    await publish({
+      "events.csv": "id,title,startDate,endDate,yearly,image\nfair,Fair,2028-09-01,2028-09-01,true,fair.png",
+      "images/fair.png": await picture(16, 16, "#00f").png().toBuffer(),
+    });
+    expect((await sync()).events).toEqual([]);
+    await server.db.execute(sql`update images set last_used_at = now() - interval '31 days'`);
+
+    for (const day of ["2027-07-20T17:00:00Z", "2027-09-05T17:00:00Z"]) {
+      server.setNow(day);
+      await server.context.content.refresh();
+    }
+    const [fair] = (await sync()).events;
+    expect((await server.app.inject(fair.imageUrl)).statusCode).toBe(200);
+  });
 });
 
 describe("several servers", () => {
