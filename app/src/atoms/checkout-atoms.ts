@@ -14,8 +14,8 @@ interface Basket {
   /** The event from which that day was chosen. */
   eventId?: string;
   quantities: Record<string, number>;
-  /** The price list that the backend sent with a refusal, which is newer than the content's. */
-  correctedTypes?: TicketType[];
+  /** The price list that the backend sent with a refusal. It holds until a sync replaces the one it corrects. */
+  correction?: { corrects: TicketType[]; ticketTypes: TicketType[] };
 }
 
 /** These two outlive their screens, so that going back loses nothing. */

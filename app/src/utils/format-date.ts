@@ -13,12 +13,11 @@ const FORMATS = {
   monthDay: "MMM D",
   monthYear: "MMMM YYYY",
   weekday: "ddd",
-  day: "D",
 };
 
 /** A park date has no time zone, so it reads the same wherever the phone is. */
 export function formatDate(date: ParkDate, format: keyof typeof FORMATS = "long"): string {
-  return moment.utc(date).format(FORMATS[format]);
+  return moment.utc(Date.parse(date)).format(FORMATS[format]);
 }
 
 /** "Today", "Tomorrow" or the date. */

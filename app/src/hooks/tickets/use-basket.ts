@@ -20,7 +20,7 @@ export function useBasket(eventId?: string) {
   const suggested = (event && days.find(({ date }) => runsOn(event, date))) ?? days[0];
   const day = days.find(({ date }) => date === chosen) ?? suggested;
 
-  const priceList = basket.correctedTypes ?? content.ticketTypes;
+  const { ticketTypes: priceList } = basket.correction?.corrects === content.ticketTypes ? basket.correction : content;
   const rank = (id: string) => (event?.ticketTypeIds.includes(id) ? 0 : 1);
   const wanted = Object.entries(basket.quantities).map(([ticketTypeId, qty]) => ({ ticketTypeId, qty }));
   const lines = day ? priceLines(wanted, priceList, day.date).lines : [];

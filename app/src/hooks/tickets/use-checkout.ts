@@ -5,6 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useStore } from "jotai";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { errorCodeOf } from "@/api/api-client";
 import type { Refusal } from "@/api/orders-api";
 import { basketAtom, sendOrderAtom, settlePendingOrdersAtom, storePendingOrderAtom } from "@/atoms/checkout-atoms";
 import { orderKey, orders, type TicketOrder } from "@/atoms/order-atoms";
@@ -16,7 +17,7 @@ import { useParkContent } from "../content/use-content";
 import { useSyncState } from "../content/use-sync-state";
 import { useConfirm } from "../use-feedback";
 
-type CheckoutProblem = FailureReason | Refusal["refused"] | "unconfirmed" | "no_room";
+type CheckoutProblem = FailureReason | Refusal["refused"] | "unconfirmed" | "rate_limited" | "no_room";
 
 interface Attempt {
   visitDate: ParkDate;
@@ -32,13 +33,16 @@ type Tickets = Pick<Attempt, "visitDate" | "lines">;
 const ticketsKey = ({ visitDate, lines }: Tickets) =>
   [visitDate, ...lines.map(({ ticketTypeId, qty }) => `${qty} ${ticketTypeId}`).sort()].join();
 
+/** Neither proves that nothing arrived, so the order stays pending until a re-check or the next try ends it. */
+const explainFailure = (error: unknown) => (errorCodeOf(error) === "rate_limited" ? "rate_limited" : "unconfirmed");
+
 export function useCheckout() {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { refresh } = useSyncState();
-  const { payment } = useParkContent().parkInfo;
+  const { parkInfo, ticketTypes } = useParkContent();
   const [busy, setBusy] = useState(false);
   const [obstacle, setObstacle] = useState<CheckoutProblem>();
   // The screen follows the stored order, whether this screen or a background re-check settles it.
@@ -90,9 +94,10 @@ export function useCheckout() {
     }
     setOrderId(purchase.id);
 
-    const answer = await store.set(sendOrderAtom, purchase, token, payment);
+    const answer = await store.set(sendOrderAtom, purchase, token, parkInfo.payment);
     if (!("refused" in answer)) return undefined;
-    store.set(basketAtom, (basket) => ({ ...basket, correctedTypes: answer.ticketTypes }));
+    const correction = answer.ticketTypes && { corrects: ticketTypes, ticketTypes: answer.ticketTypes };
+    store.set(basketAtom, (basket) => ({ ...basket, correction }));
     void refresh();
     return answer.refused;
   }
@@ -103,16 +108,16 @@ export function useCheckout() {
     running.current = true;
     setBusy(true);
     setOrderId(undefined);
-    setObstacle(await attempt(details).catch(() => "unconfirmed" as const));
+    setObstacle(await attempt(details).catch(explainFailure));
     running.current = false;
     setBusy(false);
   }
 
-  const orderProblem =
-    order?.status === "failed"
-      ? (order.reason ?? "card_declined")
-      : order?.status === "pending"
-        ? "unconfirmed"
-        : obstacle;
-  return { pay, busy, problem: busy ? undefined : (orderProblem satisfies CheckoutProblem | undefined) };
+  function findProblem(): CheckoutProblem | undefined {
+    if (obstacle === "rate_limited") return obstacle;
+    if (order?.status === "failed") return order.reason ?? "card_declined";
+    return order?.status === "pending" ? "unconfirmed" : obstacle;
+  }
+
+  return { pay, busy, problem: busy ? undefined : findProblem() };
 }

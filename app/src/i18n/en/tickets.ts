@@ -44,6 +44,7 @@ export const tickets = {
     invalid: "The order was refused, and nothing was charged. Check your details.",
     order_conflict: "The order was refused, and nothing was charged. Try again.",
     unconfirmed: "We have no answer about your payment yet. Retrying is safe: you will not be charged twice.",
+    rate_limited: "Too many payments have been tried from this network. Wait a minute, then pay again.",
     no_room: "Your phone has no room to keep the ticket, so nothing was charged. Free some space.",
   },
   status: { paid: "Paid", pending: "Pending", failed: "Failed", refunded: "Refunded" },

@@ -162,6 +162,50 @@ describe("buying tickets", () => {
     await waitFor(() => expect(setBrightnessAsync).toHaveBeenCalledWith(1));
   });
 
+  const refuseOrders = (status, data) =>
+    network.intercept((request, send) => {
+      if (request.url !== "/orders") return send();
+      throw new AxiosError("Refused", "ERR_BAD_REQUEST", request, null, { status, data: JSON.stringify(data) });
+    });
+
+  test("a buyer on a network with too many tries is told to wait, and then pays once", async () => {
+    await launchApp("/tickets");
+    await checkOutOneMoreAdult();
+    refuseOrders(429, { code: "rate_limited", message: "" });
+    await tap("Pay $30.00");
+    await screen.findByText(/Wait a minute, then pay again/);
+
+    network.intercept(undefined);
+    await tap("Pay $30.00");
+    await screen.findByText("You're booked");
+    expect(await statuses()).toEqual(["failed", "paid"]);
+  });
+
+  test("a price corrected at checkout gives way to the park's next one", async () => {
+    await launchApp("/tickets");
+    await checkOutOneMoreAdult();
+    const { ticketTypes } = (await readCachedContent()).content;
+    const pricedAt = (priceMinor) => ticketTypes.map((type) => ({ ...type, priceMinor }));
+    const { checkedAt } = await readCachedContent();
+    refuseOrders(409, { code: "price_changed", message: "", ticketTypes: pricedAt(3100) });
+    await tap("Pay $30.00");
+    await findButton("Pay $31.00");
+    // The refusal starts a sync of its own, which finds nothing new.
+    await waitFor(async () => expect((await readCachedContent()).checkedAt).not.toBe(checkedAt));
+    expect(await findButton("Pay $31.00")).toBeOnTheScreen();
+
+    await syncChange("2027-03-11T00:45:00Z", (answer) => (answer.ticketTypes = pricedAt(3500)));
+    expect(await findButton("Pay $35.00")).toBeOnTheScreen();
+  });
+
+  test("a buyer is warned when the park closes soon after today's ticket would start", async () => {
+    setNow("2027-03-11T00:10:00Z");
+    await launchApp("/tickets");
+    expect(await screen.findByText("The park closes in 50 minutes.")).toBeOnTheScreen();
+    await tap("Next day");
+    expect(screen.queryByText(/The park closes in/)).toBeNull();
+  });
+
   test("a deleted pending order comes back once it is known to be paid", async () => {
     await launchApp("/tickets");
     await checkOutOneMoreAdult();
