@@ -1,9 +1,6 @@
 #!/usr/bin/env node
 import { OperatorError } from "../operator-error";
-import { keepTicksFast } from "./fast-ticks";
 import { createProgram } from "./program";
-
-keepTicksFast();
 
 try {
   await createProgram().parseAsync();

@@ -1,36 +1,28 @@
 import { extname } from "node:path";
 import { setTimeout } from "node:timers/promises";
-import { negotiate } from "@fastify/accept-negotiator";
 import { syncAnswerSchema } from "@park/domain/content/sync-schema";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import type { FastifyReply } from "fastify";
-import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import { ApiError } from "../http/api-error";
 import { PUBLIC_DATA_HEADERS } from "../http/browser-policy";
 import type { Routes } from "../server/server-context";
 import { IMAGE_PATH } from "./image-address";
-import { ENCODINGS, type Encoding } from "./sync-answers";
+import { SYNC_PATH } from "./sync-answers";
 
 const CATCH_UP_WAIT_MS = 500;
-
-const encodings = new LRUCache<string, Encoding>({
-  max: 100,
-  memoMethod: (accepted) => negotiate(accepted, [...ENCODINGS]) ?? "identity",
-});
 
 export const syncRoutes: Routes = async (app, { content }) => {
   function sendAnswer(reply: FastifyReply, since: string | undefined): void {
     const answers = content.answers();
     if (!answers) throw new ApiError(503, "not_published", "The park has not published its guide yet.");
-    const encoding = encodings.memo(reply.request.headers["accept-encoding"] ?? "");
-    const { headers, body } = answers.since(since, encoding);
     // The whole answer is ready, so Fastify has nothing to add but time.
-    reply.hijack().raw.writeHead(200, headers).end(body);
+    answers.send(since, reply.request.raw, reply.raw);
+    reply.hijack();
   }
 
   app.get(
-    "/content/sync",
+    SYNC_PATH,
     {
       // Nothing is logged about a sync that succeeds, so it need not pay for a logger of its own.
       childLoggerFactory: (logger) => logger,

@@ -1,16 +1,24 @@
-import type { OutgoingHttpHeaders } from "node:http";
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from "node:http";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { negotiate } from "@fastify/accept-negotiator";
 import type { SyncAnswer } from "@park/domain/content/sync-schema";
 import { LRUCache } from "lru-cache";
 import { PUBLIC_DATA_HEADERS } from "../http/browser-policy";
 import { answerSince, type ContentHistory } from "./content-changes";
 
+export const SYNC_PATH = "/content/sync";
+
 const CACHE_BYTES = 128 * 2 ** 20;
 const FULL = "full";
 
 /** Best first. */
-export const ENCODINGS = ["br", "gzip", "identity"] as const;
-export type Encoding = (typeof ENCODINGS)[number];
+const ENCODINGS = ["br", "gzip", "identity"] as const;
+type Encoding = (typeof ENCODINGS)[number];
+
+const encodings = new LRUCache<string, Encoding>({
+  max: 100,
+  memoMethod: (accepted) => negotiate(accepted, [...ENCODINGS]) ?? "identity",
+});
 
 const ENCODERS: Record<Encoding, (json: string) => Buffer> = {
   // Brotli's default quality takes seconds over a year's schedule. This takes as long as gzip.
@@ -33,12 +41,17 @@ export function createSyncAnswers(history: ContentHistory) {
 
   return {
     syncedAt: history.syncedAt,
-    since(since: string | undefined, encoding: Encoding): ReadyAnswer {
+    /** How a phone that has this version asks. Clients differ on whether to escape a colon. */
+    unchangedUrls: [history.syncedAt, encodeURIComponent(history.syncedAt)].map(
+      (since) => `${SYNC_PATH}?since=${since}`,
+    ),
+    send(since: string | undefined, request: IncomingMessage, response: ServerResponse): void {
+      const encoding = encodings.memo(request.headers["accept-encoding"] ?? "");
       // Unknown cursors share one entry, so that no caller can make the server compress again.
       const key = `${encoding} ${knownVersions.has(since) ? since : FULL}`;
       let answer = ready.get(key);
       if (!answer) ready.set(key, (answer = encode(answerSince(history, since), encoding)));
-      return answer;
+      response.writeHead(200, answer.headers).end(answer.body);
     },
   };
 }

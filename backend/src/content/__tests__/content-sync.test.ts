@@ -86,6 +86,20 @@ describe("sync", () => {
     expect(brotliDecompressSync((await get("gzip, br")).rawPayload).toString()).toBe(body);
   });
 
+  it("answers an up-to-date phone the same ahead of the router as through it, until the next publish", async () => {
+    const { syncedAt } = await sync();
+    const overHttp = () => fetch(`${server.url}/content/sync?since=${syncedAt}`);
+    const routed = await server.app.inject({ url: "/content/sync", query: { since: syncedAt } });
+
+    const response = await overHttp();
+    expect(await response.text()).toBe(routed.body);
+    expect(response.headers.get("cache-control")).toBe("no-store");
+    expect(response.headers.get("access-control-allow-origin")).toBe(routed.headers["access-control-allow-origin"]);
+
+    await publish({ "species.csv": SPECIES });
+    expect((await (await overHttp()).json()).deleted.species).toHaveLength(3);
+  });
+
   it("serves each picture for good, at an address that changes with it", async () => {
     const [url] = (await sync()).species[0].imageUrls;
     await publish({ "images/lion.png": await picture(16, 16, "#00f").png().toBuffer() });

@@ -205,6 +205,8 @@ describe("the stand-in", () => {
     const answered = vi.fn();
     void api.post(request).then(answered);
     void server.app.inject("/content/sync").then(answered);
+    const { syncedAt } = server.context.content.answers();
+    fetch(`${server.url}/content/sync?since=${syncedAt}`).then(answered, () => undefined);
     await expect.poll(() => chargesFor(request.id), { timeout: 10_000 }).toHaveLength(1);
 
     await setSwitches({ timeout: false });
