@@ -3,6 +3,7 @@ jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   default: {
     expoConfig: {
+      name: "Wildlife Park Guide",
       scheme: "wildlifepark",
       extra: { publicUrl: process.env.TEST_BACKEND_URL, googleMaps: { android: false, ios: false } },
     },

@@ -5,7 +5,7 @@ export interface SnackbarMessage {
   action?: { label: string; onPress: () => void };
 }
 
-export const snackbarAtom = atom<SnackbarMessage | null>(null);
+export const shownMessageAtom = atom<SnackbarMessage | null>(null);
 
 export interface Question {
   title: string;

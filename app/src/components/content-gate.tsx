@@ -8,7 +8,7 @@ import { useColors } from "@/hooks/use-colors";
 import { useOnline } from "@/hooks/use-online";
 import { formatInstant } from "@/utils/format-date";
 import { Button } from "./button";
-import { ErrorView } from "./error-view";
+import { RetryView } from "./retry-view";
 import { Icon } from "./icon";
 import { MutedText } from "./muted-text";
 import { SkeletonList } from "./skeleton-list";
@@ -29,7 +29,7 @@ export function ContentMissing() {
   const { syncing, refresh } = useSyncState();
   if (syncing) return <SkeletonList />;
   return (
-    <ErrorView
+    <RetryView
       icon="cloud-download-outline"
       title={t("common.connectOnce")}
       hint={t("common.connectOnceHint")}

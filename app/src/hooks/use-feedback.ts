@@ -1,9 +1,9 @@
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { askAtom, type Question, snackbarAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
+import { askAtom, type Question, shownMessageAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
 
 export function useSnackbar(): (text: string, action?: SnackbarMessage["action"]) => void {
-  const show = useSetAtom(snackbarAtom);
+  const show = useSetAtom(shownMessageAtom);
   return (text, action) => show({ text, action });
 }
 

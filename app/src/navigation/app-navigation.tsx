@@ -2,8 +2,8 @@ import { createStaticNavigation, type Theme } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { receiveShareAtom } from "@/atoms/sharing-atoms";
+import { APP_NAME } from "@/constants/app";
 import { contentQuery } from "@/hooks/content/content-query";
 import { useContent } from "@/hooks/content/use-content";
 import { createLinking } from "./linking";
@@ -14,11 +14,10 @@ import { RootStack } from "./root-stack";
 const Navigation = createStaticNavigation(RootStack);
 
 export function AppNavigation({ theme }: { theme: Theme }) {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const receiveShare = useSetAtom(receiveShareAtom);
   const [linking] = useState(() => createLinking(receiveShare));
-  const parkName = useContent()?.parkInfo.name ?? t("common.appName");
+  const parkName = useContent()?.parkInfo.name ?? APP_NAME;
   usePrefetchScreens();
 
   return (

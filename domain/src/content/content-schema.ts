@@ -133,4 +133,3 @@ export const boothFrameSchema = z.object({
   height: z.int().positive(),
   stickerUrls: z.array(z.string()),
 });
-export type BoothFrame = z.infer<typeof boothFrameSchema>;

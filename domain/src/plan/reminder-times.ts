@@ -1,7 +1,7 @@
 import { toEpochMs } from "../time/park-time";
 import type { PlanEntry } from "./plan-entries";
 
-export const REMINDER_LEAD_MINUTES = 15;
+const REMINDER_LEAD_MINUTES = 15;
 
 /** When an entry's reminder is due, in epoch milliseconds, by the park's clocks on that day. */
 export function reminderTime({ date, start }: Pick<PlanEntry, "date" | "start">, timeZone: string): number {

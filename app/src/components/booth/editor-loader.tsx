@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useStudio } from "@/hooks/booth/use-studio";
 import { listArt, type Scene } from "@/utils/booth/scene";
-import { ErrorView } from "../error-view";
+import { RetryView } from "../retry-view";
 import { LoadingView } from "../loading-view";
 
 interface Props {
@@ -18,7 +18,7 @@ export function EditorLoader({ scene, onNewPhoto }: Props) {
 
   if (data) return <data.BoothEditor scene={scene} images={data.images} onNewPhoto={onNewPhoto} />;
   return isError ? (
-    <ErrorView title={t("booth.problem.editorFailed")} onRetry={() => void refetch()} />
+    <RetryView title={t("booth.problem.editorFailed")} onRetry={() => void refetch()} />
   ) : (
     <LoadingView />
   );

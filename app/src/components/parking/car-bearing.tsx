@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { useHeading } from "@/hooks/map/use-heading";
-import type { LiveFix } from "@/hooks/map/use-live-fix";
+import type { PositionWatch } from "@/hooks/map/use-position-watch";
 import { formatBeeline } from "@/utils/format-walk";
 import { Button } from "../button";
 import { Card } from "../card";
@@ -16,7 +16,13 @@ import { DirectionArrow } from "../map/direction-arrow";
 const BESIDE_CAR_METERS = 10;
 
 /** Distance and direction from the phone's sensors alone, so it needs neither a signal nor the park's map. */
-export function CarBearing({ spot, live: { fix, isLocating, requestFix } }: { spot: LatLng; live: LiveFix }) {
+export function CarBearing({
+  spot,
+  position: { fix, isLocating, requestFix },
+}: {
+  spot: LatLng;
+  position: PositionWatch;
+}) {
   const { t } = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
 

@@ -1,7 +1,7 @@
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { MAX_PARKING_NOTE_LENGTH } from "@/atoms/parking-atoms";
-import type { LiveFix } from "@/hooks/map/use-live-fix";
+import type { PositionWatch } from "@/hooks/map/use-position-watch";
 import { useNewSpot } from "@/hooks/parking/use-new-spot";
 import { Button } from "../button";
 import { Card } from "../card";
@@ -12,24 +12,24 @@ import { DropPinView } from "./drop-pin-view";
 import { ParkingPhotoField } from "./parking-photo";
 
 interface Props {
-  live: LiveFix;
+  position: PositionWatch;
   /** There is a saved spot to go back to. */
   canCancel: boolean;
   onDone: () => void;
 }
 
-export function NewSpotView({ live, canCancel, onDone }: Props) {
+export function NewSpotView({ position, canCancel, onDone }: Props) {
   const { t } = useTranslation();
   const {
     form: { control },
     dropReason,
     ...draft
-  } = useNewSpot(live, onDone);
+  } = useNewSpot(position, onDone);
   const { length } = useWatch({ control, name: "note" });
   const { isSubmitting } = useFormState({ control });
 
   if (dropReason)
-    return <DropPinView reason={dropReason} fix={live.fix} onSave={draft.saveAt} onCancel={draft.stopDropping} />;
+    return <DropPinView reason={dropReason} fix={position.fix} onSave={draft.saveAt} onCancel={draft.stopDropping} />;
 
   return (
     <Screen
@@ -37,7 +37,7 @@ export function NewSpotView({ live, canCancel, onDone }: Props) {
         <>
           <Button
             icon="map-marker-check"
-            label={t(live.isLocating ? "parking.locating" : "parking.saveHere")}
+            label={t(position.isLocating ? "parking.locating" : "parking.saveHere")}
             busy={isSubmitting}
             onPress={draft.saveHere}
           />

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { clearParkingSpotAtom, type ParkingSpot } from "@/atoms/parking-atoms";
 import { useContent } from "@/hooks/content/use-content";
-import type { LiveFix } from "@/hooks/map/use-live-fix";
+import type { PositionWatch } from "@/hooks/map/use-position-watch";
 import { useParkingAge } from "@/hooks/parking/use-parking-age";
 import { useParkingPins } from "@/hooks/parking/use-parking-pins";
 import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
@@ -26,11 +26,11 @@ import { ParkingPhoto } from "./parking-photo";
 
 interface Props {
   spot: ParkingSpot;
-  live: LiveFix;
+  position: PositionWatch;
   onReplace: () => void;
 }
 
-export function SavedSpotView({ spot, live, onReplace }: Props) {
+export function SavedSpotView({ spot, position, onReplace }: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const reportSave = useReportedSave();
@@ -59,7 +59,7 @@ export function SavedSpotView({ spot, live, onReplace }: Props) {
       </View>
       {age.isOld && <Notice tone="accent" icon="clock-alert-outline" text={t("parking.oldSpot")} />}
       {hasMap && <CarOnMap spot={spot} />}
-      <CarBearing spot={spot} live={live} />
+      <CarBearing spot={spot} position={position} />
       <Columns>
         {hasMap && <Button icon="map-outline" label={t("parking.showOnMap")} onPress={showOnMap} />}
         <Button

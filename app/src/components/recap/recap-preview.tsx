@@ -8,7 +8,7 @@ import { useShare } from "@/hooks/sharing/use-share";
 import { resolvePhotoFile } from "@/services/photo-files";
 import type { RecapCard, RecapShape } from "@/utils/recap/recap-scene";
 import { PictureActions } from "../booth/picture-actions";
-import { ErrorView } from "../error-view";
+import { RetryView } from "../retry-view";
 import { LoadingView } from "../loading-view";
 
 interface Props {
@@ -26,7 +26,7 @@ export function RecapPreview({ card, shape }: Props) {
     return drawRecap({ ...card, photos: photos.filter((uri) => uri !== null) }, shape, SAFARI_HAT);
   });
 
-  if (drawing.isError) return <ErrorView title={t("recap.failed")} onRetry={() => void drawing.refetch()} />;
+  if (drawing.isError) return <RetryView title={t("recap.failed")} onRetry={() => void drawing.refetch()} />;
   const uri = drawing.data;
   if (!uri) return <LoadingView />;
 

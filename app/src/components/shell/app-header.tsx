@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import logo from "@/assets/images/logo.png";
+import { APP_NAME } from "@/constants/app";
 import { GAP, GUTTER, HEADER_HEIGHT } from "@/constants/layout";
 import { useContent } from "@/hooks/content/use-content";
 import { useColors } from "@/hooks/use-colors";
@@ -21,7 +22,7 @@ export function AppHeader({ title, onBack, actions }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const parkName = useContent()?.parkInfo.name ?? t("common.appName");
+  const parkName = useContent()?.parkInfo.name ?? APP_NAME;
 
   return (
     <View

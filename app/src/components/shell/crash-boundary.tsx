@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from "react";
 import { t } from "@/i18n/i18n";
-import { ErrorView } from "../error-view";
+import { RetryView } from "../retry-view";
 import { Screen } from "../screen";
 
 export class CrashBoundary extends Component<PropsWithChildren, { crashed: boolean }> {
@@ -14,7 +14,7 @@ export class CrashBoundary extends Component<PropsWithChildren, { crashed: boole
     if (!this.state.crashed) return this.props.children;
     return (
       <Screen>
-        <ErrorView
+        <RetryView
           title={t("common.crashed")}
           hint={t("common.crashedHint")}
           onRetry={() => this.setState({ crashed: false })}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Portal, Snackbar, Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { footerHeightAtom, hasOpenDialogAtom } from "@/atoms/overlay-atoms";
-import { snackbarAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
+import { shownMessageAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
 import { GAP, RADIUS, TAB_BAR_HEIGHT, TOUCH_SIZE } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
@@ -11,7 +11,7 @@ import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import { Tappable } from "../tappable";
 
 export function MessageSnackbar() {
-  const [message, setMessage] = useAtom(snackbarAtom);
+  const [message, setMessage] = useAtom(shownMessageAtom);
   if (!message) return null;
 
   const dismiss = () => setMessage((current) => (current === message ? null : current));

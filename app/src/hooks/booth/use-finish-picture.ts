@@ -3,7 +3,7 @@ import { useSetAtom } from "jotai";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { keepBoothPhotoAtom } from "@/atoms/booth-atoms";
-import { snackbarAtom } from "@/atoms/feedback-atoms";
+import { shownMessageAtom } from "@/atoms/feedback-atoms";
 import { addToGallery } from "@/services/gallery";
 import { feelSuccess } from "@/services/haptics";
 import type { SceneImages } from "@/services/skia/draw-scene";
@@ -30,7 +30,7 @@ export function useFinishPicture(scene: Scene, images: SceneImages) {
   const isBusy = useRef(false);
 
   // News of this picture would otherwise lie over the buttons that start the next.
-  const setSnackbar = useSetAtom(snackbarAtom);
+  const setSnackbar = useSetAtom(shownMessageAtom);
   useEffect(() => () => setSnackbar(null), [setSnackbar]);
 
   async function withExport(job: Job, deliver: (uri: string) => Promise<unknown>) {

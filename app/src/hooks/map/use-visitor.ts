@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { openAppSettings } from "@/services/external-links";
 import { useParkContent } from "../content/use-content";
 import { useSnackbar } from "../use-feedback";
-import { useLiveFix } from "./use-live-fix";
+import { usePositionWatch } from "./use-position-watch";
 import { useWalkingNetwork } from "./use-walking-network";
 
 export interface Visitor {
@@ -23,7 +23,7 @@ export function useVisitor(): Visitor {
   const showSnackbar = useSnackbar();
   const { parkInfo, mapPoints } = useParkContent();
   const getNetwork = useWalkingNetwork();
-  const { fix, isLocating, requestFix } = useLiveFix();
+  const { fix, isLocating, requestFix } = usePositionWatch();
 
   const entrance = findMainEntrance(mapPoints);
   const isOutside = fix !== null && isOutsidePark(fix, parkInfo);

@@ -7,7 +7,7 @@ import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { parkingDetailsSchema, parkingSpotAtom, saveParkingSpotAtom } from "@/atoms/parking-atoms";
 import { feelSuccess } from "@/services/haptics";
-import type { LiveFix } from "../map/use-live-fix";
+import type { PositionWatch } from "../map/use-position-watch";
 import { useConfirm, useReportedSave } from "../use-feedback";
 
 /** A fix that may be wrong by more than this could be in another lot. */
@@ -17,7 +17,7 @@ const GOOD_ACCURACY_METERS = 50;
 export type DropReason = "denied" | "unavailable" | "chosen";
 
 /** Saving a spot: its note and photo, the fix or the dropped pin, and the questions on the way. */
-export function useNewSpot({ requestFix }: LiveFix, onSaved: () => void) {
+export function useNewSpot({ requestFix }: PositionWatch, onSaved: () => void) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const reportSave = useReportedSave();

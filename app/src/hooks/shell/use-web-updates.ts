@@ -1,11 +1,11 @@
 import { useSetAtom } from "jotai";
 import { useEffect } from "react";
-import { snackbarAtom } from "@/atoms/feedback-atoms";
+import { shownMessageAtom } from "@/atoms/feedback-atoms";
 import { t } from "@/i18n/i18n";
 import { watchForUpdates } from "@/services/web-updates";
 
 export function useWebUpdates(): void {
-  const showSnackbar = useSetAtom(snackbarAtom);
+  const showSnackbar = useSetAtom(shownMessageAtom);
   useEffect(() => {
     watchForUpdates((reload) =>
       showSnackbar({ text: t("common.updateReady"), action: { label: t("common.reload"), onPress: reload } }),

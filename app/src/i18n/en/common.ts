@@ -1,7 +1,6 @@
 import type { ContactProblem } from "@park/domain/people/contact-schema";
 
 export const common = {
-  appName: "Wildlife Park Guide",
   back: "Back",
   cancel: "Cancel",
   close: "Close",

@@ -1,6 +1,6 @@
 import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 import { type ComponentType, useEffect } from "react";
-import { ErrorView } from "@/components/error-view";
+import { RetryView } from "@/components/retry-view";
 import { SkeletonList } from "@/components/skeleton-list";
 import { t } from "@/i18n/i18n";
 
@@ -21,7 +21,7 @@ function screenGroup<Screens>(name: string, load: () => Promise<Screens>) {
       const { data, isFetching, refetch } = useQuery(query);
       const Screen = (data as Screens | undefined)?.[screenName] as ComponentType | undefined;
       if (Screen) return <Screen {...props} />;
-      return isFetching ? <SkeletonList /> : <ErrorView title={t("common.needsConnection")} onRetry={refetch} />;
+      return isFetching ? <SkeletonList /> : <RetryView title={t("common.needsConnection")} onRetry={refetch} />;
     }
     // The navigator reads a route's parameters from the real screen's type.
     return OnDemand as Screens[Name];

@@ -15,7 +15,7 @@ export interface Move {
   rotation?: number;
 }
 
-export const MAX_ZOOM = 5;
+const MAX_ZOOM = 5;
 /** Limits on a layer's long edge, in fractions of the frame's short edge. */
 export const LAYER_SIZE = { min: 0.08, max: 2.5 };
 

@@ -10,7 +10,7 @@ interface Props {
   onRetry: () => unknown;
 }
 
-export function ErrorView({ icon = "alert-circle-outline", onRetry, ...words }: Props) {
+export function RetryView({ icon = "alert-circle-outline", onRetry, ...words }: Props) {
   const { t } = useTranslation();
   return (
     <EmptyView announced icon={icon} {...words}>

@@ -11,7 +11,7 @@ import { useTrialFix } from "./use-trial-fix";
 const FIX_LIFETIME_MS = MINUTE_MS;
 
 /** The visitor's position. It is watched only while the screen is in sight, and only `requestFix` ever prompts. */
-export function useLiveFix() {
+export function usePositionWatch() {
   const trialFix = useTrialFix();
   const isFocused = useIsFocused();
   const [isInFront, setIsInFront] = useState(true);
@@ -48,4 +48,4 @@ export function useLiveFix() {
   return { fix: isInSight ? (trialFix ?? fix) : null, isLocating, requestFix };
 }
 
-export type LiveFix = ReturnType<typeof useLiveFix>;
+export type PositionWatch = ReturnType<typeof usePositionWatch>;
