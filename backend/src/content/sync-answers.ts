@@ -41,10 +41,12 @@ export function createSyncAnswers(history: ContentHistory) {
 
   return {
     syncedAt: history.syncedAt,
-    /** How a phone that has this version asks. Clients differ on whether to escape a colon. */
-    unchangedUrls: [history.syncedAt, encodeURIComponent(history.syncedAt)].map(
-      (since) => `${SYNC_PATH}?since=${since}`,
-    ),
+    /** The `since` in the addresses of a new phone and an up-to-date one. Clients differ on escaping a colon. */
+    sinceByUrl: new Map([
+      [SYNC_PATH, FULL],
+      [`${SYNC_PATH}?since=${history.syncedAt}`, history.syncedAt],
+      [`${SYNC_PATH}?since=${encodeURIComponent(history.syncedAt)}`, history.syncedAt],
+    ]),
     send(since: string | undefined, request: IncomingMessage, response: ServerResponse): void {
       const encoding = encodings.memo(request.headers["accept-encoding"] ?? "");
       // Unknown cursors share one entry, so that no caller can make the server compress again.

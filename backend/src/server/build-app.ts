@@ -1,7 +1,7 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { contentRoutes, syncRoutes } from "../content/content-routes";
-import { answerUnchangedSync } from "../content/sync-shortcut";
+import { answerCommonSync } from "../content/sync-shortcut";
 import { gateRoutes } from "../gate/gate-routes";
 import { applyBrowserPolicy } from "../http/browser-policy";
 import { answerWithError, refuseUnknownRoute } from "../http/error-handler";
@@ -61,7 +61,7 @@ export async function buildApp(context: ServerContext, settings: AppSettings): P
   // Every phone in the park polls sync, so it skips the hooks that the other routes share.
   await app.register(syncRoutes, context);
   app.server.removeAllListeners("request").on("request", (request, response) => {
-    if (standIn?.isSilent() || !answerUnchangedSync(context.content, request, response)) app.routing(request, response);
+    if (standIn?.isSilent() || !answerCommonSync(context.content, request, response)) app.routing(request, response);
   });
 
   await app.register(async (scope) => {
