@@ -22,7 +22,7 @@ export const RootStack = createNativeStackNavigator({
     ),
   },
   screens: {
-    Tabs: { screen: Tabs, options: { headerShown: false }, layout: atOnce },
+    Tabs: { screen: Tabs, options: { header: () => <AppHeader /> }, layout: atOnce },
     ...ticketScreens,
     ...itineraryScreens,
     ...parkingScreens,

@@ -4,7 +4,6 @@ import { HomeScreen } from "@/components/home/home-screen";
 import { Icon, type IconName } from "@/components/icon";
 import { MoreScreen } from "@/components/more/more-screen";
 import { ScheduleScreen } from "@/components/schedule/schedule-screen";
-import { AppHeader } from "@/components/shell/app-header";
 import { TabBar } from "@/components/shell/tab-bar";
 import { t } from "@/i18n/i18n";
 import { gestureScreen } from "./on-demand/on-demand";
@@ -19,7 +18,7 @@ function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTab
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
-  screenOptions: { header: () => <AppHeader />, lazy: false },
+  screenOptions: { headerShown: false, lazy: false },
   screens: {
     Home: { screen: HomeScreen, linking: "", options: tab(t("home.title"), "home-outline", "home") },
     Map: {
