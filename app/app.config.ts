@@ -30,7 +30,7 @@ const config: ExpoConfig = {
   name,
   slug: "wildlife-park-guide",
   scheme: "wildlifepark",
-  version: "0.1.0",
+  version: "0.2.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: `${IMAGES}/icon.png`,
