@@ -32,6 +32,12 @@ const NEEDS_ALT_TEXT = {
   selector: `JSXOpeningElement[name.name="Image"]:has(> JSXAttribute[name.name="source"]):not(:has(> JSXAttribute[name.name=/^(alt|aria-label|aria-hidden|accessibilityLabel)$/]))`,
   message: 'Describe the picture with alt, or mark it as decoration with alt="".',
 };
+const NO_BARE_TEXT = {
+  selector:
+    "JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])",
+  message: "A phone rejects text outside a Text, even a space.",
+};
+const IN_EVERY_VIEW = [NEEDS_A_LABEL, NEEDS_ALT_TEXT, NO_BARE_TEXT];
 const NO_PLATFORM_CHECKS = {
   selector: 'MemberExpression[object.name="Platform"]',
   message: "No screen checks the platform: put the difference in a service or a .web twin.",
@@ -83,7 +89,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       ...forbidImports(OTHER_SIDE, DEVICE_LIBRARIES),
-      "no-restricted-syntax": ["error", NEEDS_A_LABEL, NEEDS_ALT_TEXT],
+      "no-restricted-syntax": ["error", ...IN_EVERY_VIEW],
     },
   },
   {
@@ -95,7 +101,7 @@ export default defineConfig(
         message: "Screens reach the backend through a hook.",
         allowTypeImports: true,
       }),
-      "no-restricted-syntax": ["error", NEEDS_A_LABEL, NEEDS_ALT_TEXT, NO_PLATFORM_CHECKS],
+      "no-restricted-syntax": ["error", ...IN_EVERY_VIEW, NO_PLATFORM_CHECKS],
     },
   },
   { files: ["app/src/**/*-native-view*"], rules: forbidImports(OTHER_SIDE) },

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type HostInstance, ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal, Text } from "react-native-paper";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import { useDialogLayer } from "@/hooks/use-dialog-layer";
@@ -16,6 +17,8 @@ interface Props {
   onDismiss: () => void;
 }
 
+const HEIGHT_SHARE = 0.92;
+
 const takeFocus = (heading: HostInstance | null) => (heading ? lendFocus(heading) : undefined);
 
 /** Open for as long as it is rendered. */
@@ -23,6 +26,9 @@ export function Dialog({ title, actions, onDismiss, children }: PropsWithChildre
   const { t } = useTranslation();
   const colors = useColors();
   const { isCovered } = useDialogLayer(onDismiss);
+  const { top, bottom } = useSafeAreaInsets();
+  // Not a percentage: on iOS, Paper would take that of the dialog's own height.
+  const maxHeight = HEIGHT_SHARE * (useSafeAreaFrame().height - top - bottom);
 
   return (
     <Portal>
@@ -31,7 +37,7 @@ export function Dialog({ title, actions, onDismiss, children }: PropsWithChildre
           visible
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t("common.close")}
-          contentContainerStyle={styles.modal}
+          contentContainerStyle={[styles.modal, { maxHeight }]}
         >
           <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinking}>
             <Card
@@ -57,7 +63,7 @@ export function Dialog({ title, actions, onDismiss, children }: PropsWithChildre
 
 const styles = StyleSheet.create({
   // Any more, and a calendar's days would be too narrow for a thumb on a small phone.
-  modal: { margin: 10, maxHeight: "92%", shadowOpacity: 0 },
+  modal: { margin: 10, shadowOpacity: 0 },
   shrinking: { flexShrink: 1 },
   // In the dark, only the edge sets it off from the backdrop.
   card: { padding: GAP.large - 1, borderWidth: 1 },

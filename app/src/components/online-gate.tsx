@@ -1,13 +1,17 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useOnline } from "@/hooks/use-online";
 import { EmptyView } from "./empty-view";
+import { InertView } from "./inert-view";
 
 /** Hides its children while there is no connection. They stay mounted, so a dropped signal loses nothing typed. */
 export function OnlineGate({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const online = useOnline();
+  useEffect(() => {
+    if (!online) Keyboard.dismiss();
+  }, [online]);
 
   return (
     <>
@@ -19,12 +23,15 @@ export function OnlineGate({ children }: PropsWithChildren) {
           hint={t("common.needsConnectionHint")}
         />
       )}
-      <View style={online ? styles.shown : styles.hidden}>{children}</View>
+      <InertView inert={!online} style={online ? styles.shown : styles.hidden}>
+        {children}
+      </InertView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },
-  hidden: { display: "none" },
+  // Under `display: none` iOS destroys native views, and the card in Stripe's field with them.
+  hidden: { position: "absolute", inset: 0, opacity: 0, pointerEvents: "none" },
 });

@@ -1,7 +1,7 @@
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 
-// Held from the first line of the bundle, or the splash would give way to a blank frame.
+// Or the splash would give way to a blank frame while the fonts and the stored content load.
 void preventAutoHideAsync();
 
 export function hideSplash(): void {

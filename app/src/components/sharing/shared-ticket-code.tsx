@@ -2,21 +2,21 @@ import type { TicketShare } from "@park/domain/sharing/share-schema";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
-import { describeSharedTicket } from "@/utils/describe-shared-ticket";
+import { formatDate } from "@/utils/format-date";
+import { describeParty } from "@/utils/order-text";
 import { MutedText } from "../muted-text";
 import { QrPicture } from "../qr-code";
 import { ClosedDayNotice } from "../tickets/closed-day-notice";
 
 export function SharedTicketCode({ ticket }: { ticket: TicketShare }) {
   const { t } = useTranslation();
-  const { day, party } = describeSharedTicket(ticket);
   const isClosedOn = useIsClosedOn();
 
   return (
     <>
       {isClosedOn(ticket.visitDate) && <ClosedDayNotice date={ticket.visitDate} />}
-      <Text variant="titleMedium">{day}</Text>
-      <MutedText>{`${party} · ${ticket.orderNumber}`}</MutedText>
+      <Text variant="titleMedium">{formatDate(ticket.visitDate, "full")}</Text>
+      <MutedText>{`${describeParty(ticket.lines)} · ${ticket.orderNumber}`}</MutedText>
       <QrPicture value={ticket.codePayload} label={t("sharing.ticket.code")} />
       <MutedText>{t("sharing.ticket.gateHint")}</MutedText>
     </>

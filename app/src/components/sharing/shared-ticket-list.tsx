@@ -6,7 +6,8 @@ import { sharedTickets } from "@/atoms/sharing-atoms";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
 import { useFullBrightness } from "@/hooks/use-full-brightness";
-import { describeSharedTicket } from "@/utils/describe-shared-ticket";
+import { formatDate } from "@/utils/format-date";
+import { describeParty } from "@/utils/order-text";
 import { Button } from "../button";
 import { Dialog } from "../dialog";
 import { IconTile } from "../icon-tile";
@@ -24,18 +25,15 @@ export function SharedTicketList({ fallback }: { fallback: ReactNode }) {
 
   return (
     <Section title={t("sharing.ticket.listTitle")}>
-      {tickets.map((ticket) => {
-        const { day, party } = describeSharedTicket(ticket);
-        return (
-          <RowCard
-            key={ticket.codePayload}
-            title={day}
-            details={[isClosedOn(ticket.visitDate) ? t("tickets.dayClosed") : undefined, party]}
-            leading={<IconTile icon="ticket-account" />}
-            onPress={() => setOpened(ticket)}
-          />
-        );
-      })}
+      {tickets.map((ticket) => (
+        <RowCard
+          key={ticket.codePayload}
+          title={formatDate(ticket.visitDate, "full")}
+          details={[isClosedOn(ticket.visitDate) ? t("tickets.dayClosed") : undefined, describeParty(ticket.lines)]}
+          leading={<IconTile icon="ticket-account" />}
+          onPress={() => setOpened(ticket)}
+        />
+      ))}
       {opened && <SharedTicketDialog ticket={opened} onDismiss={() => setOpened(undefined)} />}
     </Section>
   );

@@ -39,7 +39,7 @@ export function TextTools({ editor }: { editor: SceneEditor }) {
           onPress={() => editor.add(stamp, SPOTS.stamp)}
           label={t("booth.editor.stamp")}
         />
-      </Columns>{" "}
+      </Columns>
       {isWriting && <CaptionDialog caption={selectedCaption} onDone={finish} onCancel={() => setWriting(false)} />}
     </View>
   );

@@ -99,7 +99,6 @@ export async function showInPark(Screen, params = undefined) {
   render(
     <Provider store={store}>
       <QueryClientProvider client={new QueryClient()}>
-        {" "}
         <ContentContext value={PARK}>
           <PaperProvider>
             <NavigationContainer>
