@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
-import { readFile, writeFile } from "node:fs/promises";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { lock } from "proper-lockfile";
 import { glob } from "tinyglobby";
@@ -20,6 +20,7 @@ export async function whenStale(outputDir: string, inputs: string[], build: () =
   const isFresh = async () => existsSync(stamp) && (await readFile(stamp, "utf8")) === fingerprint;
   if (await isFresh()) return;
 
+  await mkdir(path.dirname(outputDir), { recursive: true });
   // Test files run side by side, and each may ask for the same build.
   const release = await lock(outputDir, LOCKING);
   try {

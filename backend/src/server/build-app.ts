@@ -1,3 +1,4 @@
+import { createServer } from "node:http";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { contentRoutes, syncRoutes } from "../content/content-routes";
@@ -18,7 +19,8 @@ import { healthRoutes } from "./health-routes";
 import type { ServerContext } from "./server-context";
 
 const BODY_LIMIT_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 120_000;
+/** An idle connection outlasts a load balancer's usual minute, so that it is never closed under a request. */
+const TIMEOUTS_MS = { requestTimeout: 120_000, keepAliveTimeout: 72_000 };
 
 const GUARDED_ROUTES = [
   healthRoutes,
@@ -49,7 +51,10 @@ export async function buildApp(context: ServerContext, settings: AppSettings): P
     return503OnClosing: false,
     // The stand-in may be holding answers back for good.
     forceCloseConnections: standIn !== undefined,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    serverFactory: (route) =>
+      createServer(TIMEOUTS_MS, (request, response) => {
+        if (standIn?.isSilent() || !answerCommonSync(context.content, request, response)) route(request, response);
+      }),
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: answerWithError,
   });
@@ -60,9 +65,6 @@ export async function buildApp(context: ServerContext, settings: AppSettings): P
 
   // Every phone in the park polls sync, so it skips the hooks that the other routes share.
   await app.register(syncRoutes, context);
-  app.server.removeAllListeners("request").on("request", (request, response) => {
-    if (standIn?.isSilent() || !answerCommonSync(context.content, request, response)) app.routing(request, response);
-  });
 
   await app.register(async (scope) => {
     await applyBrowserPolicy(scope);
