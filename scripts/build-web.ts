@@ -48,8 +48,7 @@ async function writeServiceWorker(): Promise<void> {
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
-    // Unminified it is small, and the build is seconds quicker.
-    mode: "none",
+    mode: "production",
   });
 }
 

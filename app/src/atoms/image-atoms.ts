@@ -8,6 +8,8 @@ const folder = openFileFolder("content-images");
 
 /** Leaves room on a weak signal for a payment or a sync. */
 const PARALLEL_DOWNLOADS = 4;
+/** On a good signal, redrawing after each picture would take longer than fetching it. */
+const ANNOUNCE_EVERY_MS = 1000;
 
 /** A content image's URL holds its hash, so the name alone says whether a kept copy is current. */
 export const imageFileName = (url: string) => url.slice(1).replaceAll("/", "-");
@@ -39,14 +41,22 @@ export const keepImagesAtom = atom(null, async (get, set, urls: string[], signal
   if (unused.length > 0) set(keptImagesAtom, (kept) => new Set([...kept].filter((name) => wanted.has(name))));
   await Promise.all(unused.map((name) => folder.remove(name)));
 
+  const arrived: string[] = [];
+  const announce = () => {
+    const names = arrived.splice(0);
+    if (names.length > 0) set(keptImagesAtom, (kept) => new Set([...kept, ...names]));
+  };
   const limit = pLimit(PARALLEL_DOWNLOADS);
   const keep = async (url: string) => {
     if (signal.aborted) return;
     const name = imageFileName(url);
     await folder.write(name, await fetchImage(url));
-    set(keptImagesAtom, (kept) => new Set(kept).add(name));
+    arrived.push(name);
   };
   const missing = urls.filter((url) => !get(keptImagesAtom).has(imageFileName(url)));
+  const announcing = setInterval(announce, ANNOUNCE_EVERY_MS);
   const outcomes = await Promise.allSettled(missing.map((url) => limit(keep, url)));
+  clearInterval(announcing);
+  announce();
   if (outcomes.some(({ status }) => status === "rejected")) throw new Error("Some pictures could not be kept.");
 });

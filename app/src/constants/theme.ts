@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin does not know the names of its MD3 themes, and would bundle the whole library for them.
+import { configureFonts, type MD3Theme, DefaultTheme as PaperTheme } from "react-native-paper";
 import { FONT } from "./fonts";
 
 export type Colors = MD3Theme["colors"];
@@ -36,7 +37,7 @@ const flat = (surface: string) => ({
 });
 
 const lightColors: Colors = {
-  ...MD3LightTheme.colors,
+  ...PaperTheme.colors,
   primary: "#1D5138",
   onPrimary: "#FFFFFF",
   primaryContainer: "#D3E8D8",
@@ -65,7 +66,7 @@ const lightColors: Colors = {
 };
 
 const darkColors: Colors = {
-  ...MD3DarkTheme.colors,
+  ...PaperTheme.colors,
   primary: "#F5A03C",
   onPrimary: "#211301",
   primaryContainer: "#47300F",
@@ -78,6 +79,8 @@ const darkColors: Colors = {
   onTertiary: "#341A02",
   tertiaryContainer: "#45260E",
   onTertiaryContainer: "#FDDDC0",
+  error: "#F2B8B5",
+  onError: "#601410",
   errorContainer: "#4D1D19",
   onErrorContainer: "#FFDAD5",
   background: "#0C0E0C",
@@ -86,6 +89,8 @@ const darkColors: Colors = {
   onSurface: "#F1F3EF",
   surfaceVariant: "#292E29",
   onSurfaceVariant: "#B6BEB5",
+  surfaceDisabled: "rgba(241, 243, 239, 0.12)",
+  onSurfaceDisabled: "rgba(241, 243, 239, 0.38)",
   outline: "#858E85",
   outlineVariant: "#343A34",
   inverseSurface: "#EEF2EC",
@@ -95,10 +100,10 @@ const darkColors: Colors = {
   elevation: flat("#222622"),
 };
 
-function createTheme(paper: MD3Theme, navigation: NavigationTheme, colors: Colors) {
+function createTheme(navigation: NavigationTheme, colors: Colors) {
   return {
     // Paper multiplies roundness by five for buttons, which gives our radius.
-    paper: { ...paper, roundness: 1, colors, fonts } satisfies MD3Theme,
+    paper: { ...PaperTheme, dark: navigation.dark, roundness: 1, colors, fonts } satisfies MD3Theme,
     navigation: {
       ...navigation,
       colors: {
@@ -120,8 +125,8 @@ function createTheme(paper: MD3Theme, navigation: NavigationTheme, colors: Color
 }
 
 export const THEMES = {
-  light: createTheme(MD3LightTheme, DefaultTheme, lightColors),
-  dark: createTheme(MD3DarkTheme, DarkTheme, darkColors),
+  light: createTheme(DefaultTheme, lightColors),
+  dark: createTheme(DarkTheme, darkColors),
 };
 
 export type Tone = "neutral" | "primary" | "sand" | "accent" | "error";

@@ -26,7 +26,8 @@ export function createPlane(origin: LatLng): Plane {
 }
 
 export function distanceBetween(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
+  // `Math.hypot` is many times slower, and drawing a tile measures thousands of these.
+  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 }
 
 export function closestOnSegment(point: Point, start: Point, end: Point): Point {

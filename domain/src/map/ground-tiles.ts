@@ -8,7 +8,7 @@ export const TILE_UNITS = 256;
 /** Strokes and trees reach this far into a tile from outside it. */
 const BLEED_UNITS = 16;
 /** Nothing smaller can be made out, and from afar most of a large park's corners and sheds are. */
-const DETAIL_UNITS = { bend: 1, area: 3 };
+const SMALLEST_UNITS = { fine: { bend: 1, area: 3 }, rough: { bend: 2, area: 12 } };
 
 /** A square of the park, named by its north-west corner. */
 export interface Tile extends Point {
@@ -42,12 +42,13 @@ export function findOverviewTile({ bounds }: ParkGround): Tile {
   return { x: x - meters / 2, y: y - meters / 2, meters };
 }
 
-export function drawTile(ground: ParkGround, tile: Tile): TileDrawing {
+export function drawTile(ground: ParkGround, tile: Tile, detail: keyof typeof SMALLEST_UNITS = "fine"): TileDrawing {
+  const smallest = SMALLEST_UNITS[detail];
   const unitsPerMeter = TILE_UNITS / tile.meters;
   const reach = reachOf(tile);
   const trace = (points: Point[]) =>
-    toPathData(thinOut(points, DETAIL_UNITS.bend / unitsPerMeter).map((point) => toUnits(tile, point)));
-  const isLargeEnough = (area: Box) => Math.max(widthOf(area), heightOf(area)) * unitsPerMeter >= DETAIL_UNITS.area;
+    toPathData(thinOut(points, smallest.bend / unitsPerMeter).map((point) => toUnits(tile, point)));
+  const isLargeEnough = (area: Box) => Math.max(widthOf(area), heightOf(area)) * unitsPerMeter >= smallest.area;
   const outline = (rings: Point[][]) => rings.map((ring) => `${trace(ring)}Z`).join("");
 
   const lines = { path: "", steps: "", road: "", safari: "" };

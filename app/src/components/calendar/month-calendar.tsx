@@ -39,7 +39,7 @@ export function MonthCalendar({
       />
       <Calendar
         key={drawnMonth}
-        initialDate={drawnMonth}
+        current={drawnMonth}
         hideExtraDays
         customHeader={NoHeader}
         dayComponent={Day}

@@ -3,6 +3,7 @@ import { openingStatus } from "@park/domain/time/opening-hours";
 import { useTranslation } from "react-i18next";
 import { useContent, useParkContent } from "@/hooks/content/use-content";
 import { useTrialVisit } from "@/hooks/home/use-trial-visit";
+import { useAfterFirstFrame } from "@/hooks/use-after-first-frame";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { useParkNow } from "@/hooks/use-park-now";
 import { drivingDirectionsUrl } from "@/services/directions";
@@ -41,13 +42,10 @@ export function HomeScreen() {
 }
 
 function ParkToday() {
-  const { t } = useTranslation();
-  const openLink = useOpenLink();
-  const { parkInfo, mapPoints } = useParkContent();
+  const { notice, openDays } = useParkContent().parkInfo;
   const now = useParkNow();
-  const { notice, address, boundary, openDays } = parkInfo;
   const status = openingStatus(openDays, now);
-  const entrance = findMainEntrance(mapPoints) ?? boundary[0];
+  const isTopShown = useAfterFirstFrame();
   // Out of hours, the trial is the best thing to do here. While it runs, it explains the clock.
   const trialComesFirst = useTrialVisit().running || status.state !== "open";
 
@@ -59,17 +57,31 @@ function ParkToday() {
       {notice && now.date <= notice.until && <Notice tone="accent" icon="bullhorn-outline" text={notice.text} />}
       <ParkingCard />
       <NextShows />
-      <DiscoverCards />
-      {entrance && (
-        <RowCard
-          title={t("home.directions")}
-          details={[address]}
-          leading={<IconTile icon="directions" />}
-          onPress={() => openLink(drivingDirectionsUrl(entrance))}
-        />
+      {isTopShown && (
+        <>
+          <DiscoverCards />
+          <DirectionsCard />
+          <OfflineReadiness />
+          {!trialComesFirst && <TrialVisitNotice />}
+        </>
       )}
-      <OfflineReadiness />
-      {!trialComesFirst && <TrialVisitNotice />}
     </>
+  );
+}
+
+function DirectionsCard() {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { parkInfo, mapPoints } = useParkContent();
+  const entrance = findMainEntrance(mapPoints) ?? parkInfo.boundary[0];
+  if (!entrance) return null;
+
+  return (
+    <RowCard
+      title={t("home.directions")}
+      details={[parkInfo.address]}
+      leading={<IconTile icon="directions" />}
+      onPress={() => openLink(drivingDirectionsUrl(entrance))}
+    />
   );
 }

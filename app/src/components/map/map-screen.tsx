@@ -25,17 +25,7 @@ const keepMeasured = (last: number, height: number) => height || last;
 
 export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
   const palette = useMapPalette();
-  // The tab turns at once, on bare ground, and the rest follows in renders that a tap can interrupt.
-  const hasTurned = useDeferredValue(true, false);
-  return (
-    <View style={[styles.screen, { backgroundColor: palette.outside }]}>
-      {hasTurned && <MapTab params={route.params} />}
-    </View>
-  );
-}
-
-function MapTab({ params }: { params: MapParams | undefined }) {
-  const [state, dispatch] = useMapState(params);
+  const [state, dispatch] = useMapState(route.params);
   const spots = useSpots(state.droppedAt);
   const visitor = useVisitor();
   const origin = useDefaultOrigin(visitor);
@@ -60,7 +50,7 @@ function MapTab({ params }: { params: MapParams | undefined }) {
   }
 
   return (
-    <>
+    <View style={[styles.screen, { backgroundColor: palette.outside }]}>
       <InertView inert={Boolean(state.list && mapState.list)} style={styles.screen}>
         <MapTopBar
           state={state}
@@ -101,7 +91,7 @@ function MapTab({ params }: { params: MapParams | undefined }) {
         )}
       </InertView>
       {state.list && <SpotList {...finding} list={state.list} filters={state.filters} onLocate={visitor.locate} />}
-    </>
+    </View>
   );
 }
 

@@ -1,13 +1,12 @@
 import { DAYS_AHEAD } from "@park/domain/time/opening-hours";
 import { addDays } from "@park/domain/time/park-time";
 import { type ParkDate, parkDateSchema } from "@park/domain/time/time-schema";
-import type { StaticScreenProps } from "@react-navigation/native";
+import { type NavigationProp, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
-import { useOpenTab } from "@/hooks/use-open-tab";
 import { useParkNow } from "@/hooks/use-park-now";
 import { DatePicker } from "../calendar/date-picker";
 import { SegmentedControl } from "../segmented-control";
@@ -18,7 +17,7 @@ type Params = { date?: string; view?: "all" | "plan"; item?: string };
 
 export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>) {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const navigation = useNavigation<NavigationProp<{ Schedule: Params }>>();
   const today = useParkNow().date;
   const plan = usePlanEntries();
 
@@ -29,7 +28,7 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
   // The date picker answers first, and the list follows.
   const listedDate = useDeferredValue(date);
   const show = (change: Params) =>
-    openTab({ screen: "Schedule", params: { date: date === today ? undefined : date, view, ...change } });
+    navigation.replaceParams({ date: date === today ? undefined : date, view, ...change });
   const pickDate = (day: ParkDate) => show({ date: day === today ? undefined : day });
 
   return (

@@ -1,6 +1,7 @@
 import type { TicketType } from "@park/domain/content/content-schema";
 import { MAX_TICKETS_PER_TYPE } from "@park/domain/orders/order-schema";
 import { formatMoney } from "@park/domain/orders/pricing";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -12,19 +13,17 @@ import { IconButton } from "../icon-button";
 import { LiveText } from "../live-text";
 import { MutedText } from "../muted-text";
 
-export function QuantityRow({
-  type,
-  qty,
-  onChange,
-}: {
+interface Props {
   type: TicketType;
   qty: number;
-  onChange: (qty: number) => void;
-}) {
+  onChange: (ticketTypeId: string, qty: number) => void;
+}
+
+export const QuantityRow = memo(function QuantityRow({ type, qty, onChange }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useLargeText();
-  const { name, description, priceMinor } = type;
+  const { id, name, description, priceMinor } = type;
   const step = { color: colors.onPrimaryContainer, style: { backgroundColor: colors.primaryContainer } };
 
   return (
@@ -40,7 +39,7 @@ export function QuantityRow({
         icon="minus"
         label={t("tickets.removeOne", { name })}
         disabled={qty === 0}
-        onPress={() => onChange(qty - 1)}
+        onPress={() => onChange(id, qty - 1)}
         {...step}
       />
       <LiveText variant="titleMedium" spoken={`${qty} ${name}`} style={styles.count}>
@@ -50,12 +49,12 @@ export function QuantityRow({
         icon="plus"
         label={t("tickets.addOne", { name })}
         disabled={qty >= MAX_TICKETS_PER_TYPE}
-        onPress={() => onChange(qty + 1)}
+        onPress={() => onChange(id, qty + 1)}
         {...step}
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", alignItems: "center", gap: GAP.tiny },

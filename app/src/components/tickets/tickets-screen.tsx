@@ -54,12 +54,7 @@ export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } 
       <Section title={t("tickets.who")}>
         {types.length === 0 && <MutedText>{t("tickets.noneOnSale")}</MutedText>}
         {types.map((type) => (
-          <QuantityRow
-            key={type.id}
-            type={type}
-            qty={quantities[type.id] ?? 0}
-            onChange={(qty) => setQuantity(type.id, qty)}
-          />
+          <QuantityRow key={type.id} type={type} qty={quantities[type.id] ?? 0} onChange={setQuantity} />
         ))}
       </Section>
     </Screen>

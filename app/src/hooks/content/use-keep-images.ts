@@ -24,7 +24,9 @@ export function useKeepImages(): void {
 
 /** A hook of its own, so that the compiler keeps the list from one download to the next. */
 function useWantedNames(): string[] {
-  return listImageUrls(useParkContent()).map(imageFileName);
+  "use memo";
+  const content = useParkContent();
+  return listImageUrls(content).map(imageFileName);
 }
 
 export function useImageProgress() {

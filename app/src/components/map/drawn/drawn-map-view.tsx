@@ -2,7 +2,7 @@ import type { Point } from "@park/domain/geo/plane";
 import { visibleBox } from "@park/domain/map/camera";
 import { findOverviewTile, findTiles } from "@park/domain/map/ground-tiles";
 import { findPinAt } from "@park/domain/map/pin-layout";
-import { useDeferredValue, useImperativeHandle, useRef } from "react";
+import { useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -11,6 +11,7 @@ import { useLiveCamera } from "@/hooks/map/use-live-camera";
 import { useMapGestures } from "@/hooks/map/use-map-gestures";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { useWheelZoom } from "@/hooks/map/use-wheel-zoom";
+import { useAfterFirstFrame } from "@/hooks/use-after-first-frame";
 import type { MapViewProps } from "../map-view-props";
 import { PAN_LAYER_STYLE, SURFACE_STYLE } from "./browser-styles";
 import { DrawnLabel, DrawnPin } from "./drawn-pin";
@@ -28,7 +29,7 @@ export function DrawnMapView({ ref, ground, scene, viewport, camera, limits, ...
   const { offsetX, offsetY, scale } = live;
   const { visitor } = scene;
   // The map opens with its pins on the coarse tile, and sharpens a moment later.
-  const isSharp = useDeferredValue(true, false);
+  const isSharp = useAfterFirstFrame();
   const tiles = isSharp ? findTiles(visibleBox(camera, viewport, TILE_MARGIN), camera.scale) : [];
 
   // Handlers that never change, so that a pan re-renders no pin and rebuilds no gesture.

@@ -17,7 +17,7 @@ const WHOLE_TILE = `M-1 -1H${SIDE + 1}V${SIDE + 1}H-1Z`;
 interface GroundTileProps extends Tile {
   ground: ParkGround;
   lines: MapLine[];
-  /** Leaves out the scenery, which would look huge on a tile that is blown up. */
+  /** For a tile that is blown up and seen only for a moment: no small areas, and no scenery, which would look huge. */
   plain?: boolean;
 }
 
@@ -40,7 +40,7 @@ export function GroundTile({ x, y, meters, ground, lines, plain = false }: Groun
 function Terrain({ x, y, meters, ground, plain }: Omit<GroundTileProps, "lines">) {
   const palette = useMapPalette();
   const tile = { x, y, meters };
-  const drawing = drawTile(ground, tile);
+  const drawing = drawTile(ground, tile, plain ? "rough" : "fine");
 
   return (
     <>
