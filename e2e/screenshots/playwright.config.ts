@@ -4,5 +4,9 @@ import journeys from "../../playwright.config";
 export default defineConfig(journeys, {
   testDir: ".",
   testMatch: "take-screenshots.ts",
-  use: { viewport: { width: 360, height: 740 }, deviceScaleFactor: 1.5, contextOptions: { reducedMotion: "reduce" } },
+  use: { deviceScaleFactor: 1.5, contextOptions: { reducedMotion: "reduce" } },
+  projects: [
+    { name: "small", use: { viewport: { width: 360, height: 740 } } },
+    { name: "large", use: { viewport: { width: 430, height: 930 } } },
+  ],
 });

@@ -14,13 +14,14 @@ const FOR_THE_README = [
 ];
 
 for (const [title, leg] of Object.entries(TOUR)) {
-  test(title, async ({ page }) => {
+  test(title, async ({ page }, { project: { name: phone } }) => {
     test.slow();
     await allowFontScale(page);
 
     async function shoot(name: string) {
-      const picture = await page.screenshot({ path: `test-results/tour/${name}.png` });
-      if (FOR_THE_README.includes(name)) await sharp(picture).webp({ quality: 80 }).toFile(`screenshots/${name}.webp`);
+      const picture = await page.screenshot({ path: `test-results/tour/${phone}/${name}.png` });
+      if (phone !== "small" || !FOR_THE_README.includes(name)) return;
+      await sharp(picture).webp({ quality: 80 }).toFile(`screenshots/${name}.webp`);
     }
 
     await leg(page, async (name, sign) => {
