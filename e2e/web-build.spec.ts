@@ -8,7 +8,7 @@ async function startReleasingProxy(demoUrl) {
   let released = false;
   const changes = {
     "/index.html": (page) => page.replace("<html", '<html data-release="second"'),
-    "/sw.js": (worker) => worker.replace(/("url": "index.html",\s+"revision": ")/, "$1second-"),
+    "/sw.js": (worker) => worker.replace('url:"index.html",revision:"', "$&second-"),
   };
   const server = createServer(async (request, response) => {
     const answer = await fetch(demoUrl + request.url, { headers: { accept: request.headers.accept } });
