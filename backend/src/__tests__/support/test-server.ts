@@ -27,7 +27,8 @@ export async function startTestServer({ now = TEST_NOW, park, ...settings }: Tes
   const connection = settings.db ? undefined : await openTestDatabase();
   const db = settings.db ?? connection!.db;
   const logs: string[] = [];
-  let clock = typeof now === "string" ? () => Date.parse(now) : now;
+  const firstClock = typeof now === "string" ? () => Date.parse(now) : now;
+  let clock = firstClock;
   const server = await startServer({
     db,
     processor: createLocalProcessor(db),
@@ -50,6 +51,11 @@ export async function startTestServer({ now = TEST_NOW, park, ...settings }: Tes
     logs,
     setNow(instant: string) {
       clock = () => Date.parse(instant);
+    },
+    /** Puts the content back too, since it rolls forward with the clock at any second, and never back by itself. */
+    async resetClock() {
+      clock = firstClock;
+      if (park) await publishFolder(server.context, park);
     },
     async stop() {
       await server.stop();

@@ -4,7 +4,7 @@ import { parse } from "csv-parse/sync";
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from "vitest";
 import { ordersApi, TICKET_PARK } from "../../__tests__/support/purchases";
 import { runCommand } from "../../__tests__/support/run-command";
-import { asGate, GATE_TOKEN, startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
+import { asGate, GATE_TOKEN, startTestServer, type TestServer } from "../../__tests__/support/test-server";
 
 let server: TestServer;
 let api: ReturnType<typeof ordersApi>;
@@ -14,8 +14,8 @@ beforeAll(async () => {
   api = ordersApi(server.app);
 });
 afterAll(() => server.stop());
-afterEach(() => {
-  server.setNow(TEST_NOW);
+afterEach(async () => {
+  await server.resetClock();
   vi.restoreAllMocks();
 });
 
@@ -129,6 +129,7 @@ describe("the ticket office", () => {
 
   it("totals a day of visits, and a day of sales by the park's calendar", async () => {
     server.setNow("2027-06-30T23:30:00-07:00");
+    await server.context.content.refresh();
     const visitDate = "2027-07-04";
     await Promise.all([
       api.buy({ visitDate }),

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from "vitest";
 import { ordersApi, purchase, TICKET_PARK } from "../../__tests__/support/purchases";
-import { startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
+import { startTestServer, type TestServer } from "../../__tests__/support/test-server";
 import { declines } from "../decline-tables";
 import * as codes from "../order-codes";
 
@@ -15,7 +15,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 afterEach(async () => {
-  server.setNow(TEST_NOW);
+  await server.resetClock();
   await setSwitches({ priceMismatch: false, timeout: false });
 });
 
@@ -139,6 +139,7 @@ describe("repeating", () => {
     const first = await api.post(request);
     await setSwitches({ priceMismatch: true });
     server.setNow("2027-06-17T12:00:00Z");
+    await server.context.content.refresh();
 
     const again = await api.post({
       ...request,
