@@ -3,21 +3,23 @@ import { createServer } from "node:http";
 import { button, openSynced, openTab, text } from "./support/steps";
 import { expect, test } from "./support/test";
 
-/** Stands in front of the demo, and after `release()` hands out a web build whose page is new. */
+/** Stands in front of the demo. It drops requests for `lost` files, and after `release()` the build's page is new. */
 async function startReleasingProxy(demoUrl) {
   let released = false;
+  const lost = [];
   const changes = {
     "/index.html": (page) => page.replace("<html", '<html data-release="second"'),
     "/sw.js": (worker) => worker.replace('url:"index.html",revision:"', "$&second-"),
   };
   const server = createServer(async (request, response) => {
+    if (lost.some((name) => request.url.includes(name))) return response.destroy();
     const answer = await fetch(demoUrl + request.url, { headers: { accept: request.headers.accept } });
     const change = released && changes[new URL(answer.url).pathname];
     response.writeHead(answer.status, { "content-type": answer.headers.get("content-type") });
     response.end(change ? change(await answer.text()) : Buffer.from(await answer.arrayBuffer()));
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
-  return { url: `http://127.0.0.1:${server.address().port}`, release: () => (released = true), server };
+  return { url: `http://127.0.0.1:${server.address().port}`, release: () => (released = true), lost, server };
 }
 
 const withProxy = test.extend({
@@ -34,7 +36,6 @@ withProxy(
   "a new web build is offered, opens with the stored content, and holds no API answer",
   async ({ page, site }) => {
     await openSynced(page);
-    await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, { timeout: 60_000 });
 
     site.release();
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
@@ -54,6 +55,22 @@ withProxy(
     expect(cached.filter((path) => path.startsWith("/content"))).toEqual([]);
   },
 );
+
+withProxy("Home says that it is ready for no signal only once the app itself is stored", async ({ page, site }) => {
+  site.lost.push("canvaskit");
+  await page.goto("/");
+  await expect(text(page, "The app is not saved for offline use yet")).toBeVisible({ timeout: 60_000 });
+
+  site.lost.pop();
+  await page.context().setOffline(true);
+  await expect(text(page, "Last updated")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(text(page, "Ready for no signal")).toBeVisible({ timeout: 60_000 });
+
+  site.lost.push("/");
+  await page.reload();
+  await expect(button(page, "Buy tickets")).toBeVisible();
+});
 
 test("a start does without the map's code, and a failed download of it can be tried again", async ({ page }) => {
   const scripts = [];

@@ -9,7 +9,7 @@ export const text = (page, words) => page.getByText(words).filter({ visible: tru
 
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
-/** Opens Home and waits until the content and its pictures are stored. */
+/** Opens Home and waits until the content, its pictures and any offline copy are stored. */
 export async function openSynced(page) {
   await page.goto("/");
   await expect(text(page, "Ready for no signal")).toBeVisible({ timeout: 60_000 });
@@ -18,7 +18,6 @@ export async function openSynced(page) {
 /** As `openSynced`, then cuts the network so that reloads come from the offline copy. Needs `serviceWorkers: "allow"`. */
 export async function openThenGoOffline(page) {
   await openSynced(page);
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, { timeout: 60_000 });
   await page.context().setOffline(true);
 }
 

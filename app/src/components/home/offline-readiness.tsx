@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
 import { useImageProgress } from "@/hooks/content/use-keep-images";
 import { useSyncState } from "@/hooks/content/use-sync-state";
+import { useOfflineCopy } from "@/hooks/shell/use-offline-copy";
 import { Button } from "../button";
 import { Card } from "../card";
 import { MutedText } from "../muted-text";
@@ -11,28 +12,33 @@ import { Notice } from "../notice";
 export function OfflineReadiness() {
   const { t } = useTranslation();
   const { stored, refresh } = useSyncState();
-  const { done, total, downloading, retry } = useImageProgress();
+  const { done, total, ...pictures } = useImageProgress();
+  const app = useOfflineCopy();
   const retryButton = (action: () => unknown) => (
     <Button kind="text" label={t("common.retry")} onPress={() => action()} />
   );
+  const waiting = (text: string, retry: () => unknown) => (
+    <Notice icon="cloud-alert-outline" text={text} actions={retryButton(retry)} />
+  );
 
   if (!stored) return <Notice tone="error" text={t("home.noRoom")} actions={retryButton(refresh)} />;
-  if (done === total) return <Notice tone="primary" icon="cloud-check-outline" text={t("home.ready")} />;
-  if (!downloading)
-    return (
-      <Notice
-        icon="cloud-alert-outline"
-        text={t("home.picturesWaiting", { done, total })}
-        actions={retryButton(retry)}
-      />
-    );
+  if (done < total) {
+    if (!pictures.downloading) return waiting(t("home.picturesWaiting", { done, total }), pictures.retry);
+    return <Saving label={t("home.savingPictures", { done, total })} progress={done / total} />;
+  }
+  if (!app.kept) {
+    if (!app.downloading) return waiting(t("home.appWaiting"), app.retry);
+    return <Notice icon="cloud-download-outline" text={t("home.savingApp")} />;
+  }
+  return <Notice tone="primary" icon="cloud-check-outline" text={t("home.ready")} />;
+}
 
-  const label = t("home.savingPictures", { done, total });
+function Saving({ label, progress }: { label: string; progress: number }) {
   return (
     <Card>
       <MutedText>{label}</MutedText>
       <View style={styles.track}>
-        <ProgressBar progress={done / total} aria-label={label} />
+        <ProgressBar progress={progress} aria-label={label} />
       </View>
     </Card>
   );

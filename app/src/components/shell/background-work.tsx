@@ -1,6 +1,7 @@
 import { useKeepImages } from "@/hooks/content/use-keep-images";
 import { useVisitDaySync } from "@/hooks/content/use-visit-day-sync";
 import { useReminders } from "@/hooks/plan/use-reminders";
+import { useOfflineCopy } from "@/hooks/shell/use-offline-copy";
 import { useWebUpdates } from "@/hooks/shell/use-web-updates";
 import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
 
@@ -10,6 +11,7 @@ export function BackgroundWork() {
   useVisitDaySync();
   useOrderRechecks();
   useReminders();
+  useOfflineCopy();
   useWebUpdates();
   return null;
 }

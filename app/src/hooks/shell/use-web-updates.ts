@@ -2,7 +2,7 @@ import { useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { shownMessageAtom } from "@/atoms/feedback-atoms";
 import { t } from "@/i18n/i18n";
-import { watchForUpdates } from "@/services/web-updates";
+import { watchForUpdates } from "@/services/offline-copy";
 
 export function useWebUpdates(): void {
   const showSnackbar = useSetAtom(shownMessageAtom);

@@ -1,2 +1,0 @@
-/** Phones update through their app store. */
-export function watchForUpdates(_onReady: (reload: () => void) => void): void {}
