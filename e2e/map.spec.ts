@@ -34,6 +34,8 @@ test("check 7: the restroom filter leaves only restrooms, and a pin leads to a w
     await choose(page, "PANTHÉRA leo", /^Lion Rock.*African lion lives here/i);
     await expect(heading(page, "Lion Rock")).toBeVisible();
     await expect(text(page, /^Next: .* at \d\d:\d\d/)).toBeVisible();
+    // The map follows the sheet a moment later.
+    await expect(button(page, "Lion Rock, Animal")).toBeInViewport();
     await button(page, "Details").click();
     await expect(page).toHaveURL("/animals/african-lion");
     await button(page, "Back").click();
