@@ -1,8 +1,8 @@
-import { Image, type ImageContentFit } from "expo-image";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { RADIUS } from "@/constants/layout";
 import { useImageUri } from "@/hooks/content/use-image-uri";
 import { useColors } from "@/hooks/use-colors";
+import { FillingImage, type FillingImageProps } from "./filling-image";
 import { Icon, type IconName } from "./icon";
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
   /** Leave out when the text beside the picture says it all. */
   alt?: string;
   icon?: IconName;
-  fit?: ImageContentFit;
+  fit?: FillingImageProps["fit"];
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,15 +22,7 @@ export function ParkImage({ url, alt, icon = "paw", fit = "cover", style }: Prop
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]} aria-hidden={!alt}>
       <Icon name={icon} size={28} color={colors.outline} />
-      {uri && (
-        <Image
-          source={{ uri }}
-          accessibilityLabel={alt ?? ""}
-          contentFit={fit}
-          recyclingKey={url}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri && <FillingImage key={url} uri={uri} alt={alt ?? ""} fit={fit} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
 // Paper's Babel plugin does not know the names of its MD3 themes, and would bundle the whole library for them.
+import { StyleSheet } from "react-native";
 import { configureFonts, type MD3Theme, DefaultTheme as PaperTheme } from "react-native-paper";
 import { FONT } from "./fonts";
 
@@ -13,7 +14,8 @@ const style = (fontFamily: string, fontSize: number, lineHeight: number, letterS
   letterSpacing,
 });
 
-const fonts = {
+/** As a style sheet, so that a browser gets one class for each and not inline styles on every text. */
+const fonts = StyleSheet.create({
   ...configureFonts({ config: face(FONT.regular) }),
   headlineSmall: style(FONT.semibold, 22, 28, -0.3),
   titleLarge: style(FONT.semibold, 18, 24, -0.2),
@@ -25,7 +27,7 @@ const fonts = {
   labelLarge: style(FONT.semibold, 14, 20),
   labelMedium: style(FONT.semibold, 12, 16),
   labelSmall: style(FONT.semibold, 11, 16, 0.3),
-};
+});
 
 const flat = (surface: string) => ({
   level0: "transparent",
