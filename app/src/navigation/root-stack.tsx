@@ -1,6 +1,7 @@
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-navigation/native-stack";
 import { GoneView } from "@/components/gone-view";
 import { AppHeader } from "@/components/shell/app-header";
+import { coveringOptions, HiddenWhileCovered } from "./covered-screens";
 import { afterHeader, atOnce } from "./screen-layouts";
 import { boothScreens } from "./screens/booth-screens";
 import { guideScreens } from "./screens/guide-screens";
@@ -10,19 +11,23 @@ import { sharingScreens } from "./screens/sharing-screens";
 import { ticketScreens } from "./screens/ticket-screens";
 import { Tabs } from "./tabs";
 
-export const RootStack = createNativeStackNavigator({
-  screenLayout: afterHeader,
-  screenOptions: {
-    header: ({ navigation, options }) => (
+function renderHeader({ navigation, options, route }: NativeStackHeaderProps) {
+  return (
+    <HiddenWhileCovered>
       <AppHeader
         title={options.title}
-        onBack={navigation.goBack}
+        onBack={route.name === "Tabs" ? undefined : navigation.goBack}
         actions={options.headerRight?.({ canGoBack: true })}
       />
-    ),
-  },
+    </HiddenWhileCovered>
+  );
+}
+
+export const RootStack = createNativeStackNavigator({
+  screenLayout: afterHeader,
+  screenOptions: ({ theme }) => ({ ...coveringOptions(theme), header: renderHeader }),
   screens: {
-    Tabs: { screen: Tabs, options: { header: () => <AppHeader /> }, layout: atOnce },
+    Tabs: { screen: Tabs, layout: atOnce },
     ...ticketScreens,
     ...itineraryScreens,
     ...parkingScreens,

@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, startTransition, useEffect, useState } from "react";
+import { type ComponentType, type ReactElement, startTransition, useEffect, useState } from "react";
 import { ContentGate } from "@/components/content-gate";
 import { OnlineGate } from "@/components/online-gate";
+import { HiddenWhileCovered } from "./covered-screens";
 
 interface LayoutProps {
   children: ReactElement;
@@ -28,26 +29,21 @@ function AfterHeader({ children }: LayoutProps) {
   return isDrawn ? children : null;
 }
 
-/** For a screen that needs nothing. */
-export function afterHeader({ children }: LayoutProps) {
-  return <AfterHeader>{children}</AfterHeader>;
+function layoutWithin(...wrappers: ComponentType<LayoutProps>[]) {
+  return ({ children }: LayoutProps) =>
+    [HiddenWhileCovered, ...wrappers].reduceRight((inner, Wrapper) => <Wrapper>{inner}</Wrapper>, children);
 }
 
 /** For what a start shows, which has no tap to answer. */
-export function atOnce({ children }: LayoutProps) {
-  return children;
-}
+export const atOnce = layoutWithin();
+
+/** For a screen that needs nothing. */
+export const afterHeader = layoutWithin(AfterHeader);
 
 /** For a screen that shows park content. */
-export function withContent(props: LayoutProps) {
-  return <ContentGate>{afterHeader(props)}</ContentGate>;
-}
+export const withContent = layoutWithin(ContentGate, AfterHeader);
 
 /** For a screen that is no use without a connection. */
-export function withConnection(props: LayoutProps) {
-  return <OnlineGate>{afterHeader(props)}</OnlineGate>;
-}
+export const withConnection = layoutWithin(OnlineGate, AfterHeader);
 
-export function withContentAndConnection(props: LayoutProps) {
-  return <OnlineGate>{withContent(props)}</OnlineGate>;
-}
+export const withContentAndConnection = layoutWithin(OnlineGate, ContentGate, AfterHeader);

@@ -7,7 +7,7 @@ import { ScheduleScreen } from "@/components/schedule/schedule-screen";
 import { TabBar } from "@/components/shell/tab-bar";
 import { t } from "@/i18n/i18n";
 import { gestureScreen } from "./on-demand/on-demand";
-import { afterHeader, withContent } from "./screen-layouts";
+import { afterHeader, atOnce, withContent } from "./screen-layouts";
 
 function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -20,7 +20,7 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false, lazy: false },
   screens: {
-    Home: { screen: HomeScreen, linking: "", options: tab(t("home.title"), "home-outline", "home") },
+    Home: { screen: HomeScreen, linking: "", options: tab(t("home.title"), "home-outline", "home"), layout: atOnce },
     Map: {
       screen: gestureScreen("MapScreen"),
       linking: "map",
