@@ -16,21 +16,25 @@ import { RowCard } from "../row-card";
 import { RowList } from "../row-list";
 import { SearchBox } from "../search-box";
 
-/** A hook of its own, so that the compiler keeps the index until the species change. */
+// Hooks of their own, so that the compiler keeps the index and the matches while their inputs stay the same.
 function useSpeciesSearch() {
   return createSpeciesSearch(useParkContent().species);
 }
 
+function useMatches(query: string, group: SpeciesGroup | undefined) {
+  const search = useSpeciesSearch();
+  return search(query, group);
+}
+
 export function AnimalsScreen() {
   const { t } = useTranslation();
-  const search = useSpeciesSearch();
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<SpeciesGroup>();
   // The field and the chips answer first, and the list follows.
   const listedQuery = useDeferredValue(query);
   const listedGroup = useDeferredValue(group);
   const filtered = listedQuery !== "" || listedGroup !== undefined;
-  const matches = search(listedQuery, listedGroup);
+  const matches = useMatches(listedQuery, listedGroup);
 
   function showAll() {
     setQuery("");
@@ -54,23 +58,36 @@ export function AnimalsScreen() {
         </ChipRow>
         <LiveText variant="bodySmall">{t("animals.matches", { count: matches.length })}</LiveText>
       </View>
-      <RowList
-        key={listedGroup}
-        resetKey={listedQuery}
-        rows={matches}
-        renderRow={(species) => <SpeciesRow species={species} />}
-        header={filtered ? undefined : <SeenCount />}
-        empty={
-          filtered ? (
-            <EmptyView icon="magnify" title={t("animals.noMatch")} hint={t("animals.noMatchHint")}>
-              <Button kind="tonal" label={t("animals.showAll")} onPress={showAll} />
-            </EmptyView>
-          ) : (
-            <EmptyView icon="paw-outline" title={t("animals.none")} />
-          )
-        }
-      />
+      <SpeciesList key={listedGroup} matches={matches} query={listedQuery} filtered={filtered} onShowAll={showAll} />
     </>
+  );
+}
+
+interface ListProps {
+  matches: Species[];
+  query: string;
+  filtered: boolean;
+  onShowAll: () => void;
+}
+
+function SpeciesList({ matches, query, filtered, onShowAll }: ListProps) {
+  const { t } = useTranslation();
+  return (
+    <RowList
+      resetKey={query}
+      rows={matches}
+      renderRow={(species) => <SpeciesRow species={species} />}
+      header={filtered ? undefined : <SeenCount />}
+      empty={
+        filtered ? (
+          <EmptyView icon="magnify" title={t("animals.noMatch")} hint={t("animals.noMatchHint")}>
+            <Button kind="tonal" label={t("animals.showAll")} onPress={onShowAll} />
+          </EmptyView>
+        ) : (
+          <EmptyView icon="paw-outline" title={t("animals.none")} />
+        )
+      }
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { MapCategory } from "@park/domain/content/content-schema";
-import type { Dispatch } from "react";
+import { type Dispatch, memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 import { PIN_STYLES } from "@/constants/map-pins";
@@ -11,22 +11,34 @@ import { Chip, ChipRow } from "../chip";
 const CATEGORIES: MapCategory[] = ["animal", "restroom", "food", "show", "attraction", "firstaid", "exit", "parking"];
 
 export function FilterChips({ filters, dispatch }: { filters: MapCategory[]; dispatch: Dispatch<MapAction> }) {
-  const { t } = useTranslation();
-  const { dark } = useTheme();
   const present = new Set([...useParkContent().mapPoints.map(({ category }) => category), ...filters]);
 
   return (
     <ChipRow>
       {CATEGORIES.filter((category) => present.has(category)).map((category) => (
-        <Chip
-          key={category}
-          label={t(`map.filter.${category}`)}
-          icon={PIN_STYLES[category].icon}
-          iconColor={dark ? undefined : PIN_STYLES[category].color}
-          selected={filters.includes(category)}
-          onPress={() => dispatch({ type: "toggleFilter", category })}
-        />
+        <FilterChip key={category} category={category} selected={filters.includes(category)} dispatch={dispatch} />
       ))}
     </ChipRow>
   );
 }
+
+interface ChipProps {
+  category: MapCategory;
+  selected: boolean;
+  dispatch: Dispatch<MapAction>;
+}
+
+const FilterChip = memo(function FilterChip({ category, selected, dispatch }: ChipProps) {
+  const { t } = useTranslation();
+  const { dark } = useTheme();
+
+  return (
+    <Chip
+      label={t(`map.filter.${category}`)}
+      icon={PIN_STYLES[category].icon}
+      iconColor={dark ? undefined : PIN_STYLES[category].color}
+      selected={selected}
+      onPress={() => dispatch({ type: "toggleFilter", category })}
+    />
+  );
+});

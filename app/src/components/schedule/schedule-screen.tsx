@@ -5,6 +5,7 @@ import { type NavigationProp, type StaticScreenProps, useNavigation } from "@rea
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { GAP, GUTTER } from "@/constants/layout";
 import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
 import { useParkNow } from "@/hooks/use-park-now";
@@ -29,7 +30,8 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
   const listedDate = useDeferredValue(date);
   const show = (change: Params) =>
     navigation.replaceParams({ date: date === today ? undefined : date, view, ...change });
-  const pickDate = (day: ParkDate) => show({ date: day === today ? undefined : day });
+  const pickDate = useLatestCallback((day: ParkDate) => show({ date: day === today ? undefined : day }));
+  const pickView = useLatestCallback((next: Params["view"]) => show({ view: next }));
 
   return (
     <>
@@ -41,7 +43,7 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
             { value: "plan", label: t("schedule.myPlan") },
           ]}
           value={view}
-          onChange={(next) => show({ view: next })}
+          onChange={pickView}
         />
         <DatePicker
           today={today}

@@ -1,12 +1,20 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { BottomTabBarProps, BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import useLatestCallback from "use-latest-callback";
 import { TAB_BAR_HEIGHT } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 import { Tappable } from "../tappable";
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
+  const open = useLatestCallback((index: number) => {
+    const route = state.routes[index];
+    if (!route) return;
+    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (index !== state.index) navigation.navigate(route.name, route.params);
+  });
 
   return (
     <View
@@ -16,27 +24,38 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderColor: colors.outlineVariant },
       ]}
     >
-      {state.routes.map((route, index) => {
-        const options = descriptors[route.key]?.options;
-        const title = options?.title ?? route.name;
-        const focused = index === state.index;
-        const color = focused ? colors.primary : colors.onSurfaceVariant;
-        const open = () => {
-          navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-          if (!focused) navigation.navigate(route.name, route.params);
-        };
+      {state.routes.map(({ key, name }, index) => {
+        const { title = name, tabBarIcon } = descriptors[key]?.options ?? {};
         return (
-          <Tappable key={route.key} role="tab" label={title} aria-selected={focused} onPress={open} style={styles.tab}>
-            {options?.tabBarIcon?.({ focused, color, size: 25 })}
-            <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color }}>
-              {title}
-            </Text>
-          </Tappable>
+          <Tab key={key} index={index} title={title} icon={tabBarIcon} focused={index === state.index} onOpen={open} />
         );
       })}
     </View>
   );
 }
+
+interface TabProps {
+  index: number;
+  title: string;
+  icon: BottomTabNavigationOptions["tabBarIcon"];
+  focused: boolean;
+  onOpen: (index: number) => void;
+}
+
+// The bar renders with every navigation, and at most two tabs change.
+const Tab = memo(function Tab({ index, title, icon, focused, onOpen }: TabProps) {
+  const colors = useColors();
+  const color = focused ? colors.primary : colors.onSurfaceVariant;
+
+  return (
+    <Tappable role="tab" label={title} aria-selected={focused} onPress={() => onOpen(index)} style={styles.tab}>
+      {icon?.({ focused, color, size: 25 })}
+      <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color }}>
+        {title}
+      </Text>
+    </Tappable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },

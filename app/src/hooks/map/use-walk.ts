@@ -27,7 +27,8 @@ export interface Walk {
 
 /** The visitor when they are near enough to walk, and otherwise the entrance. It never prompts. */
 export function useDefaultOrigin({ nearbyFix }: Visitor): Origin | undefined {
-  const entrance = findMainEntrance(useParkContent().mapPoints);
+  const { mapPoints } = useParkContent();
+  const entrance = findMainEntrance(mapPoints);
   return nearbyFix ?? (entrance && toSpot(entrance));
 }
 
