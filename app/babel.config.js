@@ -1,8 +1,5 @@
-module.exports = (api) => {
-  api.cache.using(() => process.env.NODE_ENV);
-  return {
-    presets: ["babel-preset-expo"],
-    // Bundles only the Paper components that are imported.
-    env: { production: { plugins: ["react-native-paper/babel"] } },
-  };
+module.exports = {
+  presets: ["babel-preset-expo"],
+  // Compiles only the Paper components that are imported, for bundles and tests alike.
+  plugins: ["react-native-paper/babel"],
 };
