@@ -1,3 +1,4 @@
+import { button, openTab, text } from "./support/steps";
 import { expect, test } from "./support/test";
 import { COLOR_RULES, findAxeFaults, findClippedText, findSmallTargets } from "./tour/checks";
 import { allowFontScale, setFontScale, setTheme, settle } from "./tour/looks";
@@ -29,3 +30,33 @@ for (const [title, leg] of Object.entries(TOUR)) {
     expect(faults).toEqual([]);
   });
 }
+
+test("the keyboard reaches only the screen in front, and the one beneath comes back as it was left", async ({
+  page,
+}) => {
+  async function tabThrough() {
+    const reached = new Set();
+    for (let presses = 0; presses < 40; presses++) {
+      await page.keyboard.press("Tab");
+      reached.add(
+        await page.evaluate(() => (document.activeElement.closest("[aria-hidden=true]") ? "covered" : "shown")),
+      );
+    }
+    return [...reached];
+  }
+  const belowTheFold = button(page, /^Four-toed hedgehog/);
+
+  await page.goto("/");
+  await expect(page.getByText("Appearance")).toBeAttached();
+  expect(await tabThrough()).toEqual(["shown"]);
+
+  await openTab(page, "Animals");
+  await belowTheFold.hover();
+  const left = await belowTheFold.boundingBox();
+  await belowTheFold.click();
+  await expect(text(page, "Fun facts")).toBeVisible();
+  expect(await tabThrough()).toEqual(["shown"]);
+
+  await button(page, "Back").click();
+  await expect.poll(() => belowTheFold.boundingBox()).toEqual(left);
+});

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { button, openSynced, openTab, text } from "./support/steps";
+import { button, openSynced, openTab, openThenGoOffline, text } from "./support/steps";
 import { expect, test } from "./support/test";
 
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
@@ -21,6 +21,26 @@ test.describe("with the app installed", () => {
 
     await context.setOffline(false);
     await expect(button(page, /^African lion/)).toBeVisible();
+  });
+
+  test("after a restart with no signal, shows, attractions, events, the guide and About can be read", async ({
+    page,
+  }) => {
+    await openThenGoOffline(page);
+    await page.goto("/more");
+
+    for (const [taps, words] of [
+      [["Shows", /^Seal Splash/], "Times today"],
+      [["Attractions", /^Safari Drive/], "Accessibility"],
+      [["Events", /^World Giraffe Day/], "Add to device calendar"],
+      [[/guide$/i, "Hours"], "When we are closed"],
+      [["About"], "Our mission"],
+    ]) {
+      for (const name of taps) await button(page, name).click();
+      await expect(text(page, words)).toBeVisible();
+      await expect(text(page, /^Last updated Mar 10/)).toBeVisible();
+      for (let depth = taps.length; depth > 0; depth--) await button(page, "Back").click();
+    }
   });
 });
 

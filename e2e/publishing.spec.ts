@@ -8,6 +8,7 @@ import { TEST_STAFF_TOKEN } from "../scripts/demo-server";
 import { button, openTab, text } from "./support/steps";
 import { expect, test, TODAY } from "./support/test";
 import { expectTicket, fillCheckout } from "./support/ticket-steps";
+import { findAxeFaultsInBothThemes } from "./tour/checks";
 
 /** Runs the real command, as the content team does, and returns what it printed. */
 async function publish(folder, demo) {
@@ -79,5 +80,6 @@ test("a new price, a cancellation, a removed species and a closed day each reach
       .first()
       .click();
     await expect(page.getByRole("alert")).toContainText("The park is closed on Wednesday, March 10");
+    expect(await findAxeFaultsInBothThemes(page)).toEqual([]);
   });
 });

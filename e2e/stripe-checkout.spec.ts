@@ -5,6 +5,7 @@ import { button, text } from "./support/steps";
 import { stubStripeScript } from "./support/stripe-script";
 import { expect, test } from "./support/test";
 import { expectTicket, fillCheckout } from "./support/ticket-steps";
+import { findAxeFaultsInBothThemes } from "./tour/checks";
 
 test("Stripe's form loads only at checkout, passes the bank's check, and a refund reaches the phone", async ({
   page,
@@ -28,6 +29,7 @@ test("Stripe's form loads only at checkout, passes the bank's check, and a refun
   await expect(button(page, "Buy tickets")).toBeVisible();
   expect(scripts).toEqual([]);
   await fillCheckout(page, "test-ok");
+  expect(await findAxeFaultsInBothThemes(page)).toEqual([]);
   await button(page, "Pay $75.00").click();
   await expectTicket(page);
   expect(secrets).toEqual(["secret"]);
@@ -39,4 +41,5 @@ test("Stripe's form loads only at checkout, passes the bank's check, and a refun
   await page.reload();
   await expect(text(page, "This order was refunded")).toBeVisible();
   await expect(page.getByRole("img", { name: "Ticket code" })).toHaveCount(0);
+  expect(await findAxeFaultsInBothThemes(page)).toEqual([]);
 });

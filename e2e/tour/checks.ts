@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
+import { setTheme } from "./looks";
 
 /** The rules that read colors, which are all that a theme changes. */
 export const COLOR_RULES = ["color-contrast", "link-in-text-block"];
@@ -14,6 +15,14 @@ export async function findAxeFaults(page: Page, runOnly?: string[]): Promise<str
     .map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
 }
 
+/** For a state that only one journey reaches. Ends in the light theme. */
+export async function findAxeFaultsInBothThemes(page: Page): Promise<string[]> {
+  await setTheme(page, "dark");
+  const inTheDark = await findAxeFaults(page, COLOR_RULES);
+  await setTheme(page, "light");
+  return [...inTheDark, ...(await findAxeFaults(page))];
+}
+
 const CONTROLS = "button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=tab], [role=switch]";
 
 /** Controls under 44 dp either way. A link within a sentence is as large as its words, as WCAG allows. */
@@ -21,7 +30,10 @@ export function findSmallTargets(page: Page): Promise<string[]> {
   return page.locator(CONTROLS).evaluateAll((controls) =>
     controls.flatMap((control: HTMLElement) => {
       const { offsetWidth: width, offsetHeight: height } = control;
-      const isSmall = control.checkVisibility() && !control.closest("[inert]") && Math.min(width, height) < 44;
+      const isSmall =
+        control.checkVisibility({ visibilityProperty: true }) &&
+        !control.closest("[inert]") &&
+        Math.min(width, height) < 44;
       return isSmall ? `"${control.ariaLabel ?? control.textContent}" is ${width} by ${height}` : [];
     }),
   );
@@ -64,7 +76,7 @@ export function findClippedText(page: Page): Promise<string[]> {
 
     // The map's own names and numbers are part of a picture that pans, and keep their size.
     const texts = [...document.querySelectorAll("#root [dir], #root [dir] *")].filter(
-      (text) => text.checkVisibility() && !text.closest("[inert], [data-testid=drawn-map]"),
+      (text) => text.checkVisibility({ visibilityProperty: true }) && !text.closest("[inert], [data-testid=drawn-map]"),
     );
     return texts
       .flatMap((text) => [...text.childNodes].filter((node) => node instanceof Text))
