@@ -42,6 +42,7 @@ export const keepImagesAtom = atom(null, async (get, set, urls: string[], signal
   await Promise.all(unused.map((name) => folder.remove(name)));
 
   const arrived: string[] = [];
+  let announcing: ReturnType<typeof setTimeout> | undefined;
   const announce = () => {
     const names = arrived.splice(0);
     if (names.length > 0) set(keptImagesAtom, (kept) => new Set([...kept, ...names]));
@@ -51,12 +52,12 @@ export const keepImagesAtom = atom(null, async (get, set, urls: string[], signal
     if (signal.aborted) return;
     const name = imageFileName(url);
     await folder.write(name, await fetchImage(url));
+    if (arrived.length === 0) announcing = setTimeout(announce, ANNOUNCE_EVERY_MS);
     arrived.push(name);
   };
   const missing = urls.filter((url) => !get(keptImagesAtom).has(imageFileName(url)));
-  const announcing = setInterval(announce, ANNOUNCE_EVERY_MS);
   const outcomes = await Promise.allSettled(missing.map((url) => limit(keep, url)));
-  clearInterval(announcing);
+  clearTimeout(announcing);
   announce();
   if (outcomes.some(({ status }) => status === "rejected")) throw new Error("Some pictures could not be kept.");
 });
