@@ -9,13 +9,6 @@ export function FillingImage({ uri, alt, fit }: FillingImageProps) {
   if (uri === brokenUri) return null;
 
   return (
-    <img
-      src={uri}
-      alt={alt}
-      decoding="async"
-      draggable={false}
-      onError={() => setBrokenUri(uri)}
-      style={{ ...FILL, objectFit: fit }}
-    />
+    <img src={uri} alt={alt} draggable={false} onError={() => setBrokenUri(uri)} style={{ ...FILL, objectFit: fit }} />
   );
 }
