@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-// Paper's Babel plugin does not know the names of its MD3 themes, and would bundle the whole library for them.
 import { StyleSheet } from "react-native";
+// Paper's Babel plugin does not know the names of its MD3 themes, and would bundle the whole library for them.
 import { configureFonts, type MD3Theme, DefaultTheme as PaperTheme } from "react-native-paper";
 import { FONT } from "./fonts";
 

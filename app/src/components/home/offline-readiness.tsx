@@ -22,23 +22,19 @@ export function OfflineReadiness() {
   );
 
   if (!stored) return <Notice tone="error" text={t("home.noRoom")} actions={retryButton(refresh)} />;
-  if (done < total) {
-    if (!pictures.downloading) return waiting(t("home.picturesWaiting", { done, total }), pictures.retry);
-    return <Saving label={t("home.savingPictures", { done, total })} progress={done / total} />;
-  }
-  if (!app.kept) {
+  if (done === total) {
+    if (app.kept) return <Notice tone="primary" icon="cloud-check-outline" text={t("home.ready")} />;
     if (!app.downloading) return waiting(t("home.appWaiting"), app.retry);
     return <Notice icon="cloud-download-outline" text={t("home.savingApp")} />;
   }
-  return <Notice tone="primary" icon="cloud-check-outline" text={t("home.ready")} />;
-}
+  if (!pictures.downloading) return waiting(t("home.picturesWaiting", { done, total }), pictures.retry);
 
-function Saving({ label, progress }: { label: string; progress: number }) {
+  const label = t("home.savingPictures", { done, total });
   return (
     <Card>
       <MutedText>{label}</MutedText>
       <View style={styles.track}>
-        <ProgressBar progress={progress} aria-label={label} />
+        <ProgressBar progress={done / total} aria-label={label} />
       </View>
     </Card>
   );
