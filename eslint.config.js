@@ -18,7 +18,6 @@ const OTHER_SIDE = {
 const upward = (folders) => ({
   regex: `^(@/|(\\.\\./)+)(${folders.join("|")})/`,
   message: "Data flows one way: screen, hook, atom, then service or api.",
-  allowTypeImports: true,
 });
 const forbidImports = (...patterns) => ({ "@typescript-eslint/no-restricted-imports": ["error", { patterns }] });
 
@@ -96,11 +95,16 @@ export default defineConfig(
     files: ["app/src/components/**"],
     ignores: [...TESTS, "**/*-native-view*"],
     rules: {
-      ...forbidImports(OTHER_SIDE, DEVICE_LIBRARIES, {
-        regex: "^@/api/",
-        message: "Screens reach the backend through a hook.",
-        allowTypeImports: true,
-      }),
+      ...forbidImports(
+        OTHER_SIDE,
+        DEVICE_LIBRARIES,
+        {
+          regex: "^@/api/",
+          message: "Screens reach the backend through a hook.",
+          allowTypeImports: true,
+        },
+        upward(["navigation"]),
+      ),
       "no-restricted-syntax": ["error", ...IN_EVERY_VIEW, NO_PLATFORM_CHECKS],
     },
   },
@@ -108,7 +112,7 @@ export default defineConfig(
   {
     files: ["app/src/hooks/**"],
     ignores: TESTS,
-    rules: forbidImports(OTHER_SIDE, DEVICE_LIBRARIES, upward(["components"])),
+    rules: forbidImports(OTHER_SIDE, DEVICE_LIBRARIES, upward(["components", "navigation"])),
   },
   {
     files: ["app/src/atoms/**"],

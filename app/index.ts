@@ -1,5 +1,5 @@
 // A module runs when it is first used, and this one must hold the splash screen before anything is drawn.
-import "@/services/app-chrome";
+import "@/services/screen/app-chrome";
 import { registerRootComponent } from "expo";
 import { App } from "@/app";
 

@@ -1,6 +1,5 @@
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
-import { watchConnectivity } from "@/services/connectivity";
-import { watchForeground } from "@/services/foreground";
+import { watchConnectivity , watchForeground } from "@/services/lifecycle/lifecycle";
 
 export function createQueryClient(): QueryClient {
   onlineManager.setEventListener(watchConnectivity);

@@ -1,8 +1,8 @@
 import { parkDateSchema, timestampSchema, type ParkDate } from "@park/domain/time/time-schema";
 import { atom } from "jotai";
 import { z } from "zod";
-import { deleteBoothFiles, keepBoothFiles } from "@/services/booth-album";
-import { createId } from "@/services/ids";
+import { deleteBoothFiles, keepBoothFiles } from "@/services/photos/booth-album";
+import { createId } from "@/services/storage/ids";
 import { storedCollection } from "./stored-records";
 
 const boothPhotoSchema = z.object({

@@ -5,8 +5,8 @@ import { totalMinor } from "@park/domain/orders/pricing";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { atom } from "jotai";
 import { cancelOrder, fetchOrder, postOrder, type Refusal } from "@/api/orders-api";
-import { clearCachedContent } from "@/services/content-cache";
-import { authenticateWithStripe } from "@/services/stripe";
+import { clearCachedContent } from "@/services/storage/content-cache";
+import { authenticateWithStripe } from "@/services/payments/stripe";
 import { orders, recheckOrderAtom, recordAnswerAtom, sendingOrderIdAtom, type TicketOrder } from "./order-atoms";
 
 interface Basket {

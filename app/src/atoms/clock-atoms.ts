@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { z } from "zod";
 import { MINUTE_MS } from "@/constants/timing";
-import { watchForeground } from "@/services/foreground";
+import { watchForeground } from "@/services/lifecycle/lifecycle";
 import { storedValue } from "./stored-records";
 
 /** Set while the stand-in's "Try a visit" runs: the app's clock is shifted, and the visitor stands at the entrance. */

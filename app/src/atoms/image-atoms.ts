@@ -2,7 +2,7 @@ import { type Atom, atom } from "jotai";
 import { unwrap } from "jotai/utils";
 import pLimit from "p-limit";
 import { fetchImage } from "@/api/content-api";
-import { openFileFolder } from "@/services/file-folder";
+import { openFileFolder } from "@/services/storage/file-folder";
 
 const folder = openFileFolder("content-images");
 

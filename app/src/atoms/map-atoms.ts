@@ -1,4 +1,9 @@
 import { atom } from "jotai";
+import { z } from "zod";
+import { storedValue } from "./stored-records";
+
+/** One setting for the map's directions and the planned day, so that they never disagree about steps. */
+export const stepFreeAtom = storedValue({ name: "step-free", version: 1, schema: z.boolean() });
 
 /** Lasts until the app closes, so that no other map makes the visitor wait through the same timeout. */
 export const googleMapsFailedAtom = atom(false);

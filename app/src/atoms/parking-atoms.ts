@@ -2,7 +2,7 @@ import { latLngSchema } from "@park/domain/geo/lat-lng";
 import { timestampSchema } from "@park/domain/time/time-schema";
 import { atom } from "jotai";
 import { z } from "zod";
-import { deletePhotoFile, savePhotoFile } from "@/services/photo-files";
+import { deletePhotoFile, savePhotoFile } from "@/services/photos/photo-files";
 import { storedValue } from "./stored-records";
 
 export const MAX_PARKING_NOTE_LENGTH = 80;

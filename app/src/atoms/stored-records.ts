@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import pLimit from "p-limit";
 import { z } from "zod";
-import { listKeys, readValues, removeValues, writeValue } from "@/services/key-value-store";
+import { listKeys, readValues, removeValues, writeValue } from "@/services/storage/key-value-store";
 
 const PREFIX = "record/";
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });

@@ -5,8 +5,8 @@ import roar from "@/assets/booth/roar.png";
 import safariHat from "@/assets/booth/safari-hat.png";
 import sunglasses from "@/assets/booth/sunglasses.png";
 import wildDay from "@/assets/booth/wild-day.png";
-import { overlayFrame } from "@/utils/booth/frames";
-import { pictureArt } from "@/utils/booth/scene";
+import { overlayFrame } from "@park/domain/booth/frames";
+import { pictureArt } from "@park/domain/booth/scene";
 
 // What the booth has on a phone that has never synced.
 

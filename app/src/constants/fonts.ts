@@ -10,3 +10,5 @@ export const FONT_FILES = {
   [FONT.semibold]: Inter_600SemiBold,
   ...MaterialCommunityIcons.font,
 };
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;

@@ -4,17 +4,16 @@ import { common } from "./en/common";
 import { events } from "./en/events";
 import { guide } from "./en/guide";
 import { home } from "./en/home";
-import { itinerary } from "./en/itinerary";
 import { map } from "./en/map";
 import { more } from "./en/more";
 import { parking } from "./en/parking";
-import { payment } from "./en/payment";
+import { payments } from "./en/payments";
+import { planner } from "./en/planner";
 import { recap } from "./en/recap";
 import { schedule } from "./en/schedule";
 import { sharing } from "./en/sharing";
 import { sights } from "./en/sights";
-import { stripe } from "./en/stripe";
-import { subscribe } from "./en/subscribe";
+import { subscriptions } from "./en/subscriptions";
 import { tickets } from "./en/tickets";
 
 export const en = {
@@ -24,16 +23,15 @@ export const en = {
   events,
   guide,
   home,
-  itinerary,
   map,
   more,
   parking,
-  payment,
+  payments,
+  planner,
   recap,
   schedule,
   sharing,
   sights,
-  stripe,
-  subscribe,
+  subscriptions,
   tickets,
 };

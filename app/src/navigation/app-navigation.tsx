@@ -1,13 +1,14 @@
 import { createStaticNavigation, type Theme } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { receiveShareAtom } from "@/atoms/sharing-atoms";
 import { APP_NAME } from "@/constants/app";
 import { contentQuery } from "@/hooks/content/content-query";
 import { useContent } from "@/hooks/content/use-content";
+import { watchTaps } from "@/services/reminders/notifications";
 import { createLinking } from "./linking";
-import { navigationRef } from "./navigation-ref";
+import { navigationRef, openPlanAt } from "./navigation-ref";
 import { usePrefetchScreens } from "./on-demand/on-demand";
 import { RootStack } from "./root-stack";
 
@@ -19,6 +20,7 @@ export function AppNavigation({ theme }: { theme: Theme }) {
   const [linking] = useState(() => createLinking(receiveShare));
   const parkName = useContent()?.parkInfo.name ?? APP_NAME;
   usePrefetchScreens();
+  useEffect(() => watchTaps(openPlanAt), []);
 
   return (
     <Navigation

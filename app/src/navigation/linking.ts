@@ -1,6 +1,6 @@
 import type { DecodedShare } from "@park/domain/sharing/share-codec";
 import { findAppPath, readSharePath } from "@park/domain/sharing/share-link";
-import { watchIncomingLinks } from "@/services/incoming-links";
+import { watchIncomingLinks } from "@/services/links/incoming-links";
 import { LINK_PREFIXES } from "@/utils/public-link";
 
 /** Call once per launch. A friend's share goes to `receive`, and the navigator sees only the address without it. */

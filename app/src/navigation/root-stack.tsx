@@ -1,12 +1,11 @@
 import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-navigation/native-stack";
-import { GoneView } from "@/components/gone-view";
+import { GoneView } from "@/components/ui/gone-view";
 import { AppHeader } from "@/components/shell/app-header";
 import { coveringOptions, HiddenWhileCovered } from "./covered-screens";
 import { afterHeader, atOnce } from "./screen-layouts";
 import { boothScreens } from "./screens/booth-screens";
+import { dayScreens } from "./screens/day-screens";
 import { guideScreens } from "./screens/guide-screens";
-import { itineraryScreens } from "./screens/itinerary-screens";
-import { parkingScreens } from "./screens/parking-screens";
 import { sharingScreens } from "./screens/sharing-screens";
 import { ticketScreens } from "./screens/ticket-screens";
 import { Tabs } from "./tabs";
@@ -29,8 +28,7 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: { screen: Tabs, layout: atOnce },
     ...ticketScreens,
-    ...itineraryScreens,
-    ...parkingScreens,
+    ...dayScreens,
     ...guideScreens,
     ...boothScreens,
     ...sharingScreens,

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ComponentType, type ReactElement, startTransition, useEffect, useState } from "react";
-import { ContentGate } from "@/components/content-gate";
-import { OnlineGate } from "@/components/online-gate";
+import { ContentGate } from "@/components/shell/content-gate";
+import { OnlineGate } from "@/components/shell/online-gate";
 import { HiddenWhileCovered } from "./covered-screens";
 
 interface LayoutProps {

@@ -1,10 +1,11 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { AnimalsScreen } from "@/components/animals/animals-screen";
 import { HomeScreen } from "@/components/home/home-screen";
-import { Icon, type IconName } from "@/components/icon";
 import { MoreScreen } from "@/components/more/more-screen";
 import { ScheduleScreen } from "@/components/schedule/schedule-screen";
 import { TabBar } from "@/components/shell/tab-bar";
+import { Icon } from "@/components/ui/icon";
+import type { IconName } from "@/constants/fonts";
 import { t } from "@/i18n/i18n";
 import { gestureScreen } from "./on-demand/on-demand";
 import { afterHeader, atOnce, withContent } from "./screen-layouts";

@@ -1,6 +1,6 @@
 import { byStartTime } from "../content/content-lookup";
 import type { ScheduleItem } from "../content/content-schema";
-import { findOverlaps, type PlanEntry } from "../plan/plan-entries";
+import { findOverlaps, type PlanEntry } from "../schedule/plan-entries";
 import type { ParkMoment } from "../time/park-time";
 import type { MeetingShare, PlanShare } from "./share-schema";
 import { idOfMeeting } from "./shared-meeting";

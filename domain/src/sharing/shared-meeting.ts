@@ -1,4 +1,4 @@
-import type { Meeting } from "../plan/plan-schema";
+import type { Meeting } from "../schedule/plan-schema";
 import type { MeetingShare } from "./share-schema";
 
 /** One meeting per time and place, so that saving it again adds no second reminder. */

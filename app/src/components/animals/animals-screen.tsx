@@ -6,15 +6,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
-import { Button } from "../button";
-import { Chip, ChipRow } from "../chip";
-import { EmptyView } from "../empty-view";
-import { LiveText } from "../live-text";
-import { Thumbnail } from "../park-image";
+import { Button } from "../ui/button";
+import { Chip, ChipRow } from "../ui/chip";
+import { EmptyView } from "../ui/empty-view";
+import { LiveText } from "../ui/live-text";
+import { Thumbnail } from "../ui/park-image";
 import { SeenCount } from "../recap/seen-count";
-import { RowCard } from "../row-card";
-import { RowList } from "../row-list";
-import { SearchBox } from "../search-box";
+import { RowCard } from "../ui/row-card";
+import { RowList } from "../ui/row-list";
+import { SearchBox } from "../ui/search-box";
 
 // Hooks of their own, so that the compiler keeps the index and the matches while their inputs stay the same.
 function useSpeciesSearch() {

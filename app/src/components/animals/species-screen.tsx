@@ -5,11 +5,11 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { usePlaces } from "@/hooks/detail/use-places";
 import { DetailPage } from "../detail/detail-page";
 import { FindOnMapAction } from "../detail/find-on-map-action";
-import { GoneView } from "../gone-view";
-import { WantToSeeAction } from "../itinerary/want-to-see-action";
-import { Notice } from "../notice";
+import { GoneView } from "../ui/gone-view";
+import { WantToSeeAction } from "../planner/want-to-see-action";
+import { Notice } from "../ui/notice";
 import { SeenAction } from "../recap/seen-action";
-import { Section } from "../section";
+import { Section } from "../ui/section";
 import { ShareAction } from "../sharing/share-action";
 
 export function SpeciesScreen({ route }: StaticScreenProps<{ id: string }>) {

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useBoothArt } from "@/hooks/booth/use-booth-art";
 import { useBoothFlow } from "@/hooks/booth/use-booth-flow";
-import { usePreloadStudio } from "@/hooks/booth/use-studio";
-import { FixedScreen } from "../fixed-screen";
-import { LoadingView } from "../loading-view";
+import { usePreloadStudio } from "./studio-loader";
+import { FixedScreen } from "../ui/fixed-screen";
+import { LoadingView } from "../ui/loading-view";
 import { BoothStart } from "./booth-start";
 import { BoothCamera } from "./camera/booth-camera";
 import { EditorLoader } from "./editor-loader";

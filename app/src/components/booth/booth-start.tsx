@@ -1,17 +1,20 @@
+import type { Frame } from "@park/domain/booth/scene";
+import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
 import type { BoothProblem } from "@/hooks/booth/use-booth-flow";
-import type { Frame } from "@/utils/booth/scene";
-import { Button } from "../button";
-import { Columns } from "../columns";
-import { Icon } from "../icon";
-import { BoothProblemNotice } from "./booth-problem-notice";
+import { useColors } from "@/hooks/ui/use-colors";
+import { openAppSettings } from "@/services/links/external-links";
+import { Button } from "../ui/button";
+import { Columns } from "../ui/columns";
+import { Icon } from "../ui/icon";
+import { IconTile } from "../ui/icon-tile";
+import { Notice } from "../ui/notice";
+import { RowCard } from "../ui/row-card";
 import { FittedStage } from "./fitted-stage";
-import { MyPhotosRow } from "./photos/my-photos-row";
 
 interface Props {
   frame: Frame;
@@ -56,6 +59,27 @@ export function BoothStart({ frame, frameTray, problem, isPicking, onCamera, onS
         <Button icon="camera" onPress={onCamera} label={t("booth.start.camera")} />
       </View>
     </ScrollView>
+  );
+}
+
+function BoothProblemNotice({ problem }: { problem: BoothProblem }) {
+  const { t } = useTranslation();
+  const isRefusal = problem === "cameraDenied" || problem === "libraryDenied";
+  const settings = isRefusal && openAppSettings && (
+    <Button kind="text" label={t("common.openSettings")} onPress={openAppSettings} />
+  );
+  return <Notice tone="error" text={t(`booth.problem.${problem}`)} actions={settings} />;
+}
+
+function MyPhotosRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RowCard
+      title={t("booth.photos.title")}
+      leading={<IconTile icon="image-multiple-outline" />}
+      onPress={() => navigation.navigate("BoothPhotos")}
+    />
   );
 }
 

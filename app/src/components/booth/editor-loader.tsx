@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useStudio } from "@/hooks/booth/use-studio";
-import { listArt, type Scene } from "@/utils/booth/scene";
-import { RetryView } from "../retry-view";
-import { LoadingView } from "../loading-view";
+import { useStudio } from "./studio-loader";
+import { listArt, type Scene } from "@park/domain/booth/scene";
+import { RetryView } from "../ui/retry-view";
+import { LoadingView } from "../ui/loading-view";
 
 interface Props {
   scene: Scene;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GUTTER } from "@/constants/layout";
-import { fitInside, type Size } from "@/utils/size";
+import { fitInside, type Size } from "@park/domain/booth/size";
 
 interface Props {
   shape: Size;

@@ -2,8 +2,8 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { FrameChoice } from "@/hooks/booth/use-booth-art";
-import { placeWindow } from "@/utils/booth/scene-geometry";
-import { fitInside } from "@/utils/size";
+import { placeWindow } from "@park/domain/booth/scene-geometry";
+import { fitInside } from "@park/domain/booth/size";
 import { TILE_GROUND, TILE_SIZE, Tray, TrayChoice } from "./tray";
 
 interface Props {

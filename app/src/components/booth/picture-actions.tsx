@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { usePictureOutlets } from "@/hooks/booth/use-picture-outlets";
-import { Button } from "../button";
-import { Columns } from "../columns";
+import { Button } from "../ui/button";
+import { Columns } from "../ui/columns";
 
 /** What can be done with a finished picture. */
 export function PictureActions({ uri, onShare }: { uri: string; onShare: () => unknown }) {

@@ -2,8 +2,8 @@ import type { PropsWithChildren } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP, GUTTER, RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { Tappable } from "../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { Tappable } from "../ui/tappable";
 
 export const TRAY_HEIGHT = 92;
 export const TILE_SIZE = 64;

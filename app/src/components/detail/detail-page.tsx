@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
-import { useLargeText } from "@/hooks/use-large-text";
-import { ActionStrip } from "../action-strip";
-import { Card } from "../card";
-import { MutedText } from "../muted-text";
-import { Screen } from "../screen";
+import { useLargeText } from "@/hooks/ui/use-large-text";
+import { ActionStrip } from "../ui/action-strip";
+import { Card } from "../ui/card";
+import { MutedText } from "../ui/muted-text";
+import { Screen } from "../ui/screen";
 import { PhotoGallery } from "./photo-gallery";
 
 interface Props {

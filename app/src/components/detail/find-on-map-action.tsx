@@ -1,7 +1,7 @@
 import type { MapPoint } from "@park/domain/content/content-schema";
 import { useTranslation } from "react-i18next";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { StripAction } from "../action-strip";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { StripAction } from "../ui/action-strip";
 
 export function FindOnMapAction({ places }: { places: MapPoint[] }) {
   const { t } = useTranslation();

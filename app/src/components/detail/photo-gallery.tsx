@@ -2,9 +2,9 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GAP, RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { ParkImage, Thumbnail } from "../park-image";
-import { Tappable } from "../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { ParkImage, Thumbnail } from "../ui/park-image";
+import { Tappable } from "../ui/tappable";
 
 /** One large picture. When there are several, it swipes, and has thumbnails to choose by. */
 export function PhotoGallery({ title, urls }: { title: string; urls: string[] }) {

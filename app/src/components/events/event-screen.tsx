@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useAddToCalendar } from "@/hooks/events/use-add-to-calendar";
 import { formatDateRange } from "@/utils/format-date";
-import { StripAction } from "../action-strip";
-import { Button } from "../button";
+import { StripAction } from "../ui/action-strip";
+import { Button } from "../ui/button";
 import { DetailPage } from "../detail/detail-page";
-import { GoneView } from "../gone-view";
+import { GoneView } from "../ui/gone-view";
 import { ShareAction } from "../sharing/share-action";
 
 export function EventScreen({ route }: StaticScreenProps<{ id: string }>) {

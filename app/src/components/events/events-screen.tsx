@@ -9,15 +9,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDateRange, formatDay } from "@/utils/format-date";
-import { MonthCalendar } from "../calendar/month-calendar";
-import { Card } from "../card";
-import { MutedText } from "../muted-text";
-import { Thumbnail } from "../park-image";
-import { RowCard } from "../row-card";
-import { RowList } from "../row-list";
-import { Section } from "../section";
+import { MonthCalendar } from "../ui/calendar/month-calendar";
+import { Card } from "../ui/card";
+import { MutedText } from "../ui/muted-text";
+import { Thumbnail } from "../ui/park-image";
+import { RowCard } from "../ui/row-card";
+import { RowList } from "../ui/row-list";
+import { Section } from "../ui/section";
 
 export function EventsScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { useParkContent } from "@/hooks/content/use-content";
-import { Card } from "../card";
+import { Card } from "../ui/card";
 import { PhotoGallery } from "../detail/photo-gallery";
-import { MutedText } from "../muted-text";
-import { Screen } from "../screen";
+import { MutedText } from "../ui/muted-text";
+import { Screen } from "../ui/screen";
 import { RichText } from "./rich-text";
 
 export function AboutScreen() {

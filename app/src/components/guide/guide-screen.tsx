@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import type { IconName } from "@/constants/fonts";
 import { useParkContent } from "@/hooks/content/use-content";
-import { EmptyView } from "../empty-view";
-import type { IconName } from "../icon";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
-import { RowList } from "../row-list";
+import { EmptyView } from "../ui/empty-view";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
+import { RowList } from "../ui/row-list";
 
 const GUIDE_ICON = "book-open-outline";
 const SECTION_ICONS = new Map<string, IconName>([

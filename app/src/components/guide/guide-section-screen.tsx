@@ -2,9 +2,9 @@ import { findById } from "@park/domain/content/content-lookup";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { Text } from "react-native-paper";
 import { useParkContent } from "@/hooks/content/use-content";
-import { Card } from "../card";
-import { GoneView } from "../gone-view";
-import { Screen } from "../screen";
+import { Card } from "../ui/card";
+import { GoneView } from "../ui/gone-view";
+import { Screen } from "../ui/screen";
 import { RichText } from "./rich-text";
 
 export function GuideSectionScreen({ route }: StaticScreenProps<{ id: string }>) {

@@ -3,8 +3,8 @@ import { useTheme } from "react-native-paper";
 import { type CustomBlockRenderer, type MixedStyleRecord, RenderHTML } from "react-native-render-html";
 import { FONT } from "@/constants/fonts";
 import { GAP } from "@/constants/layout";
-import { useOpenLink } from "@/hooks/use-open-link";
-import { ParkImage } from "../park-image";
+import { useOpenLink } from "@/hooks/ui/use-open-link";
+import { ParkImage } from "../ui/park-image";
 
 const SAFE_LINK = /^(https?|mailto|tel):/i;
 const LIST_MARKER = { markerBoxStyle: { paddingRight: GAP.tiny } };

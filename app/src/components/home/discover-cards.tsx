@@ -2,10 +2,10 @@ import { eventsFrom } from "@park/domain/content/event-days";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDate } from "@/utils/format-date";
-import { Columns } from "../columns";
-import { Section } from "../section";
+import { Columns } from "../ui/columns";
+import { Section } from "../ui/section";
 import { PictureCard } from "./picture-card";
 
 export function DiscoverCards() {

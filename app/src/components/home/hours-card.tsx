@@ -6,13 +6,13 @@ import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
-import { useColors } from "@/hooks/use-colors";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useColors } from "@/hooks/ui/use-colors";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDayInSentence } from "@/utils/format-date";
 import { formatTimeRange } from "@/utils/format-time";
-import { Button } from "../button";
-import { Card } from "../card";
-import { ParkImage } from "../park-image";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { ParkImage } from "../ui/park-image";
 
 export function HoursCard({ status }: { status: OpeningStatus }) {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import { scheduleOn } from "@park/domain/content/content-lookup";
-import { findUpcoming } from "@park/domain/plan/upcoming-items";
+import { findUpcoming } from "@park/domain/schedule/upcoming-items";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useOpenEntry } from "@/hooks/plan/use-open-entry";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useOpenEntry } from "@/hooks/schedule/use-open-entry";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDate } from "@/utils/format-date";
-import { entryImage, entryPlace } from "@/utils/plan-entry-text";
-import { Button } from "../button";
-import { Columns } from "../columns";
-import { MutedText } from "../muted-text";
-import { Section } from "../section";
+import { entryImage, entryPlace } from "@/utils/schedule-text";
+import { Button } from "../ui/button";
+import { Columns } from "../ui/columns";
+import { MutedText } from "../ui/muted-text";
+import { Section } from "../ui/section";
 import { PictureCard } from "./picture-card";
 
 const SHOW_COUNT = 3;

@@ -4,10 +4,10 @@ import { ProgressBar } from "react-native-paper";
 import { useImageProgress } from "@/hooks/content/use-keep-images";
 import { useSyncState } from "@/hooks/content/use-sync-state";
 import { useOfflineCopy } from "@/hooks/shell/use-offline-copy";
-import { Button } from "../button";
-import { Card } from "../card";
-import { MutedText } from "../muted-text";
-import { Notice } from "../notice";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { MutedText } from "../ui/muted-text";
+import { Notice } from "../ui/notice";
 
 export function OfflineReadiness() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import type { IconName } from "@/constants/fonts";
 import { GAP, RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import type { IconName } from "../icon";
-import { MutedText } from "../muted-text";
-import { ParkImage } from "../park-image";
-import { Tappable } from "../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { MutedText } from "../ui/muted-text";
+import { ParkImage } from "../ui/park-image";
+import { Tappable } from "../ui/tappable";
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useTrialVisit } from "@/hooks/home/use-trial-visit";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDate } from "@/utils/format-date";
-import { Button } from "../button";
-import { Notice } from "../notice";
+import { Button } from "../ui/button";
+import { Notice } from "../ui/notice";
 
 export function TrialVisitNotice() {
   const { t } = useTranslation();

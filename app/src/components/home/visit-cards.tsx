@@ -1,16 +1,16 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
+import { usePlanEntries } from "@/hooks/schedule/use-plan-entries";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDay } from "@/utils/format-date";
-import { entryImage, entryPlace, entryTitle } from "@/utils/plan-entry-text";
-import { ItineraryNextCard } from "../itinerary/itinerary-next-card";
-import { Thumbnail } from "../park-image";
-import { RowCard } from "../row-card";
+import { entryImage, entryPlace, entryTitle } from "@/utils/schedule-text";
+import { ItineraryNextCard } from "../planner/itinerary-next-card";
+import { Thumbnail } from "../ui/park-image";
+import { RowCard } from "../ui/row-card";
 import { OrderRow } from "../tickets/order-row";
 
 /** The next visit's tickets, any whose day has been closed, and on the day itself what is next. */

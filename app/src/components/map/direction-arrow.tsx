@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { useColors } from "@/hooks/use-colors";
-import { Icon } from "../icon";
+import { useColors } from "@/hooks/ui/use-colors";
+import { Icon } from "../ui/icon";
 
 /** Points so many degrees clockwise from the top of the screen. Words beside it must say the same. */
 export function DirectionArrow({ bearing, size }: { bearing: number; size: number }) {

@@ -5,7 +5,7 @@ import { useTheme } from "react-native-paper";
 import { PIN_STYLES } from "@/constants/map-pins";
 import { useParkContent } from "@/hooks/content/use-content";
 import type { MapAction } from "@/hooks/map/map-state";
-import { Chip, ChipRow } from "../chip";
+import { Chip, ChipRow } from "../ui/chip";
 
 /** The most wanted come first, as only about three fit on a phone. */
 const CATEGORIES: MapCategory[] = ["animal", "restroom", "food", "show", "attraction", "firstaid", "exit", "parking"];

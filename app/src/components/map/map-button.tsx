@@ -1,8 +1,8 @@
 import type { ComponentProps } from "react";
 import { TOUCH_SIZE } from "@/constants/layout";
 import { useFloatingStyle } from "@/hooks/map/use-floating-style";
-import { useColors } from "@/hooks/use-colors";
-import { IconButton } from "../icon-button";
+import { useColors } from "@/hooks/ui/use-colors";
+import { IconButton } from "../ui/icon-button";
 
 interface Props extends ComponentProps<typeof IconButton> {
   size?: number;

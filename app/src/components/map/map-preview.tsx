@@ -2,7 +2,7 @@ import type { LatLng } from "@park/domain/geo/lat-lng";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/constants/layout";
 import type { MapPin } from "@/hooks/map/use-map-scene";
-import { InertView } from "../inert-view";
+import { InertView } from "../ui/inert-view";
 import { ParkMap } from "./park-map";
 
 interface Props {

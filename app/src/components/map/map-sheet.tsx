@@ -3,7 +3,7 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useFloatingStyle } from "@/hooks/map/use-floating-style";
-import { useColors } from "@/hooks/use-colors";
+import { useColors } from "@/hooks/ui/use-colors";
 
 interface Props {
   /** Without it the sheet cannot be swiped away, as a walk should not end by accident. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
-import { useMappedItinerary } from "@/hooks/itinerary/use-itinerary-overlay";
+import { useMappedItinerary } from "@/hooks/planner/use-itinerary-overlay";
 import { SPOT_IDS, type MapAction } from "@/hooks/map/map-state";
 import { MapButton } from "./map-button";
 

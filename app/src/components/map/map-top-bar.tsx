@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER, RADIUS, TOUCH_SIZE } from "@/constants/layout";
 import type { MapAction, MapState } from "@/hooks/map/map-state";
 import { useFloatingStyle } from "@/hooks/map/use-floating-style";
-import { useLargeText } from "@/hooks/use-large-text";
-import { Icon } from "../icon";
-import { IconButton } from "../icon-button";
-import { MutedText } from "../muted-text";
-import { Notice } from "../notice";
-import { Tappable } from "../tappable";
+import { useLargeText } from "@/hooks/ui/use-large-text";
+import { Icon } from "../ui/icon";
+import { IconButton } from "../ui/icon-button";
+import { MutedText } from "../ui/muted-text";
+import { Notice } from "../ui/notice";
+import { Tappable } from "../ui/tappable";
 import { FilterChips } from "./filter-chips";
 
 interface Props {

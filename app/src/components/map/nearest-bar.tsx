@@ -6,10 +6,10 @@ import { GAP, GUTTER, RADIUS, TOUCH_SIZE } from "@/constants/layout";
 import { PIN_STYLES } from "@/constants/map-pins";
 import { useFloatingStyle } from "@/hooks/map/use-floating-style";
 import { useWalkingNetwork } from "@/hooks/map/use-walking-network";
-import { useColors } from "@/hooks/use-colors";
-import { Icon } from "../icon";
-import { MutedText } from "../muted-text";
-import { Tappable } from "../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { Icon } from "../ui/icon";
+import { MutedText } from "../ui/muted-text";
+import { Tappable } from "../ui/tappable";
 import type { FindingProps } from "./finding-props";
 
 const NEEDS = ["restroom", "food", "firstaid", "exit"] as const;

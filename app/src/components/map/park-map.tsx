@@ -11,12 +11,12 @@ import { useMapCamera, type Shot } from "@/hooks/map/use-map-camera";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { useMapProvider } from "@/hooks/map/use-map-provider";
 import { useMapScene, type MapContent } from "@/hooks/map/use-map-scene";
-import { useColors } from "@/hooks/use-colors";
-import { MutedText } from "../muted-text";
+import { useColors } from "@/hooks/ui/use-colors";
+import { MutedText } from "../ui/muted-text";
 import { DrawnMapView } from "./drawn/drawn-map-view";
 import { GoogleMapView } from "./google/google-map-native-view";
 import { MapButton } from "./map-button";
-import type { MapViewProps } from "./map-view-props";
+import type { MapViewProps } from "@/hooks/map/map-view-contract";
 
 interface Props {
   content: MapContent;

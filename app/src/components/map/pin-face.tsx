@@ -2,8 +2,8 @@ import { isRinged, type PlacedPin } from "@park/domain/map/pin-layout";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { MAP_INK, PIN_STYLES } from "@/constants/map-pins";
-import { Icon } from "../icon";
-import { ParkImage } from "../park-image";
+import { Icon } from "../ui/icon";
+import { ParkImage } from "../ui/park-image";
 
 /** How far the selection ring and the cluster count reach past the pin itself. */
 export const PIN_BLEED = 12;

@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
-import { useAnnouncement } from "@/hooks/use-announcement";
-import { useLargeText } from "@/hooks/use-large-text";
-import { IconButton } from "../icon-button";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
+import { useLargeText } from "@/hooks/ui/use-large-text";
+import { IconButton } from "../ui/icon-button";
 
 interface Props {
   title: string;

@@ -2,9 +2,9 @@ import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { IconButton } from "../icon-button";
-import { SearchBox } from "../search-box";
+import { useColors } from "@/hooks/ui/use-colors";
+import { IconButton } from "../ui/icon-button";
+import { SearchBox } from "../ui/search-box";
 import { FilterChips } from "./filter-chips";
 import { SpotRows, type SpotListProps } from "./spot-rows";
 

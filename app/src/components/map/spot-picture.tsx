@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/constants/layout";
 import { MAP_INK, PIN_STYLES } from "@/constants/map-pins";
 import type { Spot } from "@/hooks/map/use-spots";
-import { Icon } from "../icon";
-import { Thumbnail } from "../park-image";
+import { Icon } from "../ui/icon";
+import { Thumbnail } from "../ui/park-image";
 
 /** A spot's picture, or else its pin's icon and color. */
 export function SpotPicture({ spot, size }: { spot: Spot; size: number }) {

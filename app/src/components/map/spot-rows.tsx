@@ -6,11 +6,11 @@ import { passesFilters } from "@/hooks/map/use-map-content";
 import { useSpotMatches, type SpotMatch } from "@/hooks/map/use-spot-matches";
 import { isSpot } from "@/hooks/map/use-walk";
 import { formatWalk } from "@/utils/format-walk";
-import { EmptyView } from "../empty-view";
-import { IconTile } from "../icon-tile";
-import { MutedText } from "../muted-text";
-import { RowCard } from "../row-card";
-import { useListStyle } from "../screen";
+import { EmptyView } from "../ui/empty-view";
+import { IconTile } from "../ui/icon-tile";
+import { MutedText } from "../ui/muted-text";
+import { RowCard } from "../ui/row-card";
+import { useListStyle } from "../ui/screen";
 import type { FindingProps } from "./finding-props";
 import { SpotPicture } from "./spot-picture";
 

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { themeChoiceAtom, themeChoiceSchema } from "@/atoms/theme-atoms";
-import { useReportedSave } from "@/hooks/use-feedback";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
-import { Screen } from "../screen";
-import { Section } from "../section";
-import { SegmentedControl } from "../segmented-control";
+import { useReportedSave } from "@/hooks/ui/use-feedback";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
+import { SegmentedControl } from "../ui/segmented-control";
 
 const MENU = [
   {

@@ -7,10 +7,10 @@ import { Text } from "react-native-paper";
 import { useHeading } from "@/hooks/map/use-heading";
 import type { PositionWatch } from "@/hooks/map/use-position-watch";
 import { formatBeeline } from "@/utils/format-walk";
-import { Button } from "../button";
-import { Card } from "../card";
-import { IconTile } from "../icon-tile";
-import { LiveText } from "../live-text";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { IconTile } from "../ui/icon-tile";
+import { LiveText } from "../ui/live-text";
 import { DirectionArrow } from "../map/direction-arrow";
 
 const BESIDE_CAR_METERS = 10;

@@ -9,11 +9,11 @@ import { useContent } from "@/hooks/content/use-content";
 import type { Shot } from "@/hooks/map/use-map-camera";
 import type { DropReason } from "@/hooks/parking/use-new-spot";
 import { useParkingPins } from "@/hooks/parking/use-parking-pins";
-import { Button } from "../button";
-import { Columns } from "../columns";
-import { ContentMissing } from "../content-gate";
+import { Button } from "../ui/button";
+import { Columns } from "../ui/columns";
+import { ContentMissing } from "../shell/content-gate";
 import { ParkMap } from "../map/park-map";
-import { Notice } from "../notice";
+import { Notice } from "../ui/notice";
 
 interface Props {
   reason: DropReason;

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { MAX_PARKING_NOTE_LENGTH } from "@/atoms/parking-atoms";
 import type { PositionWatch } from "@/hooks/map/use-position-watch";
 import { useNewSpot } from "@/hooks/parking/use-new-spot";
-import { Button } from "../button";
-import { Card } from "../card";
-import { FormField } from "../form-field";
-import { Notice } from "../notice";
-import { Screen } from "../screen";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { FormField } from "../ui/form-field";
+import { Notice } from "../ui/notice";
+import { Screen } from "../ui/screen";
 import { DropPinView } from "./drop-pin-view";
 import { ParkingPhotoField } from "./parking-photo";
 

@@ -3,8 +3,8 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
 import { useParkingAge } from "@/hooks/parking/use-parking-age";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
 
 export function ParkingCard() {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RADIUS } from "@/constants/layout";
-import { useSnackbar } from "@/hooks/use-feedback";
-import { openAppSettings } from "@/services/external-links";
-import { pickPhoto, type PhotoSource } from "@/services/photo-picker";
-import { Button } from "../button";
-import { Columns } from "../columns";
+import { useSnackbar } from "@/hooks/ui/use-feedback";
+import { openAppSettings } from "@/services/links/external-links";
+import { pickPhoto, type PhotoSource } from "@/services/photos/photo-picker";
+import { Button } from "../ui/button";
+import { Columns } from "../ui/columns";
 
 /** The whole picture, uncropped, since the row's sign may be at its very edge. */
 export function ParkingPhoto({ uri }: { uri: string }) {

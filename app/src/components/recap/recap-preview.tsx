@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SAFARI_HAT } from "@/constants/booth-art";
 import { GUTTER } from "@/constants/layout";
-import { useStudio } from "@/hooks/booth/use-studio";
+import { useStudio } from "../booth/studio-loader";
 import { useShare } from "@/hooks/sharing/use-share";
-import { resolvePhotoFile } from "@/services/photo-files";
-import type { RecapCard, RecapShape } from "@/utils/recap/recap-scene";
+import { resolvePhotoFile } from "@/services/photos/photo-files";
+import type { RecapCard, RecapShape } from "@park/domain/recap/recap-scene";
 import { PictureActions } from "../booth/picture-actions";
-import { RetryView } from "../retry-view";
-import { LoadingView } from "../loading-view";
+import { RetryView } from "../ui/retry-view";
+import { LoadingView } from "../ui/loading-view";
 
 interface Props {
   /** Its photos are stored names. */

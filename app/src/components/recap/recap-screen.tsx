@@ -5,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useRecap } from "@/hooks/recap/use-recap";
 import { formatDay } from "@/utils/format-date";
-import type { RecapShape } from "@/utils/recap/recap-scene";
-import { Chip, ChipRow } from "../chip";
-import { EmptyView } from "../empty-view";
-import { FixedScreen } from "../fixed-screen";
-import { LoadingView } from "../loading-view";
+import type { RecapShape } from "@park/domain/recap/recap-scene";
+import { Chip, ChipRow } from "../ui/chip";
+import { EmptyView } from "../ui/empty-view";
+import { FixedScreen } from "../ui/fixed-screen";
+import { LoadingView } from "../ui/loading-view";
 import { RecapPreview } from "./recap-preview";
 
 const SHAPES = [

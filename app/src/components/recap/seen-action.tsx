@@ -1,9 +1,9 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { sightingId, sightings } from "@/atoms/sighting-atoms";
-import { useReportedSave } from "@/hooks/use-feedback";
-import { useParkNow } from "@/hooks/use-park-now";
-import { StripAction } from "../action-strip";
+import { sightingId, sightings } from "@/atoms/recap-atoms";
+import { useReportedSave } from "@/hooks/ui/use-feedback";
+import { useParkNow } from "@/hooks/shell/use-park-now";
+import { StripAction } from "../ui/action-strip";
 
 /** Marks a species as seen today. A second tap takes that back, and leaves earlier visits alone. */
 export function SeenAction({ speciesId }: { speciesId: string }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { sightings } from "@/atoms/sighting-atoms";
+import { sightings } from "@/atoms/recap-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
 
 /** How many of the park's species have been seen, over all visits. */
 export function SeenCount() {

@@ -1,18 +1,18 @@
 import { scheduleOn } from "@park/domain/content/content-lookup";
-import { slotTiming } from "@park/domain/plan/plan-entries";
+import { slotTiming } from "@park/domain/schedule/plan-entries";
 import { visitableDays } from "@park/domain/time/opening-hours";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useOpenEntry } from "@/hooks/plan/use-open-entry";
+import { useOpenEntry } from "@/hooks/schedule/use-open-entry";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDayInSentence } from "@/utils/format-date";
-import { Button } from "../button";
-import { EmptyView } from "../empty-view";
-import { Notice } from "../notice";
-import { RowList } from "../row-list";
+import { Button } from "../ui/button";
+import { EmptyView } from "../ui/empty-view";
+import { Notice } from "../ui/notice";
+import { RowList } from "../ui/row-list";
 import { useScheduleRows } from "./schedule-row";
 
 /** With this many ended items above it, what is next would start low on a small phone's screen. */

@@ -1,16 +1,16 @@
-import type { PlanEntry } from "@park/domain/plan/plan-entries";
-import { reminderTime } from "@park/domain/plan/reminder-times";
+import type { PlanEntry } from "@park/domain/schedule/plan-entries";
+import { reminderTime } from "@park/domain/schedule/reminder-times";
 import type { ParkMoment } from "@park/domain/time/park-time";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { nowAtom } from "@/atoms/clock-atoms";
-import { canNotifyAtom } from "@/atoms/reminder-atoms";
+import { canNotifyAtom } from "@/atoms/schedule-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useOpenEntry } from "@/hooks/plan/use-open-entry";
-import { usePlanActions } from "@/hooks/plan/use-plan-actions";
-import { useColors } from "@/hooks/use-colors";
-import { entryTitle } from "@/utils/plan-entry-text";
-import { IconButton } from "../icon-button";
+import { useOpenEntry } from "@/hooks/schedule/use-open-entry";
+import { usePlanActions } from "@/hooks/schedule/use-plan-actions";
+import { useColors } from "@/hooks/ui/use-colors";
+import { entryTitle } from "@/utils/schedule-text";
+import { IconButton } from "../ui/icon-button";
 import { SlotCard } from "./slot-card";
 
 export function PlanRow({ entry, plan, now }: { entry: PlanEntry; plan: PlanEntry[]; now: ParkMoment }) {

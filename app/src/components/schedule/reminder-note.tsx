@@ -1,11 +1,11 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { canNotifyAtom } from "@/atoms/reminder-atoms";
-import { useSnackbar } from "@/hooks/use-feedback";
-import { openAppSettings } from "@/services/external-links";
-import { openAlarmSettings, REMINDERS_NEED_OPEN_PAGE } from "@/services/notifications";
-import { Button } from "../button";
-import { Notice } from "../notice";
+import { canNotifyAtom } from "@/atoms/schedule-atoms";
+import { useSnackbar } from "@/hooks/ui/use-feedback";
+import { openAppSettings } from "@/services/links/external-links";
+import { openAlarmSettings, REMINDERS_NEED_OPEN_PAGE } from "@/services/reminders/notifications";
+import { Button } from "../ui/button";
+import { Notice } from "../ui/notice";
 
 function describeReminders(allowed: boolean) {
   if (!allowed) return { note: "off", openSettings: openAppSettings } as const;

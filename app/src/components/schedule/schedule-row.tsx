@@ -1,13 +1,13 @@
 import type { ScheduleItem } from "@park/domain/content/content-schema";
-import type { PlanEntry } from "@park/domain/plan/plan-entries";
+import type { PlanEntry } from "@park/domain/schedule/plan-entries";
 import type { ParkMoment } from "@park/domain/time/park-time";
 import { memo, type ReactElement } from "react";
-import { usePlanActions } from "@/hooks/plan/use-plan-actions";
-import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
-import { useColors } from "@/hooks/use-colors";
-import { useParkNow } from "@/hooks/use-park-now";
+import { usePlanActions } from "@/hooks/schedule/use-plan-actions";
+import { usePlanEntries } from "@/hooks/schedule/use-plan-entries";
+import { useColors } from "@/hooks/ui/use-colors";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { t } from "@/i18n/i18n";
-import { IconButton } from "../icon-button";
+import { IconButton } from "../ui/icon-button";
 import { SlotCard } from "./slot-card";
 
 interface Props {

@@ -7,10 +7,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { GAP, GUTTER } from "@/constants/layout";
-import { usePlanEntries } from "@/hooks/plan/use-plan-entries";
-import { useParkNow } from "@/hooks/use-park-now";
-import { DatePicker } from "../calendar/date-picker";
-import { SegmentedControl } from "../segmented-control";
+import { usePlanEntries } from "@/hooks/schedule/use-plan-entries";
+import { useParkNow } from "@/hooks/shell/use-park-now";
+import { DatePicker } from "../ui/calendar/date-picker";
+import { SegmentedControl } from "../ui/segmented-control";
 import { DaySchedule } from "./day-schedule";
 import { MyPlan } from "./my-plan";
 

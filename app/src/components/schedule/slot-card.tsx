@@ -1,20 +1,20 @@
-import { findOverlaps, type PlanEntry, slotTiming } from "@park/domain/plan/plan-entries";
+import { findOverlaps, type PlanEntry, slotTiming } from "@park/domain/schedule/plan-entries";
 import type { ParkMoment } from "@park/domain/time/park-time";
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useColors } from "@/hooks/use-colors";
-import { useLargeText } from "@/hooks/use-large-text";
+import { useColors } from "@/hooks/ui/use-colors";
+import { useLargeText } from "@/hooks/ui/use-large-text";
 import { t } from "@/i18n/i18n";
 import { formatTimeRange } from "@/utils/format-time";
-import { entryImage, entryPlace, entryTitle } from "@/utils/plan-entry-text";
-import { Card } from "../card";
-import { MutedText } from "../muted-text";
-import { Thumbnail } from "../park-image";
-import { Tag, type TagProps } from "../tag";
-import { Tappable } from "../tappable";
+import { entryImage, entryPlace, entryTitle } from "@/utils/schedule-text";
+import { Card } from "../ui/card";
+import { MutedText } from "../ui/muted-text";
+import { Thumbnail } from "../ui/park-image";
+import { Tag, type TagProps } from "../ui/tag";
+import { Tappable } from "../ui/tappable";
 
 const TYPE_LOOKS = {
   show: { tone: "accent", icon: "drama-masks" },

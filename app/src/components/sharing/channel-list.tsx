@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
+import type { IconName } from "@/constants/fonts";
 import { useContent } from "@/hooks/content/use-content";
-import { useOnline } from "@/hooks/use-online";
-import { useOpenLink } from "@/hooks/use-open-link";
-import type { IconName } from "../icon";
-import { IconTile } from "../icon-tile";
-import { MutedText } from "../muted-text";
-import { Notice } from "../notice";
-import { RowCard } from "../row-card";
+import { useOnline } from "@/hooks/shell/use-online";
+import { useOpenLink } from "@/hooks/ui/use-open-link";
+import { IconTile } from "../ui/icon-tile";
+import { MutedText } from "../ui/muted-text";
+import { Notice } from "../ui/notice";
+import { RowCard } from "../ui/row-card";
 
 /** Any other scheme could dial a number or run a script. The system hands a web link to the network's own app. */
 const WEB_LINK = /^https?:\/\/(?:www\.)?([^\s/?#]+)\S*$/i;

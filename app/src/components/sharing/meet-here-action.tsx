@@ -3,8 +3,8 @@ import type { MeetingShare } from "@park/domain/sharing/share-schema";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMeetingWords } from "@/hooks/sharing/use-meeting-words";
-import { StripAction } from "../action-strip";
-import { MutedText } from "../muted-text";
+import { StripAction } from "../ui/action-strip";
+import { MutedText } from "../ui/muted-text";
 import { MeetingFormDialog } from "./meeting-form-dialog";
 import { ShareDialog } from "./share-dialog";
 

@@ -6,13 +6,13 @@ import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useSaveMeetings } from "@/hooks/sharing/use-save-meetings";
-import { useConfirm } from "@/hooks/use-feedback";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useConfirm } from "@/hooks/ui/use-feedback";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDay } from "@/utils/format-date";
-import { Button } from "../button";
-import { Chip, ChipRow } from "../chip";
-import { Dialog } from "../dialog";
-import { FormField } from "../form-field";
+import { Button } from "../ui/button";
+import { Chip, ChipRow } from "../ui/chip";
+import { Dialog } from "../ui/dialog";
+import { FormField } from "../ui/form-field";
 
 const noteSchema = meetingShareSchema.pick({ note: true });
 

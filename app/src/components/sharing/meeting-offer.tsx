@@ -5,11 +5,11 @@ import { Text } from "react-native-paper";
 import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
 import { useMeetingWords } from "@/hooks/sharing/use-meeting-words";
 import { useSaveMeetings } from "@/hooks/sharing/use-save-meetings";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { useParkNow } from "@/hooks/use-park-now";
-import { Button } from "../button";
-import { Card } from "../card";
-import { Notice } from "../notice";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { useParkNow } from "@/hooks/shell/use-park-now";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { Notice } from "../ui/notice";
 import { OfferLayout } from "./offer-layout";
 import { OfferMap } from "./offer-map";
 

@@ -3,9 +3,9 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { Button } from "../button";
-import { MutedText } from "../muted-text";
-import { Screen } from "../screen";
+import { Button } from "../ui/button";
+import { MutedText } from "../ui/muted-text";
+import { Screen } from "../ui/screen";
 
 interface Props {
   kind: Share["kind"];

@@ -2,14 +2,14 @@ import type { OfferedEntry } from "@park/domain/sharing/plan-offer";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDay } from "@/utils/format-date";
 import { formatTimeRange } from "@/utils/format-time";
-import { entryPlace, entryTitle } from "@/utils/plan-entry-text";
-import { Card } from "../card";
-import { CheckRow } from "../check-row";
-import { MutedText } from "../muted-text";
-import { Tag } from "../tag";
+import { entryPlace, entryTitle } from "@/utils/schedule-text";
+import { Card } from "../ui/card";
+import { CheckRow } from "../ui/check-row";
+import { MutedText } from "../ui/muted-text";
+import { Tag } from "../ui/tag";
 
 interface Props extends OfferedEntry {
   isTicked: boolean;

@@ -7,10 +7,10 @@ import { parkingSpotAtom, saveParkingSpotAtom } from "@/atoms/parking-atoms";
 import { useContent } from "@/hooks/content/use-content";
 import { useParkingAge } from "@/hooks/parking/use-parking-age";
 import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
-import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
-import { Button } from "../button";
-import { Card } from "../card";
-import { MutedText } from "../muted-text";
+import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { MutedText } from "../ui/muted-text";
 import { OfferLayout } from "./offer-layout";
 import { OfferMap } from "./offer-map";
 

@@ -1,11 +1,11 @@
 import type { PlanShare } from "@park/domain/sharing/share-schema";
 import { useTranslation } from "react-i18next";
-import { useOpenMyPlan } from "@/hooks/itinerary/use-open-my-plan";
+import { useOpenMyPlan } from "@/hooks/planner/use-open-my-plan";
 import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
 import { usePlanOffer } from "@/hooks/sharing/use-plan-offer";
-import { Button } from "../button";
-import { CheckRow } from "../check-row";
-import { Notice } from "../notice";
+import { Button } from "../ui/button";
+import { CheckRow } from "../ui/check-row";
+import { Notice } from "../ui/notice";
 import { OfferLayout } from "./offer-layout";
 import { OfferedEntryCard } from "./offered-entry-card";
 

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/constants/layout";
 import { useScanner } from "@/hooks/sharing/use-scanner";
-import { useColors } from "@/hooks/use-colors";
-import { openAppSettings } from "@/services/external-links";
-import { Button } from "../button";
-import { Columns } from "../columns";
-import { EmptyView } from "../empty-view";
-import { MutedText } from "../muted-text";
-import { Notice } from "../notice";
-import { Screen } from "../screen";
+import { useColors } from "@/hooks/ui/use-colors";
+import { openAppSettings } from "@/services/links/external-links";
+import { Button } from "../ui/button";
+import { Columns } from "../ui/columns";
+import { EmptyView } from "../ui/empty-view";
+import { MutedText } from "../ui/muted-text";
+import { Notice } from "../ui/notice";
+import { Screen } from "../ui/screen";
 import { ScannerNativeView } from "./scanner-native-view";
 
 export function ScanScreen() {

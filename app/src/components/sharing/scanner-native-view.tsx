@@ -2,7 +2,7 @@ import { CameraView } from "expo-camera";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
-import { sharpenViewfinder } from "@/services/viewfinder";
+import { sharpenViewfinder } from "@/services/camera/viewfinder";
 
 interface Props {
   onRead: (text: string) => void;

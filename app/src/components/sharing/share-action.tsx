@@ -4,7 +4,7 @@ import { contentPath, type ContentSection } from "@park/domain/sharing/content-a
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useShare } from "@/hooks/sharing/use-share";
-import { StripAction } from "../action-strip";
+import { StripAction } from "../ui/action-strip";
 
 interface Shareable {
   section: ContentSection;

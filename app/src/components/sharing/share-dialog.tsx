@@ -3,13 +3,13 @@ import type { Share } from "@park/domain/sharing/share-schema";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { useShare } from "@/hooks/sharing/use-share";
-import { useFullBrightness } from "@/hooks/use-full-brightness";
+import { useFullBrightness } from "@/hooks/ui/use-full-brightness";
 import { toPublicLink } from "@/utils/public-link";
-import { Button } from "../button";
-import { Dialog } from "../dialog";
-import { MutedText } from "../muted-text";
-import { Notice } from "../notice";
-import { QrPicture } from "../qr-code";
+import { Button } from "../ui/button";
+import { Dialog } from "../ui/dialog";
+import { MutedText } from "../ui/muted-text";
+import { Notice } from "../ui/notice";
+import { QrPicture } from "../ui/qr-code";
 
 interface Props {
   share: Share;

@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
-import { StripAction } from "../action-strip";
+import { StripAction } from "../ui/action-strip";
 import { ShareDialog } from "./share-dialog";
 
 export function ShareParkingAction() {

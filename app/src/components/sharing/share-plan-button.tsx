@@ -2,11 +2,10 @@ import { toMeetingShare } from "@park/domain/sharing/shared-meeting";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { meetings as storedMeetings } from "@/atoms/meeting-atoms";
-import { planItems } from "@/atoms/plan-atoms";
+import { meetings as storedMeetings , planItems } from "@/atoms/schedule-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
-import { Button } from "../button";
-import { MutedText } from "../muted-text";
+import { Button } from "../ui/button";
+import { MutedText } from "../ui/muted-text";
 import { ShareDialog } from "./share-dialog";
 
 export function SharePlanButton({ date }: { date: string }) {

@@ -1,8 +1,8 @@
 import type { TicketShare } from "@park/domain/sharing/share-schema";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../button";
-import { Notice } from "../notice";
+import { Button } from "../ui/button";
+import { Notice } from "../ui/notice";
 import { ShareDialog } from "./share-dialog";
 
 interface Props {

@@ -4,8 +4,8 @@ import { Text } from "react-native-paper";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { formatDate } from "@/utils/format-date";
 import { describeParty } from "@/utils/order-text";
-import { MutedText } from "../muted-text";
-import { QrPicture } from "../qr-code";
+import { MutedText } from "../ui/muted-text";
+import { QrPicture } from "../ui/qr-code";
 import { ClosedDayNotice } from "../tickets/closed-day-notice";
 
 export function SharedTicketCode({ ticket }: { ticket: TicketShare }) {

@@ -4,15 +4,15 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { sharedTickets } from "@/atoms/sharing-atoms";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
-import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
-import { useFullBrightness } from "@/hooks/use-full-brightness";
+import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { useFullBrightness } from "@/hooks/ui/use-full-brightness";
 import { formatDate } from "@/utils/format-date";
 import { describeParty } from "@/utils/order-text";
-import { Button } from "../button";
-import { Dialog } from "../dialog";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
-import { Section } from "../section";
+import { Button } from "../ui/button";
+import { Dialog } from "../ui/dialog";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
+import { Section } from "../ui/section";
 import { SharedTicketCode } from "./shared-ticket-code";
 
 /** Tickets from friends. With none it renders the fallback. */

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
-import { Screen } from "../screen";
-import { Section } from "../section";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
 import { ChannelList } from "./channel-list";
 import { WaitingShareCard } from "./waiting-share-card";
 

@@ -4,10 +4,10 @@ import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { sharedTickets } from "@/atoms/sharing-atoms";
 import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
-import { useReportedSave } from "@/hooks/use-feedback";
-import { useFullBrightness } from "@/hooks/use-full-brightness";
-import { Button } from "../button";
-import { Card } from "../card";
+import { useReportedSave } from "@/hooks/ui/use-feedback";
+import { useFullBrightness } from "@/hooks/ui/use-full-brightness";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
 import { OfferLayout } from "./offer-layout";
 import { SharedTicketCode } from "./shared-ticket-code";
 

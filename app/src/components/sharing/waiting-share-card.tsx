@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { idOfShare, newestWaitingFirstAtom, openedShareAtom } from "@/atoms/sharing-atoms";
-import type { IconName } from "../icon";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
+import type { IconName } from "@/constants/fonts";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
 
 const ICONS: Record<Share["kind"], IconName> = {
   plan: "star-outline",

@@ -8,8 +8,8 @@ import logo from "@/assets/images/logo.png";
 import { APP_NAME } from "@/constants/app";
 import { GAP, GUTTER, HEADER_HEIGHT } from "@/constants/layout";
 import { useContent } from "@/hooks/content/use-content";
-import { useColors } from "@/hooks/use-colors";
-import { IconButton } from "../icon-button";
+import { useColors } from "@/hooks/ui/use-colors";
+import { IconButton } from "../ui/icon-button";
 
 interface Props {
   /** The park's name when absent. */

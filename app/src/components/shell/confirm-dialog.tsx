@@ -2,8 +2,8 @@ import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { confirmationAtom } from "@/atoms/feedback-atoms";
-import { Button } from "../button";
-import { Dialog } from "../dialog";
+import { Button } from "../ui/button";
+import { Dialog } from "../ui/dialog";
 
 export function ConfirmDialog() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren } from "react";
 import { t } from "@/i18n/i18n";
-import { RetryView } from "../retry-view";
-import { Screen } from "../screen";
+import { RetryView } from "../ui/retry-view";
+import { Screen } from "../ui/screen";
 
 export class CrashBoundary extends Component<PropsWithChildren, { crashed: boolean }> {
   override state = { crashed: false };

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { footerHeightAtom, hasOpenDialogAtom } from "@/atoms/overlay-atoms";
 import { shownMessageAtom, type SnackbarMessage } from "@/atoms/feedback-atoms";
 import { GAP, RADIUS, TAB_BAR_HEIGHT, TOUCH_SIZE } from "@/constants/layout";
-import { useAnnouncement } from "@/hooks/use-announcement";
-import { useColors } from "@/hooks/use-colors";
-import { useReducedMotion } from "@/hooks/use-reduced-motion";
-import { Tappable } from "../tappable";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
+import { useColors } from "@/hooks/ui/use-colors";
+import { useReducedMotion } from "@/hooks/ui/use-reduced-motion";
+import { Tappable } from "../ui/tappable";
 
 export function MessageSnackbar() {
   const [message, setMessage] = useAtom(shownMessageAtom);

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import useLatestCallback from "use-latest-callback";
 import { TAB_BAR_HEIGHT } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { Tappable } from "../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { Tappable } from "../ui/tappable";
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();

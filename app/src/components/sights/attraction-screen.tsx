@@ -6,9 +6,9 @@ import { usePlaces } from "@/hooks/detail/use-places";
 import { formatAttractionHours } from "@/utils/format-attraction-hours";
 import { DetailPage } from "../detail/detail-page";
 import { FindOnMapAction } from "../detail/find-on-map-action";
-import { GoneView } from "../gone-view";
-import { WantToSeeAction } from "../itinerary/want-to-see-action";
-import { Notice } from "../notice";
+import { GoneView } from "../ui/gone-view";
+import { WantToSeeAction } from "../planner/want-to-see-action";
+import { Notice } from "../ui/notice";
 import { ShareAction } from "../sharing/share-action";
 
 export function AttractionScreen({ route }: StaticScreenProps<{ id: string }>) {

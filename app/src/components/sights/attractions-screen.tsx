@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { describePlace } from "@/utils/describe-place";
 import { formatAttractionHours } from "@/utils/format-attraction-hours";
-import { EmptyView } from "../empty-view";
-import { Thumbnail } from "../park-image";
-import { RowCard } from "../row-card";
-import { RowList } from "../row-list";
+import { EmptyView } from "../ui/empty-view";
+import { Thumbnail } from "../ui/park-image";
+import { RowCard } from "../ui/row-card";
+import { RowList } from "../ui/row-list";
 
 export function AttractionsScreen() {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { usePlaces } from "@/hooks/detail/use-places";
 import { DetailPage } from "../detail/detail-page";
 import { FindOnMapAction } from "../detail/find-on-map-action";
-import { GoneView } from "../gone-view";
-import { WantToSeeAction } from "../itinerary/want-to-see-action";
+import { GoneView } from "../ui/gone-view";
+import { WantToSeeAction } from "../planner/want-to-see-action";
 import { ShareAction } from "../sharing/share-action";
 import { ShowTimes } from "./show-times";
 

@@ -1,15 +1,15 @@
 import { scheduleOn } from "@park/domain/content/content-lookup";
 import type { ScheduleItem } from "@park/domain/content/content-schema";
-import { findUpcoming } from "@park/domain/plan/upcoming-items";
+import { findUpcoming } from "@park/domain/schedule/upcoming-items";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatDay } from "@/utils/format-date";
-import { MutedText } from "../muted-text";
+import { MutedText } from "../ui/muted-text";
 import { useScheduleRows } from "../schedule/schedule-row";
-import { Section } from "../section";
+import { Section } from "../ui/section";
 
 /** A show's times today and, once none is left, on the next day that it plays. */
 export function ShowTimes({ showId }: { showId: string }) {

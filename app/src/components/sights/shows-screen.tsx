@@ -3,12 +3,12 @@ import type { Show } from "@park/domain/content/content-schema";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useParkNow } from "@/hooks/use-park-now";
-import { entryPlace } from "@/utils/plan-entry-text";
-import { EmptyView } from "../empty-view";
-import { Thumbnail } from "../park-image";
-import { RowCard } from "../row-card";
-import { RowList } from "../row-list";
+import { useParkNow } from "@/hooks/shell/use-park-now";
+import { entryPlace } from "@/utils/schedule-text";
+import { EmptyView } from "../ui/empty-view";
+import { Thumbnail } from "../ui/park-image";
+import { RowCard } from "../ui/row-card";
+import { RowList } from "../ui/row-list";
 
 export function ShowsScreen() {
   const { t } = useTranslation();

@@ -11,16 +11,17 @@ import { buyerDraftAtom } from "@/atoms/checkout-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useBasket } from "@/hooks/tickets/use-basket";
 import { useCheckout } from "@/hooks/tickets/use-checkout";
-import { useLargeText } from "@/hooks/use-large-text";
+import { useLargeText } from "@/hooks/ui/use-large-text";
 import { formatDate } from "@/utils/format-date";
-import { Button } from "../button";
-import { Card } from "../card";
-import { EmptyView } from "../empty-view";
-import { ErrorText } from "../error-text";
-import { EmailField, FormField } from "../form-field";
-import { Notice } from "../notice";
-import { PaymentForm, type PaymentFormHandle } from "../payment/payment-form";
-import { Screen } from "../screen";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { EmptyView } from "../ui/empty-view";
+import { ErrorText } from "../ui/error-text";
+import { EmailField, FormField } from "../ui/form-field";
+import { Notice } from "../ui/notice";
+import { PaymentForm } from "../payments/payment-form";
+import type { PaymentFormHandle } from "../payments/payment-form-handle";
+import { Screen } from "../ui/screen";
 import { OrderSummary } from "./order-summary";
 
 export function CheckoutScreen() {

@@ -1,10 +1,10 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { useContent } from "@/hooks/content/use-content";
-import { useOpenLink } from "@/hooks/use-open-link";
+import { useOpenLink } from "@/hooks/ui/use-open-link";
 import { formatDate } from "@/utils/format-date";
-import { Button } from "../button";
-import { Notice } from "../notice";
+import { Button } from "../ui/button";
+import { Notice } from "../ui/notice";
 
 /** For a ticket whose day the park has closed since it was sold. */
 export function ClosedDayNotice({ date }: { date: ParkDate }) {

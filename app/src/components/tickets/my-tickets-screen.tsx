@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
 import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
-import { Button } from "../button";
-import { EmptyView } from "../empty-view";
-import { Screen } from "../screen";
-import { Section } from "../section";
+import { Button } from "../ui/button";
+import { EmptyView } from "../ui/empty-view";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
 import { SharedTicketList } from "../sharing/shared-ticket-list";
 import { OrderRow } from "./order-row";
 

@@ -4,8 +4,8 @@ import { orderKey, type TicketOrder } from "@/atoms/order-atoms";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { formatDate } from "@/utils/format-date";
 import { describeParty } from "@/utils/order-text";
-import { IconTile } from "../icon-tile";
-import { RowCard } from "../row-card";
+import { IconTile } from "../ui/icon-tile";
+import { RowCard } from "../ui/row-card";
 
 const LOOKS = {
   paid: { icon: "qrcode", tone: "primary" },

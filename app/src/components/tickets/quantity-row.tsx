@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { useLargeText } from "@/hooks/use-large-text";
-import { Card } from "../card";
-import { IconButton } from "../icon-button";
-import { LiveText } from "../live-text";
-import { MutedText } from "../muted-text";
+import { useColors } from "@/hooks/ui/use-colors";
+import { useLargeText } from "@/hooks/ui/use-large-text";
+import { Card } from "../ui/card";
+import { IconButton } from "../ui/icon-button";
+import { LiveText } from "../ui/live-text";
+import { MutedText } from "../ui/muted-text";
 
 interface Props {
   type: TicketType;

@@ -6,13 +6,13 @@ import type { TicketOrder } from "@/atoms/order-atoms";
 import { GAP } from "@/constants/layout";
 import { toneColors } from "@/constants/theme";
 import { useContent } from "@/hooks/content/use-content";
-import { useColors } from "@/hooks/use-colors";
+import { useColors } from "@/hooks/ui/use-colors";
 import { formatDate } from "@/utils/format-date";
 import { formatTimeRange } from "@/utils/format-time";
 import { describeParty } from "@/utils/order-text";
-import { Card } from "../card";
-import { MutedText } from "../muted-text";
-import { QrCode } from "../qr-code";
+import { Card } from "../ui/card";
+import { MutedText } from "../ui/muted-text";
+import { QrCode } from "../ui/qr-code";
 import { OrderSummary } from "./order-summary";
 
 const NOTCH = 20;

@@ -5,12 +5,12 @@ import { deleteOrderAtom, orderKey, type TicketOrder } from "@/atoms/order-atoms
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
 import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
-import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { Button } from "../button";
-import { EmptyView } from "../empty-view";
-import { Notice } from "../notice";
-import { Screen } from "../screen";
+import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { Button } from "../ui/button";
+import { EmptyView } from "../ui/empty-view";
+import { Notice } from "../ui/notice";
+import { Screen } from "../ui/screen";
 import { ShareTicketButton } from "../sharing/share-ticket-button";
 import { ClosedDayNotice } from "./closed-day-notice";
 import { TicketCard } from "./ticket-card";

@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { recheckOrderAtom, type TicketOrder } from "@/atoms/order-atoms";
-import { useSnackbar } from "@/hooks/use-feedback";
-import { Button } from "../button";
-import { Notice } from "../notice";
+import { useSnackbar } from "@/hooks/ui/use-feedback";
+import { Button } from "../ui/button";
+import { Notice } from "../ui/notice";
 
 /** Why an order that is not paid has no code. */
 export function UnpaidNotice({ order }: { order: TicketOrder }) {

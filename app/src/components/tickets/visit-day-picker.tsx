@@ -4,11 +4,11 @@ import type { OpenDay } from "@park/domain/content/park-info-schema";
 import { toMinutesOfDay } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
-import { useParkNow } from "@/hooks/use-park-now";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { formatTimeRange } from "@/utils/format-time";
-import { DatePicker } from "../calendar/date-picker";
-import { MutedText } from "../muted-text";
-import { Notice } from "../notice";
+import { DatePicker } from "../ui/calendar/date-picker";
+import { MutedText } from "../ui/muted-text";
+import { Notice } from "../ui/notice";
 
 /** Today is preselected until closing time, though late buyers often mean tomorrow. */
 const CLOSING_SOON_MINUTES = 90;

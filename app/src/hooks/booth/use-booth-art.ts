@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { BUILT_IN_FRAME, BUILT_IN_STICKERS } from "@/constants/booth-art";
-import { bareFrame, overlayFrame, STRIP_PAPER_IDS, stripFrame } from "@/utils/booth/frames";
-import { pictureArt, type Frame, type PictureArt, type Shot } from "@/utils/booth/scene";
+import { bareFrame, overlayFrame, STRIP_PAPER_IDS, stripFrame } from "@park/domain/booth/frames";
+import { pictureArt, type Frame, type PictureArt, type Shot } from "@park/domain/booth/scene";
 import { useContent } from "../content/use-content";
 import { useKeptImageUris } from "../content/use-image-uri";
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { askForCamera } from "@/services/camera-permission";
-import type { Photo } from "@/services/photo-import";
-import { pickPhoto } from "@/services/photo-picker";
-import { stripFrame } from "@/utils/booth/frames";
-import { newShot, type Frame, type Scene } from "@/utils/booth/scene";
-import { SPOTS } from "@/utils/booth/scene-edits";
+import { askForCamera } from "@/services/camera/camera";
+import type { Photo } from "@/services/photos/photo-import";
+import { pickPhoto } from "@/services/photos/photo-picker";
+import { stripFrame } from "@park/domain/booth/frames";
+import { newShot, type Frame, type Scene } from "@park/domain/booth/scene";
+import { SPOTS } from "@park/domain/booth/scene-edits";
 import { useStamp } from "./use-stamp";
 
 export type BoothProblem = "cameraDenied" | "cameraFailed" | "libraryDenied" | "unreadable";

@@ -4,12 +4,12 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { keepBoothPhotoAtom } from "@/atoms/booth-atoms";
 import { shownMessageAtom } from "@/atoms/feedback-atoms";
-import { addToGallery } from "@/services/gallery";
-import { feelSuccess } from "@/services/haptics";
+import { addToGallery } from "@/services/photos/gallery";
+import { feelSuccess } from "@/services/screen/haptics";
 import type { SceneImages } from "@/services/skia/draw-scene";
 import { exportScene } from "@/services/skia/export-scene";
-import type { Scene } from "@/utils/booth/scene";
-import { useSnackbar } from "../use-feedback";
+import type { Scene } from "@park/domain/booth/scene";
+import { useSnackbar } from "../ui/use-feedback";
 import { usePictureOutlets } from "./use-picture-outlets";
 import { useVisitDate } from "./use-visit-date";
 

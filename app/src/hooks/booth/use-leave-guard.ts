@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { guardUnload } from "@/services/unload-guard";
-import { useConfirm } from "../use-feedback";
+import { guardUnload } from "@/services/lifecycle/unload-guard";
+import { useConfirm } from "../ui/use-feedback";
 
 /** Asks before unsaved work is left behind. Returns the same guard for ways out that are not navigation. */
 export function useLeaveGuard(hasUnsavedWork: boolean): (leave: () => void) => Promise<void> {

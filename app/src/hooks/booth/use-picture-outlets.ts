@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { openAppSettings } from "@/services/external-links";
-import { addToGallery } from "@/services/gallery";
+import { openAppSettings } from "@/services/links/external-links";
+import { addToGallery } from "@/services/photos/gallery";
 import { useContent } from "../content/use-content";
 import { useShare } from "../sharing/use-share";
-import { useSnackbar } from "../use-feedback";
+import { useSnackbar } from "../ui/use-feedback";
 
 /** The two ways in which a finished picture leaves the app. */
 export function usePictureOutlets() {

@@ -1,13 +1,13 @@
 import { useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSnackbar } from "@/hooks/use-feedback";
+import { useSnackbar } from "../ui/use-feedback";
 import { boundsOf, type SceneImages } from "@/services/skia/draw-scene";
 import { loadArt } from "@/services/skia/load-art";
-import { reduceEditor, startEditing } from "@/utils/booth/editor-state";
-import type { Art, Frame, Layer, Rect, Scene } from "@/utils/booth/scene";
-import { addLayer, duplicateLayer, MAX_LAYERS, replaceCaption } from "@/utils/booth/scene-edits";
-import { findSelectedLayer, type Selection } from "@/utils/booth/scene-moves";
-import type { Size } from "@/utils/size";
+import { reduceEditor, startEditing } from "@park/domain/booth/editor-state";
+import type { Art, Frame, Layer, Rect, Scene } from "@park/domain/booth/scene";
+import { addLayer, duplicateLayer, MAX_LAYERS, replaceCaption } from "@park/domain/booth/scene-edits";
+import { findSelectedLayer, type Selection } from "@park/domain/booth/scene-moves";
+import type { Size } from "@park/domain/booth/size";
 
 export type SceneEditor = ReturnType<typeof useSceneEditor>;
 

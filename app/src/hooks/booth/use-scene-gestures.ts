@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import type { Point, Scene } from "@/utils/booth/scene";
+import type { Point, Scene } from "@park/domain/booth/scene";
 import {
   applyMove,
   findSelectedLayer,
@@ -12,8 +12,8 @@ import {
   type Move,
   type Selection,
   type Span,
-} from "@/utils/booth/scene-moves";
-import type { Size } from "@/utils/size";
+} from "@park/domain/booth/scene-moves";
+import type { Size } from "@park/domain/booth/size";
 
 interface Options {
   scene: Scene;

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type RefObject } from "react";
-import type { Photo } from "@/services/photo-import";
+import type { Photo } from "@/services/photos/photo-import";
 
 interface Options {
   shotCount: number;

@@ -1,6 +1,6 @@
 import moment from "moment";
-import { stampArt } from "@/utils/booth/labels";
-import type { TextArt } from "@/utils/booth/scene";
+import { stampArt } from "@park/domain/booth/labels";
+import type { TextArt } from "@park/domain/booth/scene";
 import { useContent } from "../content/use-content";
 import { useVisitDate } from "./use-visit-date";
 

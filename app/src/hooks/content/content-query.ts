@@ -7,7 +7,7 @@ import {
   confirmCachedContent,
   readCachedContent,
   writeCachedContent,
-} from "@/services/content-cache";
+} from "@/services/storage/content-cache";
 
 export interface ContentSnapshot extends CachedContent {
   /** False when the phone had no room: the content is shown, but will not outlast the app. */

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { clockOffsetAtom, nowAtom } from "@/atoms/clock-atoms";
 import { CONTENT_STALE_MS } from "@/constants/timing";
-import { useOnline } from "../use-online";
+import { useOnline } from "../shell/use-online";
 import { contentQuery } from "./content-query";
 
 /** How the content's sync stands. Only watches: it starts no request until `refresh` is called. */

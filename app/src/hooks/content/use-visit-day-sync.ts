@@ -3,12 +3,12 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect, useEffectEvent } from "react";
 import { nowAtom } from "@/atoms/clock-atoms";
-import { itineraries } from "@/atoms/itinerary-atoms";
+import { itineraries } from "@/atoms/planner-atoms";
 import { orders } from "@/atoms/order-atoms";
 import { VISIT_DAY_STALE_MS } from "@/constants/timing";
-import { usePlanEntries } from "../plan/use-plan-entries";
-import { useOnForeground } from "../use-on-foreground";
-import { useOnline } from "../use-online";
+import { usePlanEntries } from "../schedule/use-plan-entries";
+import { useOnForeground } from "../shell/use-on-foreground";
+import { useOnline } from "../shell/use-online";
 import { contentQuery } from "./content-query";
 import { useContent } from "./use-content";
 

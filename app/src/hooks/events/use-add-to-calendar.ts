@@ -1,10 +1,10 @@
 import type { ParkEvent } from "@park/domain/content/content-schema";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { addToCalendar } from "@/services/device-calendar";
-import { openAppSettings } from "@/services/external-links";
+import { addToCalendar } from "@/services/calendar/device-calendar";
+import { openAppSettings } from "@/services/links/external-links";
 import { useParkContent } from "../content/use-content";
-import { useSnackbar } from "../use-feedback";
+import { useSnackbar } from "../ui/use-feedback";
 
 export function useAddToCalendar() {
   const { t } = useTranslation();

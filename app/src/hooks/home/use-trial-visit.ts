@@ -4,7 +4,7 @@ import { useAtom } from "jotai";
 import { trialVisitAtom } from "@/atoms/clock-atoms";
 import { MINUTE_MS } from "@/constants/timing";
 import { useParkContent } from "../content/use-content";
-import { useReportedSave } from "../use-feedback";
+import { useReportedSave } from "../ui/use-feedback";
 
 const TRIAL_TIME = "10:30";
 

@@ -1,5 +1,5 @@
 import type { ViewStyle } from "react-native";
-import { useColors } from "../use-colors";
+import { useColors } from "../ui/use-colors";
 
 /** The app is flat, except for what floats over the map. In the dark, where no shadow shows, the edge sets it off. */
 export function useFloatingStyle() {

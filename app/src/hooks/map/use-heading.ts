@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { watchHeading } from "@/services/location";
+import { watchHeading } from "@/services/location/location";
 
 /** A compass trembles many times a second; steps of this size are all that the eye needs. */
 const STEP_DEGREES = 5;

@@ -5,7 +5,7 @@ import { aimAt, clampScale, limitCamera, scaleToFit } from "@park/domain/map/cam
 import type { Camera, Cover, Viewport } from "@park/domain/map/camera";
 import type { ParkGround } from "@park/domain/map/park-ground";
 import { startTransition, useEffect, useEffectEvent, useRef, useState } from "react";
-import type { MapViewHandle } from "@/components/map/map-view-props";
+import type { MapViewHandle } from "./map-view-contract";
 
 /** What the camera should hold in view. It moves whenever it is given a new one. */
 export interface Shot {

@@ -1,5 +1,5 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
-import { useItineraryOverlay, type ItineraryOverlay } from "../itinerary/use-itinerary-overlay";
+import { useItineraryOverlay, type ItineraryOverlay } from "../planner/use-itinerary-overlay";
 import type { MapState } from "./map-state";
 import type { Shot } from "./use-map-camera";
 import type { MapContent, MapPin } from "./use-map-scene";

@@ -1,9 +1,9 @@
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { googleMapsFailedAtom } from "@/atoms/map-atoms";
-import { hasGoogleMapsKey } from "@/services/google-maps";
-import { useSnackbar } from "../use-feedback";
-import { useOnline } from "../use-online";
+import { hasGoogleMapsKey } from "@/services/location/google-maps";
+import { useSnackbar } from "../ui/use-feedback";
+import { useOnline } from "../shell/use-online";
 
 /** Google Maps needs a key and a signal. Only its failing despite both is news to the visitor. */
 export function useMapProvider() {

@@ -5,7 +5,7 @@ import { visibleBox, type Camera, type Viewport } from "@park/domain/map/camera"
 import { layOutLabels } from "@park/domain/map/label-layout";
 import { findAreas, type ParkGround } from "@park/domain/map/park-ground";
 import { coversLine, layOutPins, toLayoutScale, type Pin } from "@park/domain/map/pin-layout";
-import type { MapLine, MapScene } from "@/components/map/map-view-props";
+import type { MapLine, MapScene } from "./map-view-contract";
 
 export type MapPin = Omit<Pin, "x" | "y"> & LatLng;
 

@@ -1,6 +1,6 @@
 import { CommonActions, useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useEffect, useReducer } from "react";
-import { watchBackButton } from "@/services/back-button";
+import { watchBackButton } from "@/services/screen/back-button";
 import { INITIAL_MAP_STATE, reduceMap, SPOT_IDS, type MapAction } from "./map-state";
 
 /** What other screens and links can ask of the map. */

@@ -1,7 +1,7 @@
 import { scheduleOn } from "@park/domain/content/content-lookup";
 import type { MapPoint } from "@park/domain/content/content-schema";
 import { useParkContent } from "../content/use-content";
-import { useParkNow } from "../use-park-now";
+import { useParkNow } from "../shell/use-park-now";
 
 /** What is on at a place today, and the species, attraction or show that has a page of its own. */
 export function usePlaceFacts(place: MapPoint | undefined) {

@@ -2,9 +2,9 @@ import type { Fix } from "@park/domain/geo/whereabouts";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { MINUTE_MS } from "@/constants/timing";
-import { watchForeground } from "@/services/foreground";
-import { isLocationAllowed, locate, watchFix } from "@/services/location";
-import type { LocateResult } from "@/services/location-result";
+import { watchForeground } from "@/services/lifecycle/lifecycle";
+import { isLocationAllowed, locate, watchFix } from "@/services/location/location";
+import type { LocateResult } from "@/services/location/location-result";
 import { useTrialFix } from "./use-trial-fix";
 
 /** After a glance at another screen the last fix still stands; after longer it would be a guess. */

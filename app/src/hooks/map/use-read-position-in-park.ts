@@ -1,6 +1,6 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
 import { isOutsidePark } from "@park/domain/geo/whereabouts";
-import { isLocationAllowed, locateQuietly } from "@/services/location";
+import { isLocationAllowed, locateQuietly } from "@/services/location/location";
 import { useParkContent } from "../content/use-content";
 import { useTrialFix } from "./use-trial-fix";
 

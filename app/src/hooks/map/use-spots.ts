@@ -3,11 +3,11 @@ import type { LatLng } from "@park/domain/geo/lat-lng";
 import type { PinKind } from "@park/domain/map/pin-layout";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { meetings } from "@/atoms/meeting-atoms";
+import { meetings } from "@/atoms/schedule-atoms";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
 import { formatDate } from "@/utils/format-date";
 import { useParkContent } from "../content/use-content";
-import { useParkNow } from "../use-park-now";
+import { useParkNow } from "../shell/use-park-now";
 import { SPOT_IDS } from "./map-state";
 
 /** Anything on the map that can be selected and walked to: one of the park's places, or one of the visitor's own. */

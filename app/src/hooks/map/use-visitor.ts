@@ -2,9 +2,9 @@ import { isOutsidePark, type Fix } from "@park/domain/geo/whereabouts";
 import { findRoute } from "@park/domain/paths/find-route";
 import { findMainEntrance } from "@park/domain/paths/places";
 import { useTranslation } from "react-i18next";
-import { openAppSettings } from "@/services/external-links";
+import { openAppSettings } from "@/services/links/external-links";
 import { useParkContent } from "../content/use-content";
-import { useSnackbar } from "../use-feedback";
+import { useSnackbar } from "../ui/use-feedback";
 import { usePositionWatch } from "./use-position-watch";
 import { useWalkingNetwork } from "./use-walking-network";
 

@@ -6,9 +6,9 @@ import { useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { parkingDetailsSchema, parkingSpotAtom, saveParkingSpotAtom } from "@/atoms/parking-atoms";
-import { feelSuccess } from "@/services/haptics";
+import { feelSuccess } from "@/services/screen/haptics";
 import type { PositionWatch } from "../map/use-position-watch";
-import { useConfirm, useReportedSave } from "../use-feedback";
+import { useConfirm, useReportedSave } from "../ui/use-feedback";
 
 /** A fix that may be wrong by more than this could be in another lot. */
 const GOOD_ACCURACY_METERS = 50;

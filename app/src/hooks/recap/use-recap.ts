@@ -2,14 +2,14 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { boothPhotosAtom } from "@/atoms/booth-atoms";
-import { planItems } from "@/atoms/plan-atoms";
-import { sightings } from "@/atoms/sighting-atoms";
+import { planItems } from "@/atoms/schedule-atoms";
+import { sightings } from "@/atoms/recap-atoms";
 import { SERVER_URL } from "@/constants/server";
 import { formatDate } from "@/utils/format-date";
-import { RECAP_LIMITS, type RecapCard } from "@/utils/recap/recap-scene";
+import { RECAP_LIMITS, type RecapCard } from "@park/domain/recap/recap-scene";
 import { useParkContent } from "../content/use-content";
 import { useKeptImageUris } from "../content/use-image-uri";
-import { useParkNow } from "../use-park-now";
+import { useParkNow } from "../shell/use-park-now";
 
 /** The days that there is something to look back on, latest first, and the card for any of them. */
 export function useRecap() {

@@ -2,9 +2,9 @@ import type { Share } from "@park/domain/sharing/share-schema";
 import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { idOfShare, waitingShares } from "@/atoms/sharing-atoms";
-import { feelSuccess } from "@/services/haptics";
-import { useReportedSave } from "../use-feedback";
-import { useOpenTab } from "../use-open-tab";
+import { feelSuccess } from "@/services/screen/haptics";
+import { useReportedSave } from "../ui/use-feedback";
+import { useOpenTab } from "../ui/use-open-tab";
 
 /** A share waits until it is declined, or accepted and saved. */
 export function useAnswerShare(share: Share) {

@@ -2,7 +2,7 @@ import type { MeetingShare } from "@park/domain/sharing/share-schema";
 import { useTranslation } from "react-i18next";
 import { formatDay } from "@/utils/format-date";
 import { useParkContent } from "../content/use-content";
-import { useParkNow } from "../use-park-now";
+import { useParkNow } from "../shell/use-park-now";
 
 export function useMeetingWords({ mapPointId, date, time }: MeetingShare) {
   const { t } = useTranslation();

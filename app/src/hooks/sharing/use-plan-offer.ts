@@ -1,11 +1,11 @@
-import { findOverlaps } from "@park/domain/plan/plan-entries";
+import { findOverlaps } from "@park/domain/schedule/plan-entries";
 import { reviewPlan } from "@park/domain/sharing/plan-offer";
 import type { PlanShare } from "@park/domain/sharing/share-schema";
 import { idOfMeeting } from "@park/domain/sharing/shared-meeting";
 import { useState } from "react";
 import { useParkContent } from "../content/use-content";
-import { usePlanEntries } from "../plan/use-plan-entries";
-import { useParkNow } from "../use-park-now";
+import { usePlanEntries } from "../schedule/use-plan-entries";
+import { useParkNow } from "../shell/use-park-now";
 import { useSaveMeetings } from "./use-save-meetings";
 
 /** A friend's plan to choose from. Whatever clashes with the visitor's own starts unticked. */

@@ -1,7 +1,7 @@
 import type { ScheduleItem } from "@park/domain/content/content-schema";
 import type { MeetingShare } from "@park/domain/sharing/share-schema";
 import { toMeeting } from "@park/domain/sharing/shared-meeting";
-import { usePlanActions } from "../plan/use-plan-actions";
+import { usePlanActions } from "../schedule/use-plan-actions";
 
 /** Puts meetings in the plan, with any items that were shared along with them. */
 export function useSaveMeetings() {

@@ -4,12 +4,11 @@ import { StackActions, useLinkTo, useNavigation } from "@react-navigation/native
 import { useSetAtom } from "jotai";
 import { useEffect, useRef, useState } from "react";
 import { receiveShareAtom } from "@/atoms/sharing-atoms";
-import { askForCamera } from "@/services/camera-permission";
-import { readClipboard } from "@/services/clipboard";
-import { readCodes } from "@/services/code-reader";
-import { feelSuccess } from "@/services/haptics";
-import { pickPhoto } from "@/services/photo-picker";
-import { prepareZXing } from "@/services/zxing";
+import { askForCamera , readCodes } from "@/services/camera/camera";
+import { readClipboard } from "@/services/sharing/clipboard";
+import { feelSuccess } from "@/services/screen/haptics";
+import { pickPhoto } from "@/services/photos/photo-picker";
+import { prepareZXing } from "@/services/camera/zxing";
 import { LINK_PREFIXES } from "@/utils/public-link";
 
 type ScanProblem = "foreign" | "noCode" | "noLink" | "libraryDenied";

@@ -1,9 +1,9 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { shareFile, shareFileWithLink, shareLink } from "@/services/share";
-import type { SharedFile, ShareOutcome } from "@/services/share-content";
+import { shareFile, shareFileWithLink, shareLink } from "@/services/sharing/share";
+import type { SharedFile, ShareOutcome } from "@/services/sharing/share-content";
 import { toPublicLink } from "@/utils/public-link";
-import { useSnackbar } from "../use-feedback";
+import { useSnackbar } from "../ui/use-feedback";
 
 interface Invitation {
   text: string;

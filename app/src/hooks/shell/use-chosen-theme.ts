@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { themeChoiceAtom } from "@/atoms/theme-atoms";
 import { THEMES } from "@/constants/theme";
-import { paintWindow } from "@/services/app-chrome";
+import { paintWindow } from "@/services/screen/app-chrome";
 
 export function useChosenTheme() {
   const choice = useAtomValue(themeChoiceAtom) ?? "system";

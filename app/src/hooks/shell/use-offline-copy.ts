@@ -1,5 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { hasOfflineCopy, keepOfflineCopy } from "@/services/offline-copy";
+import { useSetAtom } from "jotai";
+import { useEffect } from "react";
+import { shownMessageAtom } from "@/atoms/feedback-atoms";
+import { t } from "@/i18n/i18n";
+import { hasOfflineCopy, keepOfflineCopy , watchForUpdates } from "@/services/lifecycle/offline-copy";
 
 /** Keeps the app itself in a browser. A failed download is tried again on foreground and on reconnecting. */
 export function useOfflineCopy() {
@@ -10,4 +14,13 @@ export function useOfflineCopy() {
     staleTime: Infinity,
   });
   return { kept: data === true, downloading: isFetching, retry: refetch };
+}
+
+export function useWebUpdates(): void {
+  const showSnackbar = useSetAtom(shownMessageAtom);
+  useEffect(() => {
+    watchForUpdates((reload) =>
+      showSnackbar({ text: t("common.updateReady"), action: { label: t("common.reload"), onPress: reload } }),
+    );
+  }, [showSnackbar]);
 }

@@ -5,9 +5,9 @@ import { useEffect, useState } from "react";
 import { loadKeptImagesAtom } from "@/atoms/image-atoms";
 import { loadRecordsAtom } from "@/atoms/stored-records";
 import { FONT_FILES } from "@/constants/fonts";
-import { hideSplash } from "@/services/app-chrome";
+import { hideSplash } from "@/services/screen/app-chrome";
 import { restoreContent } from "../content/content-query";
-import { useOnForeground } from "../use-on-foreground";
+import { useOnForeground } from "./use-on-foreground";
 
 /** Reads what is on the phone, and never waits for the network. True once the first screen can draw. */
 export function useStartup(): boolean {

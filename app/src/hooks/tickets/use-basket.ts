@@ -6,7 +6,7 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import { useAtom } from "jotai";
 import { basketAtom } from "@/atoms/checkout-atoms";
 import { useParkContent } from "../content/use-content";
-import { useParkNow } from "../use-park-now";
+import { useParkNow } from "../shell/use-park-now";
 
 /** What is being bought. An event only preselects its first open day and puts its ticket types first. */
 export function useBasket(eventId?: string) {

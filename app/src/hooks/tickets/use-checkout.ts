@@ -9,13 +9,13 @@ import { errorCodeOf } from "@/api/api-client";
 import type { Refusal } from "@/api/orders-api";
 import { basketAtom, sendOrderAtom, settlePendingOrdersAtom, storePendingOrderAtom } from "@/atoms/checkout-atoms";
 import { orderKey, orders, type TicketOrder } from "@/atoms/order-atoms";
-import { feelSuccess } from "@/services/haptics";
-import { createId } from "@/services/ids";
+import { feelSuccess } from "@/services/screen/haptics";
+import { createId } from "@/services/storage/ids";
 import { formatDate } from "@/utils/format-date";
 import { describeParty } from "@/utils/order-text";
 import { useParkContent } from "../content/use-content";
 import { useSyncState } from "../content/use-sync-state";
-import { useConfirm } from "../use-feedback";
+import { useConfirm } from "../ui/use-feedback";
 
 type CheckoutProblem = FailureReason | Refusal["refused"] | "unconfirmed" | "rate_limited" | "no_room";
 

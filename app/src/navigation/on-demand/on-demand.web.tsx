@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 import { type ComponentType, useEffect } from "react";
-import { RetryView } from "@/components/retry-view";
-import { SkeletonList } from "@/components/skeleton-list";
+import { RetryView } from "@/components/ui/retry-view";
+import { SkeletonList } from "@/components/ui/skeleton-list";
 import { t } from "@/i18n/i18n";
 
 /** A query rather than `React.lazy`, which cannot retry a download and holds its fallback for 300 ms. */

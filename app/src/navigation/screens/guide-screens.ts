@@ -5,7 +5,7 @@ import { AttractionsScreen } from "@/components/sights/attractions-screen";
 import { AttractionScreen } from "@/components/sights/attraction-screen";
 import { EventsScreen } from "@/components/events/events-screen";
 import { GuideScreen } from "@/components/guide/guide-screen";
-import { SubscribeScreen } from "@/components/subscribe/subscribe-screen";
+import { SubscribeScreen } from "@/components/subscriptions/subscribe-screen";
 import { t } from "@/i18n/i18n";
 import { documentScreen } from "../on-demand/on-demand";
 import { withContent, withConnection } from "../screen-layouts";
@@ -54,7 +54,7 @@ export const guideScreens = {
   Subscribe: {
     screen: SubscribeScreen,
     linking: "subscribe",
-    options: { title: t("subscribe.title") },
+    options: { title: t("subscriptions.title") },
     layout: withConnection,
   },
 };

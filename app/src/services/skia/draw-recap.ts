@@ -1,5 +1,5 @@
-import { listArt, pictureArt, type Art } from "@/utils/booth/scene";
-import { composeRecap, type RecapCard, type RecapShape } from "@/utils/recap/recap-scene";
+import { listArt, pictureArt, type Art } from "@park/domain/booth/scene";
+import { composeRecap, type RecapCard, type RecapShape } from "@park/domain/recap/recap-scene";
 import type { SceneImages } from "./draw-scene";
 import { exportScene } from "./export-scene";
 import { loadAllArt } from "./load-art";

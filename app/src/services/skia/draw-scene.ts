@@ -8,10 +8,10 @@ import {
   type SkImage,
   type SkPicture,
 } from "@shopify/react-native-skia";
-import { LOOK_MATRICES, type LookId } from "@/utils/booth/looks";
-import type { Layer, Rect, Scene } from "@/utils/booth/scene";
-import { cropShot, placeLayer, placeWindow } from "@/utils/booth/scene-geometry";
-import { fitInside, type Size } from "@/utils/size";
+import { LOOK_MATRICES, type LookId } from "@park/domain/booth/looks";
+import type { Layer, Rect, Scene } from "@park/domain/booth/scene";
+import { cropShot, placeLayer, placeWindow } from "@park/domain/booth/scene-geometry";
+import { fitInside, type Size } from "@park/domain/booth/size";
 
 /** Decoded art, by its key. */
 export type SceneImages = Record<string, SkImage>;

@@ -1,4 +1,4 @@
-import type { Scene } from "@/utils/booth/scene";
+import type { Scene } from "@park/domain/booth/scene";
 import { drawScene, type SceneImages } from "./draw-scene";
 import { writeJpeg } from "./write-jpeg";
 

@@ -1,5 +1,5 @@
 import { loadData, Skia, type SkImage } from "@shopify/react-native-skia";
-import type { Art, PictureArt, TextArt } from "@/utils/booth/scene";
+import type { Art, PictureArt, TextArt } from "@park/domain/booth/scene";
 import type { SceneImages } from "./draw-scene";
 import { paintImage } from "./paint-image";
 import { typesetLine } from "./typeset-line";

@@ -1,5 +1,5 @@
 import { Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
-import type { Size } from "@/utils/size";
+import type { Size } from "@park/domain/booth/size";
 
 /** Paints on the CPU, which gives an image that any thread may draw. */
 export function paintImage({ width, height }: Size, paint: (canvas: SkCanvas) => void): SkImage {

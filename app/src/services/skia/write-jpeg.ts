@@ -1,8 +1,8 @@
 import { ImageFormat, type SkPicture } from "@shopify/react-native-skia";
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
-import { PHOTO_QUALITY } from "@/constants/photo";
-import type { Size } from "@/utils/size";
+import { PHOTO_QUALITY } from "@park/domain/booth/photo-format";
+import type { Size } from "@park/domain/booth/size";
 import { paintImage } from "./paint-image";
 
 /** Turns a drawing into a temporary JPEG, with no EXIF, and returns its uri. */

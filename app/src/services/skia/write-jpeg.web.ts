@@ -1,7 +1,7 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 import type { SkPicture as CanvasKitPicture } from "canvaskit-wasm";
-import { PHOTO_QUALITY } from "@/constants/photo";
-import type { Size } from "@/utils/size";
+import { PHOTO_QUALITY } from "@park/domain/booth/photo-format";
+import type { Size } from "@park/domain/booth/size";
 
 /**
  * Draws through WebGL and lets the browser encode, as WebAssembly takes three times as long over each. CanvasKit is

@@ -1,8 +1,8 @@
 import { CameraView } from "expo-camera";
 import { useImperativeHandle, useRef, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { importPhoto, type Photo } from "@/services/photo-import";
-import { sharpenViewfinder } from "@/services/viewfinder";
+import { importPhoto, type Photo } from "@/services/photos/photo-import";
+import { sharpenViewfinder } from "@/services/camera/viewfinder";
 
 export interface CameraHandle {
   takePhoto(): Promise<Photo>;

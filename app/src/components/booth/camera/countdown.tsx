@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
 
 /** Lies over the viewfinder: the seconds left, then a white blink as the photo is taken. */
 export function Countdown({ secondsLeft }: { secondsLeft: number }) {

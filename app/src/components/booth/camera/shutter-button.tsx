@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { Tappable } from "../../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { Tappable } from "../../ui/tappable";
 
 interface Props {
   label: string;

@@ -2,9 +2,9 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import type { Photo } from "@/services/photo-import";
-import { LiveText } from "../../live-text";
+import { useColors } from "@/hooks/ui/use-colors";
+import type { Photo } from "@/services/photos/photo-import";
+import { LiveText } from "../../ui/live-text";
 import { TRAY_HEIGHT } from "../tray";
 
 export function StripProgress({ taken, total }: { taken: Photo[]; total: number }) {

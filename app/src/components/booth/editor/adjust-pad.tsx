@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER, TOUCH_SIZE } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import type { Move } from "@/utils/booth/scene-moves";
-import { Icon } from "../../icon";
-import { IconButton } from "../../icon-button";
-import { LiveText } from "../../live-text";
-import { Tappable } from "../../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import type { Move } from "@park/domain/booth/scene-moves";
+import { Icon } from "../../ui/icon";
+import { IconButton } from "../../ui/icon-button";
+import { LiveText } from "../../ui/live-text";
+import { Tappable } from "../../ui/tappable";
 import { TRAY_HEIGHT } from "../tray";
 
 interface Props {

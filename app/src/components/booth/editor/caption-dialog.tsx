@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TOUCH_SIZE } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { CAPTION_STYLE_IDS, CAPTION_STYLES, MAX_CAPTION_LENGTH, type Caption } from "@/utils/booth/labels";
-import { Button } from "../../button";
-import { Dialog } from "../../dialog";
-import { Icon } from "../../icon";
-import { Tappable } from "../../tappable";
-import { TextField } from "../../text-field";
+import { useColors } from "@/hooks/ui/use-colors";
+import { CAPTION_STYLE_IDS, CAPTION_STYLES, MAX_CAPTION_LENGTH, type Caption } from "@park/domain/booth/labels";
+import { Button } from "../../ui/button";
+import { Dialog } from "../../ui/dialog";
+import { Icon } from "../../ui/icon";
+import { Tappable } from "../../ui/tappable";
+import { TextField } from "../../ui/text-field";
 
 interface Props {
   caption: Caption | undefined;

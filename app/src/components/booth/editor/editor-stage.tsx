@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { SceneEditor } from "@/hooks/booth/use-scene-editor";
 import { useSceneGestures } from "@/hooks/booth/use-scene-gestures";
-import type { Size } from "@/utils/size";
+import type { Size } from "@park/domain/booth/size";
 import { SceneNativeView } from "./scene-native-view";
 import { SelectionOutline } from "./selection-outline";
 

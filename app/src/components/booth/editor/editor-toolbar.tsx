@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SceneEditor } from "@/hooks/booth/use-scene-editor";
-import { bringForward, flipLayer, removeLayer } from "@/utils/booth/scene-edits";
-import { IconButton } from "../../icon-button";
+import { bringForward, flipLayer, removeLayer } from "@park/domain/booth/scene-edits";
+import { IconButton } from "../../ui/icon-button";
 
 interface Props {
   editor: SceneEditor;

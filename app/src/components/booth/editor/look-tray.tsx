@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
 import type { SceneImages } from "@/services/skia/draw-scene";
-import { toFractions } from "@/utils/booth/grid";
-import { LOOK_IDS, type LookId } from "@/utils/booth/looks";
-import type { Frame, Scene, Shot } from "@/utils/booth/scene";
+import { toFractions } from "@park/domain/booth/grid";
+import { LOOK_IDS, type LookId } from "@park/domain/booth/looks";
+import type { Frame, Scene, Shot } from "@park/domain/booth/scene";
 import { SceneNativeView } from "./scene-native-view";
 import { TILE_GAP, TILE_SIZE, Tray, TrayChoice, useTileWidth } from "../tray";
 

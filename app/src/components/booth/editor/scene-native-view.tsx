@@ -1,8 +1,8 @@
 import { Canvas, Picture } from "@shopify/react-native-skia";
 import { useDerivedValue, type DerivedValue } from "react-native-reanimated";
 import { drawScene, type SceneImages } from "@/services/skia/draw-scene";
-import type { Scene } from "@/utils/booth/scene";
-import type { Size } from "@/utils/size";
+import type { Scene } from "@park/domain/booth/scene";
+import type { Size } from "@park/domain/booth/size";
 
 interface Props {
   scene: DerivedValue<Scene>;

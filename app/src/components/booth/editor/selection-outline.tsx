@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from "react-native-reanimated";
 import { RADIUS } from "@/constants/layout";
-import type { Scene } from "@/utils/booth/scene";
-import { HANDLE_SIZE, placeHandle, placeLayer } from "@/utils/booth/scene-geometry";
-import { findSelectedLayer, type Selection } from "@/utils/booth/scene-moves";
-import type { Size } from "@/utils/size";
-import { Icon } from "../../icon";
+import type { Scene } from "@park/domain/booth/scene";
+import { HANDLE_SIZE, placeHandle, placeLayer } from "@park/domain/booth/scene-geometry";
+import { findSelectedLayer, type Selection } from "@park/domain/booth/scene-moves";
+import type { Size } from "@park/domain/booth/size";
+import { Icon } from "../../ui/icon";
 
 interface Props {
   scene: SharedValue<Scene>;

@@ -2,9 +2,9 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RADIUS } from "@/constants/layout";
-import type { PictureArt } from "@/utils/booth/scene";
+import type { PictureArt } from "@park/domain/booth/scene";
 import type { Sticker } from "@/hooks/booth/use-booth-art";
-import { Tappable } from "../../tappable";
+import { Tappable } from "../../ui/tappable";
 import { TILE_GROUND, TILE_SIZE, Tray } from "../tray";
 
 interface Props {

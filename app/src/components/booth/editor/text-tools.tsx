@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import type { SceneEditor } from "@/hooks/booth/use-scene-editor";
 import { useStamp } from "@/hooks/booth/use-stamp";
-import { captionArt, readCaption, type Caption } from "@/utils/booth/labels";
-import { SPOTS } from "@/utils/booth/scene-edits";
-import { Button } from "../../button";
-import { Columns } from "../../columns";
+import { captionArt, readCaption, type Caption } from "@park/domain/booth/labels";
+import { SPOTS } from "@park/domain/booth/scene-edits";
+import { Button } from "../../ui/button";
+import { Columns } from "../../ui/columns";
 import { TRAY_HEIGHT } from "../tray";
 import { CaptionDialog } from "./caption-dialog";
 

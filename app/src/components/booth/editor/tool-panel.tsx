@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useBoothArt } from "@/hooks/booth/use-booth-art";
 import type { SceneEditor } from "@/hooks/booth/use-scene-editor";
-import { readCaption } from "@/utils/booth/labels";
-import { applyLook, SPOTS } from "@/utils/booth/scene-edits";
-import { applyMove } from "@/utils/booth/scene-moves";
+import { readCaption } from "@park/domain/booth/labels";
+import { applyLook, SPOTS } from "@park/domain/booth/scene-edits";
+import { applyMove } from "@park/domain/booth/scene-moves";
 import { FrameTray } from "../frame-tray";
 import { AdjustPad } from "./adjust-pad";
 import { LookTray } from "./look-tray";

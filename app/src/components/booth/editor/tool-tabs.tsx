@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useColors } from "@/hooks/use-colors";
-import { useLargeText } from "@/hooks/use-large-text";
-import { Icon } from "../../icon";
-import { Tappable } from "../../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { useLargeText } from "@/hooks/ui/use-large-text";
+import { Icon } from "../../ui/icon";
+import { Tappable } from "../../ui/tappable";
 
 const TOOLS = [
   { id: "frames", icon: "image-frame" },

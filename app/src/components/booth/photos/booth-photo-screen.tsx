@@ -3,8 +3,8 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { boothPhotosAtom } from "@/atoms/booth-atoms";
-import { EmptyView } from "../../empty-view";
-import { FixedScreen } from "../../fixed-screen";
+import { EmptyView } from "../../ui/empty-view";
+import { FixedScreen } from "../../ui/fixed-screen";
 import { PhotoViewer } from "./photo-viewer";
 
 export function BoothPhotoScreen({ route }: StaticScreenProps<{ id: string }>) {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { boothPhotosAtom } from "@/atoms/booth-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
 import { formatDate } from "@/utils/format-date";
-import { EmptyView } from "../../empty-view";
+import { EmptyView } from "../../ui/empty-view";
 import { PhotoTile } from "./photo-tile";
 
 const COLUMNS = 3;

@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 import { RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/use-colors";
-import { usePhotoUri } from "@/hooks/use-photo-uri";
-import { Icon } from "../../icon";
-import { Tappable } from "../../tappable";
+import { useColors } from "@/hooks/ui/use-colors";
+import { usePhotoUri } from "@/hooks/ui/use-photo-uri";
+import { Icon } from "../../ui/icon";
+import { Tappable } from "../../ui/tappable";
 
 interface Props {
   thumbnailName: string;

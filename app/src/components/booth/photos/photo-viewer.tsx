@@ -6,11 +6,11 @@ import { Text } from "react-native-paper";
 import { deleteBoothPhotoAtom, type BoothPhoto } from "@/atoms/booth-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
 import { usePictureOutlets } from "@/hooks/booth/use-picture-outlets";
-import { useConfirm, useReportedSave } from "@/hooks/use-feedback";
-import { usePhotoUri } from "@/hooks/use-photo-uri";
+import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { usePhotoUri } from "@/hooks/ui/use-photo-uri";
 import { formatDate } from "@/utils/format-date";
-import { IconButton } from "../../icon-button";
-import { LiveText } from "../../live-text";
+import { IconButton } from "../../ui/icon-button";
+import { LiveText } from "../../ui/live-text";
 import { PictureActions } from "../picture-actions";
 
 interface Props {

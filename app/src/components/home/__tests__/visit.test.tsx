@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AxiosError, create } from "axios";
 import { setBrightnessAsync } from "expo-brightness";
-import { readCachedContent, writeCachedContent } from "@/services/content-cache";
+import { readCachedContent, writeCachedContent } from "@/services/storage/content-cache";
 import { setNow } from "../../../../jest/fakes/fake-clock";
 import { network } from "../../../../jest/fakes/fake-network";
 import { notifications } from "../../../../jest/fakes/fake-notifications";

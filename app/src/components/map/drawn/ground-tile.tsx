@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 import { MAP_INK } from "@/constants/map-pins";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
-import type { MapLine } from "../map-view-props";
+import type { MapLine } from "@/hooks/map/map-view-contract";
 import { TILE_LAYER_STYLE } from "./browser-styles";
 import { TileArea } from "./tile-area";
 import { TileScenery } from "./tile-scenery";

@@ -10,7 +10,7 @@ import { MAP_INK } from "@/constants/map-pins";
 import { useHeading } from "@/hooks/map/use-heading";
 import { usePinDescription } from "@/hooks/map/use-pin-description";
 import { LABEL_BLEED, LabelText } from "../label-text";
-import type { MapScene } from "../map-view-props";
+import type { MapScene } from "@/hooks/map/map-view-contract";
 import { PIN_BLEED, PinFace } from "../pin-face";
 import { VisitorDot } from "../visitor-dot";
 import { toCoordinate } from "./google-geometry";

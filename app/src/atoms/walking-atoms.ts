@@ -1,5 +1,0 @@
-import { z } from "zod";
-import { storedValue } from "./stored-records";
-
-/** One setting for the map's directions and the planned day, so that they never disagree about steps. */
-export const stepFreeAtom = storedValue({ name: "step-free", version: 1, schema: z.boolean() });

@@ -1,0 +1,25 @@
+import type { Omission } from "@park/domain/planner/itinerary-schema";
+import { useTranslation } from "react-i18next";
+import { formatMinutes } from "@/utils/planner-text";
+import { Notice } from "../ui/notice";
+
+/** A star that had to go is too important to be mentioned only beneath the timeline. */
+export function ClashNotices({ leftOut }: { leftOut: Omission[] }) {
+  const { t } = useTranslation();
+
+  return leftOut.map((omission) => {
+    if (omission.reason !== "clash" || omission.want.kind !== "appointment") return null;
+    const { want, rival, walkMinutes, gapMinutes } = omission;
+    const values = { rival, walk: formatMinutes(walkMinutes), gap: formatMinutes(Math.abs(gapMinutes)) };
+    return (
+      <Notice
+        key={want.id}
+        announced
+        tone="accent"
+        icon="star-off-outline"
+        title={t("planner.alerts.clashTitle", { name: want.name, rival })}
+        text={t(gapMinutes < 0 ? "planner.alerts.clashOverlap" : "planner.alerts.clashGap", values)}
+      />
+    );
+  });
+}

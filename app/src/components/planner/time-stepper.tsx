@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { GAP, RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/ui/use-colors";
+import { IconButton } from "../ui/icon-button";
+import { LiveText } from "../ui/live-text";
+import { MutedText } from "../ui/muted-text";
+
+interface Props {
+  label: string;
+  value: string;
+  lessLabel: string;
+  moreLabel: string;
+  /** Leave one out at that end of the range. */
+  onLess?: () => void;
+  onMore?: () => void;
+}
+
+export function TimeStepper({ label, value, lessLabel, moreLabel, onLess, onMore }: Props) {
+  const colors = useColors();
+  return (
+    <View role="group" aria-label={label} style={[styles.stepper, { borderColor: colors.outlineVariant }]}>
+      <IconButton icon="minus" label={lessLabel} color={colors.primary} disabled={!onLess} onPress={onLess} />
+      <View style={styles.reading}>
+        <MutedText variant="bodySmall">{label}</MutedText>
+        <LiveText variant="titleLarge">{value}</LiveText>
+      </View>
+      <IconButton icon="plus" label={moreLabel} color={colors.primary} disabled={!onMore} onPress={onMore} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: GAP.tiny,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  reading: { flexGrow: 1, minWidth: 56, alignItems: "center" },
+});

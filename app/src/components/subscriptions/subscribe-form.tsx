@@ -1,0 +1,55 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type SubscriptionRequest, subscriptionRequestSchema } from "@park/domain/subscriptions/subscription-schema";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { CheckRow } from "../ui/check-row";
+import { EmailField, FormField } from "../ui/form-field";
+import { Notice } from "../ui/notice";
+import { Screen } from "../ui/screen";
+
+interface Props {
+  /** The address of an earlier attempt, or "". */
+  email: string;
+  status: "pending" | "failed" | undefined;
+  onSubmit: (request: SubscriptionRequest) => void;
+}
+
+export function SubscribeForm({ email, status, onSubmit }: Props) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(subscriptionRequestSchema),
+    defaultValues: { email, firstName: "", consent: false },
+  });
+  const { value: consented, onChange: setConsent } = useController({ control, name: "consent" }).field;
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={status === "failed" ? t("common.retry") : t("subscriptions.submit")}
+          disabled={!consented}
+          busy={status === "pending"}
+          onPress={handleSubmit((request) => onSubmit(request))}
+        />
+      }
+    >
+      <Text variant="headlineSmall" role="heading" aria-level={2}>
+        {t("subscriptions.pitch")}
+      </Text>
+      {status === "failed" && <Notice tone="error" text={t("subscriptions.failed")} />}
+      <Card>
+        <EmailField control={control} name="email" label={t("subscriptions.email")} />
+        <FormField control={control} name="firstName" label={t("subscriptions.firstName")} autoComplete="given-name" />
+        <CheckRow
+          label={t("subscriptions.consent")}
+          hint={t("subscriptions.consentHint")}
+          checked={consented}
+          onChange={setConsent}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { useSubscription } from "@/hooks/subscriptions/use-subscription";
+import { Button } from "../ui/button";
+import { EmptyView } from "../ui/empty-view";
+import { Screen } from "../ui/screen";
+import { SubscribeForm } from "./subscribe-form";
+
+export function SubscribeScreen() {
+  const { t } = useTranslation();
+  const { status, email, outcome, subscribe, startOver } = useSubscription();
+  if (status !== "done") return <SubscribeForm email={email} status={status} onSubmit={subscribe} />;
+
+  return (
+    <Screen>
+      <EmptyView
+        announced
+        icon="email-check-outline"
+        title={t(`subscriptions.${outcome}`)}
+        hint={t("subscriptions.sentTo", { email })}
+      >
+        <Button kind="text" label={t("subscriptions.another")} onPress={startOver} />
+      </EmptyView>
+    </Screen>
+  );
+}

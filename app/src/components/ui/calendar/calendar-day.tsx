@@ -1,0 +1,62 @@
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { RADIUS, TOUCH_SIZE } from "@/constants/layout";
+import { useColors } from "@/hooks/ui/use-colors";
+import { formatDate } from "@/utils/format-date";
+import { Tappable } from "../tappable";
+import type { CalendarOptions } from "./calendar-context";
+
+export function CalendarDay({
+  date,
+  today,
+  selected,
+  minDate,
+  maxDate,
+  describeDay,
+  onSelect,
+}: CalendarOptions & { date: ParkDate }) {
+  const colors = useColors();
+  const inRange = minDate <= date && date <= maxDate;
+  const { disabled, dotted, note } = inRange ? describeDay(date) : { disabled: true };
+  const isSelected = date === selected;
+  const ink = isSelected ? colors.onPrimary : colors.onSurface;
+
+  return (
+    <Tappable
+      role="radio"
+      label={[formatDate(date), note].filter(Boolean).join(", ")}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onSelect(date)}
+      style={[
+        styles.day,
+        date === today && { borderColor: colors.primary },
+        isSelected && { backgroundColor: colors.primary },
+      ]}
+    >
+      <Text
+        variant={isSelected ? "labelLarge" : "bodyLarge"}
+        maxFontSizeMultiplier={1.4}
+        style={[{ color: ink }, inRange && disabled && styles.struck]}
+      >
+        {Number(date.slice(-2))}
+      </Text>
+      {dotted && <View style={[styles.dot, { backgroundColor: isSelected ? ink : colors.tertiary }]} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    width: "100%",
+    height: TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  struck: { textDecorationLine: "line-through" },
+  dot: { position: "absolute", bottom: 4, width: 5, height: 5, borderRadius: 3 },
+});

@@ -1,0 +1,75 @@
+import { findScheduleChanges, haveChoicesChanged, type ScheduleChange } from "@park/domain/planner/changes";
+import { fitsHours } from "@park/domain/planner/day-options";
+import type { Itinerary } from "@park/domain/planner/itinerary-schema";
+import { findNextStop, toTimeline } from "@park/domain/planner/timeline";
+import { findOpenDay } from "@park/domain/time/opening-hours";
+import { toClockTime, toMinutesOfDay } from "@park/domain/time/park-time";
+import { t } from "@/i18n/i18n";
+import { formatMinutes } from "@/utils/planner-text";
+import { formatTimeRange } from "@/utils/format-time";
+import { useParkContent } from "../content/use-content";
+import { useParkNow } from "../shell/use-park-now";
+import { useDayChoices } from "./use-day-choices";
+
+/** Running later than this is worth a replan. */
+const BEHIND_MINUTES = 15;
+
+export type DayStatus = ReturnType<typeof useDayStatus>;
+
+/** An itinerary against the clock, the park's latest content and the visitor's latest choices. */
+export function useDayStatus(itinerary: Itinerary) {
+  const park = useParkContent();
+  const now = useParkNow();
+  const { date, options } = itinerary;
+  const choices = useDayChoices(date);
+  const timeline = toTimeline(itinerary);
+  const day = findOpenDay(park.parkInfo.openDays, date);
+
+  const minute = toMinutesOfDay(now.time);
+  const isToday = date === now.date;
+  const isOver = date < now.date || (isToday && now.time >= options.leave);
+  const next = isToday && !isOver ? findNextStop(timeline, minute) : undefined;
+  // Once the day is over its shows drop out of the content, which is no news.
+  const changes = isOver
+    ? []
+    : findScheduleChanges(itinerary, park).filter(({ stop }) => {
+        return !isToday || minute < stop.opens + stop.minutes;
+      });
+
+  function listParkNews(): string[] {
+    if (!day) return [t("planner.alerts.closed")];
+    const hours = formatTimeRange(day.openTime, day.closeTime);
+    return [...(fitsHours(options, day) ? [] : [t("planner.alerts.hours", { hours })]), ...changes.map(describeChange)];
+  }
+
+  function findAdvice(): string | undefined {
+    if (haveChoicesChanged(itinerary, choices)) return t("planner.alerts.choices");
+    const overruns = timeline.stops.some(({ stop, lateMinutes }) => stop.status === "pending" && lateMinutes > 0);
+    if (overruns || (timeline.spareMinutes < 0 && timeline.stops.length > 0)) return t("planner.alerts.overrun");
+    const behind = next ? minute - next.ends : 0;
+    return behind >= BEHIND_MINUTES ? t("planner.alerts.behind", { time: formatMinutes(behind) }) : undefined;
+  }
+
+  return {
+    timeline,
+    next,
+    changes,
+    /** The park's hours, while the day can still be replanned. */
+    replannableDay: isOver ? undefined : day,
+    hasBegun: isToday && now.time >= options.arrive,
+    /** What the park has changed, and else any other reason to replan. */
+    parkNews: isOver ? [] : listParkNews(),
+    advice: isOver ? undefined : findAdvice(),
+  };
+}
+
+function describeChange(change: ScheduleChange): string {
+  const { title, opens, minutes } = change.stop;
+  const range = (begins: number, ends: number) => formatTimeRange(toClockTime(begins), toClockTime(ends));
+  if (change.kind !== "moved") return t(`planner.alerts.${change.kind}`, { title, time: toClockTime(opens) });
+  return t("planner.alerts.moved", {
+    title,
+    from: range(opens, opens + minutes),
+    to: range(change.begins, change.ends),
+  });
+}

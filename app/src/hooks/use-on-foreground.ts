@@ -1,8 +1,0 @@
-import { useEffect, useEffectEvent } from "react";
-import { watchForeground } from "@/services/foreground";
-
-/** Never ask for a permission from here: Android's prompt itself sends the app to the back and returns it. */
-export function useOnForeground(action: () => void): void {
-  const act = useEffectEvent(action);
-  useEffect(() => watchForeground((inFront) => inFront && act()), []);
-}

@@ -1,0 +1,94 @@
+import type { Size } from "./size";
+import type { LookId } from "./looks";
+
+/**
+ * A picture as plain data. No position in it is in pixels, so one scene draws the same in a small preview and in the
+ * export, and survives a change of frame. It is drawn in this order: paper, shots, overlay, layers.
+ */
+export interface Scene {
+  frame: Frame;
+  /** One for each of the frame's windows. */
+  shots: Shot[];
+  layers: Layer[];
+}
+
+/** Its size is the export's, in pixels. */
+export interface Frame extends Size {
+  id: string;
+  paper: string;
+  /** Where the shots go, in fractions of the frame's width and height. */
+  windows: Rect[];
+  overlay?: PictureArt;
+}
+
+export interface Shot {
+  art: PictureArt;
+  /** The photo's own size, in pixels. */
+  size: Size;
+  /** The point of the photo, in fractions of it, that is kept as near the window's middle as its edges allow. */
+  focus: Point;
+  /** At 1 the photo just fills its window. */
+  zoom: number;
+  look: LookId;
+}
+
+/**
+ * A sticker or some text. Its center is in fractions of the frame's width and height. Its size, which the art is
+ * fitted inside, is in fractions of the frame's short edge, so that it keeps its shape in any frame.
+ */
+export interface Layer extends Point, Size {
+  id: number;
+  art: Art;
+  /** Clockwise, in radians. */
+  rotation: number;
+  flipped: boolean;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Rect extends Point, Size {}
+
+/** Something to draw. Equal keys mean equal pixels. */
+export type Art = PictureArt | TextArt;
+
+export interface PictureArt {
+  kind: "picture";
+  key: string;
+  /** A uri, or an asset bundled with the app. */
+  source: string | number;
+}
+
+export interface TextArt {
+  kind: "text";
+  key: string;
+  lines: TextLine[];
+  color: string;
+  /** Puts the text on a rounded label. */
+  background?: string;
+}
+
+export interface TextLine {
+  text: string;
+  /** Relative to the other lines. */
+  scale: number;
+}
+
+export function pictureArt(source: PictureArt["source"]): PictureArt {
+  return { kind: "picture", key: JSON.stringify(source), source };
+}
+
+export function textArt(text: Omit<TextArt, "kind" | "key">): TextArt {
+  return { kind: "text", key: JSON.stringify(text), ...text };
+}
+
+export function newShot({ uri, width, height }: Size & { uri: string }): Shot {
+  return { art: pictureArt(uri), size: { width, height }, focus: { x: 0.5, y: 0.5 }, zoom: 1, look: "original" };
+}
+
+export function listArt({ frame, shots, layers }: Scene): Art[] {
+  const art = [...shots, ...layers].map((part) => part.art);
+  return frame.overlay ? [...art, frame.overlay] : art;
+}
