@@ -36,7 +36,11 @@ const NO_BARE_TEXT = {
     "JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])",
   message: "A phone rejects text outside a Text, even a space.",
 };
-const IN_EVERY_VIEW = [NEEDS_A_LABEL, NEEDS_ALT_TEXT, NO_BARE_TEXT];
+const NO_TEXT_AT_LOAD = {
+  selector: 'CallExpression:matches([callee.name="t"], [callee.property.name="t"]):not(:function *)',
+  message: "Text made when a module loads cannot follow the language. Keep the key, and call t() where it is shown.",
+};
+const IN_EVERY_VIEW = [NEEDS_A_LABEL, NEEDS_ALT_TEXT, NO_BARE_TEXT, NO_TEXT_AT_LOAD];
 const NO_PLATFORM_CHECKS = {
   selector: 'MemberExpression[object.name="Platform"]',
   message: "No screen checks the platform: put the difference in a service or a .web twin.",

@@ -21,30 +21,35 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false, lazy: false },
   screens: {
-    Home: { screen: HomeScreen, linking: "", options: tab(t("home.title"), "home-outline", "home"), layout: atOnce },
+    Home: {
+      screen: HomeScreen,
+      linking: "",
+      options: () => tab(t("home.title"), "home-outline", "home"),
+      layout: atOnce,
+    },
     Map: {
       screen: gestureScreen("MapScreen"),
       linking: "map",
       // Too much drawing to spend on a visitor who never opens it.
-      options: { ...tab(t("map.title"), "map-outline", "map"), lazy: true },
+      options: () => ({ ...tab(t("map.title"), "map-outline", "map"), lazy: true }),
       layout: withContent,
     },
     Schedule: {
       screen: ScheduleScreen,
       linking: "schedule",
-      options: tab(t("schedule.title"), "calendar-clock-outline", "calendar-clock"),
+      options: () => tab(t("schedule.title"), "calendar-clock-outline", "calendar-clock"),
       layout: withContent,
     },
     Animals: {
       screen: AnimalsScreen,
       linking: "animals",
-      options: tab(t("animals.title"), "paw-outline", "paw"),
+      options: () => tab(t("animals.title"), "paw-outline", "paw"),
       layout: withContent,
     },
     More: {
       screen: MoreScreen,
       linking: "more",
-      options: tab(t("more.title"), "view-grid-outline", "view-grid"),
+      options: () => tab(t("more.title"), "view-grid-outline", "view-grid"),
       layout: afterHeader,
     },
   },

@@ -1,23 +1,23 @@
-import { t } from "@/i18n/i18n";
 import { gestureScreen } from "../on-demand/on-demand";
 import { withContent } from "../screen-layouts";
+import { titled } from "../titled";
 
 export const boothScreens = {
-  Booth: { screen: gestureScreen("BoothScreen"), linking: "booth", options: { title: t("booth.title") } },
+  Booth: { screen: gestureScreen("BoothScreen"), linking: "booth", options: titled("booth.title") },
   BoothPhotos: {
     screen: gestureScreen("BoothPhotosScreen"),
     linking: "booth/photos",
-    options: { title: t("booth.photos.title") },
+    options: titled("booth.photos.title"),
   },
   BoothPhoto: {
     screen: gestureScreen("BoothPhotoScreen"),
     linking: "booth/photos/:id",
-    options: { title: t("booth.photos.title") },
+    options: titled("booth.photos.title"),
   },
   Recap: {
     screen: gestureScreen("RecapScreen"),
     linking: "my-day",
-    options: { title: t("recap.title") },
+    options: titled("recap.title"),
     layout: withContent,
   },
 };
