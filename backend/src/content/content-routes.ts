@@ -3,26 +3,18 @@ import { setTimeout } from "node:timers/promises";
 import { syncAnswerSchema } from "@park/domain/content/sync-schema";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import type { FastifyReply } from "fastify";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { ApiError } from "../http/api-error";
 import { PUBLIC_DATA_HEADERS } from "../http/browser-policy";
-import type { Routes } from "../server/server-context";
+import type { ContentService } from "./content-service";
 import { IMAGE_PATH } from "./image-address";
-import { SYNC_PATH } from "./sync-answers";
 
 const CATCH_UP_WAIT_MS = 500;
 
-export const syncRoutes: Routes = async (app, { content }) => {
-  function sendAnswer(reply: FastifyReply, since: string | undefined): void {
-    const answers = content.answers();
-    if (!answers) throw new ApiError(503, "not_published", "The park has not published its guide yet.");
-    // The whole answer is ready, so Fastify has nothing to add but time.
-    answers.send(since, reply.request.raw, reply.raw);
-    reply.hijack();
-  }
-
+export const syncRoutes: FastifyPluginAsyncZod<{ content: ContentService }> = async (app, { content }) => {
   app.get(
-    SYNC_PATH,
+    "/content/sync",
     {
       // Nothing is logged about a sync that succeeds, so it need not pay for a logger of its own.
       childLoggerFactory: (logger) => logger,
@@ -33,18 +25,19 @@ export const syncRoutes: Routes = async (app, { content }) => {
         response: { 200: syncAnswerSchema, 503: apiErrorSchema },
       },
     },
-    ({ query: { since } }, reply) => {
+    async ({ query: { since }, headers }, reply: FastifyReply) => {
+      // The phone may have its version from a server that saw a publish first, and must not be sent back in time.
       const held = content.answers()?.syncedAt;
-      if (held && (since ?? "") <= held) return sendAnswer(reply, since);
-      // The phone may have this cursor from a server that saw a publish first, and must not be sent back in time.
-      Promise.race([content.refresh(), setTimeout(CATCH_UP_WAIT_MS)])
-        .then(() => sendAnswer(reply, since))
-        .catch((error) => reply.send(error));
+      if (!held || (since ?? "") > held) await Promise.race([content.refresh(), setTimeout(CATCH_UP_WAIT_MS)]);
+
+      const answer = content.answers()?.since(since, headers["accept-encoding"]);
+      if (!answer) throw new ApiError(503, "not_published", "The park has not published its guide yet.");
+      return reply.headers(answer.headers).send(answer.body);
     },
   );
 };
 
-export const contentRoutes: Routes = async (app, { content }) => {
+export const contentRoutes: FastifyPluginAsyncZod<{ content: ContentService }> = async (app, { content }) => {
   app.get(
     `${IMAGE_PATH}/:file`,
     { schema: { summary: "A picture named in the content", params: z.object({ file: z.string() }) } },

@@ -2,10 +2,8 @@ import type { ParkContent } from "@park/domain/content/sync-schema";
 import { toParkMoment } from "@park/domain/time/park-time";
 import { LRUCache } from "lru-cache";
 import type { Logger } from "pino";
-import type { ParkSource } from "../publishing/park-source";
-import type { PublishRequest, PublishResult } from "../publishing/publishing-schema";
-import { publishSource, rollForward, type PublishingSettings } from "../publishing/publishing-service";
 import { readHead, readHistory } from "./content-store";
+import { type ContentSettings, rollForward } from "./content-versions";
 import { imageKeyOf } from "./image-address";
 import { readImage } from "./image-store";
 import { createRefresher } from "./refresher";
@@ -19,16 +17,17 @@ export interface ContentService {
   current(): ParkContent | undefined;
   /** That content as answers to a sync. Never queries. */
   answers(): SyncAnswers | undefined;
+  /** The park's time zone. Nothing is sold before the first publish, so until then UTC will do. */
+  timeZone(): string;
   /** The bytes behind a root-relative URL in the content. */
   image(url: string): Promise<Buffer | undefined>;
-  publish(source: ParkSource, request?: PublishRequest): Promise<PublishResult>;
   /** Catches up with other servers and with the park's date, as happens every second anyway. Never rejects. */
   refresh(): Promise<void>;
   stop(): Promise<void>;
 }
 
 /** Holds the content in memory, so that it is served at the same speed whatever happens to the database. */
-export async function startContentService(settings: PublishingSettings & { log: Logger }): Promise<ContentService> {
+export async function startContentService(settings: ContentSettings & { log: Logger }): Promise<ContentService> {
   const { db, log, now } = settings;
   let held: { content: ParkContent; answers: SyncAnswers } | undefined;
 
@@ -60,14 +59,10 @@ export async function startContentService(settings: PublishingSettings & { log: 
   return {
     current: () => held?.content,
     answers: () => held?.answers,
+    timeZone: () => held?.content.parkInfo.timeZone ?? "UTC",
     async image(url) {
       const key = imageKeyOf(url);
       return key ? images.fetch(key) : undefined;
-    },
-    async publish(source, request = {}) {
-      const result = await publishSource(settings, source, request);
-      await refresh();
-      return result;
     },
     refresh,
     async stop() {

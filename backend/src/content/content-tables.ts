@@ -1,6 +1,6 @@
 import type { ParkContent } from "@park/domain/content/sync-schema";
 import { boolean, customType, json, pgTable, text, timestamp } from "drizzle-orm/pg-core";
-import type { ParkSource } from "../publishing/park-source";
+import type { ParkSource } from "./park-source";
 import type { ContentChanges } from "./content-changes";
 
 const bytea = customType<{ data: Buffer; driverData: Uint8Array }>({

@@ -1,4 +1,3 @@
-import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from "node:http";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { negotiate } from "@fastify/accept-negotiator";
 import type { SyncAnswer } from "@park/domain/content/sync-schema";
@@ -6,19 +5,12 @@ import { LRUCache } from "lru-cache";
 import { PUBLIC_DATA_HEADERS } from "../http/browser-policy";
 import { answerSince, type ContentHistory } from "./content-changes";
 
-export const SYNC_PATH = "/content/sync";
-
 const CACHE_BYTES = 128 * 2 ** 20;
 const FULL = "full";
 
 /** Best first. */
 const ENCODINGS = ["br", "gzip", "identity"] as const;
 type Encoding = (typeof ENCODINGS)[number];
-
-const encodings = new LRUCache<string, Encoding>({
-  max: 100,
-  memoMethod: (accepted) => negotiate(accepted, [...ENCODINGS]) ?? "identity",
-});
 
 const ENCODERS: Record<Encoding, (json: string) => Buffer> = {
   // Brotli's default quality takes seconds over a year's schedule. This takes as long as gzip.
@@ -28,7 +20,7 @@ const ENCODERS: Record<Encoding, (json: string) => Buffer> = {
 };
 
 interface ReadyAnswer {
-  headers: OutgoingHttpHeaders;
+  headers: Record<string, string>;
   body: Buffer;
 }
 
@@ -41,19 +33,13 @@ export function createSyncAnswers(history: ContentHistory) {
 
   return {
     syncedAt: history.syncedAt,
-    /** The `since` in the addresses of a new phone and an up-to-date one. Clients differ on escaping a colon. */
-    sinceByUrl: new Map([
-      [SYNC_PATH, FULL],
-      [`${SYNC_PATH}?since=${history.syncedAt}`, history.syncedAt],
-      [`${SYNC_PATH}?since=${encodeURIComponent(history.syncedAt)}`, history.syncedAt],
-    ]),
-    send(since: string | undefined, request: IncomingMessage, response: ServerResponse): void {
-      const encoding = encodings.memo(request.headers["accept-encoding"] ?? "");
-      // Unknown cursors share one entry, so that no caller can make the server compress again.
-      const key = `${encoding} ${knownVersions.has(since) ? since : FULL}`;
+    since(version: string | undefined, acceptEncoding = ""): ReadyAnswer {
+      const encoding = negotiate(acceptEncoding, [...ENCODINGS]) ?? "identity";
+      // Unknown versions share one entry, so that no caller can make the server compress again.
+      const key = `${encoding} ${knownVersions.has(version) ? version : FULL}`;
       let answer = ready.get(key);
-      if (!answer) ready.set(key, (answer = encode(answerSince(history, since), encoding)));
-      response.writeHead(200, answer.headers).end(answer.body);
+      if (!answer) ready.set(key, (answer = encode(answerSince(history, version), encoding)));
+      return answer;
     },
   };
 }
@@ -64,7 +50,6 @@ function encode(answer: SyncAnswer, encoding: Encoding): ReadyAnswer {
     ...PUBLIC_DATA_HEADERS,
     "cache-control": "no-store",
     "content-type": "application/json; charset=utf-8",
-    "content-length": String(body.length),
     ...(encoding !== "identity" && { "content-encoding": encoding }),
   };
   return { headers, body };

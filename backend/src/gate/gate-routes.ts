@@ -1,9 +1,17 @@
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import { scanSchema, verdictSchema } from "@park/domain/orders/gate-schema";
-import { parkTimeZone, type Routes } from "../server/server-context";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import type { ContentService } from "../content/content-service";
+import type { Database } from "../db/database";
 import { judgeScan } from "./gate-service";
 
-export const gateRoutes: Routes = async (app, { db, now, content }) => {
+interface GateContext {
+  db: Database;
+  now(): number;
+  content: ContentService;
+}
+
+export const gateRoutes: FastifyPluginAsyncZod<GateContext> = async (app, { db, now, content }) => {
   app.post(
     "/gate/scans",
     {
@@ -14,6 +22,6 @@ export const gateRoutes: Routes = async (app, { db, now, content }) => {
         response: { 200: verdictSchema, 409: apiErrorSchema },
       },
     },
-    (request) => judgeScan(db, request.body, now(), parkTimeZone(content)),
+    (request) => judgeScan(db, request.body, now(), content.timeZone()),
   );
 };

@@ -1,5 +1,5 @@
 import { APP_SECTIONS } from "@park/domain/sharing/app-sections";
-import type { Routes } from "../server/server-context";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 
 /** Which apps may open this server's links. Without them, links open the web build. */
 export interface AppLinks {
@@ -8,7 +8,10 @@ export interface AppLinks {
 }
 
 /** The files that iOS and Android fetch to learn that the installed app may open this server's links. */
-export const appLinkRoutes: Routes = async (app, { appLinks: { iosAppId, android } }) => {
+export const appLinkRoutes: FastifyPluginAsyncZod<{ appLinks: AppLinks }> = async (
+  app,
+  { appLinks: { iosAppId, android } },
+) => {
   if (iosAppId) {
     // Other addresses, such as an unsubscribe link, must stay in the browser.
     const paths = ["/", ...APP_SECTIONS.flatMap((section) => [`/${section}`, `/${section}/*`])];

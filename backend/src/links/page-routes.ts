@@ -4,13 +4,20 @@ import type { ParkContent } from "@park/domain/content/sync-schema";
 import { APP_SECTIONS, SHARED_SECTION } from "@park/domain/sharing/app-sections";
 import { CONTENT_SECTIONS, contentPath } from "@park/domain/sharing/content-address";
 import type { FastifyReply } from "fastify";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import type { ContentService } from "../content/content-service";
 import { ApiError } from "../http/api-error";
-import type { Routes } from "../server/server-context";
 import { previewItem, previewPark, previewRemoved, previewShared, type Preview } from "./preview";
 import { addPreview } from "./preview-page";
 
+export interface PageContext {
+  content: ContentService;
+  publicUrl(): string;
+  webBuildDir: string;
+}
+
 /** Every address of the app answers with the web build, which then opens on that screen. */
-export const pageRoutes: Routes = async (app, { content, publicUrl, webBuildDir }) => {
+export const pageRoutes: FastifyPluginAsyncZod<PageContext> = async (app, { content, publicUrl, webBuildDir }) => {
   async function sendPage(reply: FastifyReply, path: string, findPreview: (park: ParkContent) => Preview | undefined) {
     const page = await readIndexPage(webBuildDir);
     const park = content.current();

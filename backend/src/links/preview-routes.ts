@@ -1,8 +1,9 @@
 import { CONTENT_SECTIONS } from "@park/domain/sharing/content-address";
 import type { FastifyReply } from "fastify";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { LRUCache } from "lru-cache";
+import type { ContentService } from "../content/content-service";
 import { refuseUnknownRoute } from "../http/error-handler";
-import type { Routes } from "../server/server-context";
 import { PICTURE_FILE, pictureVersion, previewItem, previewPark, type Preview, type PreviewPicture } from "./preview";
 import { drawPreviewPicture } from "./preview-picture";
 
@@ -10,7 +11,7 @@ import { drawPreviewPicture } from "./preview-picture";
 const CACHE_BYTES = 32 * 1024 * 1024;
 
 /** Each picture is drawn once, however many ask at the same moment, and only for published content. */
-export const previewRoutes: Routes = async (app, { content }) => {
+export const previewRoutes: FastifyPluginAsyncZod<{ content: ContentService }> = async (app, { content }) => {
   const pictures = new LRUCache<string, Buffer, PreviewPicture>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (jpeg) => jpeg.length,

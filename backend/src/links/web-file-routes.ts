@@ -1,11 +1,11 @@
 import { basename, resolve } from "node:path";
 import fastifyStatic from "@fastify/static";
-import type { Routes } from "../server/server-context";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 
 const CONTENT_HASH = /[.-][a-f\d]{32}\b/;
 
 /** The web build's files, looked up on each request so that a rebuild needs no restart. */
-export const webFileRoutes: Routes = async (app, { webBuildDir }) => {
+export const webFileRoutes: FastifyPluginAsyncZod<{ webBuildDir: string }> = async (app, { webBuildDir }) => {
   await app.register(fastifyStatic, {
     root: resolve(webBuildDir),
     index: false,

@@ -5,11 +5,11 @@ import {
   orderSearchSchema,
   refundRequestSchema,
 } from "@park/domain/orders/office-schema";
-import type { Routes } from "../server/server-context";
-import { createOfficeService } from "./office-service";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import { createOfficeService, type OfficeContext } from "./office-service";
 
 // Both take a body, so that e-mail addresses and order numbers stay out of a proxy's log of URLs.
-export const officeRoutes: Routes = async (app, context) => {
+export const officeRoutes: FastifyPluginAsyncZod<OfficeContext> = async (app, context) => {
   const office = createOfficeService(context);
 
   app.post(

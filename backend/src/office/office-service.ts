@@ -1,11 +1,20 @@
 import type { OfficeOrder, OrderSearch } from "@park/domain/orders/office-schema";
 import { addDays, toEpochMs, toParkMoment } from "@park/domain/time/park-time";
+import type { ContentService } from "../content/content-service";
+import type { Database } from "../db/database";
 import { ApiError } from "../http/api-error";
 import { readOrderNumber } from "../orders/order-codes";
-import { parkTimeZone, type ServerContext } from "../server/server-context";
+import type { OrderServices } from "../orders/order-services";
 import { createOfficeStore } from "./office-store";
 
-export function createOfficeService({ db, now, content, orders: { store, settlement } }: ServerContext) {
+export interface OfficeContext {
+  db: Database;
+  now(): number;
+  content: ContentService;
+  orders: OrderServices;
+}
+
+export function createOfficeService({ db, now, content, orders: { store, settlement } }: OfficeContext) {
   const office = createOfficeStore(db);
 
   async function search(query: OrderSearch): Promise<OfficeOrder[]> {
@@ -14,7 +23,7 @@ export function createOfficeService({ db, now, content, orders: { store, settlem
       const orderNumber = readOrderNumber(query.orderNumber);
       return orderNumber ? office.withNumber(orderNumber) : [];
     }
-    const timeZone = parkTimeZone(content);
+    const timeZone = content.timeZone();
     const { date = toParkMoment(now(), timeZone).date } = query;
     if (query.by === "visitDate") return office.visitingOn(date);
     const midnight = (days: number) => new Date(toEpochMs({ date: addDays(date, days), time: "00:00" }, timeZone));

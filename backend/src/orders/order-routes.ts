@@ -10,11 +10,11 @@ import {
   uuidSchema,
 } from "@park/domain/orders/order-schema";
 import { ApiError } from "../http/api-error";
-import type { Routes } from "../server/server-context";
 import type { CheckoutService } from "./checkout-service";
+import type { OrderServices } from "./order-services";
 import type { SettledOrder } from "./settlement-service";
 
-export const orderRoutes: Routes = async (app, { orders: { checkout } }) => {
+export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = async (app, { orders: { checkout } }) => {
   app.addHook("onRequest", (_request, reply, done) => {
     reply.header("cache-control", "no-store");
     done();

@@ -1,13 +1,15 @@
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { imageKeySchema, imageKeysSchema } from "../content/image-address";
 import { findMissingImages, saveImage } from "../content/image-store";
-import type { Routes } from "../server/server-context";
-import { MAX_SOURCE_MB, parkSourceSchema } from "./park-source";
-import { previewPublish } from "./preview/preview-service";
+import { MAX_SOURCE_MB, parkSourceSchema } from "../content/park-source";
+import { previewPublish } from "./preview-service";
 import { previewSchema, publishRequestSchema, publishResultSchema } from "./publishing-schema";
+import { type PublishingContext, publishSource } from "./publishing-service";
 
-export const publishingRoutes: Routes = async (app, { db, content, now }) => {
+export const publishingRoutes: FastifyPluginAsyncZod<PublishingContext> = async (app, context) => {
+  const { db, now } = context;
   const staffUpload = { config: { access: "staff" }, bodyLimit: MAX_SOURCE_MB * 2 ** 20 } as const;
   app.addContentTypeParser("application/octet-stream", { parseAs: "buffer" }, (_request, body, done) =>
     done(null, body),
@@ -68,6 +70,6 @@ export const publishingRoutes: Routes = async (app, { db, content, now }) => {
         response: { 200: publishResultSchema, 409: apiErrorSchema.extend({ missing: z.array(z.string()).optional() }) },
       },
     },
-    ({ body, query }) => content.publish(body, query),
+    ({ body, query }) => publishSource(context, body, query),
   );
 };

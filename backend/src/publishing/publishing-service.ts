@@ -1,83 +1,52 @@
-import { listImageUrls } from "@park/domain/content/image-urls";
-import type { PaymentSetup } from "@park/domain/content/park-info-schema";
-import { findChanges, isSameJson } from "../content/content-changes";
-import {
-  readPublishedContent,
-  readPublishedSource,
-  savePublishedPark,
-  saveVersion,
-  withContentLock,
-} from "../content/content-store";
-import { imageKeyOf } from "../content/image-address";
-import { findMissingImages, keepOnlyUsedImages } from "../content/image-store";
-import type { Database } from "../db/database";
+import { isSameJson } from "../content/content-changes";
+import type { ContentService } from "../content/content-service";
+import { readPublishedSource, withContentLock } from "../content/content-store";
+import { type ContentSettings, listImageKeys, storeContent } from "../content/content-versions";
+import { findMissingImages } from "../content/image-store";
+import { todayIn } from "../content/park-calendar";
+import type { ParkSource } from "../content/park-source";
 import { ApiError } from "../http/api-error";
-import { buildContent } from "./build-content";
-import { todayIn } from "./park-calendar";
-import type { ParkSource } from "./park-source";
-import { compareSources } from "./preview/compare-sources";
-import { savePublication } from "./preview/publication-store";
+import { compareSources } from "./compare-sources";
+import { savePublication } from "./publication-store";
 import type { PublishRequest, PublishResult } from "./publishing-schema";
 
-export interface PublishingSettings {
-  db: Database;
-  now(): number;
-  payment: PaymentSetup;
+export interface PublishingContext extends ContentSettings {
+  content: ContentService;
 }
 
-/** From the source, because today's content leaves out a yearly event that is still more than a year away. */
-const listImageKeys = (source: ParkSource) => listImageUrls(source).map((url) => imageKeyOf(url) ?? url);
+/** Replaces the park's source. This server answers with the new content by the time it returns. */
+export async function publishSource(
+  context: PublishingContext,
+  source: ParkSource,
+  request: PublishRequest = {},
+): Promise<PublishResult> {
+  const result = await withContentLock(context.db, (db) => replaceSource({ ...context, db }, source, request));
+  await context.content.refresh();
+  return result;
+}
 
-export function publishSource(
-  settings: PublishingSettings,
+async function replaceSource(
+  settings: ContentSettings,
   source: ParkSource,
   { publisher, previewed }: PublishRequest,
 ): Promise<PublishResult> {
-  return withContentLock(settings.db, async (db) => {
-    const previous = await readPublishedSource(db);
-    if (previewed !== undefined && previewed !== (previous?.syncedAt ?? "")) {
-      throw new ApiError(409, "content_changed", "The park changed after the preview. Publish again to see how.");
-    }
-    const now = settings.now();
-    const today = todayIn(source, now);
-    if (previous?.date === today && isSameJson(previous.source, source)) {
-      return { syncedAt: previous.syncedAt, changed: false };
-    }
+  const { db } = settings;
+  const previous = await readPublishedSource(db);
+  if (previewed !== undefined && previewed !== (previous?.syncedAt ?? "")) {
+    throw new ApiError(409, "content_changed", "The park changed after the preview. Publish again to see how.");
+  }
+  const now = settings.now();
+  const today = todayIn(source, now);
+  if (previous?.date === today && isSameJson(previous.source, source)) {
+    return { syncedAt: previous.syncedAt, changed: false };
+  }
 
-    const missing = await findMissingImages(db, listImageKeys(source));
-    if (missing.length > 0) {
-      throw new ApiError(409, "images_missing", "Some pictures have not been uploaded. Publish again.", { missing });
-    }
+  const missing = await findMissingImages(db, listImageKeys(source));
+  if (missing.length > 0) {
+    throw new ApiError(409, "images_missing", "Some pictures have not been uploaded. Publish again.", { missing });
+  }
 
-    const edits = previous ? compareSources(previous.source, source, today).flatMap((change) => change.edits) : [];
-    if (edits.length > 0) await savePublication(db, { publisher, publishedAt: new Date(now), edits });
-    return commit({ ...settings, db }, source);
-  });
-}
-
-/** Makes today's content from the stored source. When several servers do so at once, all but one find no change. */
-export function rollForward(settings: PublishingSettings): Promise<void> {
-  return withContentLock(settings.db, async (db) => {
-    const park = await readPublishedSource(db);
-    if (park) await commit({ ...settings, db }, park.source);
-  });
-}
-
-async function commit({ db, now, payment }: PublishingSettings, source: ParkSource): Promise<PublishResult> {
-  const previous = await readPublishedContent(db);
-  const today = todayIn(source, now());
-  // Real time, not the park's clock, which a demo can set back. It rises even if this machine's clock is behind.
-  const nextVersion = new Date(Math.max(Date.now(), previous ? Date.parse(previous.syncedAt) + 1 : 0)).toISOString();
-  const content = buildContent(source, { today, payment, updatedAt: nextVersion, previous: previous?.content });
-
-  await keepOnlyUsedImages(db, listImageKeys(source));
-
-  // No phone has a version before the first, so that one needs no list of changes.
-  const changes = previous ? findChanges(previous.content, content) : {};
-  const changed = !previous || Object.keys(changes).length > 0;
-  const syncedAt = changed ? nextVersion : previous.syncedAt;
-  if (changed) await saveVersion(db, { syncedAt, changes });
-  // Kept even with no change, since the source may differ about days that are still more than a year away.
-  await savePublishedPark(db, { syncedAt, date: today, source, content: changed ? content : previous.content });
-  return { syncedAt, changed };
+  const edits = previous ? compareSources(previous.source, source, today).flatMap((change) => change.edits) : [];
+  if (edits.length > 0) await savePublication(db, { publisher, publishedAt: new Date(now), edits });
+  return storeContent(settings, source);
 }

@@ -1,28 +1,46 @@
-import { createServer } from "node:http";
+import type { PaymentSetup } from "@park/domain/content/park-info-schema";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { type FastifyPluginAsyncZod, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import type { Logger } from "pino";
 import { contentRoutes, syncRoutes } from "../content/content-routes";
-import { answerCommonSync } from "../content/sync-shortcut";
+import type { ContentService } from "../content/content-service";
+import type { Database } from "../db/database";
 import { gateRoutes } from "../gate/gate-routes";
 import { applyBrowserPolicy } from "../http/browser-policy";
 import { answerWithError, refuseUnknownRoute } from "../http/error-handler";
 import { registerOpenApi } from "../http/openapi";
 import { type AccessSettings, guardRoutes } from "../http/route-access";
+import type { AppLinks } from "../links/app-link-routes";
 import { linkRoutes } from "../links/link-routes";
 import { officeRoutes } from "../office/office-routes";
 import { orderRoutes } from "../orders/order-routes";
-import { webhookRoutes } from "../payments/webhook-routes";
+import type { OrderServices } from "../orders/order-services";
+import { webhookRoutes } from "../orders/webhook-routes";
 import { publishingRoutes } from "../publishing/publishing-routes";
 import type { StandIn } from "../stand-in/stand-in";
 import { subscriptionRoutes } from "../subscriptions/subscription-routes";
 import { healthRoutes } from "./health-routes";
-import type { ServerContext } from "./server-context";
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 /** An idle connection outlasts a load balancer's usual minute, so that it is never closed under a request. */
 const TIMEOUTS_MS = { requestTimeout: 120_000, keepAliveTimeout: 72_000 };
 
-const GUARDED_ROUTES = [
+/** All that routes are built from. Each folder's routes name only the part that they use. */
+export interface ServerContext {
+  db: Database;
+  log: Logger;
+  /** The clock that decides the park's date and time, in epoch milliseconds. A demo can start it anywhere. */
+  now(): number;
+  /** Where visitors reach this server, with no trailing slash. A demo knows it only once it listens. */
+  publicUrl(): string;
+  payment: PaymentSetup;
+  content: ContentService;
+  orders: OrderServices;
+  webBuildDir: string;
+  appLinks: AppLinks;
+}
+
+const GUARDED_ROUTES: FastifyPluginAsyncZod<ServerContext>[] = [
   healthRoutes,
   contentRoutes,
   publishingRoutes,
@@ -51,10 +69,7 @@ export async function buildApp(context: ServerContext, settings: AppSettings): P
     return503OnClosing: false,
     // The stand-in may be holding answers back for good.
     forceCloseConnections: standIn !== undefined,
-    serverFactory: (route) =>
-      createServer(TIMEOUTS_MS, (request, response) => {
-        if (standIn?.isSilent() || !answerCommonSync(context.content, request, response)) route(request, response);
-      }),
+    ...TIMEOUTS_MS,
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: answerWithError,
   });

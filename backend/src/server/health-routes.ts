@@ -1,9 +1,10 @@
 import { sql } from "drizzle-orm";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
-import type { Routes } from "./server-context";
+import type { Database } from "../db/database";
 
-export const healthRoutes: Routes = async (app, { db }) => {
+export const healthRoutes: FastifyPluginAsyncZod<{ db: Database }> = async (app, { db }) => {
   app.get(
     "/health",
     {

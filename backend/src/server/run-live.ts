@@ -1,10 +1,9 @@
-import type { ListenOptions } from "../cli/listen-options";
 import { claimDatabase } from "../db/mode-store";
 import { openPostgres } from "../db/open-postgres";
 import { createStripeProcessor } from "../payments/stripe-processor";
 import { createLogger } from "./logger";
 import { liveSettingsSchema, readSettings, toSharedSettings } from "./settings";
-import { startServer } from "./start-server";
+import { type ListenOptions, startServer } from "./start-server";
 import { serveUntilStopped } from "./until-stopped";
 
 export async function runLive({ host, port }: ListenOptions): Promise<void> {

@@ -7,20 +7,22 @@ import type { AppLinks } from "../links/app-link-routes";
 import { OperatorError } from "../operator-error";
 import { createOrderServices, type OrderSettings } from "../orders/order-services";
 import { WEB_BUILD_DIR } from "../package-paths";
-import { type AppSettings, buildApp } from "./build-app";
+import { type AppSettings, buildApp, type ServerContext } from "./build-app";
 import { repeatJob } from "./repeat-job";
-import type { ServerContext } from "./server-context";
 
 /** Under the 30 seconds that most process managers allow before they kill. */
 const DRAIN_MS = 25_000;
 const LOCAL_HOSTS = ["127.0.0.1", "0.0.0.0", "::"];
 
-export interface ServerSettings extends AppSettings, OrderSettings {
+export interface ListenOptions {
+  host: string;
+  port: number;
+}
+
+export interface ServerSettings extends ListenOptions, AppSettings, OrderSettings {
   db: Database;
   log: Logger;
   now(): number;
-  host: string;
-  port: number;
   publicUrl?: string;
   webBuildDir?: string;
   appLinks: AppLinks;
@@ -38,7 +40,8 @@ export interface RunningServer {
 
 export async function startServer(settings: ServerSettings): Promise<RunningServer> {
   const { db, log, now, host, port, processor, standIn, appLinks, webBuildDir = WEB_BUILD_DIR } = settings;
-  const content = await startContentService({ db, log, now, payment: processor.setup });
+  const payment = processor.setup;
+  const content = await startContentService({ db, log, now, payment });
   const orders = createOrderServices({
     ...settings,
     currentOffer() {
@@ -47,7 +50,8 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
     },
   });
   let url = "";
-  const context = { db, log, now, content, orders, webBuildDir, appLinks, publicUrl: () => settings.publicUrl ?? url };
+  const publicUrl = () => settings.publicUrl ?? url;
+  const context = { db, log, now, payment, content, orders, webBuildDir, appLinks, publicUrl };
 
   try {
     await settings.prepare?.(context);

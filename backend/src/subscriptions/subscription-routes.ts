@@ -5,10 +5,13 @@ import {
   subscriptionRequestSchema,
 } from "@park/domain/subscriptions/subscription-schema";
 import type { FastifyReply } from "fastify";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
-import type { Routes } from "../server/server-context";
-import { createSubscriptionService, UNSUBSCRIBE_PATH } from "./subscription-service";
+import type { ContentService } from "../content/content-service";
+import { createSubscriptionService, type SubscriptionContext, UNSUBSCRIBE_PATH } from "./subscription-service";
 import { unsubscribePage, type UnsubscribeStep } from "./unsubscribe-page";
+
+type Routes = FastifyPluginAsyncZod<SubscriptionContext & { content: ContentService }>;
 
 export const subscriptionRoutes: Routes = async (app, context) => {
   const subscriptions = createSubscriptionService(context);

@@ -1,11 +1,17 @@
 import type { Subscriber, SubscriptionRequest } from "@park/domain/subscriptions/subscription-schema";
+import type { Database } from "../db/database";
 import { ApiError } from "../http/api-error";
-import type { ServerContext } from "../server/server-context";
 import { deleteSubscriber, hasSubscriber, insertSubscriber, selectSubscribers } from "./subscription-store";
 
 export const UNSUBSCRIBE_PATH = "/subscriptions/unsubscribe";
 
-export function createSubscriptionService({ db, now, publicUrl }: ServerContext) {
+export interface SubscriptionContext {
+  db: Database;
+  now(): number;
+  publicUrl(): string;
+}
+
+export function createSubscriptionService({ db, now, publicUrl }: SubscriptionContext) {
   return {
     async subscribe({ email, firstName }: SubscriptionRequest): Promise<void> {
       const subscriber = { email: email.toLowerCase(), firstName: firstName || null, consentedAt: new Date(now()) };

@@ -3,8 +3,8 @@ import { createInterface } from "node:readline";
 import { styleText } from "node:util";
 import { Command } from "commander";
 import { type Scan, scanSchema, type Verdict, verdictSchema } from "@park/domain/orders/gate-schema";
-import { count, describeLines, printable } from "../order-text";
-import { createStaffClient, ServerRefusal, ServerUnreachable, serverOption } from "../staff-client";
+import { count, describeLines, printable } from "../shared/order-text";
+import { createStaffClient, ServerRefusal, ServerUnreachable, serverOption } from "../shared/staff-client";
 
 const SCAN_TIMEOUT_MS = 5_000;
 /** Staff type a number and a space, then scan: the scanner presses Enter itself. */

@@ -2,8 +2,8 @@ import { Command } from "commander";
 import { foundOrdersSchema, type OrderSearch, orderSearchSchema } from "@park/domain/orders/office-schema";
 import { OperatorError } from "../../operator-error";
 import { readOrderNumber } from "../../orders/order-codes";
-import { ordersAsCsv, ordersAsTable, ordersAsTotals } from "../order-text";
-import { createStaffClient, serverOption } from "../staff-client";
+import { ordersAsCsv, ordersAsTable, ordersAsTotals } from "../shared/order-text";
+import { createStaffClient, serverOption } from "../shared/staff-client";
 
 export const ordersCommand = () =>
   new Command("orders")

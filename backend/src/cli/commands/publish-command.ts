@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { createStaffClient, serverOption } from "../staff-client";
+import { createStaffClient, serverOption } from "../shared/staff-client";
 
 export const publishCommand = () =>
   new Command("publish")

@@ -1,8 +1,8 @@
 import { Command } from "commander";
 import { officeOrderSchema, type RefundStatus } from "@park/domain/orders/office-schema";
 import { formatMoney } from "@park/domain/orders/pricing";
-import { count } from "../order-text";
-import { createStaffClient, serverOption } from "../staff-client";
+import { count } from "../shared/order-text";
+import { createStaffClient, serverOption } from "../shared/staff-client";
 
 const OUTCOMES: Record<RefundStatus, string> = {
   succeeded: "is refunded",

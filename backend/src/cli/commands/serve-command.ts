@@ -1,5 +1,6 @@
 import { Command } from "commander";
-import { hostOption, type ListenOptions, portOption } from "../listen-options";
+import type { ListenOptions } from "../../server/start-server";
+import { hostOption, portOption } from "../shared/listen-options";
 
 export const serveCommand = () =>
   new Command("serve")

@@ -1,7 +1,7 @@
 import { Command } from "commander";
 import { subscriberListSchema } from "@park/domain/subscriptions/subscription-schema";
-import { toCsv } from "../csv";
-import { createStaffClient, serverOption } from "../staff-client";
+import { toCsv } from "../shared/csv";
+import { createStaffClient, serverOption } from "../shared/staff-client";
 
 const COLUMNS = ["email", "firstName", "consentedAt", "unsubscribeUrl"] as const;
 

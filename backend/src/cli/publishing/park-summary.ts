@@ -1,5 +1,5 @@
-import type { ParkSource } from "../../publishing/park-source";
-import { count } from "../order-text";
+import type { ParkSource } from "../../content/park-source";
+import { count } from "../shared/order-text";
 
 /** Counts that let the content team see at a glance that nothing was left out. */
 export function summarize(source: ParkSource): string {

@@ -1,6 +1,6 @@
 import { toParkMoment } from "@park/domain/time/park-time";
 import type { Preview, PreviewedChange } from "../../publishing/publishing-schema";
-import { count, printable } from "../order-text";
+import { count, printable } from "../shared/order-text";
 
 /** A first publish adds hundreds of rows. What would be lost is always shown in full. */
 const MOST_SHOWN_OF_A_KIND = 10;

@@ -1,10 +1,10 @@
 import type { SyncAnswer } from "@park/domain/content/sync-schema";
 import { toEpochMs } from "@park/domain/time/park-time";
 import { answerSince } from "../../content/content-changes";
-import { buildContent } from "../../publishing/build-content";
+import { buildContent } from "../../content/build-content";
 import { readParkFolder } from "../../publishing/folder/read-park-folder";
-import { todayIn } from "../../publishing/park-calendar";
-import type { ParkSource } from "../../publishing/park-source";
+import { todayIn } from "../../content/park-calendar";
+import type { ParkSource } from "../../content/park-source";
 import { summarize } from "./park-summary";
 
 export async function runCheck(folder: string, { json }: { json?: boolean }): Promise<void> {

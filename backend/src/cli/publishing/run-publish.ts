@@ -3,7 +3,7 @@ import { imageKeysSchema } from "../../content/image-address";
 import type { PictureDestination } from "../../publishing/folder/pictures";
 import { readParkFolder } from "../../publishing/folder/read-park-folder";
 import { previewSchema, publishResultSchema } from "../../publishing/publishing-schema";
-import type { StaffClient } from "../staff-client";
+import type { StaffClient } from "../shared/staff-client";
 import { summarize } from "./park-summary";
 import { describePreview, questionFor } from "./preview-text";
 import { confirmOrStop, startProgress } from "./terminal";

@@ -3,8 +3,8 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from "vite
 import { ordersApi } from "../../__tests__/support/purchases";
 import { runCommand } from "../../__tests__/support/run-command";
 import { startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
-import { readParkFolder } from "../folder/read-park-folder";
 import { publications } from "../publication-tables";
+import { publishFolder } from "../publish-folder";
 import { picture, writeParkFolder, type ParkFiles } from "./support/park-folder-fixture";
 
 const HOURS = "from,to,openTime,closeTime\n,,09:00,17:00\n";
@@ -125,7 +125,7 @@ it("says whose work an old copy would undo, even in a row that it edits itself, 
 
 it("applies nothing if a colleague publishes while the question waits", async () => {
   whenAsked(async () => {
-    await server.context.content.publish((await readParkFolder(writeParkFolder({ ...PARK, ...CANCELLATION }))).source);
+    await publishFolder(server.context, writeParkFolder({ ...PARK, ...CANCELLATION }));
     return "yes\n";
   });
   expect((await publish({ "species.csv": SPECIES })).stderr).toContain("The park changed after the preview");

@@ -1,7 +1,7 @@
 import type { OpenDay } from "@park/domain/content/park-info-schema";
 import type { ClockTime, ParkDate } from "@park/domain/time/time-schema";
-import { changedTimes, expandEvents, expandHours, isYearly, recursOn } from "../park-calendar";
-import type { ParkSource } from "../park-source";
+import { changedTimes, expandEvents, expandHours, isYearly, recursOn } from "../../content/park-calendar";
+import type { ParkSource } from "../../content/park-source";
 import type { Problems } from "./problems";
 import type { Table } from "./read-table";
 

@@ -1,5 +1,5 @@
 import type { MapPoint } from "@park/domain/content/content-schema";
-import type { ParkSource } from "../park-source";
+import type { ParkSource } from "../../content/park-source";
 
 /** Links each place to the first species and attraction found there, which lend it any text or picture it lacks. */
 export function describePlaces(

@@ -21,9 +21,6 @@ interface Finding extends Location {
   message: string;
 }
 
-/** Reports a problem with the value at a path inside a YAML or JSON document. */
-export type ReportAt = (path: PropertyKey[], message: string) => void;
-
 /** Everything wrong with a park folder. A message continues the sentence that its value starts, and gives the fix. */
 export class Problems {
   private readonly errors: Finding[] = [];

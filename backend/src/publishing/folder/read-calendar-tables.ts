@@ -1,7 +1,7 @@
 import { scheduleTypeSchema } from "@park/domain/content/content-schema";
 import { z } from "zod";
-import { changedTimes, isYearly } from "../park-calendar";
-import { MAX_TIMETABLE_ROWS, type ParkSource, type Recurrence } from "../park-source";
+import { changedTimes, isYearly } from "../../content/park-calendar";
+import { MAX_TIMETABLE_ROWS, type ParkSource, type Recurrence } from "../../content/park-source";
 import { calendarDay, time, weekdays } from "./calendar-cells";
 import { id, oneOf, reference, text, yesOrNo, type KnownIds } from "./cells";
 import type { ParkFolder } from "./park-folder";

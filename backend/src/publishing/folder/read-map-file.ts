@@ -1,11 +1,12 @@
 import type { MapPoint } from "@park/domain/content/content-schema";
 import { findNodeAtLocation, parse, parseTree, type Node, type ParseError } from "jsonc-parser";
+import type { ReportAt } from "../map/map-features";
 import { readParkMap, type ParkMap } from "../map/read-park-map";
 import { reference, type KnownIds } from "./cells";
 import { warnAboutMap } from "./map-warnings";
 import type { ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
-import { createLineFinder, type ReportAt } from "./problems";
+import { createLineFinder } from "./problems";
 
 const FILE = "map.geojson";
 

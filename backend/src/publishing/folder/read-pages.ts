@@ -1,7 +1,7 @@
 import { unescape } from "node:querystring";
 import type { AboutPage, GuideSection } from "@park/domain/content/content-schema";
 import { marked } from "marked";
-import { replacePictures } from "../rich-text";
+import { replacePictures } from "../../content/rich-text";
 import { MAX_PAGE_LENGTH, type ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
 import { createLineFinder } from "./problems";

@@ -1,5 +1,5 @@
 import { toParkMoment } from "@park/domain/time/park-time";
-import { MAX_SOURCE_MB, parkSourceSchema, type ParkSource } from "../park-source";
+import { MAX_SOURCE_MB, parkSourceSchema, type ParkSource } from "../../content/park-source";
 import { warnAboutCalendar } from "./calendar-warnings";
 import { describePlaces } from "./describe-places";
 import { reportUnknownFiles } from "./folder-contents";

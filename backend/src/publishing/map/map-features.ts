@@ -1,7 +1,9 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
 import { z } from "zod";
-import type { ReportAt } from "../folder/problems";
 import { categoryOf, type Tags } from "./osm-tags";
+
+/** Reports a problem with the value at a path inside the GeoJSON document. */
+export type ReportAt = (path: PropertyKey[], message: string) => void;
 
 /** An outline, then any holes. */
 export type Polygon = [LatLng[], ...LatLng[][]];

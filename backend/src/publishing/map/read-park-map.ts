@@ -1,9 +1,8 @@
 import type { MapPoint } from "@park/domain/content/content-schema";
 import type { ParkArea, ParkInfo, ParkPath } from "@park/domain/content/park-info-schema";
 import type { LatLng } from "@park/domain/geo/lat-lng";
-import type { ReportAt } from "../folder/problems";
 import { findMainEntrance } from "./main-entrance";
-import { readFeatures, type MapFeature } from "./map-features";
+import { readFeatures, type MapFeature, type ReportAt } from "./map-features";
 import { readPlaces } from "./map-places";
 import { areaKindOf, isClosedToVisitors, nameOf, pathTraitsOf } from "./osm-tags";
 import { findGrounds, type Grounds } from "./park-grounds";

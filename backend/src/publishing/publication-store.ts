@@ -1,7 +1,7 @@
 import { asc, gte, lt } from "drizzle-orm";
-import type { Database } from "../../db/database";
+import type { Database } from "../db/database";
 import type { Edit } from "./compare-sources";
-import { publications } from "../publication-tables";
+import { publications } from "./publication-tables";
 
 /** After this long, going back to an old value is more likely a new season than an old copy. */
 const REMEMBERED_MS = 90 * 24 * 3_600_000;

@@ -1,7 +1,7 @@
 import type { PaymentSetup } from "@park/domain/content/park-info-schema";
 import type { ParkContent } from "@park/domain/content/sync-schema";
 import type { ParkDate } from "@park/domain/time/time-schema";
-import { isSameJson } from "../content/content-changes";
+import { isSameJson } from "./content-changes";
 import { currentNotice, expandEvents, expandHours, expandSchedule } from "./park-calendar";
 import type { ParkSource } from "./park-source";
 

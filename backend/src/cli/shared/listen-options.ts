@@ -1,10 +1,5 @@
 import { InvalidArgumentError, Option } from "commander";
 
-export interface ListenOptions {
-  host: string;
-  port: number;
-}
-
 export const hostOption = () => new Option("--host <h>", "0.0.0.0 opens it to the network").default("127.0.0.1");
 
 export const portOption = () =>

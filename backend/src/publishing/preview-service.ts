@@ -1,11 +1,11 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { and, count, inArray } from "drizzle-orm";
-import { readPublishedSource } from "../../content/content-store";
-import type { Database } from "../../db/database";
-import { orders } from "../../orders/order-tables";
-import { expandHours, todayIn } from "../park-calendar";
-import type { ParkSource } from "../park-source";
-import type { Preview } from "../publishing-schema";
+import { readPublishedSource } from "../content/content-store";
+import type { Database } from "../db/database";
+import { orders } from "../orders/order-tables";
+import { expandHours, todayIn } from "../content/park-calendar";
+import type { ParkSource } from "../content/park-source";
+import type { Preview } from "./publishing-schema";
 import { compareSources } from "./compare-sources";
 import { readReplacedValues } from "./publication-store";
 

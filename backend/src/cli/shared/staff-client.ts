@@ -1,7 +1,7 @@
 import { InvalidArgumentError, Option } from "commander";
 import type { z } from "zod";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
-import { OperatorError } from "../operator-error";
+import { OperatorError } from "../../operator-error";
 
 interface StaffRequest {
   method?: "GET" | "POST" | "PUT";

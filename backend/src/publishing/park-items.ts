@@ -1,8 +1,8 @@
 import { formatMoney } from "@park/domain/orders/pricing";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import moment from "moment";
-import { expandHours, isYearly } from "../park-calendar";
-import type { ParkSource } from "../park-source";
+import { expandHours, isYearly } from "../content/park-calendar";
+import type { ParkSource } from "../content/park-source";
 
 /** One thing that the content team edits, in their terms. */
 export interface ParkItem {

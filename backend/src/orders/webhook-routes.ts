@@ -1,11 +1,13 @@
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { ApiError } from "../http/api-error";
-import type { Routes } from "../server/server-context";
+import type { OrderServices } from "./order-services";
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
 
 /** Webhooks repeat and overtake each other, so each is only a hint to ask the processor how a payment stands. */
-export const webhookRoutes: Routes = async (app, { log, orders: { processor, store, settlement } }) => {
+export const webhookRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = async (app, { orders }) => {
+  const { processor, store, settlement } = orders;
   const { readWebhook } = processor;
   if (!readWebhook) return;
 
@@ -22,7 +24,7 @@ export const webhookRoutes: Routes = async (app, { log, orders: { processor, sto
     async (request, reply) => {
       const paymentId = readWebhook(request.body, request.headers["stripe-signature"]);
       const order = paymentId && (await store.findByPayment(paymentId));
-      if (paymentId && !order) log.warn({ paymentId }, "a webhook named a payment that no order has");
+      if (paymentId && !order) app.log.warn({ paymentId }, "a webhook named a payment that no order has");
       if (order && (await settlement.refresh(order)).unanswered) {
         throw new ApiError(503, "unavailable", "The payment could not be read. Send this again.");
       }

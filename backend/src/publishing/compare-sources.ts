@@ -1,8 +1,8 @@
 import { hash } from "node:crypto";
 import type { ParkDate } from "@park/domain/time/time-schema";
-import { isSameJson } from "../../content/content-changes";
-import type { ParkSource } from "../park-source";
-import type { PreviewedChange } from "../publishing-schema";
+import { isSameJson } from "../content/content-changes";
+import type { ParkSource } from "../content/park-source";
+import type { PreviewedChange } from "./publishing-schema";
 import { listItems, type ParkItem } from "./park-items";
 
 const LONGEST_VALUE_SHOWN = 40;

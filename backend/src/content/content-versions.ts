@@ -1,0 +1,53 @@
+import { listImageUrls } from "@park/domain/content/image-urls";
+import type { PaymentSetup } from "@park/domain/content/park-info-schema";
+import type { Database } from "../db/database";
+import { buildContent } from "./build-content";
+import { findChanges } from "./content-changes";
+import {
+  readPublishedContent,
+  readPublishedSource,
+  savePublishedPark,
+  saveVersion,
+  withContentLock,
+} from "./content-store";
+import { imageKeyOf } from "./image-address";
+import { keepOnlyUsedImages } from "./image-store";
+import { todayIn } from "./park-calendar";
+import type { ParkSource } from "./park-source";
+
+export interface ContentSettings {
+  db: Database;
+  now(): number;
+  payment: PaymentSetup;
+}
+
+/** From the source, because today's content leaves out a yearly event that is still more than a year away. */
+export const listImageKeys = (source: ParkSource) => listImageUrls(source).map((url) => imageKeyOf(url) ?? url);
+
+/** Makes today's content from the stored source. When several servers do so at once, all but one find no change. */
+export function rollForward(settings: ContentSettings): Promise<void> {
+  return withContentLock(settings.db, async (db) => {
+    const park = await readPublishedSource(db);
+    if (park) await storeContent({ ...settings, db }, park.source);
+  });
+}
+
+/** Stores a source with today's content, as a new version if phones would see a difference. Needs the content lock. */
+export async function storeContent({ db, now, payment }: ContentSettings, source: ParkSource) {
+  const previous = await readPublishedContent(db);
+  const today = todayIn(source, now());
+  // Real time, not the park's clock, which a demo can set back. It rises even if this machine's clock is behind.
+  const nextVersion = new Date(Math.max(Date.now(), previous ? Date.parse(previous.syncedAt) + 1 : 0)).toISOString();
+  const content = buildContent(source, { today, payment, updatedAt: nextVersion, previous: previous?.content });
+
+  await keepOnlyUsedImages(db, listImageKeys(source));
+
+  // No phone has a version before the first, so that one needs no list of changes.
+  const changes = previous ? findChanges(previous.content, content) : {};
+  const changed = !previous || Object.keys(changes).length > 0;
+  const syncedAt = changed ? nextVersion : previous.syncedAt;
+  if (changed) await saveVersion(db, { syncedAt, changes });
+  // Kept even with no change, since the source may differ about days that are still more than a year away.
+  await savePublishedPark(db, { syncedAt, date: today, source, content: changed ? content : previous.content });
+  return { syncedAt, changed };
+}
