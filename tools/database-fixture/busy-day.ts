@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { OrderAnswer } from "@park/domain/orders/order-schema";
 import { ordersApi } from "../../backend/src/__tests__/support/purchases";
 import { asStaff, startTestServer, type TestServer } from "../../backend/src/__tests__/support/test-server";
+import { waitForBulkTurn } from "../../backend/src/payments/bulk-pace";
 import { type CardProcessor, ProcessorUnavailable } from "../../backend/src/payments/card-processor";
 import { createLocalProcessor } from "../../backend/src/stand-in/local-processor";
 
@@ -48,6 +49,8 @@ export async function liveThroughBusyDay({ app, db }: TestServer): Promise<Order
   for (const [name, faults] of Object.entries(pendingBy)) {
     await withProcessor(faults, (faulty) => ordersApi(faulty).buy({ buyer: { name, email: "pending@example.org" } }));
   }
+
+  await waitForBulkTurn(db, 1);
 
   return [
     entered,

@@ -19,8 +19,3 @@ export function isDatabaseDown(error: unknown): boolean {
   if ("syscall" in cause && cause.syscall === "connect") return true;
   return DRIVER_MESSAGES.test(cause.message) || ("code" in cause && UNREACHABLE_CODES.test(String(cause.code)));
 }
-
-export function breaksConstraint(error: unknown, name: string): boolean {
-  const cause = unwrapQueryError(error);
-  return cause instanceof Error && "constraint" in cause && cause.constraint === name;
-}

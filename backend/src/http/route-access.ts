@@ -1,6 +1,6 @@
 import { createHash, timingSafeEqual } from "node:crypto";
 import rateLimit from "@fastify/rate-limit";
-import type { FastifyInstance, onRequestAsyncHookHandler } from "fastify";
+import type { FastifyInstance, onRequestAsyncHookHandler, onRequestHookHandler } from "fastify";
 import { ApiError } from "./api-error";
 
 declare module "fastify" {
@@ -27,6 +27,7 @@ export async function guardRoutes(app: FastifyInstance, settings: AccessSettings
     timeWindow: "1 minute",
     errorResponseBuilder: () => new ApiError(429, "rate_limited", "Too many requests. Try again in a minute."),
   });
+  app.addHook("onRequest", warnOnceOfUntrustedProxy());
   const limitWrites: onRequestAsyncHookHandler = app.rateLimit();
   const guards = {
     staff: [requireToken([settings.staffToken])],
@@ -41,6 +42,19 @@ export async function guardRoutes(app: FastifyInstance, settings: AccessSettings
     const hooks = access ? guards[access] : isWrite ? [limitWrites] : [];
     route.onRequest = [...hooks, ...[route.onRequest ?? []].flat()];
   });
+}
+
+/** Behind a proxy that is not trusted, all visitors share its address, and so one write limit and one decline brake. */
+function warnOnceOfUntrustedProxy(): onRequestHookHandler {
+  let warned = false;
+  return (request, _reply, done) => {
+    // `ips` starts with the sender's address, and goes on into the header only if the sender is trusted.
+    if (!warned && request.headers["x-forwarded-for"] && (request.ips?.length ?? 1) === 1) {
+      warned = true;
+      request.log.warn({ from: request.ip }, "X-Forwarded-For came from an address that is not in TRUST_PROXY");
+    }
+    done();
+  };
 }
 
 const digest = (text: string) => createHash("sha256").update(text).digest();

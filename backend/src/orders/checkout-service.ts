@@ -24,7 +24,7 @@ interface Dependencies {
 
 export function createCheckoutService(dependencies: Dependencies) {
   const { store, settlement, brake, currentOffer, minimumMinor, now, nextSweep } = dependencies;
-  // Nothing's safety rests on this queue. It lets a double tap see the first tap's result in place of "pending".
+  // A double tap waits here for the first tap, so that it gets the result and not "pending". It is safe without this.
   const enqueue = createKeyedQueue();
 
   async function draftOrder(request: OrderRequest, address: string): Promise<OrderDraft> {
@@ -71,7 +71,9 @@ export function createCheckoutService(dependencies: Dependencies) {
         if (order.status !== "pending" || !request.paymentToken) return { order, created };
 
         const settled = await settlement.collect(order, describeSale(order, request), request.paymentToken);
-        if (settled.status === "failed" && settled.failureReason !== "cancelled") await brake.record(address);
+        const declined = settled.status === "failed" && settled.failureReason !== "cancelled";
+        if (declined) await brake.countDecline(address, order.id);
+        else if (created && settled.status === "paid") await brake.countPayment(address, order.totalMinor);
         return { order: settled, created };
       }),
 

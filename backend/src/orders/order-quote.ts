@@ -8,22 +8,10 @@ import type { Order } from "./order-tables";
 
 export type Offer = Pick<ParkContent, "parkInfo" | "ticketTypes">;
 
-const lastWorkedOut = new WeakMap<Offer["parkInfo"], { minute: number; dates: Set<string> }>();
-
-/** Worked out once a minute, since reading the park's clock would be a tenth of each purchase's work. */
-function datesOnSale(parkInfo: Offer["parkInfo"], now: number): Set<string> {
-  const minute = Math.floor(now / 60_000);
-  const last = lastWorkedOut.get(parkInfo);
-  if (last?.minute === minute) return last.dates;
-  const days = visitableDays(parkInfo.openDays, toParkMoment(now, parkInfo.timeZone));
-  const dates = new Set(days.map(({ date }) => date));
-  lastWorkedOut.set(parkInfo, { minute, dates });
-  return dates;
-}
-
 /** Prices a request by what is on offer now, or throws the reason why it cannot be sold. */
 export function quoteOrder(request: OrderRequest, { parkInfo, ticketTypes }: Offer, now: number): OrderLine[] {
-  if (!datesOnSale(parkInfo, now).has(request.visitDate)) {
+  const daysOnSale = visitableDays(parkInfo.openDays, toParkMoment(now, parkInfo.timeZone));
+  if (!daysOnSale.some(({ date }) => date === request.visitDate)) {
     throw new ApiError(422, "date_closed", `Tickets are not on sale for ${request.visitDate}.`);
   }
   const { lines, unavailableIds } = priceLines(request.lines, ticketTypes, request.visitDate);

@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import type { Database } from "../db/database";
+import { waitForBulkTurn } from "../payments/bulk-pace";
 import type { CardProcessor } from "../payments/card-processor";
 import { createCheckoutService } from "./checkout-service";
 import { createDeclineBrake } from "./decline-brake";
@@ -13,7 +14,6 @@ const LONGEST_PURCHASE_MS = 60_000;
 
 export interface OrderSettings {
   processor: CardProcessor;
-  writeRateLimit: number;
   /** How long a buyer has to finish 3-D Secure. */
   authenticationTimeoutMs: number;
 }
@@ -28,13 +28,13 @@ interface Dependencies extends OrderSettings {
 export type OrderServices = ReturnType<typeof createOrderServices>;
 
 export function createOrderServices(dependencies: Dependencies) {
-  const { db, now, processor, writeRateLimit, authenticationTimeoutMs } = dependencies;
-  const graceMs = Math.min(LONGEST_PURCHASE_MS, authenticationTimeoutMs);
+  const { db, now, processor, authenticationTimeoutMs } = dependencies;
+  const firstWaitMs = Math.min(LONGEST_PURCHASE_MS, authenticationTimeoutMs);
   const shared = {
     ...dependencies,
     store: createOrderStore(db),
-    brake: createDeclineBrake(db, now, writeRateLimit),
-    nextSweep: () => new Date(now() + graceMs),
+    brake: createDeclineBrake(db, now),
+    nextSweep: () => new Date(now() + firstWaitMs),
   };
   const settlement = createSettlementService(shared);
   return {
@@ -42,7 +42,12 @@ export function createOrderServices(dependencies: Dependencies) {
     processor,
     settlement,
     checkout: createCheckoutService({ ...shared, settlement, minimumMinor: processor.minimumMinor }),
-    sweep: createSweep({ ...shared, settlement }),
-    sweepIntervalMs: graceMs / 4,
+    sweep: createSweep({
+      ...shared,
+      settlement,
+      firstWaitMs,
+      waitForTurn: (payments) => waitForBulkTurn(db, payments),
+    }),
+    sweepIntervalMs: firstWaitMs / 4,
   };
 }

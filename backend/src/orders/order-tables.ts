@@ -23,6 +23,8 @@ export const orders = pgTable(
     createdAt: timestamp("created_at", { withTimezone: true }).notNull(),
     /** When the sweep should next look at it. Null while no payment or refund is open. */
     sweepAt: timestamp("sweep_at", { withTimezone: true }),
+    /** How often the sweep has looked at the open payment or refund, which sets how long it waits next. */
+    sweeps: integer("sweeps").notNull().default(0),
   },
   (table) => [
     index("orders_visit_date").on(table.visitDate),

@@ -1,12 +1,16 @@
 import type { FailureReason } from "@park/domain/orders/order-schema";
 import type { PaymentState } from "../payments/card-processor";
 import { newTicketCode } from "./order-codes";
+import type { OrderChange } from "./order-store";
 import type { Order } from "./order-tables";
-import type { OrderChange } from "./order-writer";
 
 export const asPaid = () => ({ status: "paid", ticketCode: newTicketCode(), sweepAt: null }) as const;
 
 export const asFailed = (failureReason: FailureReason) => ({ status: "failed", failureReason, sweepAt: null }) as const;
+
+/** The sweep follows each stage of a refund closely at first, however long the stage before it took. */
+export const asRefunding = (refundStatus: "requested" | "pending", sweepAt: Date) =>
+  ({ status: "refunded", refundStatus, sweepAt, sweeps: 0 }) as const;
 
 /**
  * What a payment's state means for its order, if anything. The order must have been read before the state was, so that
@@ -23,9 +27,8 @@ export function changeFor(order: Order, state: PaymentState, nextSweep: Date): O
         ? { refundStatus: "failed", sweepAt: null }
         : undefined;
     case "refunded":
-      return state.settled
-        ? { status: "refunded", refundStatus: "succeeded", sweepAt: null }
-        : { status: "refunded", refundStatus: "pending", sweepAt: nextSweep };
+      if (state.settled) return { status: "refunded", refundStatus: "succeeded", sweepAt: null };
+      return order.refundStatus === "pending" ? undefined : asRefunding("pending", nextSweep);
     default:
       return undefined;
   }

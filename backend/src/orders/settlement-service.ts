@@ -9,7 +9,7 @@ import {
 } from "../payments/card-processor";
 import type { OrderStore } from "./order-store";
 import type { Order } from "./order-tables";
-import { asFailed, changeFor } from "./order-transitions";
+import { asFailed, asRefunding, changeFor } from "./order-transitions";
 
 /** An order, and what its processor said that is not stored with it. */
 export type SettledOrder = Order & { nextAction?: NextAction; unanswered?: true };
@@ -81,11 +81,8 @@ export function createSettlementService({ store, processor, log, nextSweep }: De
     /** Voids the tickets first, so that nobody enters on an order whose money is on its way back. */
     async refund(order: Order): Promise<SettledOrder> {
       if (!order.paymentId) return store.change(order, { status: "refunded", refundStatus: "succeeded" });
-      const requested = await store.change(order, {
-        status: "refunded",
-        refundStatus: "requested",
-        sweepAt: nextSweep(),
-      });
+      const requested =
+        order.refundStatus === "requested" ? order : await store.change(order, asRefunding("requested", nextSweep()));
       const answered = await follow(requested, processor.refund);
       const refused = answered.refundStatus === "requested" && !answered.unanswered;
       return refused ? store.change(answered, { refundStatus: "failed", sweepAt: null }) : answered;

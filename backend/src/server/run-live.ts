@@ -1,8 +1,8 @@
-import { claimDatabase } from "../db/mode-store";
+import { claimDatabaseForStripe } from "../db/mode-store";
 import { openPostgres } from "../db/open-postgres";
 import { createStripeProcessor } from "../payments/stripe-processor";
 import { createLogger } from "./logger";
-import { liveSettingsSchema, readSettings, toSharedSettings } from "./settings";
+import { kindOfKey, liveSettingsSchema, readSettings, toSharedSettings } from "./settings";
 import { type ListenOptions, startServer } from "./start-server";
 import { serveUntilStopped } from "./until-stopped";
 
@@ -11,7 +11,7 @@ export async function runLive({ host, port }: ListenOptions): Promise<void> {
   const log = createLogger(settings.LOG_LEVEL);
   const { db, close } = await openPostgres(settings.DATABASE_URL);
   try {
-    await claimDatabase(db, "live");
+    await claimDatabaseForStripe(db, kindOfKey(settings.STRIPE_SECRET_KEY));
     const server = await startServer({
       ...toSharedSettings(settings),
       db,

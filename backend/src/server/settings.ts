@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { StripeKeys } from "../db/mode-store";
 import { OperatorError } from "../operator-error";
 
 const required = { error: (issue: { input: unknown }) => (issue.input === undefined ? "is missing" : undefined) };
@@ -21,16 +22,18 @@ const fingerprints = text
     "must list fingerprints like AB:CD:…",
   );
 
+export const kindOfKey = (stripeKey: string): StripeKeys => (/^[psr]k_live_/.test(stripeKey) ? "live" : "test");
+
 const sharedSchema = z
   .object({
     WRITE_RATE_LIMIT: positiveInt.default(120),
     AUTHENTICATION_TIMEOUT_SECONDS: positiveInt.default(900),
     TRUST_PROXY: text
       .refine(
-        (list) => list.split(",").every((entry) => proxy.safeParse(entry.trim()).success),
-        'must list the addresses or ranges of your proxies, such as "loopback" or "10.0.0.0/8"',
+        (list) => list === "none" || list.split(",").every((entry) => proxy.safeParse(entry.trim()).success),
+        'must list the addresses or ranges of your proxies, such as "loopback" or "10.0.0.0/8", or be "none"',
       )
-      .optional(),
+      .default("loopback"),
     IOS_APP_ID: iosAppId.optional(),
     ANDROID_PACKAGE: text.optional(),
     ANDROID_CERT_SHA256: fingerprints.optional(),
@@ -61,7 +64,7 @@ export const liveSettingsSchema = sharedSchema
     LOG_LEVEL: logLevel.default("info"),
   })
   .refine((env) => env.GATE_TOKEN !== env.STAFF_TOKEN, { path: ["GATE_TOKEN"], error: "must differ from STAFF_TOKEN" })
-  .refine((env) => env.STRIPE_SECRET_KEY.includes("_live_") === env.STRIPE_PUBLISHABLE_KEY.includes("_live_"), {
+  .refine((env) => kindOfKey(env.STRIPE_SECRET_KEY) === kindOfKey(env.STRIPE_PUBLISHABLE_KEY), {
     path: ["STRIPE_PUBLISHABLE_KEY"],
     error: "and STRIPE_SECRET_KEY must both be live keys or both be test keys",
   });
@@ -79,7 +82,7 @@ export function toSharedSettings(settings: z.infer<typeof sharedSchema> & { PUBL
   return {
     appLinks: { iosAppId, android: packageName && certFingerprints ? { packageName, certFingerprints } : undefined },
     publicUrl: settings.PUBLIC_URL,
-    trustProxy: settings.TRUST_PROXY,
+    trustProxy: settings.TRUST_PROXY === "none" ? undefined : settings.TRUST_PROXY,
     writeRateLimit: settings.WRITE_RATE_LIMIT,
     authenticationTimeoutMs: settings.AUTHENTICATION_TIMEOUT_SECONDS * 1000,
   };

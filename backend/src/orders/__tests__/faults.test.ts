@@ -30,6 +30,7 @@ async function cutOffServersOnPglite() {
       db: drizzle(db.$client, { logger: { logQuery: failIfDead } }),
       processor,
       now: Date.now,
+      trustProxy: "loopback",
       authenticationTimeoutMs: AUTHENTICATION_TIMEOUT_SECONDS * 1000,
     });
     return {

@@ -1,10 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
-import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from "vitest";
+import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { ordersApi, purchase, TICKET_PARK } from "../../__tests__/support/purchases";
 import { startTestServer, type TestServer } from "../../__tests__/support/test-server";
+import { demoSettingsSchema, readSettings, toSharedSettings } from "../../server/settings";
+import { createLocalProcessor } from "../../stand-in/local-processor";
+import { createDeclineBrake } from "../decline-brake";
 import { declines } from "../decline-tables";
 import * as codes from "../order-codes";
+import { createOrderStore } from "../order-store";
 
 let server: TestServer;
 let api: ReturnType<typeof ordersApi>;
@@ -160,9 +164,28 @@ describe("repeating", () => {
 });
 
 describe("changing a stored order", () => {
+  const draft = { lines: [], totalMinor: 100, buyerName: "", buyerEmail: "", createdAt: new Date() };
+
+  it("can be part of a transaction, which outlives a lost race and can be rolled back", async () => {
+    const { orderNumber } = await api.buy();
+    const draw = vi.spyOn(codes, "newOrderNumber").mockReturnValueOnce(orderNumber);
+    onTestFinished(() => draw.mockRestore());
+    const id = randomUUID();
+    const rolledBack = server.db.transaction(async (tx) => {
+      const store = createOrderStore(tx);
+      const { order } = await store.insert({ ...draft, id, status: "pending" });
+      expect(await store.insert({ ...draft, id, status: "failed" })).toEqual({ order, created: false });
+      expect(await store.change(order, { status: "paid" })).toMatchObject({ status: "paid" });
+      await createLocalProcessor(tx).confirm({ id: "local_1", orderId: id, amountMinor: 100 }, "test-ok");
+      tx.rollback();
+    });
+
+    await expect(rolledBack).rejects.toThrow("Rollback");
+    expect([await server.context.orders.store.find(id), await chargesFor(id)]).toEqual([undefined, []]);
+  });
+
   it("lets one of several rivals win, and tells the others who did", async () => {
     const { store } = server.context.orders;
-    const draft = { lines: [], totalMinor: 100, buyerName: "", buyerEmail: "", createdAt: new Date() };
     const { order } = await store.insert({ ...draft, id: randomUUID(), status: "pending" });
 
     const results = await Promise.all(["a", "b", "c"].map((paymentId) => store.change(order, { paymentId })));
@@ -218,8 +241,10 @@ describe("the stand-in", () => {
 
 describe("addresses", () => {
   let limited: TestServer;
+  const startWith = (env: NodeJS.ProcessEnv) =>
+    startTestServer({ db: server.db, ...toSharedSettings(readSettings(demoSettingsSchema, env)) });
   beforeAll(async () => {
-    limited = await startTestServer({ db: server.db, writeRateLimit: 20, trustProxy: "loopback" });
+    limited = await startWith({ WRITE_RATE_LIMIT: "20" });
   });
   afterAll(() => limited.stop());
 
@@ -232,12 +257,26 @@ describe("addresses", () => {
       headers: { "x-forwarded-for": address },
     });
 
-  it("limits writes by the address behind a trusted proxy, and never limits reads", async () => {
+  it("limits writes by the address behind a proxy on this machine, and never limits reads", async () => {
     for (let sent = 0; sent < 20; sent++) expect((await postFrom("203.0.113.1", {})).statusCode).toBe(400);
     expect((await postFrom("203.0.113.1", {})).json().code).toBe("rate_limited");
     expect((await postFrom("203.0.113.2", {})).statusCode).toBe(400);
     expect((await postFrom("203.0.113.2", {}, "203.0.113.1")).statusCode).toBe(429);
     expect((await limited.app.inject({ url: "/orders/x", remoteAddress: "203.0.113.1" })).statusCode).toBe(404);
+  });
+
+  it.each([
+    [undefined, "127.0.0.1", 0],
+    [undefined, "::1", 0],
+    [undefined, "10.0.0.7", 1],
+    ["10.0.0.0/8", "10.0.0.7", 0],
+    ["none", "127.0.0.1", 1],
+  ])("with TRUST_PROXY=%s, logs forwarded requests from %s %i times", async (TRUST_PROXY, remoteAddress, times) => {
+    const { app, logs, stop } = await startWith({ TRUST_PROXY });
+    onTestFinished(stop);
+    const forwarded = { "x-forwarded-for": "203.0.113.1" };
+    for (const headers of [{}, forwarded, forwarded]) await app.inject({ url: "/orders/x", remoteAddress, headers });
+    expect(logs.filter((line) => line.includes("TRUST_PROXY"))).toHaveLength(times);
   });
 
   it("makes an address pause between cards after ten declines on any server, and no other address", async () => {
@@ -252,6 +291,38 @@ describe("addresses", () => {
     limited.setNow("2027-06-15T17:00:30Z");
     expect((await postFrom("2001:db8::1", purchase({ paymentToken: "decline" }))).statusCode).toBe(201);
     expect((await postFrom("2001:db8::1", purchase())).statusCode).toBe(429);
+  });
+
+  it("never pauses an address where payments outnumber declines, and still stops a run from it", async () => {
+    const statusOf = async (paymentToken: string) =>
+      (await api.post(purchase({ paymentToken }), "203.0.113.4")).statusCode;
+    for (let sent = 0; sent < 72; sent++) expect(await statusOf(sent % 6 === 0 ? "decline" : "test-ok")).toBe(201);
+    for (let sent = 0; sent < 10; sent++) expect(await statusOf("decline")).toBe(201);
+    expect(await statusOf("decline")).toBe(429);
+  });
+
+  it("lets no free, cheap or repeated purchase make up for a decline", async () => {
+    const post = (request: object) => api.post(purchase(request), "203.0.113.5");
+    const id = randomUUID();
+    await post({ id });
+    for (let declined = 0; declined < 10; declined++) {
+      await post({ id });
+      await post({ lines: [{ ticketTypeId: "infant", qty: 1 }], expectedTotalMinor: 0 });
+      const cheap = await post({ lines: [{ ticketTypeId: "token", qty: 4 }], expectedTotalMinor: 100 });
+      expect(cheap.json().status).toBe("paid");
+      await post({ paymentToken: "decline" });
+    }
+    expect((await post({})).statusCode).toBe(429);
+  });
+
+  it("counts a declined order once, however often and to however many servers it is sent", async () => {
+    const request = purchase({ paymentToken: "decline" });
+    const sendToBoth = () =>
+      Promise.all([server, limited].map(({ app }) => ordersApi(app).post(request, "203.0.113.6")));
+    await sendToBoth();
+    await sendToBoth();
+    await createDeclineBrake(server.db, Date.now).countDecline("203.0.113.6", request.id);
+    expect(await server.db.$count(declines, eq(declines.address, "203.0.113.6"))).toBe(1);
   });
 
   it("forgets where a card was declined after ten minutes", async () => {
