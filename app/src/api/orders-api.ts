@@ -1,9 +1,9 @@
 import type { TicketType } from "@park/domain/content/content-schema";
 import {
   type OrderAnswer,
-  orderAnswerSchema,
   type OrderRequest,
   priceChangedSchema,
+  tolerantOrderAnswerSchema,
 } from "@park/domain/orders/order-schema";
 import { isAxiosError } from "axios";
 import { apiClient, errorCodeOf } from "./api-client";
@@ -19,7 +19,7 @@ export interface Refusal {
 /** Rejects when it is unknown what became of the order. */
 export async function postOrder(request: OrderRequest): Promise<OrderAnswer | Refusal> {
   try {
-    return orderAnswerSchema.parse((await apiClient.post("/orders", request)).data);
+    return tolerantOrderAnswerSchema.parse((await apiClient.post("/orders", request)).data);
   } catch (error) {
     const refused = REFUSALS.find((code) => code === errorCodeOf(error));
     if (!refused || !isAxiosError(error)) throw error;
@@ -30,7 +30,7 @@ export async function postOrder(request: OrderRequest): Promise<OrderAnswer | Re
 /** Nothing when the backend itself says that it has no such order. */
 export async function fetchOrder(id: string): Promise<OrderAnswer | undefined> {
   try {
-    return orderAnswerSchema.parse((await apiClient.get(`/orders/${id}`)).data);
+    return tolerantOrderAnswerSchema.parse((await apiClient.get(`/orders/${id}`)).data);
   } catch (error) {
     if (errorCodeOf(error) === "not_found") return undefined;
     throw error;
@@ -38,5 +38,5 @@ export async function fetchOrder(id: string): Promise<OrderAnswer | undefined> {
 }
 
 export async function cancelOrder(id: string): Promise<OrderAnswer> {
-  return orderAnswerSchema.parse((await apiClient.post(`/orders/${id}/cancel`, {})).data);
+  return tolerantOrderAnswerSchema.parse((await apiClient.post(`/orders/${id}/cancel`, {})).data);
 }

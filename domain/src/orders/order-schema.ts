@@ -75,6 +75,12 @@ export const orderAnswerSchema = z.object({
 });
 export type OrderAnswer = z.infer<typeof orderAnswerSchema>;
 
+/** How the app reads an answer: a reason or a next step that only a newer server knows counts as not given. */
+export const tolerantOrderAnswerSchema = orderAnswerSchema.extend({
+  reason: orderAnswerSchema.shape.reason.catch(undefined),
+  nextAction: orderAnswerSchema.shape.nextAction.catch(undefined),
+});
+
 export const priceChangedSchema = apiErrorSchema.extend({
   code: z.literal("price_changed"),
   ticketTypes: z.array(ticketTypeSchema),
