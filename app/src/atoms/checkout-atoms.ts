@@ -5,7 +5,6 @@ import { totalMinor } from "@park/domain/orders/pricing";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { atom } from "jotai";
 import { cancelOrder, fetchOrder, postOrder, type Refusal } from "@/api/orders-api";
-import { clearCachedContent } from "@/services/storage/content-cache";
 import { authenticateWithStripe } from "@/services/payments/stripe";
 import { orders, recheckOrderAtom, recordAnswerAtom, sendingOrderIdAtom, type TicketOrder } from "./order-atoms";
 
@@ -37,7 +36,7 @@ export interface Purchase {
   buyer: Buyer;
 }
 
-/** The order is on the phone before anything is sent. If there is no room, content gives way: it can be fetched again. */
+/** The order is on the phone before anything is sent. */
 export const storePendingOrderAtom = atom(null, (_get, set, { buyer, ...purchase }: Purchase) => {
   const order: TicketOrder = {
     ...purchase,
@@ -48,8 +47,7 @@ export const storePendingOrderAtom = atom(null, (_get, set, { buyer, ...purchase
     buyerEmail: buyer.email,
     createdAt: new Date(Date.now()).toISOString(),
   };
-  const save = () => set(orders.saveAtom, order);
-  return save().catch(() => clearCachedContent().then(save));
+  return set(orders.saveAtom, order);
 });
 
 /** Rejects when the outcome is unknown, which leaves the order pending. */

@@ -1,7 +1,8 @@
-import { atom } from "jotai";
+import { type Atom, atom } from "jotai";
 import pLimit from "p-limit";
 import { z } from "zod";
-import { listKeys, readValues, removeValues, writeValue } from "@/services/storage/key-value-store";
+import { writeMakingRoom } from "@/services/storage/content-keeper";
+import { listKeys, readValues, removeValues } from "@/services/storage/key-value-store";
 
 const PREFIX = "record/";
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
@@ -24,7 +25,7 @@ const changeRecordAtom = atom(null, (get, set, key: string, nextText: () => stri
   inTurn(async () => {
     const text = nextText();
     if (text === get(storedTextAtom).get(key)) return;
-    await (text === undefined ? removeValues([key]) : writeValue(key, text));
+    await (text === undefined ? removeValues([key]) : writeMakingRoom(key, text));
     const records = new Map(get(storedTextAtom));
     if (text === undefined) records.delete(key);
     else records.set(key, text);
@@ -37,6 +38,9 @@ interface RecordFormat<Value> {
   version: number;
   schema: z.ZodType<Value>;
 }
+
+/** Every kind of record defined so far, by its stored name. Tests open each release's data through it. */
+export const recordKinds = new Map<string, Atom<unknown[]>>();
 
 /** A kind of record with one key each. One that cannot be read is skipped and left as it is. */
 export function storedCollection<Value>({
@@ -67,11 +71,14 @@ export function storedCollection<Value>({
     ),
   );
 
+  const allAtom = atom((get) =>
+    (JSON.parse(get(textsAtom)) as string[]).map(fromText).filter((value) => value !== undefined),
+  );
+  recordKinds.set(name, allAtom);
+
   return {
     /** In order of id. */
-    allAtom: atom((get) =>
-      (JSON.parse(get(textsAtom)) as string[]).map(fromText).filter((value) => value !== undefined),
-    ),
+    allAtom,
     saveAtom: atom(null, (_get, set, value: Value) => set(changeRecordAtom, prefix + idOf(value), () => toText(value))),
     /** Changes the record as it is when its turn comes. Does nothing if it has gone. */
     updateAtom: atom(null, (get, set, id: string, change: (value: Value) => Value) =>

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
+import { useContentCache } from "@/hooks/content/use-content-cache";
 import { useImageProgress } from "@/hooks/content/use-keep-images";
-import { useSyncState } from "@/hooks/content/use-sync-state";
 import { useOfflineCopy } from "@/hooks/shell/use-offline-copy";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
@@ -11,7 +11,7 @@ import { Notice } from "../ui/notice";
 
 export function OfflineReadiness() {
   const { t } = useTranslation();
-  const { stored, refresh } = useSyncState();
+  const cache = useContentCache();
   const { done, total, ...pictures } = useImageProgress();
   const app = useOfflineCopy();
   const retryButton = (action: () => unknown) => (
@@ -21,7 +21,9 @@ export function OfflineReadiness() {
     <Notice icon="cloud-alert-outline" text={text} actions={retryButton(retry)} />
   );
 
-  if (!stored) return <Notice tone="error" text={t("home.noRoom")} actions={retryButton(refresh)} />;
+  if (cache.state !== "kept") {
+    return <Notice tone="error" text={t(`home.contentNotKept.${cache.state}`)} actions={retryButton(cache.retry)} />;
+  }
   if (done === total) {
     if (app.kept) return <Notice tone="primary" icon="cloud-check-outline" text={t("home.ready")} />;
     if (!app.downloading) return waiting(t("home.appWaiting"), app.retry);

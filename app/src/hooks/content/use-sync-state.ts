@@ -14,7 +14,6 @@ export function useSyncState() {
   return {
     syncing: fetchStatus === "fetching",
     failed: isError,
-    stored: data?.stored ?? false,
     /** When the content was last confirmed, given only while it may be out of date. */
     staleSince:
       data && (!online || isError || phoneNow - data.checkedAt > CONTENT_STALE_MS) ? data.checkedAt : undefined,

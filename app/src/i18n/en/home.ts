@@ -27,7 +27,10 @@ export const home = {
   picturesWaiting: "{{done}} of {{total}} pictures are saved. The rest follow when you have a signal.",
   savingApp: "Saving the app for offline use",
   appWaiting: "The app is not saved for offline use yet. That needs a signal and some free space.",
-  noRoom: "There is no room to keep park info on this device. Free some space.",
+  contentNotKept: {
+    noRoom: "There is no room to keep park info on this device. Free some space.",
+    failed: "Park info could not be saved on this device, so it will need a signal next time.",
+  },
   trialOffer: "This is a demo. See the app as a visitor would at the entrance, at 10:30 on an open day.",
   trialRunning: "Trying a visit: for the app it is {{time}} on {{date}}, and you are at the entrance.",
   tryAVisit: "Try a visit",

@@ -1,7 +1,7 @@
 import type { ParkContent } from "@park/domain/content/sync-schema";
 import { bstr as crc32 } from "crc-32";
 import { z } from "zod";
-import { packContent, unpackContent, unpackVersion1 } from "./content-packing";
+import { packContent, unpackContent } from "./content-packing";
 import { listKeys, readValues, removeValues, writeValue } from "./key-value-store";
 
 export interface CachedContent {
@@ -18,47 +18,53 @@ const MANIFEST_KEY = `${PREFIX}manifest`;
 /** Android cannot read back a row of more than about 2 MB. */
 const CHUNK_LENGTH = 500_000;
 
-const version1Schema = z.object({
-  version: z.literal(1),
+const manifestSchema = z.object({
+  version: z.literal(2),
   cursor: z.string(),
   checkedAt: z.number(),
   chunkKeys: z.array(z.string()),
+  checksum: z.int(),
 });
-const manifestSchema = version1Schema.extend({ version: z.literal(2), checksum: z.int() });
 type Manifest = z.infer<typeof manifestSchema>;
 
 /** The stored content, or nothing if it cannot be read, which makes the next sync a full one. */
 export async function readCachedContent(): Promise<CachedContent | undefined> {
   try {
-    const manifest = manifestSchema.or(version1Schema).parse(await readManifest());
-    const { cursor, checkedAt, chunkKeys } = manifest;
+    const { cursor, checkedAt, chunkKeys, checksum } = await readManifest();
     const packed = (await readValues(chunkKeys)).join("");
-    if (manifest.version === 1) return { content: unpackVersion1(packed), cursor, checkedAt };
-    return crc32(packed) === manifest.checksum ? { content: unpackContent(packed), cursor, checkedAt } : undefined;
+    return crc32(packed) === checksum ? { content: unpackContent(packed), cursor, checkedAt } : undefined;
   } catch {
     return undefined;
   }
+}
+
+export async function hasCachedContent(): Promise<boolean> {
+  return (await findCompleteManifest()) !== undefined;
 }
 
 /**
  * New chunks go beside the old ones and the manifest switches over in one write, so a crash or a full disk leaves the
  * earlier content and cursor whole.
  */
-export async function writeCachedContent({ content, cursor, checkedAt }: CachedContent): Promise<void> {
+export async function writeCachedContent({ content, ...about }: CachedContent): Promise<void> {
   const packed = packContent(content);
+  const checksum = crc32(packed);
   const chunkKeys: string[] = [];
-  for (let start = 0; start < packed.length; start += CHUNK_LENGTH) {
-    const key = `${PREFIX}${checkedAt}/${chunkKeys.length}`;
-    await writeValue(key, packed.slice(start, start + CHUNK_LENGTH));
-    chunkKeys.push(key);
+  try {
+    for (let start = 0; start < packed.length; start += CHUNK_LENGTH) {
+      const key = `${PREFIX}${checksum}/${chunkKeys.length}`;
+      await writeValue(key, packed.slice(start, start + CHUNK_LENGTH));
+      chunkKeys.push(key);
+    }
+    await writeManifest({ version: 2, ...about, chunkKeys, checksum });
+  } finally {
+    await removeUnusedChunks();
   }
-  await writeManifest({ version: 2, cursor, checkedAt, chunkKeys, checksum: crc32(packed) });
-  await removeValues((await listKeys(PREFIX)).filter((key) => key !== MANIFEST_KEY && !chunkKeys.includes(key)));
 }
 
-/** Records that nothing has changed, without packing the content again unless the cache has lost it or is older. */
+/** Records that nothing has changed, without packing the content again unless the cache holds another version. */
 export async function confirmCachedContent(cached: CachedContent): Promise<void> {
-  const manifest = manifestSchema.safeParse(await readManifest()).data;
+  const manifest = await findCompleteManifest();
   if (manifest?.cursor !== cached.cursor) return writeCachedContent(cached);
   await writeManifest({ ...manifest, checkedAt: cached.checkedAt });
 }
@@ -67,9 +73,26 @@ export async function clearCachedContent(): Promise<void> {
   await removeValues(await listKeys(PREFIX));
 }
 
-async function readManifest(): Promise<unknown> {
+/** These are the old chunks after a write that worked, and the new ones after a write that failed. */
+async function removeUnusedChunks(): Promise<void> {
+  const { chunkKeys } = await readManifest().catch(() => ({ chunkKeys: [] }));
+  const used = [MANIFEST_KEY, ...chunkKeys];
+  await removeValues((await listKeys(PREFIX)).filter((key) => !used.includes(key)));
+}
+
+/** The manifest, if every chunk that it names is there. */
+async function findCompleteManifest(): Promise<Manifest | undefined> {
+  try {
+    const [manifest, keys] = await Promise.all([readManifest(), listKeys(PREFIX)]);
+    return manifest.chunkKeys.every((key) => keys.includes(key)) ? manifest : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+async function readManifest(): Promise<Manifest> {
   const [text = "null"] = await readValues([MANIFEST_KEY]);
-  return JSON.parse(text);
+  return manifestSchema.parse(JSON.parse(text));
 }
 
 function writeManifest(manifest: Manifest): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ParkInfo } from "@park/domain/content/park-info-schema";
 import { type FoldedSchedule, foldSchedule, unfoldSchedule } from "@park/domain/content/schedule-folding";
-import { type ParkContent, parkContentSchema } from "@park/domain/content/sync-schema";
+import type { ParkContent } from "@park/domain/content/sync-schema";
 import { gunzipSync, gzipSync, strFromU8, strToU8 } from "fflate";
 
 type Ground = Pick<ParkInfo, "paths" | "areas">;
@@ -42,9 +42,4 @@ export function unpackContent(packed: string): ParkContent {
       areas: { enumerable: true, get: () => readGround().areas },
     }),
   };
-}
-
-/** Version 1 is the content in one piece. */
-export function unpackVersion1(packed: string): ParkContent {
-  return parkContentSchema.parse(expand(packed));
 }
