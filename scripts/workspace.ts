@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 export const APP = path.join(ROOT, "app");
+export const CACHE = path.join(ROOT, ".cache");
 
 /** Expo has no need to call home. */
 export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
