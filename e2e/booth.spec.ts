@@ -176,7 +176,7 @@ test("a four-shot strip is shared with its link, and joins the day's animal and 
   await button(page, "Seen today").waitFor();
   await button(page, "Back").click();
   await openTab(page, "Schedule");
-  await page.getByRole("checkbox", { name: "Star Seal Splash at 12:30" }).click();
+  await page.getByRole("checkbox", { name: "Star Seal Splash at 12:30 PM" }).click();
   await page.clock.fastForward("03:00:00");
   await openTab(page, "Animals");
   await button(page, /^1 of \d+ species seen/).click();

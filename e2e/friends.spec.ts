@@ -64,11 +64,11 @@ test("a friend with no signal gets all four things, by link and by code", async 
 
   await test.step("my plan", async () => {
     await openTab(friend, "Schedule");
-    await checkbox(friend, "Star Scales and Tails at 13:30").click();
+    await checkbox(friend, "Star Scales and Tails at 1:30 PM").click();
     await openTab(page, "Schedule");
-    for (const title of ["Star Seal Splash at 12:30", "Star Lion Feeding at 13:45"])
+    for (const title of ["Star Seal Splash at 12:30 PM", "Star Lion Feeding at 1:45 PM"])
       await checkbox(page, title).click();
-    await expect(checkbox(page, "Star Lion Feeding at 13:45")).toBeChecked();
+    await expect(checkbox(page, "Star Lion Feeding at 1:45 PM")).toBeChecked();
     await page.goto("/schedule?view=plan");
     await button(page, "Share my plan").click();
 
@@ -82,7 +82,7 @@ test("a friend with no signal gets all four things, by link and by code", async 
   await test.step("meet me here", async () => {
     await page.goto("/map?focus=juniper-cafe");
     await button(page, "Meet here").click();
-    await page.getByRole("radio", { name: "12:00" }).click();
+    await page.getByRole("radio", { name: "12:00 PM" }).click();
     await page.getByRole("textbox", { name: "Note (optional)" }).fill("Lunch <outside> 🦁");
     await button(page, "Save and share").click();
 

@@ -33,7 +33,7 @@ test("check 7: the restroom filter leaves only restrooms, and a pin leads to a w
   await test.step("search finds a place by its species, and the sheet opens its page", async () => {
     await choose(page, "PANTHÉRA leo", /^Lion Rock.*African lion lives here/i);
     await expect(heading(page, "Lion Rock")).toBeVisible();
-    await expect(text(page, /^Next: .* at \d\d:\d\d/)).toBeVisible();
+    await expect(text(page, /^Next: .* at \d+:\d\d\s[AP]M/)).toBeVisible();
     // The map follows the sheet a moment later.
     await expect(button(page, "Lion Rock, Animal")).toBeInViewport();
     await button(page, "Details").click();
@@ -60,9 +60,9 @@ test("check 7: the restroom filter leaves only restrooms, and a pin leads to a w
     await choose(page, "lookout", /^Lookout Tower, Attraction ·/);
     await button(page, "Walk there").click();
     await expect(button(page, /^From Main Entrance/i)).toBeVisible();
-    await expect(text(page, "9 min · 550 m")).toBeVisible();
+    await expect(text(page, "9 min · 0.3 mi")).toBeVisible();
     await chip(page, "Step-free").click();
-    await expect(text(page, "10 min · 640 m")).toBeVisible();
+    await expect(text(page, "10 min · 0.4 mi")).toBeVisible();
   });
 
   await test.step("the setting is remembered, and a safari animal is reached through the drive", async () => {

@@ -42,7 +42,7 @@ test.describe("with location allowed", () => {
     await context.setGeolocation({ ...BY_THE_LAKE, accuracy: 80 });
     await button(page, "New spot").click();
     await saveWithNote(page, "Lot C");
-    await expect(text(page, "It may be off by 80 m")).toBeVisible();
+    await expect(text(page, "It may be off by about 260 ft")).toBeVisible();
     await answer(page, "Save anyway");
     await expect(text(page, "Replace your saved spot?")).toBeVisible();
     await answer(page, "Cancel");
@@ -69,7 +69,7 @@ test.describe("with location allowed", () => {
       await page.goto("/");
       await button(page, "Back to my car, Lot B row 4, Saved 2 days ago").click();
       await expect(page.getByTestId("pin-car")).toBeInViewport();
-      await expect(text(page, "Your car is 300 m south")).toBeVisible();
+      await expect(text(page, "Your car is 0.2 mi south")).toBeVisible();
 
       await button(page, "Show on map").click();
       await expect(page.getByRole("heading", { name: "Back to my car" })).toBeVisible();

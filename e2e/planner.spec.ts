@@ -41,7 +41,7 @@ test("a visitor buys tickets, plans the day offline, follows it on the map, and 
     await expect(checkbox(page, /^Done: /)).toHaveCount(4);
     await expect(button(page, /^Safari Drive, Plains zebra, Reticulated giraffe/)).toBeVisible();
     await expect(text(page, "Has no fixed place on the map")).toBeVisible();
-    await expect(text(page, /^11:30$/)).toBeVisible();
+    await expect(text(page, /^11:30\sAM$/)).toBeVisible();
   });
 
   await test.step("see the numbered route, and what is next", async () => {
@@ -49,7 +49,7 @@ test("a visitor buys tickets, plans the day offline, follows it on the map, and 
     await expect(button(page, /^Stop 1, Wings of the Wild/)).toBeVisible();
     await expect(button(page, /^Stop \d, /)).toHaveCount(4);
     await openTab(page, "Home");
-    await expect(text(page, "Set off at 11:21")).toBeVisible();
+    await expect(text(page, "Set off at 11:21 AM")).toBeVisible();
   });
 
   await test.step("hear of a cancellation, which changes nothing by itself", async () => {
@@ -57,17 +57,17 @@ test("a visitor buys tickets, plans the day offline, follows it on the map, and 
     await context.setOffline(false);
     await page.clock.fastForward("06:00");
     await page.reload();
-    await expect(text(page, "Wings of the Wild at 11:30 is cancelled.")).toBeVisible();
+    await expect(text(page, "Wings of the Wild at 11:30 AM is cancelled.")).toBeVisible();
     await context.setOffline(true);
     await button(page, "Whole day").click();
     await expect(button(page, /^Wings of the Wild/).first()).toContainText("Cancelled");
-    await expect(text(page, /^15:15$/)).toHaveCount(0);
+    await expect(text(page, /^3:15\sPM$/)).toHaveCount(0);
   });
 
   await test.step("replan offline, which takes the afternoon show and keeps what was done", async () => {
     await stop(page, "Lion Rock").click();
     await button(page, "Replan").click();
-    await expect(text(page, /^15:15$/)).toBeVisible();
+    await expect(text(page, /^3:15\sPM$/)).toBeVisible();
     await expect(text(page, "The schedule has changed")).toHaveCount(0);
     await expect(stop(page, "Lion Rock")).toBeChecked();
     await expect(stop(page, "Wings of the Wild")).not.toBeChecked();

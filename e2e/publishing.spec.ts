@@ -36,7 +36,7 @@ test("a new price, a cancellation, a removed species and a closed day each reach
   const leopard = page.getByRole("button", { name: /^Leopard\b(?! gecko)/ });
 
   await page.goto("/schedule");
-  await page.getByRole("checkbox", { name: "Star Wings of the Wild at 11:30" }).click();
+  await page.getByRole("checkbox", { name: "Star Wings of the Wild at 11:30 AM" }).click();
   await page.getByRole("radio", { name: "My plan" }).click();
   const reminder = page.getByRole("switch", { name: "Reminder for Wings of the Wild" });
   await expect(reminder).toBeVisible();

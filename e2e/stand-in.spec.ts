@@ -6,11 +6,11 @@ test("at midnight, Try a visit moves the app to 10:30 at the entrance, until it 
   await page.clock.setSystemTime("2027-03-11T07:50:00Z");
   await page.goto("/");
   await expect(text(page, "Closed for the day")).toBeVisible();
-  await expect(text(page, "Opens tomorrow at 09:00")).toBeVisible();
+  await expect(text(page, "Opens tomorrow at 9:00 AM")).toBeVisible();
   await button(page, "Try a visit").click();
   await expect(text(page, /it is 10:3\d on Thursday, March 11/)).toBeVisible();
   await expect(text(page, "Open now")).toBeVisible();
-  await expect(button(page, /^Barnyard Parade, Today, 10:45/)).toBeVisible();
+  await expect(button(page, /^Barnyard Parade, Today, 10:45\sAM/)).toBeVisible();
 
   // This browser has given no permission to locate it.
   await button(page, /^Save parking spot/).click();

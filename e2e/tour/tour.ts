@@ -50,8 +50,8 @@ async function ticketsAndPlan(page: Page, stop: Stop) {
   await stop("my-tickets", text(page, "Upcoming"));
 
   await go(page, "/schedule");
-  await checkbox(page, "Star Seal Splash at 12:30").click();
-  await stop("schedule", checkbox(page, "Star Seal Splash at 12:30").and(page.locator("[aria-checked=true]")));
+  await checkbox(page, "Star Seal Splash at 12:30 PM").click();
+  await stop("schedule", checkbox(page, "Star Seal Splash at 12:30 PM").and(page.locator("[aria-checked=true]")));
   await button(page, /^Choose a date/).click();
   await stop("date-dialog", dialog(page, "Choose a date"));
   await page.keyboard.press("Escape");

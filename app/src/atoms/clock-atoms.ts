@@ -1,3 +1,4 @@
+import { toDeviceMoment, toParkMoment } from "@park/domain/time/park-time";
 import { atom } from "jotai";
 import { z } from "zod";
 import { MINUTE_MS } from "@/constants/timing";
@@ -14,7 +15,8 @@ export const trialVisitAtom = storedValue({
 /** How far the app's clock is ahead of the phone's. */
 export const clockOffsetAtom = atom((get) => get(trialVisitAtom)?.offsetMs ?? 0);
 
-const tickAtom = atom(0);
+/** Changes once a minute, and whenever the app comes back to the front. */
+export const tickAtom = atom(0);
 tickAtom.onMount = (setTick) => {
   let timer: ReturnType<typeof setTimeout>;
   const tick = () => {
@@ -35,3 +37,18 @@ export const nowAtom = atom((get) => {
   get(tickAtom);
   return Math.floor((Date.now() + get(clockOffsetAtom)) / MINUTE_MS) * MINUTE_MS;
 });
+
+/** Shares one atom among all who ask for a time zone, so that its value is worked out once. */
+export function oncePerZone<ZoneAtom>(create: (timeZone: string | undefined) => ZoneAtom) {
+  const atoms = new Map<string | undefined, ZoneAtom>();
+  return (timeZone: string | undefined): ZoneAtom => {
+    const zoneAtom = atoms.get(timeZone) ?? create(timeZone);
+    atoms.set(timeZone, zoneAtom);
+    return zoneAtom;
+  };
+}
+
+/** The date and time in a time zone, or on this phone's own clock when there is none. */
+export const clockAtomFor = oncePerZone((timeZone) =>
+  atom((get) => (timeZone ? toParkMoment(get(nowAtom), timeZone) : toDeviceMoment(get(nowAtom)))),
+);

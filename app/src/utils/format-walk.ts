@@ -1,26 +1,19 @@
 import type { Beeline } from "@park/domain/geo/whereabouts";
 import { walkingMinutes } from "@park/domain/paths/walking-time";
+import type { Format } from "@park/domain/text/format";
 import { t } from "@/i18n/i18n";
 
-/** No finer than a phone can know it: "35 m", "420 m", "1.3 km". */
-export function formatDistance(meters: number): string {
-  const step = meters < 100 ? 5 : 10;
-  const rounded = Math.round(meters / step) * step;
-  if (rounded < 1000) return t("map.meters", { meters: rounded });
-  return t("map.kilometers", { kilometers: (meters / 1000).toFixed(meters < 10_000 ? 1 : 0) });
+/** "4 min" */
+export function formatWalkTime(meters: number, format: Format): string {
+  return format.duration(Math.max(1, walkingMinutes(meters)));
 }
 
-/** "6 min" */
-export function formatWalkTime(meters: number): string {
-  return t("common.minutes", { count: Math.max(1, walkingMinutes(meters)) });
+/** "4 min · 850 ft" */
+export function formatWalk(meters: number, format: Format): string {
+  return `${formatWalkTime(meters, format)} · ${format.distance(meters)}`;
 }
 
-/** "6 min · 390 m" */
-export function formatWalk(meters: number): string {
-  return `${formatWalkTime(meters)} · ${formatDistance(meters)}`;
-}
-
-/** "390 m northeast" */
-export function formatBeeline({ meters, compassPoint }: Beeline): string {
-  return `${formatDistance(meters)} ${t(`map.compass.${compassPoint}`)}`;
+/** "850 ft northeast" */
+export function formatBeeline({ meters, compassPoint }: Beeline, format: Format): string {
+  return `${format.distance(meters)} ${t(`map.compass.${compassPoint}`)}`;
 }

@@ -10,7 +10,16 @@ export interface ParkMoment {
 }
 
 export function toParkMoment(epochMs: number, timeZone: string): ParkMoment {
-  const local = moment.tz(epochMs, timeZone).toISOString(true);
+  return readClocks(moment.tz(epochMs, timeZone));
+}
+
+/** The same by this device's own clocks, for what happened on it and for when the park's time zone is not known yet. */
+export function toDeviceMoment(epochMs: number): ParkMoment {
+  return readClocks(moment(epochMs));
+}
+
+function readClocks(at: moment.Moment): ParkMoment {
+  const local = at.toISOString(true);
   return { date: local.slice(0, 10), time: local.slice(11, 16) };
 }
 

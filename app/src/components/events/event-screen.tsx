@@ -4,7 +4,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useAddToCalendar } from "@/hooks/events/use-add-to-calendar";
-import { formatDateRange } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { StripAction } from "../ui/action-strip";
 import { Button } from "../ui/button";
 import { DetailPage } from "../detail/detail-page";
@@ -13,6 +13,7 @@ import { ShareAction } from "../sharing/share-action";
 
 export function EventScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const adding = useAddToCalendar();
   const { events, ticketTypes } = useParkContent();
@@ -28,7 +29,7 @@ export function EventScreen({ route }: StaticScreenProps<{ id: string }>) {
       title={event.title}
       imageUrls={[event.imageUrl]}
       facts={[
-        { label: t("events.dates"), value: formatDateRange(event.startDate, event.endDate) },
+        { label: t("events.dates"), value: format.dateRange(event.startDate, event.endDate) },
         { label: t("events.prices"), value: prices.join("\n") },
       ]}
       actions={

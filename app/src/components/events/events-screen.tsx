@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDateRange, formatDay } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { MonthCalendar } from "../ui/calendar/month-calendar";
 import { Card } from "../ui/card";
 import { MutedText } from "../ui/muted-text";
@@ -21,6 +21,7 @@ import { Section } from "../ui/section";
 
 export function EventsScreen() {
   const { t } = useTranslation();
+  const format = useFormat();
   const { events } = useParkContent();
   const today = useParkNow().date;
   const [chosen, setChosen] = useState(today);
@@ -51,7 +52,7 @@ export function EventsScreen() {
               onMonthChange={setChosen}
             />
           </Card>
-          <Section title={formatDay(day, today)}>
+          <Section title={format.day(day)}>
             {firstLater && firstLater === listed[0] && <MutedText>{t("events.noneThisDay")}</MutedText>}
           </Section>
         </View>
@@ -71,11 +72,12 @@ export function EventsScreen() {
 }
 
 const EventRow = memo(function EventRow({ event: { id, title, startDate, endDate, imageUrl } }: { event: ParkEvent }) {
+  const format = useFormat();
   const navigation = useNavigation();
   return (
     <RowCard
       title={title}
-      details={[formatDateRange(startDate, endDate)]}
+      details={[format.dateRange(startDate, endDate)]}
       leading={<Thumbnail url={imageUrl} icon="calendar-star" />}
       onPress={() => navigation.navigate("Event", { id })}
     />

@@ -3,13 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDate } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Columns } from "../ui/columns";
 import { Section } from "../ui/section";
 import { PictureCard } from "./picture-card";
 
 export function DiscoverCards() {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const { events, attractions } = useParkContent();
   const today = useParkNow().date;
@@ -25,7 +26,7 @@ export function DiscoverCards() {
             detail={
               event.startDate <= today
                 ? t("home.eventOn")
-                : t("home.eventComing", { day: formatDate(event.startDate, "monthDay") })
+                : t("home.eventComing", { day: format.date(event.startDate, "monthDay") })
             }
             imageUrl={event.imageUrl}
             icon="calendar-star"

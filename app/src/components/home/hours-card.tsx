@@ -8,14 +8,14 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDayInSentence } from "@/utils/format-date";
-import { formatTimeRange } from "@/utils/format-time";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { ParkImage } from "../ui/park-image";
 
 export function HoursCard({ status }: { status: OpeningStatus }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const navigation = useNavigation();
   const { parkInfo, about } = useParkContent();
@@ -36,15 +36,15 @@ export function HoursCard({ status }: { status: OpeningStatus }) {
           </Text>
           {hours && (
             <Text variant="bodyLarge" style={ink}>
-              {t("home.hoursToday", { hours: formatTimeRange(hours.openTime, hours.closeTime) })}
+              {t("home.hoursToday", { hours: format.timeRange(hours.openTime, hours.closeTime) })}
             </Text>
           )}
           {"next" in status && (
             <Text variant="bodyLarge" style={ink}>
               {status.next
                 ? t("home.nextOpening", {
-                    day: formatDayInSentence(status.next.date, today),
-                    time: status.next.openTime,
+                    day: format.dayInSentence(status.next.date),
+                    time: format.time(status.next.openTime),
                   })
                 : t("home.noHours")}
             </Text>

@@ -3,9 +3,9 @@ import { findUpcoming } from "@park/domain/schedule/upcoming-items";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useOpenEntry } from "@/hooks/schedule/use-open-entry";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDate } from "@/utils/format-date";
 import { entryImage, entryPlace } from "@/utils/schedule-text";
 import { Button } from "../ui/button";
 import { Columns } from "../ui/columns";
@@ -17,6 +17,7 @@ const SHOW_COUNT = 3;
 
 export function NextShows() {
   const { t } = useTranslation();
+  const format = useFormat();
   const openTab = useOpenTab();
   const openEntry = useOpenEntry();
   const content = useParkContent();
@@ -36,7 +37,7 @@ export function NextShows() {
           <PictureCard
             key={show.id}
             title={show.title}
-            when={`${show.date === now.date ? t("common.today") : formatDate(show.date, "weekday")}, ${show.start}`}
+            when={`${format.day(show.date, "monthDay")}, ${format.time(show.start)}`}
             detail={entryPlace(show, content)}
             imageUrl={entryImage(show, content)}
             icon="drama-masks"

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useTrialVisit } from "@/hooks/home/use-trial-visit";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDate } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 
 export function TrialVisitNotice() {
   const { t } = useTranslation();
+  const format = useFormat();
   const { date, time } = useParkNow();
   const { offered, running, start, end } = useTrialVisit();
   if (!offered) return null;
@@ -15,7 +16,9 @@ export function TrialVisitNotice() {
     <Notice
       tone="neutral"
       icon="flask-outline"
-      text={running ? t("home.trialRunning", { time, date: formatDate(date) }) : t("home.trialOffer")}
+      text={
+        running ? t("home.trialRunning", { time: format.time(time), date: format.date(date) }) : t("home.trialOffer")
+      }
       actions={
         <Button kind="text" label={t(running ? "home.endTrial" : "home.tryAVisit")} onPress={running ? end : start} />
       }

@@ -4,9 +4,9 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { usePlanEntries } from "@/hooks/schedule/use-plan-entries";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDay } from "@/utils/format-date";
 import { entryImage, entryPlace, entryTitle } from "@/utils/schedule-text";
 import { ItineraryNextCard } from "../planner/itinerary-next-card";
 import { Thumbnail } from "../ui/park-image";
@@ -16,6 +16,7 @@ import { OrderRow } from "../tickets/order-row";
 /** The next visit's tickets, any whose day has been closed, and on the day itself what is next. */
 export function VisitCards() {
   const { t } = useTranslation();
+  const format = useFormat();
   const openTab = useOpenTab();
   const content = useParkContent();
   const now = useParkNow();
@@ -24,7 +25,7 @@ export function VisitCards() {
   const nextVisit = upcoming.find(({ visitDate }) => !isClosedOn(visitDate))?.visitDate;
   const tickets = upcoming.filter(({ visitDate }) => visitDate === nextVisit || isClosedOn(visitDate));
   const titleFor = (date: ParkDate) =>
-    date === now.date ? t("home.todaysTicket") : t("home.nextVisit", { day: formatDay(date, now.date, "short") });
+    date === now.date ? t("home.todaysTicket") : t("home.nextVisit", { day: format.day(date, "short") });
   const next = usePlanEntries().find(
     ({ date, start, status }) => date === now.date && start >= now.time && status === "on",
   );
@@ -39,7 +40,7 @@ export function VisitCards() {
           next && (
             <RowCard
               title={t("home.nextInPlan", { title: entryTitle(next) })}
-              details={[[next.start, entryPlace(next, content)].filter(Boolean).join(" · ")]}
+              details={[[format.time(next.start), entryPlace(next, content)].filter(Boolean).join(" · ")]}
               leading={<Thumbnail url={entryImage(next, content)} icon="star" />}
               onPress={() => openTab({ screen: "Schedule", params: { view: "plan", item: next.id } })}
             />

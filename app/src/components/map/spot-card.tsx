@@ -9,6 +9,7 @@ import type { Spot } from "@/hooks/map/use-spots";
 import { isSpot } from "@/hooks/map/use-walk";
 import { useWalkingNetwork } from "@/hooks/map/use-walking-network";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useLargeText } from "@/hooks/ui/use-large-text";
 import { formatBeeline, formatWalk } from "@/utils/format-walk";
 import { ActionStrip, StripAction } from "../ui/action-strip";
@@ -31,6 +32,7 @@ export function SpotCard({
   dispatch,
 }: FindingProps & { spot: Spot; isWalking: boolean }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const navigation = useNavigation();
   const getNetwork = useWalkingNetwork();
@@ -41,7 +43,7 @@ export function SpotCard({
   function describeWalk(): string {
     if (!origin || (isSpot(origin) && origin.id === target.id)) return t(`map.kind.${spot.kind}`);
     const route = findRoute(getNetwork(), origin, target);
-    const walk = route ? formatWalk(route.meters) : formatBeeline(measureBeeline(origin, target));
+    const walk = route ? formatWalk(route.meters, format) : formatBeeline(measureBeeline(origin, target), format);
     return isSpot(origin) ? t("map.sheet.fromPlace", { walk, name: origin.name }) : t("map.sheet.fromYou", { walk });
   }
 
@@ -65,8 +67,8 @@ export function SpotCard({
           <Text variant="labelMedium" style={{ color: colors.tertiary }}>
             {t(next.hasBegun ? "map.sheet.now" : "map.sheet.next", {
               title: next.title,
-              start: next.start,
-              end: next.end,
+              start: format.time(next.start),
+              end: format.time(next.end),
             })}
           </Text>
         )}

@@ -5,6 +5,7 @@ import type { MapState } from "@/hooks/map/map-state";
 import { passesFilters } from "@/hooks/map/use-map-content";
 import { useSpotMatches, type SpotMatch } from "@/hooks/map/use-spot-matches";
 import { isSpot } from "@/hooks/map/use-walk";
+import { useFormat } from "@/hooks/ui/use-format";
 import { formatWalk } from "@/utils/format-walk";
 import { EmptyView } from "../ui/empty-view";
 import { IconTile } from "../ui/icon-tile";
@@ -77,8 +78,9 @@ export function SpotRows({
 
 function SpotRow({ spot, meters, speciesName, onChoose }: SpotMatch & { onChoose: (id: string) => void }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const kind = t(`map.kind.${spot.kind}`);
-  const walk = meters === Infinity ? t("map.walk.noRoute") : formatWalk(meters);
+  const walk = meters === Infinity ? t("map.walk.noRoute") : formatWalk(meters, format);
 
   return (
     <RowCard

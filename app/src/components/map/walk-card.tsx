@@ -11,6 +11,7 @@ import { isSpot, type Walk } from "@/hooks/map/use-walk";
 import { useWalkingNetwork } from "@/hooks/map/use-walking-network";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useReportedSave } from "@/hooks/ui/use-feedback";
+import { useFormat } from "@/hooks/ui/use-format";
 import { formatBeeline, formatWalk, formatWalkTime } from "@/utils/format-walk";
 import { Chip } from "../ui/chip";
 import { Icon } from "../ui/icon";
@@ -26,6 +27,7 @@ const MOST_LANDMARKS = 3;
 
 export function WalkCard({ walk, dispatch }: Pick<FindingProps, "dispatch"> & { walk: Walk }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const reportSave = useReportedSave();
   const [stepFree = false, setStepFree] = useAtom(stepFreeAtom);
@@ -34,10 +36,10 @@ export function WalkCard({ walk, dispatch }: Pick<FindingProps, "dispatch"> & { 
   const isThere = route !== null && !isSpot(from) && hasArrived(route);
   const startLabel = isSpot(from) ? t("map.walk.from", { name: from.name }) : t("map.walk.fromYou");
 
-  function headline(format: (meters: number) => string): string {
+  function headline(describe: typeof formatWalk): string {
     if (isSpot(from) && from.id === target.id) return t("map.walk.startsThere");
     if (!route) return t(stepFree ? "map.walk.noStepFreeRoute" : "map.walk.noRoute");
-    return isThere ? t("map.walk.arrived") : format(route.meters);
+    return isThere ? t("map.walk.arrived") : describe(route.meters, format);
   }
 
   function title(): string {
@@ -70,7 +72,7 @@ export function WalkCard({ walk, dispatch }: Pick<FindingProps, "dispatch"> & { 
       {target !== destination && (
         <Text variant="bodyMedium">{t("map.walk.seenFrom", { name: destination.name, via: target.name })}</Text>
       )}
-      {!route && <MutedText>{t("map.walk.beeline", { beeline: formatBeeline(beeline) })}</MutedText>}
+      {!route && <MutedText>{t("map.walk.beeline", { beeline: formatBeeline(beeline, format) })}</MutedText>}
       <WalkInWords walk={walk} />
       <View style={styles.options}>
         <Tappable

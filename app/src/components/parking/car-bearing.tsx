@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { useHeading } from "@/hooks/map/use-heading";
 import type { PositionWatch } from "@/hooks/map/use-position-watch";
+import { useFormat } from "@/hooks/ui/use-format";
 import { formatBeeline } from "@/utils/format-walk";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
@@ -24,6 +25,7 @@ export function CarBearing({
   position: PositionWatch;
 }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (!fix) {
@@ -44,7 +46,7 @@ export function CarBearing({
     <Card style={styles.row}>
       {isThere ? <IconTile icon="car" size={44} /> : <CompassArrow bearing={beeline.bearing} />}
       <Text variant="titleMedium" style={styles.words}>
-        {isThere ? t("parking.nextToCar") : t("parking.away", { beeline: formatBeeline(beeline) })}
+        {isThere ? t("parking.nextToCar") : t("parking.away", { beeline: formatBeeline(beeline, format) })}
       </Text>
     </Card>
   );

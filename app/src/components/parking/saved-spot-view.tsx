@@ -8,6 +8,7 @@ import type { PositionWatch } from "@/hooks/map/use-position-watch";
 import { useParkingAge } from "@/hooks/parking/use-parking-age";
 import { useParkingPins } from "@/hooks/parking/use-parking-pins";
 import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenLink } from "@/hooks/ui/use-open-link";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { usePhotoUri } from "@/hooks/ui/use-photo-uri";
@@ -32,6 +33,7 @@ interface Props {
 
 export function SavedSpotView({ spot, position, onReplace }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const confirm = useConfirm();
   const reportSave = useReportedSave();
   const openTab = useOpenTab();
@@ -42,7 +44,9 @@ export function SavedSpotView({ spot, position, onReplace }: Props) {
   const describeAge = useParkingAge();
   const age = describeAge(spot);
   const precision =
-    spot.accuracyM === undefined ? t("parking.dropped") : t("parking.accuracy", { meters: Math.ceil(spot.accuracyM) });
+    spot.accuracyM === undefined
+      ? t("parking.dropped")
+      : t("parking.accuracy", { distance: format.distance(spot.accuracyM) });
 
   const showOnMap = () => openTab({ screen: "Map", params: { show: "parking" } });
 

@@ -1,16 +1,17 @@
 import type { Omission } from "@park/domain/planner/itinerary-schema";
 import { useTranslation } from "react-i18next";
-import { formatMinutes } from "@/utils/planner-text";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Notice } from "../ui/notice";
 
 /** A star that had to go is too important to be mentioned only beneath the timeline. */
 export function ClashNotices({ leftOut }: { leftOut: Omission[] }) {
   const { t } = useTranslation();
+  const format = useFormat();
 
   return leftOut.map((omission) => {
     if (omission.reason !== "clash" || omission.want.kind !== "appointment") return null;
     const { want, rival, walkMinutes, gapMinutes } = omission;
-    const values = { rival, walk: formatMinutes(walkMinutes), gap: formatMinutes(Math.abs(gapMinutes)) };
+    const values = { rival, walk: format.duration(walkMinutes), gap: format.duration(Math.abs(gapMinutes)) };
     return (
       <Notice
         key={want.id}

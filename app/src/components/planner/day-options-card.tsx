@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP } from "@/constants/layout";
 import { useParkNow } from "@/hooks/shell/use-park-now";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Card } from "../ui/card";
 import { CheckRow } from "../ui/check-row";
 import { MutedText } from "../ui/muted-text";
@@ -25,6 +26,7 @@ interface Props {
 
 export function DayOptionsCard({ day, options, onChange }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const earliest = earliestArrival(day, useParkNow());
   const times = listTimes(earliest, day.closeTime);
   const { arrive, leave, pace } = options;
@@ -35,7 +37,7 @@ export function DayOptionsCard({ day, options, onChange }: Props) {
     return (
       <TimeStepper
         label={label}
-        value={options[field]}
+        value={format.time(options[field])}
         lessLabel={t("planner.form.earlier", { label })}
         moreLabel={t("planner.form.later", { label })}
         onLess={stepTo(allowed.filter((time) => time < options[field]).at(-1))}
@@ -69,8 +71,8 @@ export function DayOptionsCard({ day, options, onChange }: Props) {
         label={t("planner.form.lunch")}
         hint={t("planner.form.lunchHint", {
           minutes: LUNCH.minutes,
-          from: toClockTime(LUNCH.opens),
-          to: toClockTime(LUNCH.endsBy),
+          from: format.time(LUNCH.opens),
+          to: format.time(LUNCH.endsBy),
         })}
         checked={options.lunch}
         onChange={(lunch) => onChange({ lunch })}

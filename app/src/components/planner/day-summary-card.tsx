@@ -1,6 +1,5 @@
 import type { OpenDay } from "@park/domain/content/park-info-schema";
 import type { Itinerary } from "@park/domain/planner/itinerary-schema";
-import { toClockTime } from "@park/domain/time/park-time";
 import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
@@ -14,8 +13,8 @@ import { useReplan } from "@/hooks/planner/use-replan";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
-import { formatDistance } from "@/utils/format-walk";
 import { ActionStrip, StripAction } from "../ui/action-strip";
 import { Card } from "../ui/card";
 
@@ -23,6 +22,7 @@ const FIGURES = ["stops", "walking", "finish"] as const;
 
 export function DaySummaryCard({ itinerary, status }: { itinerary: Itinerary; status: DayStatus }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -37,8 +37,8 @@ export function DaySummaryCard({ itinerary, status }: { itinerary: Itinerary; st
   const doneCount = stops.filter((stop) => stop.status === "done").length;
   const figures = {
     stops: doneCount > 0 ? `${doneCount}/${stops.length}` : String(stops.length),
-    walking: formatDistance(status.timeline.meters),
-    finish: toClockTime(status.timeline.ends),
+    walking: format.distance(status.timeline.meters),
+    finish: format.time(status.timeline.ends),
   };
 
   const totals = FIGURES.map((name) => `${t(`planner.day.${name}`)}: ${figures[name]}`).join(", ");

@@ -7,7 +7,8 @@ import { Text } from "react-native-paper";
 import type { IconName } from "@/constants/fonts";
 import { GAP } from "@/constants/layout";
 import type { DayStatus } from "@/hooks/planner/use-day-status";
-import { formatLeg, formatMinutes } from "@/utils/planner-text";
+import { useFormat } from "@/hooks/ui/use-format";
+import { formatLeg } from "@/utils/planner-text";
 import { MutedText } from "../ui/muted-text";
 import { StopRow } from "./stop-row";
 import { TimelineMarker, TimelineNote, TimelineRow } from "./timeline-row";
@@ -23,8 +24,9 @@ export function DayTimeline({
   status: DayStatus;
 }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { date, earlier, start, options } = itinerary;
-  const spare = { time: formatMinutes(Math.abs(timeline.spareMinutes)), leave: options.leave };
+  const spare = { time: format.duration(Math.abs(timeline.spareMinutes)), leave: format.time(options.leave) };
 
   return (
     <View>
@@ -43,7 +45,7 @@ export function DayTimeline({
           {timing.freeMinutes >= FREE_TIME_MINUTES && (
             <TimelineNote
               icon="coffee-outline"
-              text={t("planner.timeline.free", { time: formatMinutes(timing.freeMinutes) })}
+              text={t("planner.timeline.free", { time: format.duration(timing.freeMinutes) })}
             />
           )}
           <WalkNote walk={timing.walk} />
@@ -72,7 +74,8 @@ export function DayTimeline({
 }
 
 function WalkNote({ walk }: { walk: Walk }) {
-  return walk.meters > 0 ? <TimelineNote icon="walk" text={formatLeg(walk)} /> : null;
+  const format = useFormat();
+  return walk.meters > 0 ? <TimelineNote icon="walk" text={formatLeg(walk, format)} /> : null;
 }
 
 function Terminus({ icon, time, title, detail }: { icon: IconName; time: number; title: string; detail?: string }) {

@@ -1,6 +1,6 @@
 import type { Itinerary } from "@park/domain/planner/itinerary-schema";
 import type { TimedStop } from "@park/domain/planner/timeline";
-import { toClockTime, toMinutesOfDay } from "@park/domain/time/park-time";
+import { toMinutesOfDay } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +14,7 @@ import { useStopActions } from "@/hooks/planner/use-stop-actions";
 import { useStopLook } from "@/hooks/planner/use-stop-look";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useParkNow } from "@/hooks/shell/use-park-now";
+import { useFormat } from "@/hooks/ui/use-format";
 import { formatLeg } from "@/utils/planner-text";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
@@ -48,6 +49,7 @@ function TodaysNext({ itinerary, fallback }: { itinerary: Itinerary; fallback: R
 
 function NextStop({ date, timing: { stop, walk, begins, ends } }: { date: ParkDate; timing: TimedStop }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const now = toMinutesOfDay(useParkNow().time);
   const { title, subtitle, icon, imageUrl } = useStopLook(date, stop);
@@ -55,10 +57,10 @@ function NextStop({ date, timing: { stop, walk, begins, ends } }: { date: ParkDa
   const isOn = begins <= now && now < ends;
 
   function describeWhen(): string {
-    if (isOn) return t("planner.next.now", { time: toClockTime(ends) });
-    if (walk.meters === 0 && now < begins) return t("planner.next.startsAt", { time: toClockTime(begins) });
+    if (isOn) return t("planner.next.now", { time: format.time(ends) });
+    if (walk.meters === 0 && now < begins) return t("planner.next.startsAt", { time: format.time(begins) });
     return now < walk.setsOff
-      ? t("planner.next.setOffAt", { time: toClockTime(walk.setsOff) })
+      ? t("planner.next.setOffAt", { time: format.time(walk.setsOff) })
       : t("planner.next.setOffNow");
   }
 
@@ -72,7 +74,7 @@ function NextStop({ date, timing: { stop, walk, begins, ends } }: { date: ParkDa
           </Text>
           <Text variant="titleMedium">{title}</Text>
           {subtitle !== "" && <MutedText>{subtitle}</MutedText>}
-          {!isOn && walk.meters > 0 && <MutedText>{formatLeg(walk)}</MutedText>}
+          {!isOn && walk.meters > 0 && <MutedText>{formatLeg(walk, format)}</MutedText>}
         </View>
       </View>
       <Columns>

@@ -2,8 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePlannableDays } from "@/hooks/planner/use-itinerary";
-import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDay } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Chip, ChipRow } from "../ui/chip";
 import { EmptyView } from "../ui/empty-view";
 import { PlanDayForm } from "./plan-day-form";
@@ -12,7 +11,7 @@ const DAYS_OFFERED = 14;
 
 export function PlanDayScreen({ route }: StaticScreenProps<{ date?: string } | undefined>) {
   const { t } = useTranslation();
-  const today = useParkNow().date;
+  const format = useFormat();
   const plannable = usePlannableDays();
   // The chips begin at the date that was asked for, however far ahead it is.
   const asked = plannable.findIndex(({ date }) => date === route.params?.date);
@@ -36,7 +35,7 @@ export function PlanDayScreen({ route }: StaticScreenProps<{ date?: string } | u
           <Chip
             key={date}
             role="radio"
-            label={formatDay(date, today, "short")}
+            label={format.day(date, "short")}
             selected={date === day.date}
             onPress={() => setChosenDate(date)}
           />

@@ -1,14 +1,12 @@
 import type { Stop } from "@park/domain/planner/itinerary-schema";
 import { stayMinutes, type TimedStop } from "@park/domain/planner/timeline";
-import { toClockTime } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStopActions } from "@/hooks/planner/use-stop-actions";
 import { useStopLook } from "@/hooks/planner/use-stop-look";
 import { useSnackbar } from "@/hooks/ui/use-feedback";
-import { formatMinutes } from "@/utils/planner-text";
-import { formatTimeRange } from "@/utils/format-time";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { Dialog } from "../ui/dialog";
 import { MutedText } from "../ui/muted-text";
@@ -26,11 +24,12 @@ interface Props {
 
 export function StopDialog({ date, stop, timing, onDismiss }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const showSnackbar = useSnackbar();
   const { title, subtitle, imageUrl } = useStopLook(date, stop);
   const { setStatus, setExtraMinutes, walkThere } = useStopActions(date, stop);
   const { extraMinutes } = stop;
-  const times = timing && formatTimeRange(toClockTime(timing.begins), toClockTime(timing.ends));
+  const times = timing && format.timeRange(timing.begins, timing.ends);
 
   async function skip() {
     onDismiss();
@@ -61,7 +60,7 @@ export function StopDialog({ date, stop, timing, onDismiss }: Props) {
         <>
           <TimeStepper
             label={t("planner.stop.stay")}
-            value={formatMinutes(stayMinutes(stop))}
+            value={format.duration(stayMinutes(stop))}
             lessLabel={t("planner.stop.shorter")}
             moreLabel={t("planner.stop.longer")}
             onLess={extraMinutes > 0 ? () => setExtraMinutes(extraMinutes - EXTRA_MINUTES.step) : undefined}

@@ -8,8 +8,8 @@ import { StyleSheet, View } from "react-native";
 import { useStopActions } from "@/hooks/planner/use-stop-actions";
 import { useStopLook } from "@/hooks/planner/use-stop-look";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useLargeText } from "@/hooks/ui/use-large-text";
-import { formatMinutes } from "@/utils/planner-text";
 import { IconButton } from "../ui/icon-button";
 import { Thumbnail } from "../ui/park-image";
 import { RowCard } from "../ui/row-card";
@@ -27,6 +27,7 @@ interface Props {
 
 export function StopRow({ date, stop, timing, isNext, change }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const { title, subtitle, icon, imageUrl } = useStopLook(date, stop);
   const { setStatus } = useStopActions(date, stop);
@@ -35,7 +36,7 @@ export function StopRow({ date, stop, timing, isNext, change }: Props) {
   const done = stop.status === "done";
   const lateMinutes = done ? 0 : (timing?.lateMinutes ?? 0);
   const lateness = t(`planner.timeline.${isTimed(stop) ? "late" : "pastClosing"}`, {
-    time: formatMinutes(lateMinutes),
+    time: format.duration(lateMinutes),
   });
 
   const tick = (
@@ -62,7 +63,7 @@ export function StopRow({ date, stop, timing, isNext, change }: Props) {
           trailing={tick}
           tags={[
             isNext && !change && { tone: "primary", label: t("planner.timeline.next") },
-            { tone: isTimed(stop) ? "accent" : "neutral", icon, label: formatMinutes(stayMinutes(stop)) },
+            { tone: isTimed(stop) ? "accent" : "neutral", icon, label: format.duration(stayMinutes(stop)) },
             change && { tone: "error", label: t(`planner.timeline.${change === "cancelled" ? change : "moved"}`) },
             lateMinutes > 0 && { tone: "error", label: lateness },
           ]}

@@ -1,10 +1,10 @@
-import { toClockTime } from "@park/domain/time/park-time";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { IconName } from "@/constants/fonts";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useLargeText } from "@/hooks/ui/use-large-text";
 import { Icon } from "../ui/icon";
 import { MutedText } from "../ui/muted-text";
@@ -20,13 +20,14 @@ interface Props {
 
 /** One row of the timeline, beside its piece of the line that joins them all. */
 export function TimelineRow({ marker, time, children }: PropsWithChildren<Props>) {
+  const format = useFormat();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   // Large text would make the rail too wide, so the time moves above the row.
   const isLarge = useLargeText();
   const clock = time !== undefined && (
     <Text variant="labelMedium" style={isLarge && styles.timeAbove}>
-      {toClockTime(time)}
+      {format.time(time)}
     </Text>
   );
   const line = <View style={[styles.line, { backgroundColor: colors.outlineVariant }]} />;

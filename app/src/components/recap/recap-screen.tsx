@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useRecap } from "@/hooks/recap/use-recap";
-import { formatDay } from "@/utils/format-date";
 import type { RecapShape } from "@park/domain/recap/recap-scene";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Chip, ChipRow } from "../ui/chip";
 import { EmptyView } from "../ui/empty-view";
 import { FixedScreen } from "../ui/fixed-screen";
@@ -19,7 +19,8 @@ const SHAPES = [
 
 export function RecapScreen() {
   const { t } = useTranslation();
-  const { isLookingUp, today, dates, cardFor } = useRecap();
+  const format = useFormat();
+  const { isLookingUp, dates, cardFor } = useRecap();
   const [chosenDate, setChosenDate] = useState<ParkDate>();
   const [shape, setShape] = useState<RecapShape>("story");
   const shownDate = dates.find((date) => date === chosenDate) ?? dates[0];
@@ -46,7 +47,7 @@ export function RecapScreen() {
               <Chip
                 key={date}
                 role="radio"
-                label={formatDay(date, today, "short")}
+                label={format.day(date, "short")}
                 selected={date === shownDate}
                 onPress={() => setChosenDate(date)}
               />

@@ -8,7 +8,7 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { useOpenEntry } from "@/hooks/schedule/use-open-entry";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDayInSentence } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { EmptyView } from "../ui/empty-view";
 import { Notice } from "../ui/notice";
@@ -20,6 +20,7 @@ const FOLD_FROM = 3;
 
 export function DaySchedule({ date, onPickDate }: { date: ParkDate; onPickDate: (date: ParkDate) => void }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { schedule, parkInfo } = useParkContent();
   const now = useParkNow();
   const renderRow = useScheduleRows(useOpenEntry());
@@ -36,7 +37,7 @@ export function DaySchedule({ date, onPickDate }: { date: ParkDate; onPickDate: 
     nextDate && (
       <Button
         kind={kind}
-        label={t("schedule.seeDay", { day: formatDayInSentence(nextDate, now.date) })}
+        label={t("schedule.seeDay", { day: format.dayInSentence(nextDate) })}
         onPress={() => onPickDate(nextDate)}
       />
     );

@@ -2,7 +2,7 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { usePlanEntries } from "@/hooks/schedule/use-plan-entries";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDay } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { EmptyView } from "../ui/empty-view";
 import { IconTile } from "../ui/icon-tile";
 import { ItinerarySection } from "../planner/itinerary-section";
@@ -22,6 +22,7 @@ interface Props {
 
 export function MyPlan({ date, openedId, onPickDate }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const now = useParkNow();
   const plan = usePlanEntries();
   const entriesOn = (day: ParkDate) => plan.filter((entry) => entry.date === day);
@@ -65,7 +66,7 @@ export function MyPlan({ date, openedId, onPickDate }: Props) {
           {daysAheadFirst.map((day) => (
             <RowCard
               key={day}
-              title={formatDay(day, now.date)}
+              title={format.day(day)}
               details={[t("schedule.itemCount", { count: entriesOn(day).length })]}
               leading={<IconTile icon="calendar-star" tone={day < now.date ? "neutral" : "primary"} />}
               onPress={() => onPickDate(day)}

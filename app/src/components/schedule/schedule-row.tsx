@@ -6,6 +6,7 @@ import { usePlanActions } from "@/hooks/schedule/use-plan-actions";
 import { usePlanEntries } from "@/hooks/schedule/use-plan-entries";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useParkNow } from "@/hooks/shell/use-park-now";
+import { useFormat } from "@/hooks/ui/use-format";
 import { t } from "@/i18n/i18n";
 import { IconButton } from "../ui/icon-button";
 import { SlotCard } from "./slot-card";
@@ -21,6 +22,7 @@ interface Props {
 
 // A list makes its rows in a callback, where the compiler cannot keep them.
 const ScheduleRow = memo(function ScheduleRow({ item, plan, now, onOpen, onToggle }: Props) {
+  const format = useFormat();
   const colors = useColors();
   const listed: PlanEntry = { ...item, status: item.cancelled ? "cancelled" : "on" };
   const starred = plan !== undefined;
@@ -29,7 +31,7 @@ const ScheduleRow = memo(function ScheduleRow({ item, plan, now, onOpen, onToggl
     <SlotCard entry={plan?.find(({ id }) => id === item.id) ?? listed} plan={plan} now={now} onOpen={onOpen}>
       <IconButton
         role="checkbox"
-        label={t("schedule.star", { title: item.title, time: item.start })}
+        label={t("schedule.star", { title: item.title, time: format.time(item.start) })}
         aria-checked={starred}
         icon={starred ? "star" : "star-outline"}
         color={starred ? colors.tertiary : undefined}

@@ -1,4 +1,5 @@
 import { findOverlaps, type PlanEntry, slotTiming } from "@park/domain/schedule/plan-entries";
+import type { Format } from "@park/domain/text/format";
 import type { ParkMoment } from "@park/domain/time/park-time";
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,9 +7,9 @@ import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useLargeText } from "@/hooks/ui/use-large-text";
 import { t } from "@/i18n/i18n";
-import { formatTimeRange } from "@/utils/format-time";
 import { entryImage, entryPlace, entryTitle } from "@/utils/schedule-text";
 import { Card } from "../ui/card";
 import { MutedText } from "../ui/muted-text";
@@ -24,7 +25,7 @@ const TYPE_LOOKS = {
   meeting: { tone: "primary", icon: "account-group-outline" },
 } as const;
 
-function listStates(entry: PlanEntry, plan: PlanEntry[], now: ParkMoment): TagProps[] {
+function listStates(entry: PlanEntry, plan: PlanEntry[], now: ParkMoment, format: Format): TagProps[] {
   if (entry.status !== "on") return [{ label: t(`schedule.${entry.status}`), tone: "error" }];
   const timing = slotTiming(entry, now);
   if (timing === "over") return [{ label: t("schedule.over") }];
@@ -32,7 +33,8 @@ function listStates(entry: PlanEntry, plan: PlanEntry[], now: ParkMoment): TagPr
   const states: TagProps[] = [];
   const overlaps = findOverlaps(entry, plan).map(entryTitle).join(", ");
   if (timing === "running") states.push({ label: t("schedule.running"), tone: "primary", icon: "clock-outline" });
-  if (entry.movedFrom) states.push({ label: t("schedule.movedFrom", { time: entry.movedFrom }), tone: "error" });
+  if (entry.movedFrom)
+    states.push({ label: t("schedule.movedFrom", { time: format.time(entry.movedFrom) }), tone: "error" });
   if (overlaps) states.push({ label: t("schedule.overlaps", { titles: overlaps }), tone: "error" });
   return states;
 }
@@ -47,6 +49,7 @@ interface Props {
 
 /** One timed item, in the schedule or the plan. Its children are the controls at its right. */
 export function SlotCard({ entry, plan, now, onOpen, children }: PropsWithChildren<Props>) {
+  const format = useFormat();
   const colors = useColors();
   const content = useParkContent();
   const isLargeText = useLargeText();
@@ -56,14 +59,16 @@ export function SlotCard({ entry, plan, now, onOpen, children }: PropsWithChildr
   const title = entryTitle(entry);
   const place = entryPlace(entry, content);
   const typeName = t(`schedule.types.${type}`);
-  const states = listStates(entry, plan ?? [], now);
+  const states = listStates(entry, plan ?? [], now, format);
   const isPassedOver = status !== "on" || slotTiming(entry, now) === "over";
   const heading = [status !== "on" && styles.struck, isPassedOver && { color: colors.onSurfaceVariant }];
 
   return (
     <Card style={styles.card}>
       <Tappable
-        label={[start, title, typeName, place, ...states.map(({ label }) => label)].filter(Boolean).join(", ")}
+        label={[format.time(start), title, typeName, place, ...states.map(({ label }) => label)]
+          .filter(Boolean)
+          .join(", ")}
         onPress={() => onOpen(entry)}
         style={styles.body}
       >
@@ -71,7 +76,7 @@ export function SlotCard({ entry, plan, now, onOpen, children }: PropsWithChildr
         <View style={styles.words}>
           <View style={styles.line}>
             <Text variant="titleSmall" style={heading}>
-              {end === start ? start : formatTimeRange(start, end)}
+              {format.timeRange(start, end)}
             </Text>
             <Tag label={typeName} tone={tone} />
           </View>

@@ -8,7 +8,7 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { useSaveMeetings } from "@/hooks/sharing/use-save-meetings";
 import { useConfirm } from "@/hooks/ui/use-feedback";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDay } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { Chip, ChipRow } from "../ui/chip";
 import { Dialog } from "../ui/dialog";
@@ -25,6 +25,7 @@ interface Props {
 /** The sender keeps the meeting too, with the same reminder as the friend. */
 export function MeetingFormDialog({ place, onSaved, onDismiss }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const confirm = useConfirm();
   const saveMeetings = useSaveMeetings();
   const now = useParkNow();
@@ -62,7 +63,7 @@ export function MeetingFormDialog({ place, onSaved, onDismiss }: Props) {
           <Chip
             key={date}
             role="radio"
-            label={formatDay(date, now.date, "monthDay")}
+            label={format.day(date, "monthDay")}
             selected={date === day?.date}
             onPress={() => setChosen({ ...chosen, date })}
           />
@@ -73,7 +74,7 @@ export function MeetingFormDialog({ place, onSaved, onDismiss }: Props) {
           <Chip
             key={candidate}
             role="radio"
-            label={candidate}
+            label={format.time(candidate)}
             selected={candidate === time}
             onPress={() => setChosen({ ...chosen, time: candidate })}
           />

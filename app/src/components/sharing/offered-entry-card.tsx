@@ -2,9 +2,7 @@ import type { OfferedEntry } from "@park/domain/sharing/plan-offer";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDay } from "@/utils/format-date";
-import { formatTimeRange } from "@/utils/format-time";
+import { useFormat } from "@/hooks/ui/use-format";
 import { entryPlace, entryTitle } from "@/utils/schedule-text";
 import { Card } from "../ui/card";
 import { CheckRow } from "../ui/check-row";
@@ -18,12 +16,13 @@ interface Props extends OfferedEntry {
 
 export function OfferedEntryCard({ entry, status, clashes, isTicked, onTick }: Props) {
   const { t } = useTranslation();
-  const day = formatDay(entry.date, useParkNow().date, "monthDay");
+  const format = useFormat();
+  const day = format.day(entry.date, "monthDay");
   const place = entryPlace(entry, useParkContent()) ?? t("sharing.meeting.droppedPin");
   const when =
     entry.type === "meeting"
-      ? `${day} · ${entry.start} · ${t("sharing.plan.meetAt", { place })}`
-      : `${day} · ${formatTimeRange(entry.start, entry.end)}`;
+      ? `${day} · ${format.time(entry.start)} · ${t("sharing.plan.meetAt", { place })}`
+      : `${day} · ${format.timeRange(entry.start, entry.end)}`;
 
   return status === "open" ? (
     <Card>

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { sharedTickets } from "@/atoms/sharing-atoms";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useFullBrightness } from "@/hooks/ui/use-full-brightness";
-import { formatDate } from "@/utils/format-date";
 import { describeParty } from "@/utils/order-text";
 import { Button } from "../ui/button";
 import { Dialog } from "../ui/dialog";
@@ -18,6 +18,7 @@ import { SharedTicketCode } from "./shared-ticket-code";
 /** Tickets from friends. With none it renders the fallback. */
 export function SharedTicketList({ fallback }: { fallback: ReactNode }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const tickets = [...useAtomValue(sharedTickets.allAtom)].sort((a, b) => b.visitDate.localeCompare(a.visitDate));
   const isClosedOn = useIsClosedOn();
   const [opened, setOpened] = useState<TicketShare>();
@@ -28,7 +29,7 @@ export function SharedTicketList({ fallback }: { fallback: ReactNode }) {
       {tickets.map((ticket) => (
         <RowCard
           key={ticket.codePayload}
-          title={formatDate(ticket.visitDate, "full")}
+          title={format.date(ticket.visitDate, "full")}
           details={[isClosedOn(ticket.visitDate) ? t("tickets.dayClosed") : undefined, describeParty(ticket.lines)]}
           leading={<IconTile icon="ticket-account" />}
           onPress={() => setOpened(ticket)}

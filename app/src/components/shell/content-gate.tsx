@@ -1,3 +1,4 @@
+import { toDeviceMoment } from "@park/domain/time/park-time";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +7,7 @@ import { useContent } from "@/hooks/content/use-content";
 import { useSyncState } from "@/hooks/content/use-sync-state";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useOnline } from "@/hooks/shell/use-online";
-import { formatInstant } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { RetryView } from "../ui/retry-view";
 import { Icon } from "../ui/icon";
@@ -40,6 +41,7 @@ export function ContentMissing() {
 
 export function LastUpdated() {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const { staleSince, failed, syncing, refresh } = useSyncState();
   const online = useOnline();
@@ -49,7 +51,7 @@ export function LastUpdated() {
     <View style={[styles.line, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name="cloud-off-outline" size={14} />
       <MutedText variant="bodySmall" style={styles.words}>
-        {t("common.lastUpdated", { time: formatInstant(staleSince) })}
+        {t("common.lastUpdated", { time: format.dateTime(toDeviceMoment(staleSince)) })}
       </MutedText>
       {failed && online && (
         <Button kind="text" label={t("common.retry")} busy={syncing} onPress={refresh} style={styles.retry} />

@@ -3,6 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { usePlaces } from "@/hooks/detail/use-places";
+import { useFormat } from "@/hooks/ui/use-format";
 import { formatAttractionHours } from "@/utils/format-attraction-hours";
 import { DetailPage } from "../detail/detail-page";
 import { FindOnMapAction } from "../detail/find-on-map-action";
@@ -13,6 +14,7 @@ import { ShareAction } from "../sharing/share-action";
 
 export function AttractionScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
+  const format = useFormat();
   const attraction = findById(useParkContent().attractions, route.params.id);
   const { places, whereFact } = usePlaces(attraction ? [attraction.mapPointId] : [], attraction?.name);
   if (!attraction) return <GoneView />;
@@ -23,8 +25,8 @@ export function AttractionScreen({ route }: StaticScreenProps<{ id: string }>) {
       title={attraction.name}
       imageUrls={[attraction.imageUrl]}
       facts={[
-        { label: t("sights.hours"), value: formatAttractionHours(attraction) },
-        { label: t("sights.duration"), value: durationMin ? t("common.minutes", { count: durationMin }) : undefined },
+        { label: t("sights.hours"), value: formatAttractionHours(attraction, format) },
+        { label: t("sights.duration"), value: durationMin ? format.duration(durationMin) : undefined },
         whereFact,
       ]}
       actions={

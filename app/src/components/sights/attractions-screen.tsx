@@ -3,6 +3,7 @@ import type { Attraction } from "@park/domain/content/content-schema";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
+import { useFormat } from "@/hooks/ui/use-format";
 import { describePlace } from "@/utils/describe-place";
 import { formatAttractionHours } from "@/utils/format-attraction-hours";
 import { EmptyView } from "../ui/empty-view";
@@ -12,6 +13,7 @@ import { RowList } from "../ui/row-list";
 
 export function AttractionsScreen() {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const { attractions, mapPoints } = useParkContent();
 
@@ -26,7 +28,7 @@ export function AttractionsScreen() {
       renderRow={(attraction) => (
         <RowCard
           title={attraction.name}
-          details={[locate(attraction), formatAttractionHours(attraction)]}
+          details={[locate(attraction), formatAttractionHours(attraction, format)]}
           leading={<Thumbnail url={attraction.imageUrl} icon="ferris-wheel" />}
           onPress={() => navigation.navigate("Attraction", { id: attraction.id })}
         />

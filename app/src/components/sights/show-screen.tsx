@@ -3,6 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { usePlaces } from "@/hooks/detail/use-places";
+import { useFormat } from "@/hooks/ui/use-format";
 import { DetailPage } from "../detail/detail-page";
 import { FindOnMapAction } from "../detail/find-on-map-action";
 import { GoneView } from "../ui/gone-view";
@@ -12,6 +13,7 @@ import { ShowTimes } from "./show-times";
 
 export function ShowScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
+  const format = useFormat();
   const show = findById(useParkContent().shows, route.params.id);
   const { places, whereFact } = usePlaces(show ? [show.mapPointId] : [], show?.title);
   if (!show) return <GoneView />;
@@ -20,7 +22,7 @@ export function ShowScreen({ route }: StaticScreenProps<{ id: string }>) {
     <DetailPage
       title={show.title}
       imageUrls={[show.imageUrl]}
-      facts={[{ label: t("sights.duration"), value: t("common.minutes", { count: show.durationMin }) }, whereFact]}
+      facts={[{ label: t("sights.duration"), value: format.duration(show.durationMin) }, whereFact]}
       actions={
         <>
           <FindOnMapAction places={places} />

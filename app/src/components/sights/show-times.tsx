@@ -4,9 +4,9 @@ import { findUpcoming } from "@park/domain/schedule/upcoming-items";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatDay } from "@/utils/format-date";
 import { MutedText } from "../ui/muted-text";
 import { useScheduleRows } from "../schedule/schedule-row";
 import { Section } from "../ui/section";
@@ -14,6 +14,7 @@ import { Section } from "../ui/section";
 /** A show's times today and, once none is left, on the next day that it plays. */
 export function ShowTimes({ showId }: { showId: string }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const openTab = useOpenTab();
   const content = useParkContent();
   const now = useParkNow();
@@ -29,7 +30,7 @@ export function ShowTimes({ showId }: { showId: string }) {
       <Section title={t("sights.timesToday")}>
         {todaysRows.length > 0 ? todaysRows : <MutedText>{t("schedule.noShowsToday")}</MutedText>}
       </Section>
-      {next && next.date > now.date && <Section title={formatDay(next.date, now.date)}>{rowsOn(next.date)}</Section>}
+      {next && next.date > now.date && <Section title={format.day(next.date)}>{rowsOn(next.date)}</Section>}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useParkNow } from "@/hooks/shell/use-park-now";
+import { useFormat } from "@/hooks/ui/use-format";
 import { entryPlace } from "@/utils/schedule-text";
 import { EmptyView } from "../ui/empty-view";
 import { Thumbnail } from "../ui/park-image";
@@ -12,12 +13,13 @@ import { RowList } from "../ui/row-list";
 
 export function ShowsScreen() {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const content = useParkContent();
   const today = scheduleOn(content.schedule, useParkNow().date).filter(({ cancelled }) => !cancelled);
 
   function describeTimes(show: Show) {
-    const times = today.filter(({ showId }) => showId === show.id).map(({ start }) => start);
+    const times = today.filter(({ showId }) => showId === show.id).map(({ start }) => format.time(start));
     return times.length > 0 ? t("sights.todayAt", { times: times.join(", ") }) : t("schedule.noShowsToday");
   }
 

@@ -11,8 +11,8 @@ import { buyerDraftAtom } from "@/atoms/checkout-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
 import { useBasket } from "@/hooks/tickets/use-basket";
 import { useCheckout } from "@/hooks/tickets/use-checkout";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useLargeText } from "@/hooks/ui/use-large-text";
-import { formatDate } from "@/utils/format-date";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { EmptyView } from "../ui/empty-view";
@@ -26,6 +26,7 @@ import { OrderSummary } from "./order-summary";
 
 export function CheckoutScreen() {
   const { t } = useTranslation();
+  const format = useFormat();
   const store = useStore();
   const navigation = useNavigation();
   const { payment } = useParkContent().parkInfo;
@@ -71,7 +72,7 @@ export function CheckoutScreen() {
       }
     >
       <Card>
-        <Text variant="titleMedium">{formatDate(day.date, "full")}</Text>
+        <Text variant="titleMedium">{format.date(day.date, "full")}</Text>
         <OrderSummary lines={lines} />
       </Card>
       <FormField

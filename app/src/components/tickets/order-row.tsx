@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { orderKey, type TicketOrder } from "@/atoms/order-atoms";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
-import { formatDate } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { describeParty } from "@/utils/order-text";
 import { IconTile } from "../ui/icon-tile";
 import { RowCard } from "../ui/row-card";
@@ -17,6 +17,7 @@ const LOOKS = {
 
 export function OrderRow({ order, title }: { order: TicketOrder; title?: string }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const isClosedOn = useIsClosedOn();
   const { status, visitDate, lines, orderNumber } = order;
@@ -24,7 +25,7 @@ export function OrderRow({ order, title }: { order: TicketOrder; title?: string 
 
   return (
     <RowCard
-      title={title ?? formatDate(visitDate, "full")}
+      title={title ?? format.date(visitDate, "full")}
       details={[describeParty(lines)]}
       tags={[
         dayClosed && { label: t("tickets.dayClosed"), tone: "error" },

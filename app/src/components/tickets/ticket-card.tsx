@@ -7,8 +7,7 @@ import { GAP } from "@/constants/layout";
 import { toneColors } from "@/constants/theme";
 import { useContent } from "@/hooks/content/use-content";
 import { useColors } from "@/hooks/ui/use-colors";
-import { formatDate } from "@/utils/format-date";
-import { formatTimeRange } from "@/utils/format-time";
+import { useFormat } from "@/hooks/ui/use-format";
 import { describeParty } from "@/utils/order-text";
 import { Card } from "../ui/card";
 import { MutedText } from "../ui/muted-text";
@@ -20,10 +19,11 @@ const NOTCH = 20;
 /** An order drawn as a paper ticket: the day, the code, and the receipt as its stub. */
 export function TicketCard({ order, admits }: { order: TicketOrder; admits: boolean }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const colors = useColors();
   const { status, visitDate, lines, orderNumber, codePayload, buyerName } = order;
   const day = findOpenDay(useContent()?.parkInfo.openDays ?? [], visitDate);
-  const hours = admits && day && t("tickets.openHours", { hours: formatTimeRange(day.openTime, day.closeTime) });
+  const hours = admits && day && t("tickets.openHours", { hours: format.timeRange(day.openTime, day.closeTime) });
   const { fill, ink } = admits ? { fill: colors.primary, ink: colors.onPrimary } : toneColors(colors, "neutral");
   const notch = [styles.notch, { backgroundColor: colors.background }];
 
@@ -31,7 +31,7 @@ export function TicketCard({ order, admits }: { order: TicketOrder; admits: bool
     <Card style={styles.card}>
       <View style={[styles.part, { backgroundColor: fill }]}>
         <Text variant="titleLarge" role="heading" aria-level={2} style={[styles.centered, { color: ink }]}>
-          {formatDate(visitDate, "full")}
+          {format.date(visitDate, "full")}
         </Text>
         <Text variant="bodyMedium" style={[styles.centered, { color: ink }]}>
           {[describeParty(lines), hours].filter(Boolean).join(" · ")}

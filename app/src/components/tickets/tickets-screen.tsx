@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GAP } from "@/constants/layout";
 import { useBasket } from "@/hooks/tickets/use-basket";
-import { formatDateRange } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { EmptyView } from "../ui/empty-view";
 import { LiveText } from "../ui/live-text";
@@ -17,6 +17,7 @@ import { VisitDayPicker } from "./visit-day-picker";
 
 export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } | undefined>) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const basket = useBasket(route.params?.eventId);
   const { event, days, day, types, quantities, total, setDate, setQuantity } = basket;
@@ -45,7 +46,7 @@ export function TicketsScreen({ route }: StaticScreenProps<{ eventId?: string } 
       }
     >
       {event && (
-        <Notice icon="calendar-star" title={event.title} text={formatDateRange(event.startDate, event.endDate)} />
+        <Notice icon="calendar-star" title={event.title} text={format.dateRange(event.startDate, event.endDate)} />
       )}
       <Section title={t("tickets.when")}>
         {basket.dayLapsed && <Notice tone="error" text={t("tickets.dayLapsed")} />}

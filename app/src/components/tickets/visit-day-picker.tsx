@@ -5,7 +5,7 @@ import { toMinutesOfDay } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";
 import { useParkNow } from "@/hooks/shell/use-park-now";
-import { formatTimeRange } from "@/utils/format-time";
+import { useFormat } from "@/hooks/ui/use-format";
 import { DatePicker } from "../ui/calendar/date-picker";
 import { MutedText } from "../ui/muted-text";
 import { Notice } from "../ui/notice";
@@ -22,6 +22,7 @@ interface Props {
 
 export function VisitDayPicker({ days, day, event, onSelect }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const now = useParkNow();
   const openDates = new Set(days.map(({ date }) => date));
   const minutesLeft = day.date === now.date ? toMinutesOfDay(day.closeTime) - toMinutesOfDay(now.time) : Infinity;
@@ -41,7 +42,7 @@ export function VisitDayPicker({ days, day, event, onSelect }: Props) {
         describeDay={describeDay}
         onSelect={onSelect}
       />
-      <MutedText>{t("tickets.openHours", { hours: formatTimeRange(day.openTime, day.closeTime) })}</MutedText>
+      <MutedText>{t("tickets.openHours", { hours: format.timeRange(day.openTime, day.closeTime) })}</MutedText>
       {minutesLeft <= CLOSING_SOON_MINUTES && (
         <Notice tone="accent" icon="clock-outline" text={t("tickets.closingSoon", { count: minutesLeft })} />
       )}

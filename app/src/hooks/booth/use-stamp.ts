@@ -1,9 +1,10 @@
-import moment from "moment";
 import { stampArt } from "@park/domain/booth/labels";
 import type { TextArt } from "@park/domain/booth/scene";
 import { useContent } from "../content/use-content";
+import { useFormat } from "../ui/use-format";
 import { useVisitDate } from "./use-visit-date";
 
 export function useStamp(): TextArt {
-  return stampArt(useContent()?.parkInfo.name, moment(useVisitDate()).format("LL"));
+  const format = useFormat();
+  return stampArt(useContent()?.parkInfo.name, format.date(useVisitDate(), "stamp"));
 }

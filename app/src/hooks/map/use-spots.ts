@@ -5,9 +5,9 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { meetings } from "@/atoms/schedule-atoms";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
-import { formatDate } from "@/utils/format-date";
 import { useParkContent } from "../content/use-content";
 import { useParkNow } from "../shell/use-park-now";
+import { useFormat } from "../ui/use-format";
 import { SPOT_IDS } from "./map-state";
 
 /** Anything on the map that can be selected and walked to: one of the park's places, or one of the visitor's own. */
@@ -28,6 +28,7 @@ export function toSpot(place: MapPoint): Spot {
 /** The park's places, the car, the meetings still to come and any dropped pin. */
 export function useSpots(droppedAt: LatLng | undefined): Spot[] {
   const { t } = useTranslation();
+  const format = useFormat();
   const { mapPoints } = useParkContent();
   const today = useParkNow().date;
   const car = useAtomValue(parkingSpotAtom);
@@ -41,7 +42,10 @@ export function useSpots(droppedAt: LatLng | undefined): Spot[] {
     ...(car ? [own("car", car, car.note)] : []),
     ...(droppedAt ? [own("dropped", droppedAt)] : []),
     ...upcoming.map(({ id, date, time, note, position }): Spot => {
-      const name = t(date === today ? "map.meeting" : "map.laterMeeting", { time, day: formatDate(date, "monthDay") });
+      const name = t(date === today ? "map.meeting" : "map.laterMeeting", {
+        time: format.time(time),
+        day: format.date(date, "monthDay"),
+      });
       return {
         ...position,
         id: SPOT_IDS.meeting(id),

@@ -9,6 +9,7 @@ import { parkingDetailsSchema, parkingSpotAtom, saveParkingSpotAtom } from "@/at
 import { feelSuccess } from "@/services/screen/haptics";
 import type { PositionWatch } from "../map/use-position-watch";
 import { useConfirm, useReportedSave } from "../ui/use-feedback";
+import { useFormat } from "../ui/use-format";
 
 /** A fix that may be wrong by more than this could be in another lot. */
 const GOOD_ACCURACY_METERS = 50;
@@ -19,6 +20,7 @@ export type DropReason = "denied" | "unavailable" | "chosen";
 /** Saving a spot: its note and photo, the fix or the dropped pin, and the questions on the way. */
 export function useNewSpot({ requestFix }: PositionWatch, onSaved: () => void) {
   const { t } = useTranslation();
+  const format = useFormat();
   const confirm = useConfirm();
   const reportSave = useReportedSave();
   const hasSpot = useAtomValue(parkingSpotAtom) !== undefined;
@@ -52,7 +54,7 @@ export function useNewSpot({ requestFix }: PositionWatch, onSaved: () => void) {
       result.fix.accuracyM <= GOOD_ACCURACY_METERS ||
       (await confirm({
         title: t("parking.weak.title"),
-        message: t("parking.weak.message", { meters: Math.ceil(result.fix.accuracyM) }),
+        message: t("parking.weak.message", { distance: format.distance(result.fix.accuracyM) }),
         confirmLabel: t("parking.weak.save"),
       }));
     if (isAccepted) await saveAt(result.fix);

@@ -2,13 +2,13 @@ import { findScheduleChanges, haveChoicesChanged, type ScheduleChange } from "@p
 import { fitsHours } from "@park/domain/planner/day-options";
 import type { Itinerary } from "@park/domain/planner/itinerary-schema";
 import { findNextStop, toTimeline } from "@park/domain/planner/timeline";
+import type { Format } from "@park/domain/text/format";
 import { findOpenDay } from "@park/domain/time/opening-hours";
-import { toClockTime, toMinutesOfDay } from "@park/domain/time/park-time";
+import { toMinutesOfDay } from "@park/domain/time/park-time";
 import { t } from "@/i18n/i18n";
-import { formatMinutes } from "@/utils/planner-text";
-import { formatTimeRange } from "@/utils/format-time";
 import { useParkContent } from "../content/use-content";
 import { useParkNow } from "../shell/use-park-now";
+import { useFormat } from "../ui/use-format";
 import { useDayChoices } from "./use-day-choices";
 
 /** Running later than this is worth a replan. */
@@ -18,6 +18,7 @@ export type DayStatus = ReturnType<typeof useDayStatus>;
 
 /** An itinerary against the clock, the park's latest content and the visitor's latest choices. */
 export function useDayStatus(itinerary: Itinerary) {
+  const format = useFormat();
   const park = useParkContent();
   const now = useParkNow();
   const { date, options } = itinerary;
@@ -38,8 +39,11 @@ export function useDayStatus(itinerary: Itinerary) {
 
   function listParkNews(): string[] {
     if (!day) return [t("planner.alerts.closed")];
-    const hours = formatTimeRange(day.openTime, day.closeTime);
-    return [...(fitsHours(options, day) ? [] : [t("planner.alerts.hours", { hours })]), ...changes.map(describeChange)];
+    const hours = format.timeRange(day.openTime, day.closeTime);
+    return [
+      ...(fitsHours(options, day) ? [] : [t("planner.alerts.hours", { hours })]),
+      ...changes.map((change) => describeChange(change, format)),
+    ];
   }
 
   function findAdvice(): string | undefined {
@@ -47,7 +51,7 @@ export function useDayStatus(itinerary: Itinerary) {
     const overruns = timeline.stops.some(({ stop, lateMinutes }) => stop.status === "pending" && lateMinutes > 0);
     if (overruns || (timeline.spareMinutes < 0 && timeline.stops.length > 0)) return t("planner.alerts.overrun");
     const behind = next ? minute - next.ends : 0;
-    return behind >= BEHIND_MINUTES ? t("planner.alerts.behind", { time: formatMinutes(behind) }) : undefined;
+    return behind >= BEHIND_MINUTES ? t("planner.alerts.behind", { time: format.duration(behind) }) : undefined;
   }
 
   return {
@@ -63,13 +67,12 @@ export function useDayStatus(itinerary: Itinerary) {
   };
 }
 
-function describeChange(change: ScheduleChange): string {
+function describeChange(change: ScheduleChange, format: Format): string {
   const { title, opens, minutes } = change.stop;
-  const range = (begins: number, ends: number) => formatTimeRange(toClockTime(begins), toClockTime(ends));
-  if (change.kind !== "moved") return t(`planner.alerts.${change.kind}`, { title, time: toClockTime(opens) });
+  if (change.kind !== "moved") return t(`planner.alerts.${change.kind}`, { title, time: format.time(opens) });
   return t("planner.alerts.moved", {
     title,
-    from: range(opens, opens + minutes),
-    to: range(change.begins, change.ends),
+    from: format.timeRange(opens, opens + minutes),
+    to: format.timeRange(change.begins, change.ends),
   });
 }

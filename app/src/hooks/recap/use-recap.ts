@@ -5,15 +5,16 @@ import { boothPhotosAtom } from "@/atoms/booth-atoms";
 import { planItems } from "@/atoms/schedule-atoms";
 import { sightings } from "@/atoms/recap-atoms";
 import { SERVER_URL } from "@/constants/server";
-import { formatDate } from "@/utils/format-date";
 import { RECAP_LIMITS, type RecapCard } from "@park/domain/recap/recap-scene";
 import { useParkContent } from "../content/use-content";
 import { useKeptImageUris } from "../content/use-image-uri";
 import { useParkNow } from "../shell/use-park-now";
+import { useFormat } from "../ui/use-format";
 
 /** The days that there is something to look back on, latest first, and the card for any of them. */
 export function useRecap() {
   const { t } = useTranslation();
+  const format = useFormat();
   const { parkInfo, species, schedule } = useParkContent();
   const now = useParkNow();
   const seen = useAtomValue(sightings.allAtom);
@@ -45,7 +46,7 @@ export function useRecap() {
     return {
       parkName: parkInfo.name,
       headline: t("recap.headline"),
-      date: formatDate(day, "full"),
+      date: format.date(day, "full"),
       tally: counts.flatMap(([kind, count]) => (count > 0 ? t(`recap.${kind}`, { count }) : [])).join(" · "),
       shows: titles
         .slice(0, RECAP_LIMITS.shows)
@@ -65,5 +66,5 @@ export function useRecap() {
   }
 
   const dates = [...new Set([...seen, ...watched, ...photos].map(({ date }) => date))].sort().reverse();
-  return { isLookingUp: kept === undefined, today: now.date, dates, cardFor };
+  return { isLookingUp: kept === undefined, dates, cardFor };
 }

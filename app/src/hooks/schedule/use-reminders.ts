@@ -10,6 +10,7 @@ import { reconcileReminders, renewReminders } from "@/services/reminders/reconci
 import { entryPlace, entryTitle } from "@/utils/schedule-text";
 import { useContent } from "../content/use-content";
 import { useOnForeground } from "../shell/use-on-foreground";
+import { useFormat } from "../ui/use-format";
 import { usePlanEntries } from "./use-plan-entries";
 
 /** The system's settings can change whenever the app is not in front. */
@@ -20,6 +21,7 @@ function followSettings(setAllowed: (allowed: boolean) => void) {
 
 /** Keeps the system's reminders in step with the plan, after every star, sync and launch. */
 export function useReminders(): void {
+  const format = useFormat();
   const content = useContent();
   const entries = usePlanEntries();
   const now = useAtomValue(nowAtom);
@@ -37,11 +39,13 @@ export function useReminders(): void {
       if (!allowed || !reminderId || entry.status !== "on" || toEpochMs({ date, time: start }, timeZone) <= now)
         return [];
       // The text names the time, which stays true when the reminder comes late.
-      const body = [t("schedule.startsAt", { time: start }), entryPlace(entry, content)].filter(Boolean).join(" · ");
+      const body = [t("schedule.startsAt", { time: format.time(start) }), entryPlace(entry, content)]
+        .filter(Boolean)
+        .join(" · ");
       const fireAt = reminderTime(entry, timeZone) - clockOffset;
       return [{ id: reminderId, entryId: id, date, title: entryTitle(entry), body, fireAt }];
     });
     // A failure is put right by the next run, a minute later at most.
     reconcileReminders(wanted).catch(() => undefined);
-  }, [allowed, clockOffset, content, entries, now]);
+  }, [allowed, clockOffset, content, entries, format, now]);
 }

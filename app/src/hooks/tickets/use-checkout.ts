@@ -11,11 +11,11 @@ import { basketAtom, sendOrderAtom, settlePendingOrdersAtom, storePendingOrderAt
 import { orderKey, orders, type TicketOrder } from "@/atoms/order-atoms";
 import { feelSuccess } from "@/services/screen/haptics";
 import { createId } from "@/services/storage/ids";
-import { formatDate } from "@/utils/format-date";
 import { describeParty } from "@/utils/order-text";
 import { useParkContent } from "../content/use-content";
 import { useSyncState } from "../content/use-sync-state";
 import { useConfirm } from "../ui/use-feedback";
+import { useFormat } from "../ui/use-format";
 
 type CheckoutProblem = FailureReason | Refusal["refused"] | "unconfirmed" | "rate_limited" | "no_room";
 
@@ -38,6 +38,7 @@ const explainFailure = (error: unknown) => (errorCodeOf(error) === "rate_limited
 
 export function useCheckout() {
   const { t } = useTranslation();
+  const format = useFormat();
   const store = useStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -70,7 +71,7 @@ export function useCheckout() {
     const justPaid = await store.set(settlePendingOrdersAtom);
     if (justPaid) {
       if (isWanted(justPaid)) return justPaid;
-      const paidFor = { party: describeParty(justPaid.lines), date: formatDate(justPaid.visitDate) };
+      const paidFor = { party: describeParty(justPaid.lines), date: format.date(justPaid.visitDate) };
       if (!(await buysAnyway(t("tickets.earlierPaidTitle"), t("tickets.earlierPaidMessage", paidFor)))) return justPaid;
     }
 

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
+import { clockAtomFor } from "@/atoms/clock-atoms";
 import { orders, type TicketOrder } from "@/atoms/order-atoms";
 import { useContent } from "../content/use-content";
-import { clockAtomFor } from "../shell/use-park-now";
 
 /** The furthest-behind clock on Earth: with no content, no ticket is taken for past too soon. */
 const LATEST_ZONE = "Etc/GMT+12";

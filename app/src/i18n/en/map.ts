@@ -45,8 +45,6 @@ export const map = {
     W: "west",
     NW: "northwest",
   },
-  meters: "{{meters}} m",
-  kilometers: "{{kilometers}} km",
   meeting: "Meet at {{time}}",
   laterMeeting: "Meet at {{time}}, {{day}}",
   youAreHere: "You are here",

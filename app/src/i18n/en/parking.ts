@@ -25,7 +25,7 @@ export const parking = {
   },
   weak: {
     title: "Your position is not exact",
-    message: "It may be off by {{meters}} m. A pin that you drop yourself may be closer.",
+    message: "It may be off by about {{distance}}. A pin that you drop yourself may be closer.",
     save: "Save anyway",
   },
   leave: { title: "Leave without saving the spot?", confirm: "Leave" },
@@ -39,7 +39,7 @@ export const parking = {
   savedEarlier_one: "Saved yesterday",
   savedEarlier_other: "Saved {{count}} days ago",
   oldSpot: "This spot is from an earlier day. Save a new one if you have parked since.",
-  accuracy: "accurate to {{meters}} m",
+  accuracy: "accurate to about {{distance}}",
   dropped: "pin dropped by hand",
   mapAlt: "Map with your car's pin",
   away: "Your car is {{beeline}}",

@@ -6,8 +6,6 @@ export const planner = {
   wishAdded: "Added to what you want to see",
   planHighlights: "Plan a day of highlights",
   planStarsOnly: "Plan only my stars",
-  hours: "{{hours}} h",
-  hoursAndMinutes: "{{hours}} h {{minutes}} min",
   lunch: "Lunch",
   meeting: "Meeting point",
   invitation: {

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { boothPhotosAtom } from "@/atoms/booth-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
-import { formatDate } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { EmptyView } from "../../ui/empty-view";
 import { PhotoTile } from "./photo-tile";
 
@@ -13,6 +13,7 @@ const COLUMNS = 3;
 
 export function BoothPhotosScreen() {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const photos = useAtomValue(boothPhotosAtom);
   const { bottom } = useSafeAreaInsets();
@@ -30,7 +31,7 @@ export function BoothPhotosScreen() {
           <PhotoTile
             thumbnailName={thumbnailName}
             label={[
-              t("booth.photos.photo", { date: formatDate(date, "short") }),
+              t("booth.photos.photo", { date: format.date(date, "short") }),
               t("booth.photos.position", { number: index + 1, total: photos.length }),
             ].join(", ")}
             onPress={() => navigation.navigate("BoothPhoto", { id })}

@@ -7,8 +7,8 @@ import { deleteBoothPhotoAtom, type BoothPhoto } from "@/atoms/booth-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
 import { usePictureOutlets } from "@/hooks/booth/use-picture-outlets";
 import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
+import { useFormat } from "@/hooks/ui/use-format";
 import { usePhotoUri } from "@/hooks/ui/use-photo-uri";
-import { formatDate } from "@/utils/format-date";
 import { IconButton } from "../../ui/icon-button";
 import { LiveText } from "../../ui/live-text";
 import { PictureActions } from "../picture-actions";
@@ -23,12 +23,13 @@ interface Props {
 
 export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const confirm = useConfirm();
   const reportSave = useReportedSave();
   const deletePhoto = useSetAtom(deleteBoothPhotoAtom);
   const { sharePhoto } = usePictureOutlets();
   const uri = usePhotoUri(photo.fileName);
-  const date = formatDate(photo.date, "short");
+  const date = format.date(photo.date, "short");
 
   async function askToDelete() {
     const question = { title: t("booth.photos.deleteTitle"), message: t("booth.photos.deleteMessage") };

@@ -52,8 +52,8 @@ test("a species with no place says so, and an unknown one is gone", async () => 
 
 test("a show lists today's times, or says that it has none and when it is next on", async () => {
   await launchApp("/shows");
-  await tap(/Today at 11:30, 15:15/);
-  expect(await screen.findByRole("checkbox", { name: /15:15/ })).not.toBeChecked();
+  await tap(/Today at 11:30\sAM, 3:15\sPM/);
+  expect(await screen.findByRole("checkbox", { name: /3:15\sPM/ })).not.toBeChecked();
 
   await launchApp("/shows/puppet-tales");
   expect(await screen.findByText("No shows today")).toBeOnTheScreen();

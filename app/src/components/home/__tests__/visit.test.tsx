@@ -37,9 +37,9 @@ async function syncChange(time, change) {
 describe("the plan, on a phone in Chicago", () => {
   test("a reminder keeps to park time and follows its show when that moves, is cancelled or vanishes", async () => {
     await launchApp("/schedule");
-    await tap("Star Wings of the Wild at 11:30", "checkbox");
+    await tap("Star Wings of the Wild at 11:30 AM", "checkbox");
     await expectReminders(["2027-03-10T19:15:00.000Z"]);
-    expect(notifications.scheduled.get(SHOW).content.body).toContain("Starts at 11:30");
+    expect(notifications.scheduled.get(SHOW).content.body).toContain("Starts at 11:30\u00a0AM");
     const show = (await readCachedContent()).content.schedule.find(({ id }) => id === SHOW);
     await tap("My plan", "radio");
 
@@ -47,7 +47,7 @@ describe("the plan, on a phone in Chicago", () => {
       answer.schedule.push({ ...show, start: "15:00", end: "15:25" }),
     );
     await expectReminders(["2027-03-10T22:45:00.000Z"]);
-    expect(screen.getByText("Moved from 11:30")).toBeOnTheScreen();
+    expect(screen.getByText("Moved from 11:30 AM")).toBeOnTheScreen();
 
     await syncChange("2027-03-10T18:42:00Z", (answer) => answer.schedule.push({ ...show, cancelled: true }));
     await expectReminders([]);
@@ -62,7 +62,7 @@ describe("the plan, on a phone in Chicago", () => {
 
   test("a reminder tapped while the app is closed opens its item, once", async () => {
     await launchApp("/schedule");
-    await tap("Star Wings of the Wild at 11:30", "checkbox");
+    await tap("Star Wings of the Wild at 11:30 AM", "checkbox");
     await expectReminders(["2027-03-10T19:15:00.000Z"]);
 
     notifications.lastResponse = { notification: { request: notifications.scheduled.get(SHOW) } };
@@ -76,9 +76,9 @@ describe("the plan, on a phone in Chicago", () => {
   test("with notifications refused, the star is saved and no reminder is set", async () => {
     notifications.willGrant = false;
     await launchApp("/schedule");
-    await tap("Star Wings of the Wild at 11:30", "checkbox");
+    await tap("Star Wings of the Wild at 11:30 AM", "checkbox");
     await screen.findByText(/notifications are off/);
-    expect(screen.getByRole("checkbox", { name: "Star Wings of the Wild at 11:30" })).toBeChecked();
+    expect(screen.getByRole("checkbox", { name: "Star Wings of the Wild at 11:30 AM" })).toBeChecked();
     expect(reminderTimes()).toEqual([]);
   });
 });

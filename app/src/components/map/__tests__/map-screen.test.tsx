@@ -77,14 +77,14 @@ it("never mounts Google Maps without a key", async () => {
 
 it("asks for location only on a tap, follows the visitor, and stops watching out of sight", async () => {
   await showInPark(MapScreen, { walkTo: "lions" });
-  expect(screen.getByText("4 min · 200 m")).toBeOnTheScreen();
+  expect(screen.getByText("4 min · 650 ft")).toBeOnTheScreen();
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 
   await press("My location");
   await gps.moveTo(at(0, -140));
-  expect(screen.getByText("1 min · 60 m")).toBeOnTheScreen();
+  expect(screen.getByText("1 min · 200 ft")).toBeOnTheScreen();
   await gps.moveTo(at(60, -100));
-  expect(screen.getByText("3 min · 160 m")).toBeOnTheScreen();
+  expect(screen.getByText("3 min · 500 ft")).toBeOnTheScreen();
 
   act(() => gps.heading({ trueHeading: 91 }));
   expect(googleMap().findAll(({ props }) => props.rotation === 90)).not.toEqual([]);
@@ -101,7 +101,7 @@ it("gives direction and distance, and draws no line, where there is no step-free
 
   await press("Step-free", "checkbox");
   expect(screen.getByText("No step-free route")).toBeOnTheScreen();
-  expect(screen.getByText("It is 220 m northwest, in a straight line.")).toBeOnTheScreen();
+  expect(screen.getByText("It is 750 ft northwest, in a straight line.")).toBeOnTheScreen();
   expect(screen.queryByTestId("route-line")).toBeNull();
 });
 
@@ -110,7 +110,7 @@ it("has the screen reader say the walk, each new minute of it, and nothing once 
   await showInPark(MapScreen, { walkTo: "lions" });
   await press("My location");
   for (const metersNorth of [100, 110, 140]) await gps.moveTo(at(0, -metersNorth));
-  expect(said()).toEqual(["To Lions", "3 min", "2 min", "1 min"]);
+  expect(said()).toEqual(["To Lions", "3\u00a0min", "2\u00a0min", "1\u00a0min"]);
 
   fireEvent.press(screen.getByText("Elsewhere"));
   await wait();
@@ -121,5 +121,5 @@ it("starts a walk from any place in the list", async () => {
   await showInPark(MapScreen, { walkTo: "lions" });
   await press("From Gate");
   await press(/^Toilets/);
-  expect(screen.getByText("4 min · 230 m")).toBeOnTheScreen();
+  expect(screen.getByText("4 min · 750 ft")).toBeOnTheScreen();
 });

@@ -99,11 +99,11 @@ it("keeps a moved show where it was until the visitor replans", async () => {
   await planHighlights("seals-am");
   const before = store.get(itineraries.allAtom);
   screen.rerender(<App park={withItem("seals-am", { start: "16:00", end: "16:20" })} />);
-  expect(screen.getAllByText("seals-am has moved from 11:35–11:55 to 16:00–16:20.")).toHaveLength(2);
+  expect(screen.getAllByText("seals-am has moved from 11:35–11:55 AM to 4:00–4:20 PM.")).toHaveLength(2);
   expect(store.get(itineraries.allAtom)).toEqual(before);
 
   await press("Replan");
-  expect(await screen.findByText("16:00", {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText("4:00 PM", {}, { timeout: 10_000 })).toBeOnTheScreen();
   expect(screen.queryByText("The schedule has changed")).toBeNull();
 });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { RADIUS, TOUCH_SIZE } from "@/constants/layout";
 import { useColors } from "@/hooks/ui/use-colors";
-import { formatDate } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Tappable } from "../tappable";
 import type { CalendarOptions } from "./calendar-context";
 
@@ -16,6 +16,7 @@ export function CalendarDay({
   describeDay,
   onSelect,
 }: CalendarOptions & { date: ParkDate }) {
+  const format = useFormat();
   const colors = useColors();
   const inRange = minDate <= date && date <= maxDate;
   const { disabled, dotted, note } = inRange ? describeDay(date) : { disabled: true };
@@ -25,7 +26,7 @@ export function CalendarDay({
   return (
     <Tappable
       role="radio"
-      label={[formatDate(date), note].filter(Boolean).join(", ")}
+      label={[format.date(date), note].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       disabled={disabled}
       onPress={() => onSelect(date)}

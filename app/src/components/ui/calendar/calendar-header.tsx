@@ -1,8 +1,7 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
-import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { formatDate } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { IconButton } from "../icon-button";
 import { LiveText } from "../live-text";
 import { MutedText } from "../muted-text";
@@ -15,17 +14,18 @@ interface Props {
 
 export function CalendarHeader({ month, onPrevious, onNext }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <View>
       <View style={styles.row}>
         <IconButton icon="chevron-left" label={t("common.previousMonth")} disabled={!onPrevious} onPress={onPrevious} />
         <LiveText variant="titleMedium" style={styles.cell}>
-          {formatDate(month, "monthYear")}
+          {format.date(month, "monthYear")}
         </LiveText>
         <IconButton icon="chevron-right" label={t("common.nextMonth")} disabled={!onNext} onPress={onNext} />
       </View>
       <View style={styles.row} aria-hidden>
-        {moment.weekdaysShort().map((weekday) => (
+        {format.weekdays().map((weekday) => (
           <MutedText key={weekday} variant="labelSmall" maxFontSizeMultiplier={1.3} style={styles.cell}>
             {weekday}
           </MutedText>

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GAP, TOUCH_SIZE } from "@/constants/layout";
-import { formatDate, formatDay } from "@/utils/format-date";
+import { useFormat } from "@/hooks/ui/use-format";
 import { Card } from "../card";
 import { Dialog } from "../dialog";
 import { Icon } from "../icon";
@@ -17,8 +17,9 @@ import { MonthCalendar } from "./month-calendar";
 /** The chosen day between two arrows, which skip disabled days. Tapping the day opens its month. */
 export function DatePicker(options: CalendarOptions & { selected: ParkDate }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [open, setOpen] = useState(false);
-  const { selected, today, minDate, maxDate, describeDay, onSelect } = options;
+  const { selected, minDate, maxDate, describeDay, onSelect } = options;
 
   function neighbor(step: 1 | -1): ParkDate | undefined {
     for (let date = addDays(selected, step); step > 0 ? date <= maxDate : date >= minDate; date = addDays(date, step)) {
@@ -41,13 +42,13 @@ export function DatePicker(options: CalendarOptions & { selected: ParkDate }) {
         onPress={() => previous && pick(previous)}
       />
       <Tappable
-        label={`${t("common.chooseDate")}, ${formatDate(selected)}`}
+        label={`${t("common.chooseDate")}, ${format.date(selected)}`}
         onPress={() => setOpen(true)}
         style={styles.day}
       >
         <Icon name="calendar-month-outline" size={20} />
         <LiveText variant="titleMedium" style={styles.label}>
-          {`${formatDay(selected, today, "weekday")}, ${formatDate(selected, "monthDay")}`}
+          {`${format.day(selected, "weekday")}, ${format.date(selected, "monthDay")}`}
         </LiveText>
       </Tappable>
       <IconButton
