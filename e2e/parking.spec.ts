@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { button, openSynced, openThenGoOffline, text } from "./support/steps";
+import { button, doubleTap, middleOf, openSynced, openThenGoOffline, text } from "./support/steps";
 import { expect, test } from "./support/test";
 
 const IN_THE_LOT = { latitude: 33.4744, longitude: -116.8352, accuracy: 12 };
@@ -14,6 +14,23 @@ async function saveWithNote(page, note) {
   await button(page, "Save here").click();
 }
 
+async function choosePhoto(page) {
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Choose photo").click();
+  const buffer = await sharp({ create: { width: 80, height: 60, channels: 3, background: "teal" } })
+    .jpeg()
+    .toBuffer();
+  await (await chooser).setFiles({ name: "row.jpg", mimeType: "image/jpeg", buffer });
+  await expect(button(page, "Remove photo")).toBeVisible();
+}
+
+const countStoredPhotos = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open("wildlife-park-photos"));
+    return result(database.transaction("files").objectStore("files").count());
+  });
+
 test.describe("with location allowed", () => {
   test.use({ permissions: ["geolocation"], geolocation: IN_THE_LOT });
 
@@ -23,13 +40,7 @@ test.describe("with location allowed", () => {
   }) => {
     await openSynced(page);
     await saveCard(page).click();
-    const chooser = page.waitForEvent("filechooser");
-    await button(page, "Choose photo").click();
-    const buffer = await sharp({ create: { width: 80, height: 60, channels: 3, background: "teal" } })
-      .jpeg()
-      .toBuffer();
-    await (await chooser).setFiles({ name: "row.jpg", mimeType: "image/jpeg", buffer });
-    await expect(button(page, "Remove photo")).toBeVisible();
+    await choosePhoto(page);
     await saveWithNote(page, "Lot B row 4");
     await expect(text(page, "You are at your car")).toBeVisible();
 
@@ -53,6 +64,30 @@ test.describe("with location allowed", () => {
     await answer(page, "Clear");
     await button(page, "Back").click();
     await expect(saveCard(page)).toBeVisible();
+  });
+
+  test("the second tap of a double tap answers no question, dismisses none and presses nothing beneath", async ({
+    page,
+    context,
+  }) => {
+    // On a desktop the app is a column in the middle of the window.
+    await page.setViewportSize({ width: 900, height: 740 });
+    await page.goto("/parking");
+    await saveWithNote(page, "Lot B row 4");
+    await expect(text(page, "You are at your car")).toBeVisible();
+    await context.setGeolocation({ ...BY_THE_LAKE, accuracy: 80 });
+    await button(page, "New spot").click();
+
+    const saveHere = await middleOf(button(page, "Save here"));
+    await doubleTap(page, saveHere, 150, () => expect(button(page, "Save anyway")).toBeVisible());
+    const question = text(page, "Replace your saved spot?");
+    await doubleTap(page, await middleOf(button(page, "Save anyway")), 400, () => expect(question).toBeVisible());
+    await expect(question).toBeVisible();
+
+    await doubleTap(page, saveHere, 250, () => expect(question).toBeHidden());
+    await button(page, "Keep my saved spot").click();
+    await expect(text(page, "Lot B row 4")).toBeVisible();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
   });
 
   test.describe("and no signal", () => {
@@ -79,16 +114,19 @@ test.describe("with location allowed", () => {
   });
 });
 
-test("check 5: with location denied, a pin dropped on the map is saved", async ({ page }) => {
+test("check 5: with location denied, a dropped pin is saved, and only once by a double tap", async ({ page }) => {
   await openSynced(page);
   await saveCard(page).click();
+  await choosePhoto(page);
   await saveWithNote(page, "By the oak");
   await expect(text(page, "Location is off for this app. Tap the map where you parked.")).toBeVisible();
   await expect(button(page, "Save this spot")).toBeDisabled();
 
   await page.getByTestId("drawn-map").tap({ position: { x: 120, y: 380 } });
-  await button(page, "Save this spot").click();
+  await expect(button(page, "Save this spot")).toBeEnabled();
+  await doubleTap(page, await middleOf(button(page, "Save this spot")), 150);
   await expect(text(page, "By the oak")).toBeVisible();
   await expect(text(page, "pin dropped by hand")).toBeVisible();
   await expect(page.getByTestId("pin-car")).toBeInViewport();
+  expect(await countStoredPhotos(page)).toBe(1);
 });

@@ -1,5 +1,5 @@
 import "@/i18n/i18n";
-import { QueryClientProvider , useQuery } from "@tanstack/react-query";
+import { QueryClientProvider, useQuery } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { Provider as AtomProvider } from "jotai";
 import { useState } from "react";
@@ -12,6 +12,7 @@ import { ConfirmDialog } from "@/components/shell/confirm-dialog";
 import { CrashBoundary } from "@/components/shell/crash-boundary";
 import { InputRoot } from "@/components/shell/input-root";
 import { MessageSnackbar } from "@/components/shell/message-snackbar";
+import { TapShield } from "@/components/shell/tap-shield";
 import { UnderDialogs } from "@/components/shell/under-dialogs";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/fonts";
@@ -63,6 +64,7 @@ function AppShell() {
         <ConfirmDialog />
         <MessageSnackbar />
       </PaperProvider>
+      <TapShield />
     </ContentProvider>
   );
 }

@@ -9,6 +9,24 @@ export const text = (page, words) => page.getByText(words).filter({ visible: tru
 
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
+/**
+ * Two real touches in one place, `gapMs` apart on the page's clock. The clock stands still until `between` has seen the
+ * first touch's result, so that a busy machine cannot stretch the gap.
+ */
+export async function doubleTap(page, { x, y }, gapMs, between = async () => {}) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.touchscreen.tap(x, y);
+  await between();
+  await page.clock.runFor(gapMs);
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+}
+
+export async function middleOf(control) {
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** Opens Home and waits until the content, its pictures and any offline copy are stored. */
 export async function openSynced(page) {
   await page.goto("/");

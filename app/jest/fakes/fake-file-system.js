@@ -20,6 +20,9 @@ class File extends Entry {
   write(content) {
     files.set(this.uri, content);
   }
+  async bytes() {
+    return files.get(this.uri);
+  }
   async copy(target) {
     target.write(files.get(this.uri));
   }

@@ -13,11 +13,16 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Makes the cancel button the filled one, for a question that most people should turn down. */
+  safeChoiceFirst?: boolean;
 }
 
-export const confirmationAtom = atom<(Question & { resolve: (confirmed: boolean) => void }) | null>(null);
+/** A question is dismissed by a tap outside, Back, Escape, or another question taking its place. */
+export type Answer = "confirmed" | "cancelled" | "dismissed";
+
+export const confirmationAtom = atom<(Question & { resolve: (answer: Answer) => void }) | null>(null);
 
 export const askAtom = atom(null, (get, set, question: Question) => {
-  get(confirmationAtom)?.resolve(false);
-  return new Promise<boolean>((resolve) => set(confirmationAtom, { ...question, resolve }));
+  get(confirmationAtom)?.resolve("dismissed");
+  return new Promise<Answer>((resolve) => set(confirmationAtom, { ...question, resolve }));
 });

@@ -110,8 +110,8 @@ function MeasuredMap({
       )}
       <View style={[styles.corner, { bottom: cover.bottom + GAP.tiny }]}>
         <View style={styles.buttons}>
-          {hasZoomButtons && <MapButton icon="plus" label={t("map.zoomIn")} onPress={() => zoom(2)} />}
-          {hasZoomButtons && <MapButton icon="minus" label={t("map.zoomOut")} onPress={() => zoom(1 / 2)} />}
+          {hasZoomButtons && <MapButton repeatable icon="plus" label={t("map.zoomIn")} onPress={() => zoom(2)} />}
+          {hasZoomButtons && <MapButton repeatable icon="minus" label={t("map.zoomOut")} onPress={() => zoom(1 / 2)} />}
           {button}
         </View>
         {parkInfo.attribution && (

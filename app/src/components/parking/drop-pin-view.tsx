@@ -18,7 +18,7 @@ import { Notice } from "../ui/notice";
 interface Props {
   reason: DropReason;
   fix: Fix | null;
-  onSave: (position: LatLng) => void;
+  onSave: (position: LatLng) => Promise<void>;
   onCancel: () => void;
 }
 

@@ -19,12 +19,19 @@ export function TimeStepper({ label, value, lessLabel, moreLabel, onLess, onMore
   const colors = useColors();
   return (
     <View role="group" aria-label={label} style={[styles.stepper, { borderColor: colors.outlineVariant }]}>
-      <IconButton icon="minus" label={lessLabel} color={colors.primary} disabled={!onLess} onPress={onLess} />
+      <IconButton
+        repeatable
+        icon="minus"
+        label={lessLabel}
+        color={colors.primary}
+        disabled={!onLess}
+        onPress={onLess}
+      />
       <View style={styles.reading}>
         <MutedText variant="bodySmall">{label}</MutedText>
         <LiveText variant="titleLarge">{value}</LiveText>
       </View>
-      <IconButton icon="plus" label={moreLabel} color={colors.primary} disabled={!onMore} onPress={onMore} />
+      <IconButton repeatable icon="plus" label={moreLabel} color={colors.primary} disabled={!onMore} onPress={onMore} />
     </View>
   );
 }

@@ -24,7 +24,11 @@ export const QuantityRow = memo(function QuantityRow({ type, qty, onChange }: Pr
   const colors = useColors();
   const isLargeText = useLargeText();
   const { id, name, description, priceMinor } = type;
-  const step = { color: colors.onPrimaryContainer, style: { backgroundColor: colors.primaryContainer } };
+  const step = {
+    repeatable: true,
+    color: colors.onPrimaryContainer,
+    style: { backgroundColor: colors.primaryContainer },
+  };
 
   return (
     <Card style={styles.row}>

@@ -32,7 +32,7 @@ export function StripAction({ icon, label, onPress, checked, disabled }: ActionP
       label={label}
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.action, isLarge && styles.wide]}
     >
       <Icon name={icon} size={24} color={checked ? colors.tertiary : colors.primary} />

@@ -31,7 +31,7 @@ export function Button({ label, onPress, kind = "primary", icon, disabled, busy,
       label={label}
       aria-busy={busy}
       disabled={disabled}
-      onPress={() => busy || onPress()}
+      onPress={busy ? undefined : onPress}
       style={[styles.button, kind === "text" && styles.text, { backgroundColor: fill }, style]}
     >
       {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} size={20} color={ink} />}

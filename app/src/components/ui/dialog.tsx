@@ -1,15 +1,18 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useAtom } from "jotai";
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { type HostInstance, ScrollView, StyleSheet, View } from "react-native";
-import { Modal, Portal, Text } from "react-native-paper";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { Portal, Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { openDialogsAtom } from "@/atoms/overlay-atoms";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/ui/use-colors";
-import { useDialogLayer } from "@/hooks/ui/use-dialog-layer";
+import { watchBackButton } from "@/services/screen/back-button";
 import { lendFocus } from "@/services/screen/screen-reader";
 import { Card } from "./card";
 import { InertView } from "./inert-view";
 import { KeyboardAvoidingView } from "./keyboard-views";
+import { Tappable } from "./tappable";
 
 interface Props {
   title: string;
@@ -17,56 +20,72 @@ interface Props {
   onDismiss: () => void;
 }
 
-const HEIGHT_SHARE = 0.92;
-
 const takeFocus = (heading: HostInstance | null) => (heading ? lendFocus(heading) : undefined);
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered. A tap outside, Back and Escape all call `onDismiss`, which must lose nothing. */
 export function Dialog({ title, actions, onDismiss, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const colors = useColors();
   const { isCovered } = useDialogLayer(onDismiss);
   const { top, bottom } = useSafeAreaInsets();
-  // Not a percentage: on iOS, Paper would take that of the dialog's own height.
-  const maxHeight = HEIGHT_SHARE * (useSafeAreaFrame().height - top - bottom);
 
+  // Paper's Modal is not used, because its backdrop would pass a double tap on to the screen beneath.
   return (
     <Portal>
-      <InertView inert={isCovered} style={StyleSheet.absoluteFill}>
-        <Modal
-          visible
-          onDismiss={onDismiss}
-          overlayAccessibilityLabel={t("common.close")}
-          contentContainerStyle={[styles.modal, { maxHeight }]}
-        >
-          <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinking}>
-            <Card
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              style={[styles.card, styles.shrinking, { borderColor: colors.outlineVariant }]}
-            >
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                <View ref={takeFocus} accessible role="heading" aria-level={2} tabIndex={0} style={styles.heading}>
-                  <Text variant="titleLarge">{title}</Text>
-                </View>
-                {children}
-              </ScrollView>
-              {actions && <View style={styles.actions}>{actions}</View>}
-            </Card>
-          </KeyboardAvoidingView>
-        </Modal>
+      <InertView
+        inert={isCovered}
+        accessibilityViewIsModal
+        onAccessibilityEscape={onDismiss}
+        style={[styles.layer, { paddingTop: top, paddingBottom: bottom, backgroundColor: colors.backdrop }]}
+      >
+        <Tappable
+          label={t("common.close")}
+          importantForAccessibility="no"
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.frame}>
+          <Card
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[styles.card, { borderColor: colors.outlineVariant }]}
+          >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              <View ref={takeFocus} accessible role="heading" aria-level={2} tabIndex={0} style={styles.heading}>
+                <Text variant="titleLarge">{title}</Text>
+              </View>
+              {children}
+            </ScrollView>
+            {actions && <View style={styles.actions}>{actions}</View>}
+          </Card>
+        </KeyboardAvoidingView>
       </InertView>
     </Portal>
   );
 }
 
+/** Counts the dialog as open, lets Back or Escape close it, and tells whether another has opened above it. */
+function useDialogLayer(onDismiss: () => void): { isCovered: boolean } {
+  const id = useId();
+  const [open, setOpen] = useAtom(openDialogsAtom);
+  const dismiss = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    setOpen((ids) => [...ids, id]);
+    return () => setOpen((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpen]);
+  useEffect(() => watchBackButton(() => dismiss()), []);
+
+  return { isCovered: open.slice(0, -1).includes(id) };
+}
+
 const styles = StyleSheet.create({
-  // Any more, and a calendar's days would be too narrow for a thumb on a small phone.
-  modal: { margin: 10, shadowOpacity: 0 },
-  shrinking: { flexShrink: 1 },
-  // In the dark, only the edge sets it off from the backdrop.
-  card: { padding: GAP.large - 1, borderWidth: 1 },
+  layer: { position: "absolute", inset: 0, justifyContent: "center" },
+  // A wider margin would make a calendar's days too narrow for a thumb on a small phone.
+  frame: { marginHorizontal: 10, maxHeight: "92%" },
+  // In the dark, only the border sets the card off from the backdrop.
+  card: { flexShrink: 1, padding: GAP.large - 1, borderWidth: 1 },
   heading: { outlineStyle: "solid", outlineWidth: 0 },
   body: { gap: GAP.medium },
   actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", gap: GAP.small },

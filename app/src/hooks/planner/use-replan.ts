@@ -5,7 +5,7 @@ import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { itineraries } from "@/atoms/planner-atoms";
 import { stopTitle } from "@/utils/planner-text";
-import { useConfirm, useReportedSave, useSnackbar } from "../ui/use-feedback";
+import { useAsk, useReportedSave, useSnackbar } from "../ui/use-feedback";
 import { useParkNow } from "../shell/use-park-now";
 import { useItinerary } from "./use-itinerary";
 import { usePlanDay } from "./use-plan-day";
@@ -13,7 +13,7 @@ import { usePlanDay } from "./use-plan-day";
 export function useReplan(day: OpenDay) {
   const { t } = useTranslation();
   const now = useParkNow();
-  const confirm = useConfirm();
+  const ask = useAsk();
   const showSnackbar = useSnackbar();
   const reportSave = useReportedSave();
   const update = useSetAtom(itineraries.updateAtom);
@@ -24,13 +24,14 @@ export function useReplan(day: OpenDay) {
   async function askAboutPastStops(): Promise<boolean> {
     const past = itinerary && day.date === now.date ? listUntickedPast(itinerary, toMinutesOfDay(now.time)) : [];
     if (past.length === 0) return true;
-    const wereMade = await confirm({
+    const answer = await ask({
       title: t("planner.pastStops.title", { count: past.length }),
       message: past.map(stopTitle).join(", "),
       confirmLabel: t("planner.pastStops.yes"),
       cancelLabel: t("planner.pastStops.no"),
     });
-    if (!wereMade) return true;
+    if (answer === "dismissed") return false;
+    if (answer === "cancelled") return true;
     return reportSave(
       update(day.date, (stored) => past.reduce((all, { id }) => setStopStatus(all, id, "done"), stored)),
     );

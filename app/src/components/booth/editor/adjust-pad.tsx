@@ -41,7 +41,12 @@ export function AdjustPad({ selectedName, canTurn, onSelectNext, onMove }: Props
   return (
     <View style={styles.pad}>
       <View style={styles.row}>
-        <Tappable label={t("booth.adjust.next", { name: selectedName })} onPress={onSelectNext} style={styles.selected}>
+        <Tappable
+          repeatable
+          label={t("booth.adjust.next", { name: selectedName })}
+          onPress={onSelectNext}
+          style={styles.selected}
+        >
           <Icon name="selection-ellipse-arrow-inside" color={primary} />
           <LiveText variant="labelLarge" style={[styles.name, { color: primary }]}>
             {selectedName}
@@ -50,6 +55,7 @@ export function AdjustPad({ selectedName, canTurn, onSelectNext, onMove }: Props
         {TURNS.map(({ name, icon, move }) => (
           <IconButton
             key={name}
+            repeatable
             icon={icon}
             label={t(`booth.adjust.${name}`)}
             disabled={!canTurn}
@@ -59,7 +65,13 @@ export function AdjustPad({ selectedName, canTurn, onSelectNext, onMove }: Props
       </View>
       <View style={styles.row}>
         {SLIDES.map(({ name, icon, move }) => (
-          <IconButton key={name} icon={icon} label={t(`booth.adjust.${name}`)} onPress={() => onMove(move)} />
+          <IconButton
+            key={name}
+            repeatable
+            icon={icon}
+            label={t(`booth.adjust.${name}`)}
+            onPress={() => onMove(move)}
+          />
         ))}
       </View>
     </View>

@@ -30,6 +30,7 @@ export function EditorToolbar({ editor, onNewPhoto }: Props) {
             onPress={() => editor.duplicate(layer)}
           />
           <IconButton
+            repeatable
             icon="arrange-bring-forward"
             label={t("booth.editor.forward")}
             disabled={layer === scene.layers.at(-1)}
@@ -43,8 +44,20 @@ export function EditorToolbar({ editor, onNewPhoto }: Props) {
         </View>
       )}
       <View style={styles.group}>
-        <IconButton icon="undo" label={t("booth.editor.undo")} disabled={!editor.canUndo} onPress={editor.undo} />
-        <IconButton icon="redo" label={t("booth.editor.redo")} disabled={!editor.canRedo} onPress={editor.redo} />
+        <IconButton
+          repeatable
+          icon="undo"
+          label={t("booth.editor.undo")}
+          disabled={!editor.canUndo}
+          onPress={editor.undo}
+        />
+        <IconButton
+          repeatable
+          icon="redo"
+          label={t("booth.editor.redo")}
+          disabled={!editor.canRedo}
+          onPress={editor.redo}
+        />
       </View>
     </View>
   );

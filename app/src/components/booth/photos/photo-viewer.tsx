@@ -41,13 +41,20 @@ export function PhotoViewer({ photo, position, onPrevious, onNext, onDeleted }: 
     <View style={styles.viewer}>
       <View style={styles.row}>
         <IconButton
+          repeatable
           icon="chevron-left"
           label={t("booth.photos.previous")}
           disabled={!onPrevious}
           onPress={onPrevious}
         />
         <LiveText variant="titleSmall" style={styles.position}>{`${date} · ${position}`}</LiveText>
-        <IconButton icon="chevron-right" label={t("booth.photos.next")} disabled={!onNext} onPress={onNext} />
+        <IconButton
+          repeatable
+          icon="chevron-right"
+          label={t("booth.photos.next")}
+          disabled={!onNext}
+          onPress={onNext}
+        />
       </View>
       <View style={styles.picture}>
         {uri === null ? (

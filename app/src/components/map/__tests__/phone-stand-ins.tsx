@@ -8,6 +8,7 @@ import { createStore, Provider } from "jotai";
 import { PaperProvider } from "react-native-paper";
 import { ConfirmDialog } from "@/components/shell/confirm-dialog";
 import { MessageSnackbar } from "@/components/shell/message-snackbar";
+import { TapShield } from "@/components/shell/tap-shield";
 import { ContentContext } from "@/hooks/content/use-content";
 import "@/i18n/i18n";
 
@@ -79,6 +80,12 @@ export async function press(name, role = "button") {
   await layOut();
 }
 
+/** A finger's tap, always in the same place. `press` has no place, like a keyboard, so it never makes a double tap. */
+export async function tapInPlace(name) {
+  fireEvent.press(screen.getByRole("button", { name }), { nativeEvent: { pageX: 280, pageY: 420 } });
+  await wait();
+}
+
 /** Jest has no layout engine. The second round measures the map, which mounts once its controls are measured. */
 export async function layOut() {
   for (let round = 0; round < 2; round++) {
@@ -109,6 +116,7 @@ export async function showInPark(Screen, params = undefined) {
             </NavigationContainer>
             <ConfirmDialog />
             <MessageSnackbar />
+            <TapShield />
           </PaperProvider>
         </ContentContext>
       </QueryClientProvider>

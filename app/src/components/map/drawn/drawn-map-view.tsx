@@ -13,7 +13,7 @@ import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { useWheelZoom } from "@/hooks/map/use-wheel-zoom";
 import { useAfterFirstFrame } from "@/hooks/ui/use-after-first-frame";
 import type { MapViewProps } from "@/hooks/map/map-view-contract";
-import { PAN_LAYER_STYLE, SURFACE_STYLE } from "./browser-styles";
+import { PAN_LAYER_STYLE, MAP_SURFACE_STYLE } from "@/constants/browser-styles";
 import { DrawnLabel, DrawnPin } from "./drawn-pin";
 import { AccuracyDisc, DrawnVisitor } from "./drawn-visitor";
 import { GroundTile } from "./ground-tile";
@@ -59,7 +59,7 @@ export function DrawnMapView({ ref, ground, scene, viewport, camera, limits, ...
       <View
         ref={surface}
         testID="drawn-map"
-        style={[styles.surface, SURFACE_STYLE, { backgroundColor: palette.outside }]}
+        style={[styles.surface, MAP_SURFACE_STYLE, { backgroundColor: palette.outside }]}
       >
         <Animated.View style={[styles.middle, PAN_LAYER_STYLE, panned]}>
           <Animated.View aria-hidden style={[styles.ground, zoomed]}>

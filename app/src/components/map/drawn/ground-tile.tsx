@@ -5,7 +5,7 @@ import Svg, { G, Path } from "react-native-svg";
 import { MAP_INK } from "@/constants/map-pins";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
 import type { MapLine } from "@/hooks/map/map-view-contract";
-import { TILE_LAYER_STYLE } from "./browser-styles";
+import { TILE_LAYER_STYLE } from "@/constants/browser-styles";
 import { TileArea } from "./tile-area";
 import { TileScenery } from "./tile-scenery";
 import { TileWays } from "./tile-ways";

@@ -115,3 +115,17 @@ it("asks a visitor who has ticked nothing off whether the morning's stops were m
   await waitFor(() => expect(storedStops()).not.toContain("seals-am"), { timeout: 10_000 });
   expect(await find("checkbox", "Done: seals-am")).toBeChecked();
 });
+
+it("leaves the day as it was when the question about past stops is dismissed", async () => {
+  await planHighlights("seals-am");
+  await act(() => setClock("12:05"));
+  const before = store.get(itineraries.allAtom);
+  await press("Replan from here");
+  await press("Close");
+  expect(await find("button", "Replan from here")).toBeEnabled();
+  expect(store.get(itineraries.allAtom)).toBe(before);
+
+  await press("Replan from here");
+  await press("Not yet");
+  await waitFor(() => expect(store.get(itineraries.allAtom)).not.toEqual(before), { timeout: 10_000 });
+});

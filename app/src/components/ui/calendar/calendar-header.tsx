@@ -18,11 +18,17 @@ export function CalendarHeader({ month, onPrevious, onNext }: Props) {
   return (
     <View>
       <View style={styles.row}>
-        <IconButton icon="chevron-left" label={t("common.previousMonth")} disabled={!onPrevious} onPress={onPrevious} />
+        <IconButton
+          repeatable
+          icon="chevron-left"
+          label={t("common.previousMonth")}
+          disabled={!onPrevious}
+          onPress={onPrevious}
+        />
         <LiveText variant="titleMedium" style={styles.cell}>
           {format.date(month, "monthYear")}
         </LiveText>
-        <IconButton icon="chevron-right" label={t("common.nextMonth")} disabled={!onNext} onPress={onNext} />
+        <IconButton repeatable icon="chevron-right" label={t("common.nextMonth")} disabled={!onNext} onPress={onNext} />
       </View>
       <View style={styles.row} aria-hidden>
         {format.weekdays().map((weekday) => (

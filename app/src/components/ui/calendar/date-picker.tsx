@@ -36,6 +36,7 @@ export function DatePicker(options: CalendarOptions & { selected: ParkDate }) {
   return (
     <Card style={styles.bar}>
       <IconButton
+        repeatable
         icon="chevron-left"
         label={t("common.previousDay")}
         disabled={!previous}
@@ -52,6 +53,7 @@ export function DatePicker(options: CalendarOptions & { selected: ParkDate }) {
         </LiveText>
       </Tappable>
       <IconButton
+        repeatable
         icon="chevron-right"
         label={t("common.nextDay")}
         disabled={!next}

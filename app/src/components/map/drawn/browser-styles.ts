@@ -1,4 +1,0 @@
-// Hints that only a browser needs.
-export const SURFACE_STYLE = {};
-export const PAN_LAYER_STYLE = {};
-export const TILE_LAYER_STYLE = {};
