@@ -1,5 +1,6 @@
 import type { OrderRequest } from "@park/domain/orders/order-schema";
 import { formatMoney } from "@park/domain/orders/pricing";
+import { PLAIN_FORMAT } from "@park/domain/text/format";
 import { ApiError } from "../http/api-error";
 import type { Sale } from "../payments/card-processor";
 import type { DeclineBrake } from "./decline-brake";
@@ -56,7 +57,8 @@ export function createCheckoutService(dependencies: Dependencies) {
   }
 
   function describeSale({ orderNumber, totalMinor, buyerEmail }: Order, { visitDate }: OrderRequest): Sale {
-    const description = `${currentOffer()?.parkInfo.name ?? "Park"} tickets for ${visitDate}, order ${orderNumber}`;
+    const day = PLAIN_FORMAT.date(visitDate);
+    const description = `${currentOffer()?.parkInfo.name ?? "Park"} tickets for ${day}, order ${orderNumber}`;
     return { orderNumber, amountMinor: totalMinor, description, visitDate, receiptEmail: buyerEmail };
   }
 

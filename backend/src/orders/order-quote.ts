@@ -1,6 +1,7 @@
 import type { ParkContent } from "@park/domain/content/sync-schema";
 import type { OrderLine, OrderRequest } from "@park/domain/orders/order-schema";
 import { priceLines, totalMinor } from "@park/domain/orders/pricing";
+import { PLAIN_FORMAT } from "@park/domain/text/format";
 import { visitableDays } from "@park/domain/time/opening-hours";
 import { toParkMoment } from "@park/domain/time/park-time";
 import { ApiError } from "../http/api-error";
@@ -12,7 +13,7 @@ export type Offer = Pick<ParkContent, "parkInfo" | "ticketTypes">;
 export function quoteOrder(request: OrderRequest, { parkInfo, ticketTypes }: Offer, now: number): OrderLine[] {
   const daysOnSale = visitableDays(parkInfo.openDays, toParkMoment(now, parkInfo.timeZone));
   if (!daysOnSale.some(({ date }) => date === request.visitDate)) {
-    throw new ApiError(422, "date_closed", `Tickets are not on sale for ${request.visitDate}.`);
+    throw new ApiError(422, "date_closed", `Tickets are not on sale for ${PLAIN_FORMAT.date(request.visitDate)}.`);
   }
   const { lines, unavailableIds } = priceLines(request.lines, ticketTypes, request.visitDate);
   if (unavailableIds.length > 0) {

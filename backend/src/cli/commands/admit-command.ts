@@ -1,3 +1,5 @@
+import { PLAIN_FORMAT } from "@park/domain/text/format";
+import { toParkMoment } from "@park/domain/time/park-time";
 import { randomUUID } from "node:crypto";
 import { createInterface } from "node:readline";
 import { styleText } from "node:util";
@@ -57,12 +59,10 @@ function headline(verdict: Exclude<Verdict, { result: "unknown" }>): string {
       return `ADMIT ${count(verdict.people, "person", "people")}${verdict.remaining > 0 ? `, ${verdict.remaining} still to come` : ""}`;
     case "too_many":
       return `TOO MANY: only ${verdict.remaining} left on this ticket, and nobody was counted`;
-    case "already_used": {
-      const { usedAt, timeZone } = verdict;
-      return `ALREADY USED: ${new Date(usedAt).toLocaleString("en-US", { timeZone, dateStyle: "medium", timeStyle: "short" })}`;
-    }
+    case "already_used":
+      return `ALREADY USED: ${PLAIN_FORMAT.dateTime(toParkMoment(Date.parse(verdict.usedAt), verdict.timeZone))}`;
     case "wrong_day":
-      return `WRONG DAY: valid on ${verdict.visitDate}`;
+      return `WRONG DAY: valid on ${PLAIN_FORMAT.date(verdict.visitDate, "short")}`;
     case "refunded":
       return "REFUNDED";
     case "unpaid":

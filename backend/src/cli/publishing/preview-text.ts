@@ -1,3 +1,4 @@
+import { PLAIN_FORMAT } from "@park/domain/text/format";
 import { toParkMoment } from "@park/domain/time/park-time";
 import type { Preview, PreviewedChange } from "../../publishing/publishing-schema";
 import { count, printable } from "../shared/order-text";
@@ -30,7 +31,7 @@ export function describePreview({ changes, undoing, soldDaysClosed }: Preview, t
     ),
     ...section(
       "Closing days that have tickets sold, which this does not refund",
-      soldDaysClosed.map(({ date, orders }) => `${date}: ${count(orders, "order")}`),
+      soldDaysClosed.map(({ date, orders }) => `${PLAIN_FORMAT.date(date, "monthDay")}: ${count(orders, "order")}`),
     ),
   ];
 }
@@ -51,8 +52,8 @@ function section(heading: string, lines: string[]): string[] {
 }
 
 function describeUndone({ publisher, publishedAt }: Preview["undoing"][number], timeZone: string): string {
-  const { date, time } = toParkMoment(Date.parse(publishedAt), timeZone);
-  return `what ${publisher ? quoted(publisher) : "a colleague"} published on ${date} at ${time}`;
+  const when = PLAIN_FORMAT.dateTime(toParkMoment(Date.parse(publishedAt), timeZone));
+  return `what ${publisher ? quoted(publisher) : "a colleague"} published on ${when}`;
 }
 
 function describeAll(changes: PreviewedChange[]): string[] {
@@ -65,8 +66,8 @@ function describeAll(changes: PreviewedChange[]): string[] {
 }
 
 function describeDays(days: PreviewedChange[]): string {
-  const dates = days.map(({ name }) => name);
-  return dates.length <= 3 ? dates.join(", ") : `${dates.length} days between ${dates[0]} and ${dates.at(-1)}`;
+  const dates = days.map(({ name }) => PLAIN_FORMAT.date(name, "monthDay"));
+  return dates.length <= 3 ? dates.join(" and ") : `${dates.length} days between ${dates[0]} and ${dates.at(-1)}`;
 }
 
 function describeFields({ fields }: PreviewedChange): string {

@@ -1,6 +1,7 @@
 import type { OfficeOrder } from "@park/domain/orders/office-schema";
 import type { OrderLine } from "@park/domain/orders/order-schema";
 import { countTickets, formatMoney } from "@park/domain/orders/pricing";
+import { PLAIN_FORMAT } from "@park/domain/text/format";
 import { toCsv } from "./csv";
 
 export const describeLines = (lines: readonly OrderLine[]) => lines.map(({ qty, name }) => `${qty} ${name}`).join(", ");
@@ -15,7 +16,7 @@ export function ordersAsTable(orders: OfficeOrder[]): string {
   const rows = orders.map((order) => [
     order.orderNumber,
     order.refundStatus && order.refundStatus !== "succeeded" ? `refund ${order.refundStatus}` : order.status,
-    order.visitDate ?? "",
+    order.visitDate ? PLAIN_FORMAT.date(order.visitDate, "monthDay") : "",
     formatMoney(order.totalMinor),
     `${order.admitted} of ${countTickets(order.lines)}`,
     describeLines(order.lines),

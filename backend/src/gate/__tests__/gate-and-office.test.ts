@@ -31,7 +31,7 @@ describe("the gate", () => {
     const { codePayload, orderNumber } = await api.buy();
     expect(await admit(codePayload, "", codePayload.toLowerCase())).toEqual([
       `ADMIT 3 people | 2 Adult, 1 Child | order ${orderNumber}`,
-      expect.stringMatching(/^ALREADY USED: Jun 15, 2027, 10:00\sAM/),
+      expect.stringMatching(/^ALREADY USED: Jun 15, 2027, 10:00 AM/),
     ]);
   });
 
@@ -62,7 +62,7 @@ describe("the gate", () => {
     const unknown = [refunded.id, "AAAA-AAAA", "'; drop table orders; --\0", "x".repeat(5000)];
     const answers = await admit(tomorrow.codePayload, refunded.codePayload, declined.orderNumber, ...unknown);
     expect(answers.map((answer) => answer.split(" | ")[0])).toEqual([
-      "WRONG DAY: valid on 2027-06-16",
+      "WRONG DAY: valid on Wed, Jun 16, 2027",
       "REFUNDED",
       "UNPAID",
       ...unknown.map(() => "UNKNOWN: not one of this park's tickets"),
@@ -117,7 +117,7 @@ describe("the ticket office", () => {
     for (const query of [order.orderNumber.toLowerCase(), "grace@EXAMPLE.org"]) {
       const { stdout } = await run("orders", query);
       expect(stdout).toContain(
-        `${order.orderNumber}  paid    2027-06-15  $75.00  0 of 3   2 Adult, 1 Child  Grace Hopper`,
+        `${order.orderNumber}  paid    Jun 15, 2027  $75.00  0 of 3   2 Adult, 1 Child  Grace Hopper`,
       );
       expect(stdout).toContain("Paid: 1 order, $75.00");
     }

@@ -75,7 +75,7 @@ describe("paying", () => {
       {
         amount: 7500,
         receipt_email: "ada@example.org",
-        description: `Ticket Park tickets for 2027-06-15, order ${order.orderNumber}`,
+        description: `Ticket Park tickets for Tuesday, June 15, 2027, order ${order.orderNumber}`,
       },
     ]);
     expect(JSON.stringify(intentOf(order))).not.toContain(order.id);

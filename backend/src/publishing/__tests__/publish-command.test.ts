@@ -60,8 +60,8 @@ it("shows what is added and changed, uploads only the new picture, and needs no 
       cancellation "Owls at 14:00 on 2027-06-20"
 
     Will be changed:
-      opening on 31 days between 2027-07-01 and 2027-07-31: hours from "09:00–17:00" to "09:00–19:00"
-      opening on 2027-12-25: hours from "09:00–17:00" to "closed"
+      opening on 31 days between Jul 1, 2027 and Jul 31, 2027: hours from "09:00–17:00" to "09:00–19:00"
+      opening on Dec 25, 2027: hours from "09:00–17:00" to "closed"
       ticket type "Adult": price from "$30.00" to "$32.50"
       species "Emu": images
 
@@ -97,7 +97,7 @@ it("asks before closing a day that has tickets sold, and only such a day", async
   const bothDays = { "hours.csv": `${HOURS}2027-06-18,2027-06-19,,` };
   expect(await publish(bothDays)).toMatchObject({
     exitCode: 1,
-    stdout: expect.stringContaining("2027-06-18: 1 order"),
+    stdout: expect.stringContaining("Jun 18, 2027: 1 order"),
     stderr: expect.stringContaining("This closes 1 day with tickets sold."),
   });
   expect(await publish(bothDays, "--yes")).toMatchObject({ exitCode: 0 });
@@ -110,7 +110,7 @@ it("says whose work an old copy would undo, even in a row that it edits itself, 
 
   const { stdout, stderr } = await publish(oldCopy);
   expect(stdout.slice(stdout.indexOf("Is this"))).toMatchInlineSnapshot(`
-    "Is this an old copy? It would UNDO what "sam" published on 2027-06-15 at 10:00:
+    "Is this an old copy? It would UNDO what "sam" published on Jun 15, 2027, 10:00 AM:
       change back ticket type "Grown-up": price from "$35.00" to "$30.00"
       remove cancellation "Owls at 14:00 on 2027-06-20"
 

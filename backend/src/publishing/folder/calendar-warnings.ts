@@ -1,4 +1,5 @@
 import type { OpenDay } from "@park/domain/content/park-info-schema";
+import { PLAIN_FORMAT } from "@park/domain/text/format";
 import type { ClockTime, ParkDate } from "@park/domain/time/time-schema";
 import { changedTimes, expandEvents, expandHours, isYearly, recursOn } from "../../content/park-calendar";
 import type { ParkSource } from "../../content/park-source";
@@ -12,7 +13,8 @@ type CalendarTables = {
 const isOutside = (day: OpenDay, start: ClockTime = day.openTime, end: ClockTime = day.closeTime) =>
   start < day.openTime || start >= day.closeTime || end > day.closeTime || end <= day.openTime;
 
-const hoursOn = ({ date, openTime, closeTime }: OpenDay) => `${date}, when the park is open ${openTime}–${closeTime}`;
+const hoursOn = ({ date, openTime, closeTime }: OpenDay) =>
+  `${PLAIN_FORMAT.date(date, "monthDay")}, when the park is open ${PLAIN_FORMAT.timeRange(openTime, closeTime)}`;
 
 /** Notes whatever takes place in the coming year while the park is closed. */
 export function warnAboutCalendar(tables: CalendarTables, today: ParkDate, problems: Problems): void {
@@ -37,7 +39,7 @@ export function warnAboutCalendar(tables: CalendarTables, today: ParkDate, probl
     const { start, end } = changedTimes(usual, change);
     const day = openDays.find((candidate) => candidate.date.endsWith(date));
     if (cancelled || !day || !isOutside(day, start, end)) return undefined;
-    return `moves ${timetableId} outside opening hours: to ${start}–${end} on ${hoursOn(day)}.`;
+    return `moves ${timetableId} outside opening hours: to ${PLAIN_FORMAT.timeRange(start, end)} on ${hoursOn(day)}.`;
   });
 
   if (openDays.length === 0) {
@@ -51,7 +53,8 @@ export function warnAboutCalendar(tables: CalendarTables, today: ParkDate, probl
       (day) => isOutside(day, item.start, item.end) && recursOn(item, day.date),
     );
     const more = others.length > 0 ? `, and on ${others.length} more of its days` : "";
-    return first && `is outside opening hours at ${item.start}–${item.end} on ${hoursOn(first)}${more}.`;
+    const times = PLAIN_FORMAT.timeRange(item.start, item.end);
+    return first && `is outside opening hours at ${times} on ${hoursOn(first)}${more}.`;
   });
   // Hours that fit the summer are merely cut short in winter.
   warnAboutRows(attractions, "id", ({ openTime, closeTime }) =>
@@ -64,6 +67,6 @@ export function warnAboutCalendar(tables: CalendarTables, today: ParkDate, probl
       const during = days.filter(({ date }) => date >= startDate && date <= endDate);
       return during.length > 0 && during.every((day) => !day.open);
     });
-    return missed && `is on ${missed.startDate}, when the park is closed.`;
+    return missed && `is on ${PLAIN_FORMAT.date(missed.startDate, "monthDay")}, when the park is closed.`;
   });
 }

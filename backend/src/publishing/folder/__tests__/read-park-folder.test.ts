@@ -81,11 +81,11 @@ it("warns of places that no path reaches, and of whatever happens while the park
   expect(warnings).toMatchInlineSnapshot(`
     [
       "Warning: attractions.csv, row 3, id: "zip" has times that are outside opening hours on every day.",
-      "Warning: changes.csv, row 2, date: "2027-06-19" moves bats outside opening hours: to 18:50–19:10 on 2027-06-19, when the park is open 09:00–19:00.",
-      "Warning: events.csv, row 2, id: "fourth" is on 2027-07-04, when the park is closed.",
+      "Warning: changes.csv, row 2, date: "2027-06-19" moves bats outside opening hours: to 6:50–7:10 PM on Jun 19, 2027, when the park is open 9:00 AM–7:00 PM.",
+      "Warning: events.csv, row 2, id: "fourth" is on Jul 4, 2027, when the park is closed.",
       "Warning: map.geojson, feature 5 (island): "Island" has no path that reaches it from the entrance. Join its path to the others, or give it a seenFrom.",
       "Warning: map.geojson, feature 6 (far): "Far Field" has no path that reaches it from the entrance. Join its path to the others, or give it a seenFrom.",
-      "Warning: timetable.csv, row 2, id: "owls" is outside opening hours at 16:50–17:10 on 2027-06-15, when the park is open 09:00–17:00, and on 312 more of its days.",
+      "Warning: timetable.csv, row 2, id: "owls" is outside opening hours at 4:50–5:10 PM on Jun 15, 2027, when the park is open 9:00 AM–5:00 PM, and on 312 more of its days.",
     ]
   `);
 });
