@@ -1,9 +1,10 @@
-import { type SyncAnswer, syncAnswerSchema } from "@park/domain/content/sync-schema";
+import { readSyncAnswer } from "@park/domain/content/read-sync-answer";
+import type { SyncAnswer } from "@park/domain/content/sync-schema";
 import { apiClient } from "./api-client";
 
 export async function fetchContentChanges(since: string | undefined): Promise<SyncAnswer> {
   const { data } = await apiClient.get<unknown>("/content/sync", { params: { since } });
-  return syncAnswerSchema.parse(data);
+  return readSyncAnswer(data);
 }
 
 export async function fetchImage(url: string): Promise<Uint8Array<ArrayBuffer>> {

@@ -18,7 +18,7 @@ export type DayHours = z.infer<typeof dayHoursSchema>;
 
 const ringSchema = z.array(latLngSchema);
 
-const parkPathSchema = z.object({
+export const parkPathSchema = z.object({
   /** `safari` is the drive through the reserve; `road` is any other way for vehicles. */
   kind: z.enum(["path", "steps", "road", "safari"]),
   walkable: z.boolean(),
@@ -28,7 +28,7 @@ const parkPathSchema = z.object({
 });
 export type ParkPath = z.infer<typeof parkPathSchema>;
 
-const parkAreaSchema = z.object({
+export const parkAreaSchema = z.object({
   kind: z.enum(["zone", "woods", "grass", "sand", "water", "enclosure", "plaza", "playground", "parking", "building"]),
   name: z.string().optional(),
   /** The outline, then any holes. */
@@ -40,7 +40,8 @@ const paymentSetupSchema = z.discriminatedUnion("processor", [
   z.object({ processor: z.literal("local") }),
   z.object({ processor: z.literal("stripe"), publishableKey: z.string() }),
 ]);
-export type PaymentSetup = z.infer<typeof paymentSetupSchema>;
+/** No server sends `unknown`: it is how the app reads a processor that is newer than itself. */
+export type PaymentSetup = z.infer<typeof paymentSetupSchema> | { processor: "unknown" };
 
 export const parkInfoSchema = z.object({
   name: z.string(),
@@ -60,4 +61,4 @@ export const parkInfoSchema = z.object({
   areas: z.array(parkAreaSchema),
   payment: paymentSetupSchema,
 });
-export type ParkInfo = z.infer<typeof parkInfoSchema>;
+export type ParkInfo = Omit<z.infer<typeof parkInfoSchema>, "payment"> & { payment: PaymentSetup };

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { timestampSchema } from "../time/time-schema";
 import {
+  type AboutPage,
   aboutPageSchema,
   attractionSchema,
   boothFrameSchema,
@@ -12,10 +13,10 @@ import {
   speciesSchema,
   ticketTypeSchema,
 } from "./content-schema";
-import { parkInfoSchema } from "./park-info-schema";
+import { type ParkInfo, parkInfoSchema } from "./park-info-schema";
 
 /** Rows come in no promised order: whoever shows them sorts them. */
-const collectionsSchema = z.object({
+export const collectionsSchema = z.object({
   species: z.array(speciesSchema),
   mapPoints: z.array(mapPointSchema),
   attractions: z.array(attractionSchema),
@@ -34,8 +35,15 @@ export const COLLECTION_NAMES = collectionNameSchema.options;
 
 /** Everything that the park has published, at one version. */
 export const parkContentSchema = collectionsSchema.extend({ about: aboutPageSchema, parkInfo: parkInfoSchema });
-export type ParkContent = z.infer<typeof parkContentSchema>;
+export type ParkContent = Collections & { about: AboutPage; parkInfo: ParkInfo };
 
+/**
+ * Changes whenever `parkContentSchema` does, which a test enforces. An app drops the fields and rows that it does not
+ * know, so one that finds its content stored under another fingerprint asks for everything again.
+ */
+export const CONTENT_SCHEMA_FINGERPRINT = "d43109bf";
+
+/** What this release's server sends. The app reads answers with `readSyncAnswer`, which also accepts a newer server's. */
 export const syncAnswerSchema = collectionsSchema.extend({
   syncedAt: timestampSchema,
   full: z.boolean(),
@@ -43,4 +51,4 @@ export const syncAnswerSchema = collectionsSchema.extend({
   parkInfo: parkInfoSchema.nullable(),
   deleted: z.record(collectionNameSchema, z.array(z.string())),
 });
-export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
+export type SyncAnswer = Omit<z.infer<typeof syncAnswerSchema>, "parkInfo"> & { parkInfo: ParkInfo | null };

@@ -1,9 +1,13 @@
 import { applySync } from "@park/domain/content/apply-sync";
+import { CONTENT_SCHEMA_FINGERPRINT } from "@park/domain/content/sync-schema";
 import { type QueryClient, queryOptions } from "@tanstack/react-query";
 import { fetchContentChanges } from "@/api/content-api";
 import { CONTENT_STALE_MS } from "@/constants/timing";
 import type { CachedContent } from "@/services/storage/content-cache";
 import { keepContent, openKeptContent } from "@/services/storage/content-keeper";
+
+/** Content that an earlier app stored lacks whatever that app did not know, and only a full sync brings the rest. */
+const needsFullSync = ({ fingerprint }: CachedContent) => fingerprint !== CONTENT_SCHEMA_FINGERPRINT;
 
 export const contentQuery = queryOptions({
   queryKey: ["content"],
@@ -13,8 +17,13 @@ export const contentQuery = queryOptions({
   structuralSharing: false,
   async queryFn({ client, queryKey }): Promise<CachedContent> {
     const previous = client.getQueryData<CachedContent>(queryKey);
-    const answer = await fetchContentChanges(previous?.cursor);
-    const next = { content: applySync(previous?.content, answer), cursor: answer.syncedAt, checkedAt: Date.now() };
+    const answer = await fetchContentChanges(!previous || needsFullSync(previous) ? undefined : previous.cursor);
+    const next = {
+      content: applySync(previous?.content, answer),
+      cursor: answer.syncedAt,
+      checkedAt: Date.now(),
+      fingerprint: CONTENT_SCHEMA_FINGERPRINT,
+    };
     await keepContent(next);
     return next;
   },
@@ -22,5 +31,7 @@ export const contentQuery = queryOptions({
 
 export async function restoreContent(client: QueryClient): Promise<void> {
   const cached = await openKeptContent();
-  if (cached) client.setQueryData(contentQuery.queryKey, cached, { updatedAt: cached.checkedAt });
+  if (!cached) return;
+  // Dated to 1970, the content counts as stale: it is shown, and synced as soon as there is a signal.
+  client.setQueryData(contentQuery.queryKey, cached, { updatedAt: needsFullSync(cached) ? 0 : cached.checkedAt });
 }

@@ -4,6 +4,7 @@ export const payments = {
   testCards: "Nothing is charged. 4242 4242 4242 4242 pays, and the word “decline” is declined.",
   fillTestCard: "Use the test card",
   notATestCard: "Enter the test card shown below",
+  updateNeeded: "The park has changed how it takes payments. Update the app to buy tickets.",
   stripe: {
     label: "Card details",
     loading: "Loading the card form",

@@ -10,6 +10,8 @@ export interface CachedContent {
   cursor: string;
   /** When the server last confirmed it, in epoch milliseconds. */
   checkedAt: number;
+  /** The schema that `content` was read with. 0.2.0 did not store it. */
+  fingerprint?: string;
 }
 
 const PREFIX = "content/";
@@ -22,6 +24,7 @@ const manifestSchema = z.object({
   version: z.literal(2),
   cursor: z.string(),
   checkedAt: z.number(),
+  fingerprint: z.string().optional(),
   chunkKeys: z.array(z.string()),
   checksum: z.int(),
 });
@@ -30,9 +33,11 @@ type Manifest = z.infer<typeof manifestSchema>;
 /** The stored content, or nothing if it cannot be read, which makes the next sync a full one. */
 export async function readCachedContent(): Promise<CachedContent | undefined> {
   try {
-    const { cursor, checkedAt, chunkKeys, checksum } = await readManifest();
+    const manifest = await readManifest();
+    if (!manifest) return undefined;
+    const { cursor, checkedAt, fingerprint, chunkKeys, checksum } = manifest;
     const packed = (await readValues(chunkKeys)).join("");
-    return crc32(packed) === checksum ? { content: unpackContent(packed), cursor, checkedAt } : undefined;
+    return crc32(packed) === checksum ? { content: unpackContent(packed), cursor, checkedAt, fingerprint } : undefined;
   } catch {
     return undefined;
   }
@@ -46,7 +51,7 @@ export async function hasCachedContent(): Promise<boolean> {
  * New chunks go beside the old ones and the manifest switches over in one write, so a crash or a full disk leaves the
  * earlier content and cursor whole.
  */
-export async function writeCachedContent({ content, ...about }: CachedContent): Promise<void> {
+export async function writeCachedContent({ content, ...details }: CachedContent): Promise<void> {
   const packed = packContent(content);
   const checksum = crc32(packed);
   const chunkKeys: string[] = [];
@@ -56,7 +61,7 @@ export async function writeCachedContent({ content, ...about }: CachedContent): 
       await writeValue(key, packed.slice(start, start + CHUNK_LENGTH));
       chunkKeys.push(key);
     }
-    await writeManifest({ version: 2, ...about, chunkKeys, checksum });
+    await writeManifest({ version: 2, ...details, chunkKeys, checksum });
   } finally {
     await removeUnusedChunks();
   }
@@ -65,8 +70,8 @@ export async function writeCachedContent({ content, ...about }: CachedContent): 
 /** Records that nothing has changed, without packing the content again unless the cache holds another version. */
 export async function confirmCachedContent(cached: CachedContent): Promise<void> {
   const manifest = await findCompleteManifest();
-  if (manifest?.cursor !== cached.cursor) return writeCachedContent(cached);
-  await writeManifest({ ...manifest, checkedAt: cached.checkedAt });
+  const isSame = manifest?.cursor === cached.cursor && manifest.fingerprint === cached.fingerprint;
+  await (isSame ? writeManifest({ ...manifest, checkedAt: cached.checkedAt }) : writeCachedContent(cached));
 }
 
 export async function clearCachedContent(): Promise<void> {
@@ -75,8 +80,8 @@ export async function clearCachedContent(): Promise<void> {
 
 /** These are the old chunks after a write that worked, and the new ones after a write that failed. */
 async function removeUnusedChunks(): Promise<void> {
-  const { chunkKeys } = await readManifest().catch(() => ({ chunkKeys: [] }));
-  const used = [MANIFEST_KEY, ...chunkKeys];
+  const manifest = await readManifest();
+  const used = manifest ? [MANIFEST_KEY, ...manifest.chunkKeys] : [];
   await removeValues((await listKeys(PREFIX)).filter((key) => !used.includes(key)));
 }
 
@@ -84,15 +89,15 @@ async function removeUnusedChunks(): Promise<void> {
 async function findCompleteManifest(): Promise<Manifest | undefined> {
   try {
     const [manifest, keys] = await Promise.all([readManifest(), listKeys(PREFIX)]);
-    return manifest.chunkKeys.every((key) => keys.includes(key)) ? manifest : undefined;
+    return manifest?.chunkKeys.every((key) => keys.includes(key)) ? manifest : undefined;
   } catch {
     return undefined;
   }
 }
 
-async function readManifest(): Promise<Manifest> {
+async function readManifest(): Promise<Manifest | undefined> {
   const [text = "null"] = await readValues([MANIFEST_KEY]);
-  return manifestSchema.parse(JSON.parse(text));
+  return manifestSchema.safeParse(JSON.parse(text)).data;
 }
 
 function writeManifest(manifest: Manifest): Promise<void> {

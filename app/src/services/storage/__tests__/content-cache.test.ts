@@ -4,6 +4,7 @@ import { parkContentSchema } from "@park/domain/content/sync-schema";
 import { fetchContentChanges } from "@/api/content-api";
 import released from "@/atoms/__tests__/fixtures/phone-0.2.0.json";
 import { readCachedContent, writeCachedContent } from "../content-cache";
+import { writeMakingRoom } from "../content-keeper";
 
 const sorted = (content) => ({ ...content, schedule: [...content.schedule].sort((a, b) => (a.id < b.id ? -1 : 1)) });
 
@@ -36,4 +37,41 @@ test("the cache of 0.2.0 opens as content that fits today's schema", async () =>
 
   expect(old.species).not.toEqual([]);
   expect(JSON.parse(JSON.stringify(old))).toEqual(parkContentSchema.parse(old));
+});
+
+test("a write that fails after its first chunk leaves the earlier content, and nothing else", async () => {
+  const keys = await AsyncStorage.getAllKeys();
+  AsyncStorage.setItem
+    .mockImplementationOnce(AsyncStorage.setItem.getMockImplementation())
+    .mockRejectedValueOnce(new Error("Database Error"));
+
+  await expect(
+    writeCachedContent({ content: { ...content, guide: [] }, cursor: "lost", checkedAt: 2 }),
+  ).rejects.toThrow();
+  expect(await AsyncStorage.getAllKeys()).toEqual(keys);
+  expect((await readCachedContent()).cursor).toBe("first");
+});
+
+describe("a record that cannot be written", () => {
+  test.each([
+    ["Android", "database or disk is full (code 13 SQLITE_FULL)"],
+    ["iOS, in French", 'Failed to write manifest file.Error Domain=NSCocoaErrorDomain Code=640 "Espace insuffisant"'],
+    [
+      "iOS",
+      'Failed to write value.Error Domain=NSCocoaErrorDomain Code=512 {Error Domain=NSPOSIXErrorDomain Code=28 ""}',
+    ],
+  ])("for lack of room takes the content's, on %s", async (_, message) => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error(message));
+    await writeMakingRoom("record/order/1", "saved");
+    expect(await AsyncStorage.getAllKeys()).toEqual(["record/order/1"]);
+  });
+
+  test.each([
+    "database is locked (code 5 SQLITE_BUSY)",
+    'Failed to write value.Error Domain=NSCocoaErrorDomain Code=513 "No permission"',
+  ])("for another reason leaves the content alone: %s", async (message) => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error(message));
+    await expect(writeMakingRoom("record/order/1", "lost")).rejects.toThrow(message);
+    expect((await readCachedContent()).cursor).toBe("first");
+  });
 });
