@@ -13,11 +13,12 @@ import { Screen } from "../ui/screen";
 interface Props {
   /** The address of an earlier attempt, or "". */
   email: string;
-  status: "pending" | "failed" | undefined;
+  sending: boolean;
+  problem: "rateLimited" | "unconfirmed" | undefined;
   onSubmit: (request: SubscriptionRequest) => void;
 }
 
-export function SubscribeForm({ email, status, onSubmit }: Props) {
+export function SubscribeForm({ email, sending, problem, onSubmit }: Props) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(subscriptionRequestSchema),
@@ -29,9 +30,9 @@ export function SubscribeForm({ email, status, onSubmit }: Props) {
     <Screen
       footer={
         <Button
-          label={status === "failed" ? t("common.retry") : t("subscriptions.submit")}
+          label={problem ? t("common.retry") : t("subscriptions.submit")}
           disabled={!consented}
-          busy={status === "pending"}
+          busy={sending}
           onPress={handleSubmit((request) => onSubmit(request))}
         />
       }
@@ -39,7 +40,7 @@ export function SubscribeForm({ email, status, onSubmit }: Props) {
       <Text variant="headlineSmall" role="heading" aria-level={2}>
         {t("subscriptions.pitch")}
       </Text>
-      {status === "failed" && <Notice tone="error" text={t("subscriptions.failed")} />}
+      {problem && <Notice tone="error" text={t(`subscriptions.${problem}`)} />}
       <Card>
         <EmailField control={control} name="email" label={t("subscriptions.email")} />
         <FormField control={control} name="firstName" label={t("subscriptions.firstName")} autoComplete="given-name" />

@@ -7,8 +7,10 @@ import { SubscribeForm } from "./subscribe-form";
 
 export function SubscribeScreen() {
   const { t } = useTranslation();
-  const { status, email, outcome, subscribe, startOver } = useSubscription();
-  if (status !== "done") return <SubscribeForm email={email} status={status} onSubmit={subscribe} />;
+  const { sending, email, outcome, subscribe, startOver } = useSubscription();
+  if (outcome !== "subscribed" && outcome !== "alreadySubscribed") {
+    return <SubscribeForm email={email} sending={sending} problem={outcome} onSubmit={subscribe} />;
+  }
 
   return (
     <Screen>
