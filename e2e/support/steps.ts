@@ -30,7 +30,7 @@ export async function middleOf(control) {
 /** Opens Home and waits until the content, its pictures and any offline copy are stored. */
 export async function openSynced(page) {
   await page.goto("/");
-  await expect(text(page, "Ready for no signal")).toBeVisible({ timeout: 60_000 });
+  await expect(text(page, /Ready for no signal|This browser cannot reopen the app/)).toBeVisible({ timeout: 60_000 });
 }
 
 /** As `openSynced`, then cuts the network so that reloads come from the offline copy. Needs `serviceWorkers: "allow"`. */

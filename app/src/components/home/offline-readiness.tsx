@@ -26,6 +26,7 @@ export function OfflineReadiness() {
   }
   if (done === total) {
     if (app.kept) return <Notice tone="primary" icon="cloud-check-outline" text={t("home.ready")} />;
+    if (app.refused) return <Notice icon="cloud-alert-outline" text={t("home.appRefused")} />;
     if (!app.downloading) return waiting(t("home.appWaiting"), app.retry);
     return <Notice icon="cloud-download-outline" text={t("home.savingApp")} />;
   }

@@ -3,17 +3,17 @@ import { useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { shownMessageAtom } from "@/atoms/feedback-atoms";
 import { t } from "@/i18n/i18n";
-import { hasOfflineCopy, keepOfflineCopy , watchForUpdates } from "@/services/lifecycle/offline-copy";
+import { hasOfflineCopy, keepOfflineCopy, watchForUpdates } from "@/services/lifecycle/offline-copy";
 
 /** Keeps the app itself in a browser. A failed download is tried again on foreground and on reconnecting. */
 export function useOfflineCopy() {
   const { data, isFetching, refetch } = useQuery({
     queryKey: ["offline-copy"],
-    queryFn: () => keepOfflineCopy().then(() => true),
+    queryFn: keepOfflineCopy,
     initialData: hasOfflineCopy() || undefined,
     staleTime: Infinity,
   });
-  return { kept: data === true, downloading: isFetching, retry: refetch };
+  return { kept: data === true, refused: data === false, downloading: isFetching, retry: refetch };
 }
 
 export function useWebUpdates(): void {

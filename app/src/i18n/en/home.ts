@@ -27,6 +27,7 @@ export const home = {
   picturesWaiting: "{{done}} of {{total}} pictures are saved. The rest follow when you have a signal.",
   savingApp: "Saving the app for offline use",
   appWaiting: "The app is not saved for offline use yet. That needs a signal and some free space.",
+  appRefused: "This browser cannot reopen the app with no signal, so keep this page open in the park.",
   contentNotKept: {
     noRoom: "There is no room to keep park info on this device. Free some space.",
     failed: "Park info could not be saved on this device, so it will need a signal next time.",

@@ -1,7 +1,7 @@
-// A phone has the whole app from its store, and updates through it.
+// On a phone the whole app is installed, and the app store updates it.
 
 export const hasOfflineCopy = (): boolean => true;
 
-export async function keepOfflineCopy(): Promise<void> {}
+export const keepOfflineCopy = async (): Promise<boolean> => true;
 
 export function watchForUpdates(_onReady: (reload: () => void) => void): void {}

@@ -4,7 +4,7 @@ async function register(): Promise<ServiceWorkerRegistration | undefined> {
   try {
     return await workers?.register("/sw.js");
   } catch (error) {
-    // A lost signal is worth another try. A private window's refusal is not, and its open page works all the same.
+    // A TypeError is a lost signal, which is worth another try. Any other error is the browser refusing.
     if (error instanceof TypeError) throw error;
     return undefined;
   }
@@ -12,14 +12,19 @@ async function register(): Promise<ServiceWorkerRegistration | undefined> {
 
 export const hasOfflineCopy = (): boolean => Boolean(workers?.controller);
 
-/** Stores the app's own files, so that it opens with no signal. Rejects if one of them could not be fetched. */
-export async function keepOfflineCopy(): Promise<void> {
+/**
+ * Stores the app's own files, so that it opens with no signal. False where the browser allows no such copy, as on plain
+ * HTTP and in some private windows. Rejects if a file could not be fetched.
+ */
+export async function keepOfflineCopy(): Promise<boolean> {
   const registration = await register();
   const worker = registration?.active ?? registration?.waiting ?? registration?.installing;
-  while (worker && worker.state !== "activated") {
+  if (!worker) return false;
+  while (worker.state !== "activated") {
     if (worker.state === "redundant") throw new Error("The offline copy could not be stored.");
     await new Promise((changed) => worker.addEventListener("statechange", changed, { once: true }));
   }
+  return true;
 }
 
 /**
