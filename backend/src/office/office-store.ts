@@ -3,6 +3,7 @@ import type { OfficeOrder } from "@park/domain/orders/office-schema";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import type { Database } from "../db/database";
 import { admissions } from "../gate/gate-tables";
+import { hasBuyerEmail } from "../orders/order-store";
 import { orders } from "../orders/order-tables";
 
 const { id: _id, ticketCode: _ticketCode, ...columnsWithoutSecrets } = getTableColumns(orders);
@@ -21,7 +22,7 @@ export function createOfficeStore(db: Database) {
 
   return {
     withNumber: (orderNumber: string) => findAll(eq(orders.orderNumber, orderNumber)),
-    boughtBy: (email: string) => findAll(sql`lower(${orders.buyerEmail}) = lower(${email})`),
+    boughtBy: (email: string) => findAll(hasBuyerEmail(email)),
     visitingOn: (date: ParkDate) => findAll(eq(orders.visitDate, date)),
     soldBetween: (start: Date, end: Date) => findAll(and(gte(orders.createdAt, start), lt(orders.createdAt, end))),
   };

@@ -3,6 +3,7 @@ import { formatMoney } from "@park/domain/orders/pricing";
 import { PLAIN_FORMAT } from "@park/domain/text/format";
 import { ApiError } from "../http/api-error";
 import type { Sale } from "../payments/card-processor";
+import { withUnicodeDomain } from "../people/email-domains";
 import type { DeclineBrake } from "./decline-brake";
 import { createKeyedQueue } from "./keyed-queue";
 import { isSamePurchase, type Offer, quoteOrder } from "./order-quote";
@@ -34,7 +35,8 @@ export function createCheckoutService(dependencies: Dependencies) {
     const { id, visitDate, buyer, expectedTotalMinor: totalMinor } = request;
     const lines = quoteOrder(request, offer, now());
     const createdAt = new Date(now());
-    const draft = { id, visitDate, lines, totalMinor, buyerName: buyer.name, buyerEmail: buyer.email, createdAt };
+    const buyerEmail = withUnicodeDomain(buyer.email);
+    const draft = { id, visitDate, lines, totalMinor, buyerName: buyer.name, buyerEmail, createdAt };
     if (totalMinor === 0) return { ...draft, ...asPaid() };
 
     if (!request.paymentToken) throw new ApiError(400, "invalid", "This order needs a paymentToken.");
@@ -72,7 +74,8 @@ export function createCheckoutService(dependencies: Dependencies) {
         }
         if (order.status !== "pending" || !request.paymentToken) return { order, created };
 
-        const settled = await settlement.collect(order, describeSale(order, request), request.paymentToken);
+        const card = { token: request.paymentToken, returnUrl: request.returnUrl };
+        const settled = await settlement.collect(order, describeSale(order, request), card);
         const declined = settled.status === "failed" && settled.failureReason !== "cancelled";
         if (declined) await brake.countDecline(address, order.id);
         else if (created && settled.status === "paid") await brake.countPayment(address, order.totalMinor);

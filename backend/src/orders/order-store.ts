@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, lte, type SQL, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
+import { withAsciiDomain, withUnicodeDomain } from "../people/email-domains";
 import { newOrderNumber } from "./order-codes";
 import { type Order, orders } from "./order-tables";
 
@@ -11,6 +12,10 @@ export type OrderChange = Partial<
   Pick<Order, "status" | "paymentId" | "ticketCode" | "failureReason" | "refundStatus" | "sweepAt" | "sweeps">
 >;
 export type OrderStore = ReturnType<typeof createOrderStore>;
+
+/** Matches the orders of one mailbox, in any case and with either spelling of its domain. */
+export const hasBuyerEmail = (email: string) =>
+  sql`lower(${orders.buyerEmail}) in (lower(${withUnicodeDomain(email)}), lower(${withAsciiDomain(email)}))`;
 
 /** `db` may be a transaction. A lost race raises no database error here, so it never aborts one. */
 export function createOrderStore(db: Database) {

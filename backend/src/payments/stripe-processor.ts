@@ -1,6 +1,14 @@
 import Stripe from "stripe";
 import { ApiError } from "../http/api-error";
-import { type CardProcessor, type Payment, type PaymentState, ProcessorUnavailable } from "./card-processor";
+import { withAsciiDomain } from "../people/email-domains";
+import {
+  type Card,
+  type CardProcessor,
+  type Payment,
+  type PaymentState,
+  ProcessorRefusal,
+  ProcessorUnavailable,
+} from "./card-processor";
 import { readIntent, readRefunds } from "./stripe-states";
 
 export interface StripeSettings {
@@ -13,13 +21,18 @@ export interface StripeSettings {
 /** The SDK waits 80 seconds by default, long after the buyer's phone has given up. */
 const TIMEOUT_MS = 10_000;
 
-const { StripeError, StripeCardError, StripeInvalidRequestError, StripeIdempotencyError } = Stripe.errors;
+const { StripeError, StripeIdempotencyError, StripeInvalidRequestError } = Stripe.errors;
 
-/** One PaymentIntent per order, confirmed on the server with a PaymentMethod that Stripe's own card fields made. */
-export function createStripeProcessor(settings: StripeSettings): CardProcessor {
-  const { hostname, port, protocol } = new URL(settings.apiUrl);
+/** The errors with which Stripe says that it did not act on a request, and would not if it were sent again. */
+const REFUSALS = ["StripeInvalidRequestError", "StripeAuthenticationError", "StripePermissionError", "StripeCardError"];
+
+const hasCode = (error: unknown, code: Stripe.PaymentIntent.LastPaymentError.Code) =>
+  error instanceof StripeError && error.code === code;
+
+export function createStripeClient({ apiUrl, secretKey }: StripeSettings): Stripe {
+  const { hostname, port, protocol } = new URL(apiUrl);
   const secure = protocol === "https:";
-  const stripe = new Stripe(settings.secretKey, {
+  return new Stripe(secretKey, {
     host: hostname,
     port: port || (secure ? 443 : 80),
     protocol: secure ? "https" : "http",
@@ -27,6 +40,11 @@ export function createStripeProcessor(settings: StripeSettings): CardProcessor {
     maxNetworkRetries: 1,
     telemetry: false,
   });
+}
+
+/** One PaymentIntent per order, confirmed on the server with a PaymentMethod that Stripe's own card fields made. */
+export function createStripeProcessor(settings: StripeSettings): CardProcessor {
+  const stripe = createStripeClient(settings);
 
   /** A declined intent can be confirmed again, so it is cancelled before anyone is told that it failed. */
   async function settle(intent: Stripe.PaymentIntent): Promise<PaymentState> {
@@ -39,28 +57,31 @@ export function createStripeProcessor(settings: StripeSettings): CardProcessor {
   async function cancel({ id }: { id: string }): Promise<PaymentState> {
     const intent = await stripe.paymentIntents.cancel(id).catch((error: unknown) => {
       if (!(error instanceof StripeInvalidRequestError)) throw error;
+      // It has been paid or cancelled already.
       return stripe.paymentIntents.retrieve(id);
     });
     const state = readIntent(intent);
     return state.status === "failed" && intent.status !== "canceled" ? { status: "processing" } : state;
   }
 
-  async function confirm({ id }: Payment, token: string): Promise<PaymentState> {
-    try {
-      const params = { payment_method: token, use_stripe_sdk: true };
-      return await settle(await stripe.paymentIntents.confirm(id, params, { idempotencyKey: `confirm-${id}` }));
-    } catch (error) {
-      // The token is unknown to Stripe, or was used before.
-      if (error instanceof StripeInvalidRequestError && error.code !== "payment_intent_unexpected_state") {
-        const state = await cancel({ id });
-        return state.status === "failed" ? { status: "failed", reason: "incorrect_details" } : state;
-      }
-      // A decline, or another request confirmed or cancelled it first. The intent says which.
-      if ([StripeCardError, StripeInvalidRequestError, StripeIdempotencyError].some((type) => error instanceof type)) {
-        return settle(await stripe.paymentIntents.retrieve(id));
-      }
-      throw error;
-    }
+  async function confirm({ id }: Payment, { token, returnUrl }: Card): Promise<PaymentState> {
+    const intent = await stripe.paymentIntents
+      .confirm(
+        id,
+        { payment_method: token, use_stripe_sdk: true, return_url: returnUrl },
+        { idempotencyKey: `confirm-${id}` },
+      )
+      .catch((error: unknown) => {
+        // A decline carries the intent as it was then. Read again, it may have been cancelled and lost its reason.
+        if (error instanceof StripeError && error.rawType === "card_error") {
+          return error.payment_intent ?? stripe.paymentIntents.retrieve(id);
+        }
+        const anotherCameFirst =
+          error instanceof StripeIdempotencyError || hasCode(error, "payment_intent_unexpected_state");
+        if (anotherCameFirst) return stripe.paymentIntents.retrieve(id);
+        throw error;
+      });
+    return settle(intent);
   }
 
   async function checkRefunds({ id, amountMinor }: Payment): Promise<PaymentState> {
@@ -71,27 +92,27 @@ export function createStripeProcessor(settings: StripeSettings): CardProcessor {
   return {
     setup: { processor: "stripe", publishableKey: settings.publishableKey },
     minimumMinor: 50,
-    open: orUnavailable(async ({ orderNumber, amountMinor, description, visitDate, receiptEmail }) => {
+    open: withOurErrors(async ({ orderNumber, amountMinor, description, visitDate, receiptEmail }) => {
       const intent = await stripe.paymentIntents.create({
         amount: amountMinor,
         currency: "usd",
         allowed_payment_method_types: ["card"],
         description,
-        receipt_email: receiptEmail,
+        receipt_email: withAsciiDomain(receiptEmail),
         metadata: { order_number: orderNumber, visit_date: visitDate },
       });
       return intent.id;
     }),
-    confirm: orUnavailable(confirm),
-    cancel: orUnavailable(cancel),
-    check: orUnavailable(async (payment) => {
+    confirm: withOurErrors(confirm),
+    cancel: withOurErrors(cancel),
+    check: withOurErrors(async (payment) => {
       const state = await settle(await stripe.paymentIntents.retrieve(payment.id));
       return state.status === "paid" ? checkRefunds(payment) : state;
     }),
-    refund: orUnavailable(async (payment) => {
+    refund: withOurErrors(async (payment) => {
       // With no amount, Stripe returns what is left, and refuses when that is nothing.
       await stripe.refunds.create({ payment_intent: payment.id }).catch((error: unknown) => {
-        if (!(error instanceof StripeInvalidRequestError || error instanceof StripeCardError)) throw error;
+        if (!hasCode(error, "charge_already_refunded")) throw error;
       });
       return checkRefunds(payment);
     }),
@@ -113,11 +134,12 @@ function verifyEvent(stripe: Stripe, body: Buffer, signature: string, secret: st
   }
 }
 
-/** Stripe's messages can quote the buyer's details, so only the kind of error is kept. */
-function orUnavailable<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) {
+function withOurErrors<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) {
   return (...args: Args) =>
     call(...args).catch((error: unknown) => {
       if (!(error instanceof StripeError)) throw error;
-      throw new ProcessorUnavailable([error.type, error.code, error.requestId].filter(Boolean).join(" "));
+      const { type, code, param, requestId } = error;
+      const details = { type, code, param, requestId };
+      throw REFUSALS.includes(type) ? new ProcessorRefusal(details) : new ProcessorUnavailable(details);
     });
 }

@@ -2,7 +2,7 @@ import type Stripe from "stripe";
 import type { FailureReason } from "@park/domain/orders/order-schema";
 import type { PaymentState } from "./card-processor";
 
-/** Any other code is a plain decline. Stripe asks that lost, stolen and fraudulent cards be reported as just that. */
+/** Any other card error is a plain decline. Stripe asks that buyers not be told that a card is lost or stolen. */
 const REASONS: Partial<Record<string, FailureReason>> = {
   insufficient_funds: "insufficient_funds",
   card_velocity_exceeded: "insufficient_funds",
@@ -14,6 +14,7 @@ const REASONS: Partial<Record<string, FailureReason>> = {
   invalid_expiry_month: "incorrect_details",
   invalid_expiry_year: "incorrect_details",
   invalid_number: "incorrect_details",
+  authentication_failure: "authentication_failed",
   authentication_required: "authentication_failed",
   payment_intent_authentication_failure: "authentication_failed",
 };
@@ -23,8 +24,8 @@ export function readIntent({ status, client_secret, last_payment_error: error }:
   if (status === "requires_action" && client_secret) return { status: "authenticating", clientSecret: client_secret };
   if (status !== "requires_payment_method" && status !== "canceled") return { status: "processing" };
   if (error) {
-    const reason = REASONS[error.decline_code ?? ""] ?? REASONS[error.code ?? ""] ?? "card_declined";
-    return { status: "failed", reason };
+    const otherwise = error.type === "card_error" ? "card_declined" : "cancelled";
+    return { status: "failed", reason: REASONS[error.decline_code ?? ""] ?? REASONS[error.code ?? ""] ?? otherwise };
   }
   return status === "canceled" ? { status: "failed", reason: "cancelled" } : { status: "unconfirmed" };
 }

@@ -1,7 +1,7 @@
 import { pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
 
 export const subscribers = pgTable("subscribers", {
-  /** In lower case, which makes it the key. */
+  /** In lower case and with its domain in ASCII, which makes it the key. */
   email: text("email").primaryKey(),
   firstName: text("first_name"),
   consentedAt: timestamp("consented_at", { withTimezone: true }).notNull(),

@@ -18,6 +18,9 @@ const requestedLineSchema = z.object({
 });
 export type RequestedLine = z.infer<typeof requestedLineSchema>;
 
+/** The address at which the app takes the buyer back from the bank's web page. Stripe's SDK chose its form. */
+export const APP_RETURN_URL = "wildlifepark://safepay";
+
 export const orderRequestSchema = z.object({
   id: uuidSchema,
   visitDate: parkDateSchema,
@@ -32,6 +35,8 @@ export const orderRequestSchema = z.object({
   expectedTotalMinor: z.int().nonnegative(),
   /** Absent only when there is nothing to pay. */
   paymentToken: z.string().min(1).max(255).optional(),
+  /** Sent only by an app that listens for this address. Anywhere else it would strand the buyer on a blank page. */
+  returnUrl: z.literal(APP_RETURN_URL).optional(),
 });
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
 

@@ -57,7 +57,7 @@ const newId = (prefix: string) => `${prefix}_${randomUUID().replaceAll("-", "")}
 const invalid = (code: string, param?: string, statusCode = 400) =>
   new StripeRefusal(statusCode, { type: "invalid_request_error", code, param });
 
-/** PaymentIntents and refunds as Stripe's documentation describes them. It has never been compared with Stripe. */
+/** PaymentIntents and refunds as Stripe's documentation describes them. A test holds it to the SDK's types. */
 export class StripeAccount {
   readonly intents = new Map<string, FakeIntent>();
   readonly refunds: FakeRefund[] = [];
@@ -67,9 +67,14 @@ export class StripeAccount {
   readonly events: FakeEvent[] = [];
   /** How the next refunds start. */
   refundOutcome: "succeeded" | "pending" | "disputed" = "succeeded";
+  /** False until Stripe has activated the account. */
+  canCharge = true;
 
   create(params: URLSearchParams): FakeIntent {
     const amount = Number(params.get("amount"));
+    if (!this.canCharge) throw invalid("testmode_charges_only");
+    // Stripe does not say which addresses it takes, so the fake takes the fewest.
+    if (/\P{ASCII}/u.test(params.get("receipt_email") ?? "")) throw invalid("email_invalid", "receipt_email");
     if (params.get("currency") !== "usd") throw invalid("parameter_missing", "currency");
     if (!(amount >= 50)) throw invalid("amount_too_small", "amount");
     const id = newId("pi");

@@ -4,12 +4,23 @@ import type { StripeSettings } from "../../payments/stripe-processor";
 import { type FakeEvent, StripeAccount, StripeRefusal } from "./stripe-account";
 
 const WEBHOOK_SECRET = "whsec_fake";
+/** The one secret key that the fake does not take. */
+export const REVOKED_KEY = "sk_test_revoked";
 
 export interface StripeCall {
   name: "create" | "confirm" | "retrieve" | "cancel" | "refund" | "listRefunds";
   /** Before the account has acted on the call, or after it has and before the answer leaves. */
   phase: "before" | "after";
   secretKey: string;
+}
+
+/** A request that the account acted on, and its answer. */
+export interface StripeExchange {
+  name: StripeCall["name"];
+  params: URLSearchParams;
+  statusCode: number;
+  json: string;
+  requestId: string;
 }
 
 /** Decides what goes wrong with a call: the connection is cut, Stripe answers 500, or nothing. */
@@ -23,6 +34,7 @@ type Request = FastifyRequest<{ Params: { id: string }; Body?: string; Querystri
 export async function startStripeFake() {
   const account = new StripeAccount();
   const answersByKey = new Map<unknown, { params?: string; statusCode: number; json: string }>();
+  const exchanges: StripeExchange[] = [];
   let interfere: Interference = () => undefined;
 
   function answerOnce({ headers, body: params }: Request, act: () => object) {
@@ -38,10 +50,16 @@ export async function startStripeFake() {
     (name: StripeCall["name"], act: (params: URLSearchParams, request: Request) => object) =>
     async (request: Request, reply: FastifyReply) => {
       const secretKey = request.headers.authorization?.replace("Bearer ", "") ?? "";
+      const params = new URLSearchParams(request.body ?? request.query);
+      const requestId = `req_${request.id.replace(/\D/g, "")}`;
       let fault = await interfere({ name, phase: "before", secretKey });
       let answer = refusal(500, { type: "api_error" });
       if (!fault) {
-        const result = answerOnce(request, () => act(new URLSearchParams(request.body), request));
+        const result =
+          secretKey === REVOKED_KEY
+            ? refusal(401, { type: "invalid_request_error" })
+            : answerOnce(request, () => act(params, request));
+        exchanges.push({ ...result, name, params, requestId });
         fault = await interfere({ name, phase: "after", secretKey });
         if (!fault) answer = result;
       }
@@ -50,6 +68,7 @@ export async function startStripeFake() {
       return reply
         .code(answer.statusCode)
         .header("stripe-should-retry", "false")
+        .header("request-id", requestId)
         .type("application/json")
         .send(answer.json);
     };
@@ -90,6 +109,7 @@ export async function startStripeFake() {
 
   return {
     account,
+    exchanges,
     settings: (secretKey = "sk_test_fake"): StripeSettings => ({
       apiUrl,
       secretKey,

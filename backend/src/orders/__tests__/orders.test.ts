@@ -176,7 +176,7 @@ describe("changing a stored order", () => {
       const { order } = await store.insert({ ...draft, id, status: "pending" });
       expect(await store.insert({ ...draft, id, status: "failed" })).toEqual({ order, created: false });
       expect(await store.change(order, { status: "paid" })).toMatchObject({ status: "paid" });
-      await createLocalProcessor(tx).confirm({ id: "local_1", orderId: id, amountMinor: 100 }, "test-ok");
+      await createLocalProcessor(tx).confirm({ id: "local_1", orderId: id, amountMinor: 100 }, { token: "test-ok" });
       tx.rollback();
     });
 

@@ -1,7 +1,8 @@
-import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from "vitest";
+import { APP_RETURN_URL } from "@park/domain/orders/order-schema";
+import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { ordersApi, purchase, TICKET_PARK } from "../../__tests__/support/purchases";
 import { runCommand } from "../../__tests__/support/run-command";
-import { sendWebhook, type StripeFake, startStripeFake } from "../../__tests__/support/stripe-fake";
+import { REVOKED_KEY, sendWebhook, type StripeFake, startStripeFake } from "../../__tests__/support/stripe-fake";
 import { startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
 import { BULK_PAYMENTS_PER_SECOND, waitForBulkTurn } from "../bulk-pace";
 import { createStripeProcessor } from "../stripe-processor";
@@ -24,6 +25,7 @@ afterAll(() => Promise.all([server.stop(), stripe.stop()]));
 afterEach(() => {
   stripe.interfereWith();
   stripe.account.refundOutcome = "succeeded";
+  stripe.account.canCharge = true;
   stripe.account.events.length = 0;
 });
 
@@ -34,6 +36,13 @@ const refundsOf = (order) => stripe.account.refundsOf(intentOf(order).id);
 /** Unlike GET /orders/:id, this does not ask Stripe. */
 const stored = (order) => server.context.orders.store.find(order.id);
 const refund = (order) => runCommand(["refund", order.orderNumber, "--server", server.url]);
+
+/** Checks that the last refusal in the log has these fields, and the id of the request that Stripe refused. */
+function expectRefusalLogged(fields: object, { logs } = server) {
+  const { requestId } = stripe.exchanges.findLast(({ statusCode }) => statusCode !== 200);
+  const line = logs.findLast((line) => line.includes("the card processor refused a request"));
+  expect(JSON.parse(line)).toMatchObject({ ...fields, requestId });
+}
 
 function failAt(name: string, phase: string) {
   stripe.interfereWith((call) => (call.name === name && call.phase === phase ? "error" : undefined));
@@ -87,11 +96,18 @@ describe("paying", () => {
     ["pm_card_visa_chargeDeclinedInsufficientFunds", "insufficient_funds"],
     ["pm_card_chargeDeclinedExpiredCard", "expired_card"],
     ["pm_card_chargeDeclinedIncorrectCvc", "incorrect_details"],
-    ["pm_unknown", "incorrect_details"],
   ])("fails %s as %s, and cancels its intent", async (paymentToken, reason) => {
     const order = await api.buy({ paymentToken });
     expect(order).toMatchObject({ status: "failed", reason });
     expect(intentOf(order).status).toBe("canceled");
+  });
+
+  it.each([
+    ["tom&ann@example.org", "tom&ann@example.org"],
+    ["ann@Bücher.example", "ann@xn--bcher-kva.example"],
+  ])("sends the receipt for %s to %s", async (email, receipt_email) => {
+    const order = await api.buy({ paymentToken: VISA, buyer: { name: "Ann", email } });
+    expect(chargesOf(order)).toMatchObject([{ receipt_email }]);
   });
 
   it("leaves Stripe out of a free order, and refuses a total under its minimum", async () => {
@@ -104,7 +120,50 @@ describe("paying", () => {
   });
 });
 
+describe("when Stripe refuses a request, and not the card", () => {
+  const NEUTRAL = { status: "failed", reason: "cancelled" };
+
+  it("a card made with another account's key fails the order neutrally, and never trips the brake", async () => {
+    for (let buyer = 0; buyer < 11; buyer++) {
+      const order = (await api.post(purchase({ paymentToken: "pm_of_another_account" }), "203.0.113.1")).json();
+      expect(order).toMatchObject(NEUTRAL);
+      expect(intentOf(order).status).toBe("canceled");
+      expectRefusalLogged({ code: "resource_missing", param: "payment_method", paymentId: intentOf(order).id });
+    }
+  });
+
+  it("an account that cannot charge yet fails the order at once", async () => {
+    stripe.account.canCharge = false;
+    expect(await api.buy({ paymentToken: VISA })).toMatchObject(NEUTRAL);
+    expectRefusalLogged({ code: "testmode_charges_only" });
+  });
+
+  it("a wrong secret key fails a new order, and leaves one that may yet charge pending", async () => {
+    const processor = createStripeProcessor(stripe.settings(REVOKED_KEY));
+    const other = await startTestServer({ db: server.db, processor });
+    onTestFinished(other.stop);
+    expect(await ordersApi(other.app).buy({ paymentToken: VISA })).toMatchObject(NEUTRAL);
+    expectRefusalLogged({ type: "StripeAuthenticationError" }, other);
+
+    const { id } = await api.buy({ paymentToken: SECURE });
+    expect((await ordersApi(other.app).cancel(id)).status).toBe("pending");
+    expect((await api.cancel(id)).status).toBe("failed");
+  });
+});
+
 describe("3-D Secure", () => {
+  it("returns to the app only for a phone that asks, and to no other address", async () => {
+    const returnUrlSentFor = async (returnUrl?: string) => {
+      await api.buy({ paymentToken: VISA, returnUrl });
+      return stripe.exchanges.at(-1).params.get("return_url");
+    };
+    expect(await returnUrlSentFor(APP_RETURN_URL)).toBe("wildlifepark://safepay");
+    expect(await returnUrlSentFor()).toBeNull();
+    expect(await api.buy({ paymentToken: SECURE, returnUrl: "https://example.org" })).toMatchObject({
+      code: "invalid",
+    });
+  });
+
   it.each([
     [true, { status: "paid" }],
     [false, { status: "failed", reason: "authentication_failed" }],
@@ -230,6 +289,7 @@ describe("refunds", () => {
       exitCode: 1,
       stdout: expect.stringContaining("could NOT be refunded"),
     });
+    expectRefusalLogged({ code: "charge_disputed", paymentId: intentOf(order).id });
   });
 });
 
