@@ -6,6 +6,7 @@ import {
   tolerantOrderAnswerSchema,
 } from "@park/domain/orders/order-schema";
 import { isAxiosError } from "axios";
+import { bankReturnUrl } from "@/services/payments/stripe";
 import { apiClient, errorCodeOf } from "./api-client";
 
 /** Only these prove that nothing was stored or charged. */
@@ -19,7 +20,9 @@ export interface Refusal {
 /** Rejects when it is unknown what became of the order. */
 export async function postOrder(request: OrderRequest): Promise<OrderAnswer | Refusal> {
   try {
-    return tolerantOrderAnswerSchema.parse((await apiClient.post("/orders", request)).data);
+    return tolerantOrderAnswerSchema.parse(
+      (await apiClient.post("/orders", { ...request, returnUrl: bankReturnUrl })).data,
+    );
   } catch (error) {
     const refused = REFUSALS.find((code) => code === errorCodeOf(error));
     if (!refused || !isAxiosError(error)) throw error;

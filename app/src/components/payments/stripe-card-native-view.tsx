@@ -4,15 +4,21 @@ import { processColor, StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import type { StripeCardProps } from "./stripe-card-props";
 
+/**
+ * The field's country only decides what it takes as a postcode, and is not sent to Stripe. "US", which is also the
+ * default on a US phone, can shut out letters. "CA" takes letters, digits and spaces, and so ZIP codes too.
+ */
+const ANY_POSTCODE = "CA";
+
 export function StripeCardNativeView({ ref, label, disabled, onChange, onFocusChange }: StripeCardProps) {
   const { colors, fonts } = useTheme();
 
   useImperativeHandle(ref, () => ({
-    async tokenize(billingDetails) {
+    async tokenize(name) {
       // Stripe's SDK reads the card from the mounted field itself.
       const { paymentMethod, error } = await createPaymentMethod({
         paymentMethodType: "Card",
-        paymentMethodData: { billingDetails },
+        paymentMethodData: { billingDetails: { name } },
       });
       return { token: paymentMethod?.id, error };
     },
@@ -22,7 +28,7 @@ export function StripeCardNativeView({ ref, label, disabled, onChange, onFocusCh
     <CardField
       accessibilityLabel={label}
       disabled={disabled}
-      countryCode="US"
+      countryCode={ANY_POSTCODE}
       style={styles.field}
       cardStyle={{
         borderWidth: 0,

@@ -22,10 +22,14 @@ function CardFrame({ ref, label, disabled, onChange, onFocusChange }: StripeCard
   const elements = useElements();
 
   useImperativeHandle(ref, () => ({
-    async tokenize(buyer) {
+    async tokenize(name) {
       const card = elements?.getElement(CardElement);
       if (!stripe || !card) return {};
-      const { paymentMethod, error } = await stripe.createPaymentMethod({ type: "card", card, billing_details: buyer });
+      const { paymentMethod, error } = await stripe.createPaymentMethod({
+        type: "card",
+        card,
+        billing_details: { name },
+      });
       return { token: paymentMethod?.id, error };
     },
   }));

@@ -1,9 +1,8 @@
 import type { Ref } from "react";
-import type { Buyer } from "@park/domain/orders/order-schema";
 
 export interface StripeCardHandle {
   /** Sends the card to Stripe. What comes back is a PaymentMethod's id, or Stripe's error. */
-  tokenize(buyer: Buyer): Promise<{ token?: string; error?: { type?: string; message?: string } }>;
+  tokenize(cardholderName: string): Promise<{ token?: string; error?: { type?: string; message?: string } }>;
 }
 
 export interface StripeCardProps {

@@ -40,7 +40,8 @@ export function StripePaymentForm({ ref, publishableKey, disabled }: Props) {
   useImperativeHandle(ref, () => ({
     async createToken(buyer) {
       if (!complete) return void setProblem(t("payments.stripe.incomplete"));
-      const result = await card.current?.tokenize(buyer).catch(() => undefined);
+      // Stripe gets the e-mail address from the server, which spells an international domain in ASCII for it.
+      const result = await card.current?.tokenize(buyer.name).catch(() => undefined);
       const reason = READABLE_ERRORS.includes(result?.error?.type ?? "") ? result?.error?.message : undefined;
       setProblem(result?.token ? undefined : (reason ?? t("payments.stripe.notSent")));
       return result?.token;

@@ -2,6 +2,9 @@ import type { Stripe } from "@stripe/stripe-js";
 // The package's main entry would fetch Stripe's script on every page. This one waits until it is asked.
 import { loadStripe } from "@stripe/stripe-js/pure";
 
+/** In a browser, the bank's window is a frame that Stripe's script closes by itself. */
+export const bankReturnUrl = undefined;
+
 const clients = new Map<string, Stripe | null>();
 
 export async function startStripe(publishableKey: string): Promise<void> {

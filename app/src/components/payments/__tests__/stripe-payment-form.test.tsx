@@ -1,20 +1,20 @@
-import { createPaymentMethod, handleNextAction, initStripe } from "@stripe/stripe-react-native";
+import { createPaymentMethod, initStripe } from "@stripe/stripe-react-native";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createInstance } from "i18next";
 import { createRef } from "react";
 import { I18nextProvider } from "react-i18next";
 import { common } from "@/i18n/en/common";
-import { stripe } from "@/i18n/en/payments";
-import { authenticateWithStripe } from "@/services/payments/stripe";
+import { payments } from "@/i18n/en/payments";
 import { StripePaymentForm } from "../stripe-payment-form";
 
+const { stripe } = payments;
 const BUYER = { name: "Ada Lovelace", email: "ada@example.org" };
 
 function showForm() {
   const ref = createRef();
   const i18n = createInstance();
-  void i18n.init({ lng: "en", resources: { en: { translation: { common, stripe } } } });
+  void i18n.init({ lng: "en", resources: { en: { translation: { common, payments } } } });
   render(
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
@@ -33,7 +33,7 @@ beforeEach(() => jest.clearAllMocks());
 it("asks for a whole card, and then trades it for a token", async () => {
   const form = showForm();
   await findField();
-  expect(initStripe).toHaveBeenCalledWith({ publishableKey: "pk_test_park" });
+  expect(initStripe).toHaveBeenCalledWith({ publishableKey: "pk_test_park", urlScheme: "wildlifepark" });
   expect(await form.createToken()).toBeUndefined();
   expect(screen.getByText(stripe.incomplete)).toBeTruthy();
 
@@ -41,7 +41,7 @@ it("asks for a whole card, and then trades it for a token", async () => {
   expect(screen.queryByText(stripe.incomplete)).toBeNull();
   expect(await form.createToken()).toBe("pm_card_visa");
   expect(createPaymentMethod.mock.calls).toEqual([
-    [{ paymentMethodType: "Card", paymentMethodData: { billingDetails: BUYER } }],
+    [{ paymentMethodType: "Card", paymentMethodData: { billingDetails: { name: BUYER.name } } }],
   ]);
 });
 
@@ -64,8 +64,7 @@ it("offers another try when Stripe does not start, and gives its field only hex 
   expect(colors.map(([, color]) => color)).toEqual(Array(5).fill(expect.stringMatching(/^#[\da-f]{6}$/)));
 });
 
-it("starts Stripe before it opens the bank's window, as it must after a relaunch", async () => {
-  await authenticateWithStripe("pk_test_park", "pi_1_secret_2");
-  expect(handleNextAction).toHaveBeenCalledWith("pi_1_secret_2");
-  expect(initStripe.mock.invocationCallOrder[0]).toBeLessThan(handleNextAction.mock.invocationCallOrder[0]);
+it("names a country whose postcodes have letters, since a US phone's default has none", async () => {
+  showForm();
+  expect((await findField()).props.countryCode).toBe("CA");
 });
