@@ -69,7 +69,7 @@ function AppShell() {
   );
 }
 
-/** The one observer of the content query, so that a thousand rows mounting start no requests of their own. */
+/** Only this component subscribes to the content query, so that mounting a row never starts a request. */
 function ContentProvider({ children }: PropsWithChildren) {
   const { data } = useQuery({ ...contentQuery, select: (snapshot) => snapshot.content });
   return <ContentContext value={data}>{children}</ContentContext>;

@@ -3,7 +3,7 @@ import { create, isAxiosError } from "axios";
 import { SERVER_URL } from "@/constants/server";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
 
-/** Every answer is parsed with its schema by the caller: guest Wi-Fi answers 200 with a login page. */
+/** Callers must parse every answer with its schema, because guest Wi-Fi answers 200 with a login page. */
 export const apiClient = create({ baseURL: SERVER_URL, timeout: REQUEST_TIMEOUT_MS });
 
 /** The backend's own error code, or undefined when the failure came from anywhere else on the way. */

@@ -8,7 +8,7 @@ export async function fetchContentChanges(since: string | undefined): Promise<Sy
 }
 
 export async function fetchImage(url: string): Promise<Uint8Array<ArrayBuffer>> {
-  // A frame can be a megabyte on a weak signal, and nobody is watching a spinner.
+  // A long timeout, because a booth frame can be a megabyte and these download in the background.
   const { data, headers } = await apiClient.get<ArrayBuffer>(url, { responseType: "arraybuffer", timeout: 120_000 });
   if (!String(headers["content-type"]).startsWith("image/")) throw new Error("The answer is not a picture.");
   return new Uint8Array(data);

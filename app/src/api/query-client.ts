@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
-import { watchConnectivity , watchForeground } from "@/services/lifecycle/lifecycle";
+import { watchConnectivity, watchForeground } from "@/services/lifecycle/lifecycle";
 
 export function createQueryClient(): QueryClient {
   onlineManager.setEventListener(watchConnectivity);
@@ -7,9 +7,9 @@ export function createQueryClient(): QueryClient {
 
   return new QueryClient({
     defaultOptions: {
-      // Silent retries would stretch the fifteen seconds after which a visitor gets a retry button.
+      // No automatic retries: the visitor must get a retry button after fifteen seconds.
       queries: { retry: false },
-      // A paused mutation would be sent later, behind the visitor's back.
+      // By default an offline mutation waits and is sent later without asking. It should fail at once.
       mutations: { networkMode: "always" },
     },
   });

@@ -10,7 +10,7 @@ const boothPhotoSchema = z.object({
   fileName: z.string(),
   thumbnailName: z.string(),
   frameId: z.string(),
-  /** The visit that it belongs to. */
+  /** The date of the visit on which the photo was taken. */
   date: parkDateSchema,
   createdAt: timestampSchema,
 });
@@ -32,7 +32,7 @@ export const keepBoothPhotoAtom = atom(
   },
 );
 
-/** The record goes first, so that a failure never leaves a listed photo without its file. */
+/** Deletes the record before the files, so that a failure never leaves a listed photo without its file. */
 export const deleteBoothPhotoAtom = atom(null, async (_get, set, photo: BoothPhoto) => {
   await set(stored.removeAtom, photo.id);
   await deleteBoothFiles(photo);

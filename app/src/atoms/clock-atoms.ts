@@ -38,7 +38,7 @@ export const nowAtom = atom((get) => {
   return Math.floor((Date.now() + get(clockOffsetAtom)) / MINUTE_MS) * MINUTE_MS;
 });
 
-/** Shares one atom among all who ask for a time zone, so that its value is worked out once. */
+/** Creates one atom for each time zone and reuses it, so that its value is worked out once. */
 export function oncePerZone<ZoneAtom>(create: (timeZone: string | undefined) => ZoneAtom) {
   const atoms = new Map<string | undefined, ZoneAtom>();
   return (timeZone: string | undefined): ZoneAtom => {

@@ -15,7 +15,7 @@ const uses24HourClockAtom = settingAtom(uses24HourClock);
 const usesMetersAtom = settingAtom(usesMeters);
 
 export const formatAtomFor = oncePerZone((timeZone) => {
-  // An atom of its own, so that the passing minutes make no new format.
+  // A separate atom, so that the formatter is rebuilt when the date changes and not every minute.
   const todayAtom = atom((get) => get(clockAtomFor(timeZone)).date);
   return atom((get) =>
     createFormat({

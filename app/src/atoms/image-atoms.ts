@@ -6,9 +6,9 @@ import { openFileFolder } from "@/services/storage/file-folder";
 
 const folder = openFileFolder("content-images");
 
-/** Leaves room on a weak signal for a payment or a sync. */
+/** Few downloads at once, so that a payment or a sync still gets through on a weak signal. */
 const PARALLEL_DOWNLOADS = 4;
-/** On a good signal, redrawing after each picture would take longer than fetching it. */
+/** Screens hear of new pictures in batches, because redrawing after each one takes longer than fetching it. */
 const ANNOUNCE_EVERY_MS = 1000;
 
 /** A content image's URL holds its hash, so the name alone says whether a kept copy is current. */

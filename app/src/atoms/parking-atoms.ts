@@ -15,7 +15,7 @@ const parkingSpotSchema = latLngSchema.extend({
   ...parkingDetailsSchema.shape,
   /** Absent for a pin dropped by hand. */
   accuracyM: z.number().optional(),
-  /** A name in the photo folder. */
+  /** The photo's file name in the photo folder, not a whole uri. */
   photoUri: z.string().optional(),
   savedAt: timestampSchema,
 });
@@ -26,7 +26,7 @@ export const parkingSpotAtom = storedValue({ name: "parking", version: 1, schema
 /** A friend's spot keeps the time at which they saved it. */
 type NewSpot = Omit<ParkingSpot, "photoUri" | "savedAt"> & { savedAt?: string };
 
-/** The old spot and its photo go only once the new ones are safely stored. */
+/** Deletes the old spot and its photo only after the new ones are stored. */
 export const saveParkingSpotAtom = atom(null, async (get, set, spot: NewSpot, pickedPhotoUri: string | undefined) => {
   const previous = get(parkingSpotAtom);
   const photo = pickedPhotoUri ? { name: `parking-${Date.now()}.jpg`, source: pickedPhotoUri } : undefined;
@@ -46,7 +46,7 @@ export const clearParkingSpotAtom = atom(null, async (get, set) => {
   await discardPhoto(previous?.photoUri);
 });
 
-/** A file that will not go wastes a little space, which is no reason to fail what the visitor asked for. */
+/** Ignores a failure: an undeleted file only wastes a little space, and must not fail the visitor's action. */
 async function discardPhoto(name: string | undefined): Promise<void> {
   if (name) await deletePhotoFile(name).catch(() => undefined);
 }

@@ -4,10 +4,10 @@ import { atom } from "jotai";
 import { z } from "zod";
 import { storedCollection } from "./stored-records";
 
-/** Equal shares have equal ids, so a link that is opened twice waits once. */
+/** Equal shares have equal ids, so a link that is opened twice is stored once. */
 export const idOfShare = (share: Share) => JSON.stringify(share);
 
-/** Received and not yet answered. */
+/** Shares that the visitor has received and not yet accepted or declined. */
 export const waitingShares = storedCollection({
   name: "waiting-share",
   version: 1,
@@ -26,7 +26,7 @@ export const sharedTickets = storedCollection({
   idOf: ({ codePayload }) => codePayload,
 });
 
-/** What the Shared screen shows. It is no route parameter, because those appear in the browser's address. */
+/** The share that the Shared screen shows. A route parameter would expose it in the browser's address. */
 export const openedShareAtom = atom<DecodedShare>();
 
 export const receiveShareAtom = atom(null, (_get, set, received: DecodedShare) => {

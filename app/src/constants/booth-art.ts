@@ -8,7 +8,7 @@ import wildDay from "@/assets/booth/wild-day.png";
 import { overlayFrame } from "@park/domain/booth/frames";
 import { pictureArt } from "@park/domain/booth/scene";
 
-// What the booth has on a phone that has never synced.
+// The frame and stickers that ship in the app, so that the booth works before the first sync.
 
 export const BUILT_IN_FRAME = overlayFrame("built-in", pictureArt(wildDay), { width: 3, height: 4 });
 

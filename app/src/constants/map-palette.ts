@@ -39,7 +39,7 @@ const DAY = {
 
 export type MapPalette = typeof DAY;
 
-/** The same park by moonlight. */
+/** The map's colors in the dark theme. */
 const NIGHT: MapPalette = {
   outside: "#151A17",
   veil: "rgba(18, 22, 19, 0.45)",

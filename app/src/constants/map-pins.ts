@@ -1,6 +1,6 @@
 import type { PinKind } from "@park/domain/map/pin-layout";
 
-/** The same in the dark, so that a color always means one thing. White on each has a contrast above 4.5. */
+/** Pins keep their colors in the dark theme. White on each color has a contrast above 4.5. */
 export const PIN_STYLES = {
   animal: { icon: "paw", color: "#2C6E3F" },
   show: { icon: "drama-masks", color: "#7A3E9D" },

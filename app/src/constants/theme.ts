@@ -133,7 +133,7 @@ export const THEMES = {
 
 export type Tone = "neutral" | "primary" | "sand" | "accent" | "error";
 
-/** A quiet fill and the ink that reads on it. */
+/** A tone's pale background color, and the text color that is readable on it. */
 export function toneColors(colors: Colors, tone: Tone): { fill: string; ink: string } {
   return {
     neutral: { fill: colors.surfaceVariant, ink: colors.onSurfaceVariant },

@@ -6,5 +6,5 @@ export const CONTENT_STALE_MS = 6 * 60 * MINUTE_MS;
 /** On the day of a visit, a cancelled show has to reach the phone before it would have started. */
 export const VISIT_DAY_STALE_MS = 5 * MINUTE_MS;
 
-/** After this long a spinner gives way to a retry button. */
+/** A request fails after this long, and a retry button replaces the spinner. */
 export const REQUEST_TIMEOUT_MS = 15_000;

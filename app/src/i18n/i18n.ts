@@ -6,7 +6,7 @@ void i18next.use(initReactI18next).init({
   lng: "en",
   resources: { en: { translation: en } },
   initAsync: false,
-  // React shows text as text already.
+  // React already escapes text, so i18next must not escape it again.
   interpolation: { escapeValue: false },
 });
 

@@ -17,7 +17,7 @@ function findLandmark(place: MapPoint, mapPoints: MapPoint[]): MapPoint | undefi
   return nearest.landmark;
 }
 
-/** Where `subject` is to be found. A place that only repeats the subject's name is told by its neighbor. */
+/** Says where `subject` is. If its place has the same name as the subject, a nearby place is named. */
 export function describePlace(place: MapPoint, subject: string, mapPoints: MapPoint[]): string {
   const viewpoint = findById(mapPoints, place.seenFrom);
   if (viewpoint) return t("sights.seenFrom", { place: place.name, from: viewpoint.name });

@@ -3,7 +3,7 @@ import type { Walk } from "@park/domain/planner/timeline";
 import type { Format } from "@park/domain/text/format";
 import { t } from "@/i18n/i18n";
 
-/** At the itinerary's own pace, which need not be the map's. */
+/** Uses the minutes of the itinerary's own pace, which may differ from the map's walking speed. */
 export function formatLeg({ minutes, meters }: Walk, format: Format): string {
   return t("planner.timeline.walk", { time: format.duration(minutes), distance: format.distance(meters) });
 }

@@ -18,7 +18,9 @@ export function startEditing(scene: Scene): EditorState {
   return { history: startHistory(scene), selection: FIRST_SHOT };
 }
 
-/** A layer that has just appeared becomes the selection, and one that has gone gives it up. */
+/**
+ * Moves to another point in the history. A layer that appears there is selected, and one that disappears is deselected.
+ */
 function travel({ history, selection }: EditorState, next: History<Scene>): EditorState {
   const known = new Set(history.present.layers.map((layer) => layer.id));
   const added = next.present.layers.find((layer) => !known.has(layer.id));

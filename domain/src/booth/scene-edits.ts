@@ -5,7 +5,7 @@ import { applyMove } from "./scene-moves";
 
 export const MAX_LAYERS = 40;
 
-/** Where new layers land, and the most room that they take. Measured as a layer is. */
+/** The position and largest size of each kind of new layer, in the units of `Layer`. */
 export const SPOTS = {
   sticker: { x: 0.5, y: 0.42, width: 0.46, height: 0.36 },
   caption: { x: 0.5, y: 0.7, width: 0.72, height: 0.2 },
@@ -13,7 +13,7 @@ export const SPOTS = {
   stripFoot: { x: 0.5, y: 0.938, width: 0.9, height: 0.3 },
 };
 
-/** How far a new layer is set from one that it would otherwise hide exactly, in fractions of the frame. */
+/** How far a new layer is shifted when it would exactly cover another, in fractions of the frame. */
 const CASCADE = 0.06;
 
 function nextLayerId(scene: Scene): number {
@@ -60,7 +60,10 @@ export function removeLayer(scene: Scene, { id }: Layer): Scene {
   return { ...scene, layers: scene.layers.filter((layer) => layer.id !== id) };
 }
 
-/** All the way, because one step would often pass a layer elsewhere in the picture and seem to do nothing. */
+/**
+ * Moves a layer to the very top. One step up would often pass only a layer that it does not overlap, and show no
+ * change.
+ */
 export function bringForward(scene: Scene, layer: Layer): Scene {
   return { ...scene, layers: [...removeLayer(scene, layer).layers, layer] };
 }

@@ -3,7 +3,7 @@ import type { Layer, Point, Rect, Scene, Shot } from "./scene";
 
 // Where a scene's parts fall when it is drawn at some size. These run on the UI thread too, hence "worklet".
 
-/** The least that a thumb can be expected to hit, in dp. */
+/** The smallest size of a touch target, in dp. */
 const MIN_TOUCH_SIZE = 44;
 export const HANDLE_SIZE = 28;
 
@@ -48,7 +48,7 @@ function rotate({ x, y }: Point, radians: number): Point {
 export function placeHandle(layer: Layer, size: Size): Point {
   "worklet";
   const box = placeLayer(layer, size);
-  // A small layer's handle stands off from it, or there would be nothing left to drag it by.
+  // A small layer's handle is moved outward, or it would cover the layer and leave nothing to drag.
   const reach = { x: Math.max(box.width, MIN_TOUCH_SIZE) / 2, y: Math.max(box.height, MIN_TOUCH_SIZE) / 2 };
   const corner = rotate(reach, layer.rotation);
   const margin = HANDLE_SIZE / 2;

@@ -36,7 +36,7 @@ function moveLayer(layer: Layer, { dx = 0, dy = 0, scale = 1, rotation = 0 }: Mo
 
 function moveShot(shot: Shot, { dx = 0, dy = 0, scale = 1 }: Move, window: Size, frame: Size): Shot {
   "worklet";
-  // Starting from the crop, not the old focus, lets a photo dragged past its edge answer at once on the way back.
+  // Starts from the visible crop and not the stored focus, so that a photo dragged past its edge moves back at once.
   const crop = cropShot(shot, window);
   const photoPixelsPerFramePixel = crop.width / window.width;
   return {

@@ -51,7 +51,7 @@ export interface Point {
 
 export interface Rect extends Point, Size {}
 
-/** Something to draw. Equal keys mean equal pixels. */
+/** Something to draw. Two pieces of art with the same key look the same, so the key can be used for caching. */
 export type Art = PictureArt | TextArt;
 
 export interface PictureArt {

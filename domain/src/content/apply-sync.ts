@@ -1,6 +1,8 @@
 import { COLLECTION_NAMES, type Collections, type ParkContent, type SyncAnswer } from "./sync-schema";
 
-/** The content after a sync. Whatever did not change keeps its identity, and with no change so does the whole. */
+/**
+ * The content after a sync. Unchanged collections stay the same objects, and if nothing changed `current` is returned.
+ */
 export function applySync(current: ParkContent | undefined, answer: SyncAnswer): ParkContent {
   const base = answer.full ? undefined : current;
   const about = answer.about ?? base?.about;

@@ -45,7 +45,7 @@ const parkOutlineSchema = parkInfoSchema.extend({
   payment: z.looseObject({ processor: z.string() }),
 });
 
-/** The answer down to its rows, which are then read one by one. */
+/** Checks everything in the answer but its rows, which are then read one by one. */
 const outlineSchema = syncAnswerSchema.extend({
   ...forEachCollection(() => unreadRowsSchema),
   parkInfo: parkOutlineSchema.nullable(),
@@ -75,7 +75,7 @@ function readParkInfo({ paths, areas, payment, ...rest }: z.infer<typeof parkOut
   };
 }
 
-/** Parts the rows that fit from those with an unknown enum value. Throws on a row that is neither. */
+/** Separates the rows that fit from those with an unknown enum value. Throws on a row that is neither. */
 function sortOut<Row>(rows: unknown[], schema: z.ZodType<Row>): { known: Row[]; unknown: unknown[] } {
   const known: Row[] = [];
   const unknown: unknown[] = [];

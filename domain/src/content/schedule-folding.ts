@@ -1,10 +1,12 @@
 import type { ParkDate } from "../time/time-schema";
 import type { ScheduleItem } from "./content-schema";
 
-/** An item less its date, which is also cut out of its id. */
+/** A schedule item without its date. Its id is stored as the parts before and after the date. */
 type Slot = Omit<ScheduleItem, "id" | "date"> & { idAroundDate: string[] };
 
-/** A year's schedule is one timetable over and over. Folded, it is about a hundredth of the size. */
+/**
+ * A year's schedule stored as each distinct slot and the days on which it is held, at about a hundredth of the size.
+ */
 export interface FoldedSchedule {
   dates: ParkDate[];
   /** `heldOn` has a character for each of `dates`: 1 where the slot is held. */

@@ -3,7 +3,9 @@ import type { Species, SpeciesGroup } from "./content-schema";
 
 type Searchable = Pick<Species, "commonName" | "group">;
 
-/** Folds and sorts the names once, so that a keystroke only compares strings. Results are in alphabetical order. */
+/**
+ * Normalizes and sorts the names once, so that a keystroke only compares strings. Results are in alphabetical order.
+ */
 export function createSpeciesSearch<Row extends Searchable>(species: readonly Row[]) {
   const index = species
     .map((row) => ({ row, name: foldForSearch(row.commonName) }))

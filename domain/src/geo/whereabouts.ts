@@ -8,7 +8,7 @@ export interface Fix extends LatLng {
   accuracyM: number;
 }
 
-/** True only when the fix is outside by more than its own accuracy, so a poor one by the fence is not. */
+/** True only when the fix is outside by more than its own accuracy, so a vague fix near the fence counts as inside. */
 export function isOutsidePark(fix: Fix, park: Pick<ParkInfo, "boundary" | "boundaryAnnexes">): boolean {
   const { toPoint } = createPlane(fix);
   return [park.boundary, ...park.boundaryAnnexes].every((ring) => {

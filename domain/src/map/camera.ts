@@ -28,7 +28,7 @@ const MAX_SCALE = 8;
 /** Room around what is framed, for a pin and its label. */
 const FRAME_PADDING = 44;
 
-/** Past the last place, for those who park along the road. */
+/** How far the camera may move past the outermost place, for visitors who park along the road. */
 const ROAMING_METERS = 100;
 
 /** The camera may pull back until the park fills half of the view, and roam over it and out to any pin beyond. */

@@ -7,7 +7,10 @@ import { plantScenery, type Plant } from "./scenery";
 export const TILE_UNITS = 256;
 /** Strokes and trees reach this far into a tile from outside it. */
 const BLEED_UNITS = 16;
-/** Nothing smaller can be made out, and from afar most of a large park's corners and sheds are. */
+/**
+ * Bends and areas smaller than this are too small to see and are left out, which from afar is most of a large park's
+ * detail.
+ */
 const SMALLEST_UNITS = { fine: { bend: 1, area: 3 }, rough: { bend: 2, area: 12 } };
 
 /** A square of the park, named by its north-west corner. */

@@ -20,7 +20,7 @@ const linesOfUpTo = (letters: number) => new RegExp(`\\S.{0,${letters - 1}}(?=\\
 const LINE_BREAKS = { place: linesOfUpTo(LINE_LETTERS), water: linesOfUpTo(LINE_LETTERS), zone: linesOfUpTo(10) };
 /** Generous averages for Inter at 11 dp; zones are set in spaced capitals. */
 const LETTER_WIDTH = { place: 6.5, water: 6.5, zone: 9.4, ideograph: 12 };
-/** These pins explain themselves, so their names wait until there is room to spare. */
+/** These pins' icons say enough, so their names are shown only when there is room to spare. */
 const FACILITIES: PinKind[] = ["restroom", "firstaid", "parking", "exit"];
 const FACILITY_LABEL_SCALE = 2;
 /** Where an area's name is tried, as shares of its box from the middle outward. */

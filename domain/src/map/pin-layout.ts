@@ -14,7 +14,7 @@ export interface Pin extends Point {
   number?: string;
   /** Any of these keeps the pin out of clusters; the first two also ring it. */
   emphasis?: "selected" | "highlighted" | "prominent";
-  /** Leads its cluster, as the main entrance should. */
+  /** A cluster that contains this pin is shown as this pin. Set for the main entrance. */
   landmark?: boolean;
 }
 
@@ -37,7 +37,7 @@ const PICTURE_SIZES = [
 /** A thumb covers this many dp around its middle, even where the pin is smaller. */
 const THUMB_RADIUS = 24;
 
-/** Who leads a cluster, and who is labeled first. */
+/** Earlier kinds are chosen first to represent a cluster, and are labeled first. */
 const PRECEDENCE: PinKind[] = ["animal", "attraction", "show", "food", "firstaid", "restroom", "parking", "exit"];
 
 /** Layouts change in steps of a quarter of a doubling, and hold for every scale up to the next step. */
@@ -65,7 +65,7 @@ export function layOutPins(pins: Pin[], scale: number): PlacedPin[] {
       placed.push(shown);
       index.insert({ ...box, pin: shown });
     } else {
-      // One that lies only under an emphasized pin waits for a closer zoom.
+      // A pin that overlaps only emphasized pins joins no cluster, and stays hidden until a closer zoom.
       const leaders = inTheWay.filter(({ emphasis }) => !emphasis);
       findNearestPin(leaders, pin)?.others.push(pin);
     }

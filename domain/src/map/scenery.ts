@@ -11,7 +11,7 @@ export interface Plant extends Point {
 
 type Surface = GroundArea["kind"] | "grounds" | "outside";
 
-/** Each planting spot draws one entry of its surface's list; null leaves it bare. */
+/** Each spot picks one entry from its surface's list at random. Null leaves the spot bare. */
 const PLANTING: Partial<Record<Surface, (SceneryKind | null)[]>> = {
   woods: ["oak", "pine", "oak", "pine", "oak"],
   grounds: ["oak", "oak", "pine", "oak", "bush", "tuft", null, null, null, null, null, null],

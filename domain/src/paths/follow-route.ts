@@ -6,7 +6,7 @@ import { measureBeeline, type Beeline, type Fix } from "../geo/whereabouts";
 import { findRoute, type Route } from "./find-route";
 import type { WalkingNetwork } from "./walking-network";
 
-/** A fix this close to the line is on it, whatever accuracy it claims; one past the upper limit has strayed. */
+/** A fix within `min` of the route is on it, and one beyond `max` has left it. In between, its accuracy decides. */
 const STRAY_METERS = { min: 12, max: 30 };
 const ARRIVAL_METERS = 12;
 const LANDMARK_METERS = 30;

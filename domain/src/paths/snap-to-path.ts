@@ -30,7 +30,7 @@ export function snapToPath(network: WalkingNetwork, position: LatLng): PathAcces
   const firstWithin = (detour: number, accesses: PathAccess[]) =>
     accesses.find(({ segment, gapMeters }) => segment.usable && gapMeters <= nearestGap + detour + ROUNDING_METERS);
 
-  // What is right beside steps is probably reached by them, so the nearer they are, the smaller the detour.
+  // A place right beside steps is probably reached by them, so nearer steps allow a smaller detour.
   const nearest = firstWithin(Math.min(nearestGap, MAX_DETOUR_METERS), nearby);
   if (!nearest || nearestGap < ON_PATH_METERS) return nearest ?? null;
   const connected = nearby.filter(({ segment }) => segment.start.onMainNetwork);

@@ -19,7 +19,10 @@ export interface Segment extends Box {
   end: Junction;
   meters: number;
   stepFree: boolean;
-  /** False for the steps of a step-free network: they are known, so that nobody is routed as if beside them. */
+  /**
+   * False for steps in a step-free network. They stay in the index, so that a place reached only by steps gets no
+   * route.
+   */
   usable: boolean;
 }
 
@@ -36,7 +39,9 @@ const built = {
   stepFree: new WeakMap<ParkPath[], WalkingNetwork>(),
 };
 
-/** One network for each version of the paths and each setting. A walk under way relies on its identity. */
+/**
+ * Builds the network once for each version of the paths and each setting. A walk under way needs the same object back.
+ */
 export function getWalkingNetwork({ paths }: Pick<ParkInfo, "paths">, options: { stepFree: boolean }): WalkingNetwork {
   const networks = built[options.stepFree ? "stepFree" : "anyWay"];
   const network = networks.get(paths) ?? createWalkingNetwork(paths, options);

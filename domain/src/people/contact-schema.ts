@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-/** Rules that a person can break carry one of these keys as their message; the app shows it translated. */
+/** The schemas' error messages are these keys, which the app translates. */
 export type ContactProblem = "nameMissing" | "nameTooLong" | "nameInvalid" | "emailInvalid" | "consentMissing";
 
 export const personNameSchema = z

@@ -27,7 +27,7 @@ export function haveChoicesChanged(itinerary: Itinerary, choices: DayChoices): b
   const { options, earlier, stops, leftOut } = itinerary;
   const wanted = listWanted({ ...choices, options });
   const considered = [...listCovered([...earlier, ...stops]), ...leftOut.map(({ want }) => want.id)];
-  // A star that the park has cancelled is no longer wanted either, but that was not the visitor's doing.
+  // A starred item that the park cancelled also drops out of the choices, but must not count as the visitor's change.
   const upset = findScheduleChanges(itinerary, choices.park).map(({ stop }) => stop);
   const toCome = listCovered(stops.filter((stop) => stop.status === "pending" && !upset.includes(stop)));
   return wanted.some((id) => !considered.includes(id)) || toCome.some((id) => !wanted.includes(id));

@@ -4,7 +4,7 @@ import type { Omission, Stop, Want } from "./itinerary-schema";
 /** A stop that the day could have. One without a position is made wherever the visitor happens to be. */
 export type Candidate = Omit<Stop, "position" | "status" | "extraMinutes"> & { position: LatLng | undefined };
 
-/** Wants that one stop would satisfy, with each time and place at which that stop could be. */
+/** The visitor's requests that one stop would satisfy, with each time and place at which that stop could be. */
 export interface Goal {
   wants: Want[];
   candidates: Candidate[];

@@ -10,7 +10,7 @@ import type { Progress } from "./progress";
 import type { Steps } from "./steps";
 import { byId, wishKey } from "./wishes";
 
-/** A full day that still leaves time to sit down. */
+/** How many highlights to pick for each hour of the visit, which leaves time to rest. */
 const PER_HOUR = { species: 1.5, show: 0.4 };
 const RARITY = conservationStatusSchema.extract(["NT", "VU", "EN", "CR", "EW"]).options;
 
@@ -29,7 +29,7 @@ export function* planHighlights(
   };
 }
 
-/** Parks publish no ranking, so this reads one from what they put on: drives, shows, and talks about an animal. */
+/** Parks publish no ranking, so highlights are inferred from the program: drives, shows, and talks about an animal. */
 function pickHighlights({ park, date, options }: DayRequest): Wish[] {
   const hours = (toMinutesOfDay(options.leave) - toMinutesOfDay(options.arrive)) / 60;
   const program = scheduleOn(park.schedule, date).filter(

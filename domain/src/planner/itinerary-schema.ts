@@ -57,7 +57,7 @@ const omissionSchema = z.discriminatedUnion("reason", [
 ]);
 export type Omission = z.infer<typeof omissionSchema>;
 
-/** Holds all that its timeline is made from, so new park content can never alter it unasked. */
+/** Stores everything that its timeline needs, so that new park content cannot change it without a replan. */
 export const itinerarySchema = z.object({
   date: parkDateSchema,
   options: dayOptionsSchema,

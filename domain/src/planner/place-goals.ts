@@ -22,7 +22,7 @@ export function listPlaceGoals(request: DayRequest, settled: Set<string>): Goal[
       return { want, targets: [...new Set(places.map((place) => findWalkTarget(place, mapPoints)))] };
     });
 
-  // Wishes with no choice of place go first, so that a species kept in two can join a stop that is made anyway.
+  // Wishes with one possible place go first, so that a species with several can join a stop that is made anyway.
   const groups: { wants: Want[]; targets: MapPoint[] }[] = [];
   for (const { want, targets } of wishes.sort((a, b) => a.targets.length - b.targets.length)) {
     const host = groups.find((group) => group.targets.some((target) => targets.includes(target)));

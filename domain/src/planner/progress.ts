@@ -9,7 +9,7 @@ import { isTimed, toTimeline } from "./timeline";
 /** This close to a show that is running, the visitor is taken to be watching it. */
 const AUDIENCE_METERS = 75;
 
-/** How far a day has come: where a replan carries on from. */
+/** What the visitor has done so far and where they are, which is where a replan starts. */
 export interface Progress {
   position: LatLng;
   time: number;

@@ -1,7 +1,10 @@
 import type { Steps } from "./steps";
 import { createCall, findGap, rateTour, timeTour, type Call, type Tour, type TourProblem, type Visit } from "./tour";
 
-/** Temperatures are in typical visits' scores. Three fresh starts explore; a cold round then polishes the best. */
+/**
+ * The annealing rounds: three start afresh, then a cold one improves the best. A temperature of 1 is a typical visit's
+ * score.
+ */
 const EXPLORE = { from: 1.5, to: 0.15, fresh: true };
 const ROUNDS = [EXPLORE, EXPLORE, EXPLORE, { from: 0.2, to: 0.005, fresh: false }];
 /** How much the time spent traveling counts against a tour, next to what that time could score. */
@@ -9,7 +12,7 @@ const TRAVEL_WEIGHT = 0.3;
 const ALL_FIT_COOLING = 0.05;
 const MAX_CUTS = 3;
 const MAX_CUT_LENGTH = 5;
-/** Passing over some calls lets in those that a greedy choice would always crowd out. */
+/** The chance of skipping a stop when refilling, which lets in stops that a greedy choice would always crowd out. */
 const SKIP_CHANCE = 0.15;
 const PRIORITY_NOISE = 3;
 

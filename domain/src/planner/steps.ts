@@ -1,4 +1,4 @@
-/** Long work that pauses often, so that a caller with a screen to draw can take turns with it. */
+/** Long work as a generator that yields often, so that the app can draw frames in between. */
 export type Steps<Result> = Generator<void, Result>;
 
 export function runToEnd<Result>(steps: Steps<Result>): Result {

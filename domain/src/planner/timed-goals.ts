@@ -23,7 +23,8 @@ export function listTimedGoals(choices: DayChoices, settled: Set<string>): Goal[
       .filter((item) => item.showId === id && !stars.includes(item.id))
       .map((item): Candidate => ({ ...toCandidate(item, park), kind: "show", covers: [want] }));
 
-  // A star on a wanted show grants that wish too. Its other times stay in reserve, in case the star cannot be kept.
+  // A starred show also satisfies a wish for that show. Its other times remain options, in case the starred one cannot
+  // be kept.
   const starGoals = starred.map((item): Goal => {
     const granted = showWishes.filter(({ id }) => starOfShow(id) === item);
     const wants = [appointment(item), ...granted.map(({ want }) => want)];

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- the loops bound every index, and run millions of times */
 
-/** A chance to call somewhere. Times are whole numbers in any one unit. */
+/** A possible stop at one place, within a time window. Times are whole numbers in any one unit. */
 export interface Visit {
   /** Its row and column in the table of travel times. */
   place: number;
@@ -25,7 +25,7 @@ export interface TourProblem<V extends Visit = Visit> {
   end: { place: number; time: number };
 }
 
-/** A visit's working copy. The times hold for the tour that was last given to `timeTour`. */
+/** A visit with the solver's working values. The times are those of the tour that was last given to `timeTour`. */
 export interface Call extends Omit<Visit, "group"> {
   /** To each place: the exact travel time, and that time as the clock counts it. */
   lengths: number[];
@@ -51,7 +51,7 @@ interface RatedTour {
 
 /** Waiting counts half: it is lost only if no other visit comes to fill it. */
 const WAIT_WEIGHT = 0.5;
-/** Now and then a gap is overlooked, because some best tours have a call where it is not cheapest. */
+/** The chance of ignoring a gap, because in some best tours a stop is not at its cheapest position. */
 const BLINK_CHANCE = 0.1;
 
 export function createCall({ place, score, duration, opens, closes }: Omit<Visit, "group">, travel: number[][]): Call {

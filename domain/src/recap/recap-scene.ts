@@ -32,7 +32,10 @@ const SHAPES = {
   square: { height: 1080, inset: 44, textScale: 0.72 },
 };
 
-/** Gives the photos and the animals a part each, side by side or one above the other, or all to whichever there is. */
+/**
+ * Splits the area between the photos and the animals, side by side or stacked. If there is only one of the two, it gets
+ * all.
+ */
 function splitArea(area: Rect, card: RecapCard<unknown>): { photos: Rect; animals: Rect } {
   if (card.photos.length === 0 || card.animals.length === 0) return { photos: area, animals: area };
   const [start, length] = area.height > area.width ? (["y", "height"] as const) : (["x", "width"] as const);

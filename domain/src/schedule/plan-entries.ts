@@ -50,7 +50,7 @@ export function listPlanEntries(
 function starredEntry({ scheduleItemId: id, date, reminderId, asStarred }: PlanItem, content: ParkContent): PlanEntry {
   const current = findById(scheduleOn(content.schedule, date), id);
   if (!current) {
-    // Past days drop out of the content, which says nothing against what was on then.
+    // Past days are not in the content, so a missing item from one of them does not count as withdrawn.
     const [firstDay] = content.parkInfo.openDays;
     const isPast = firstDay !== undefined && date < firstDay.date;
     return { ...asStarred, id, date, reminderId, status: isPast ? "on" : "withdrawn" };

@@ -19,7 +19,7 @@ export const meetingShareSchema = latLngSchema.extend({
 });
 export type MeetingShare = z.infer<typeof meetingShareSchema>;
 
-/** Of schedule items only ids travel, so the friend sees each one's current time, or that it was cancelled. */
+/** Schedule items are shared by id alone, so the friend sees each one's current time, or that it was cancelled. */
 const planShareSchema = z
   .object({
     kind: z.literal("plan"),

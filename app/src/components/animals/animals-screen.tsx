@@ -16,7 +16,7 @@ import { RowCard } from "../ui/row-card";
 import { RowList } from "../ui/row-list";
 import { SearchBox } from "../ui/search-box";
 
-// Hooks of their own, so that the compiler keeps the index and the matches while their inputs stay the same.
+// These are separate hooks so that React Compiler caches the search index and the matches separately.
 function useSpeciesSearch() {
   return createSpeciesSearch(useParkContent().species);
 }
@@ -30,7 +30,7 @@ export function AnimalsScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<SpeciesGroup>();
-  // The field and the chips answer first, and the list follows.
+  // Deferred, so that the search field and the chips update at once and the slower list afterwards.
   const listedQuery = useDeferredValue(query);
   const listedGroup = useDeferredValue(group);
   const filtered = listedQuery !== "" || listedGroup !== undefined;

@@ -17,7 +17,7 @@ export function FittedStage({ shape, children }: Props) {
     <View
       testID="stage"
       style={styles.room}
-      // A screen that is covered by another measures as nothing in a browser.
+      // A browser reports a size of zero while another screen covers this one, so that size is ignored.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
     >
       {size && <View style={[styles.stage, size]}>{children(size)}</View>}

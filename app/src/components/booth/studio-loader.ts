@@ -20,7 +20,7 @@ export function usePreloadStudio(): void {
   usePrefetchQuery(studioQuery);
 }
 
-/** Runs some work that needs Skia, once for each key, and lets go of the result with the screen. */
+/** Runs work that needs Skia, once for each key. The result is released when the screen closes. */
 export function useStudio<Result>(key: unknown, work: (studio: Studio) => Promise<Result>) {
   return useQuery({
     queryKey: ["studio", key],

@@ -9,7 +9,7 @@ export const TRAY_HEIGHT = 92;
 export const TILE_SIZE = 64;
 export const TILE_GAP = GAP.small;
 
-/** Light enough for black whiskers and dark enough for white ones, in either theme. */
+/** A mid-tone on which both black and white stickers show, in either theme. */
 export const TILE_GROUND = "#C9D6CB";
 
 /** A captioned tile widens with the phone's text. Its picture stays the same, in the middle. */

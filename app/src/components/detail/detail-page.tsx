@@ -13,7 +13,7 @@ interface Props {
   title: string;
   subtitle?: string;
   imageUrls: (string | undefined)[];
-  /** Those with no value are left out. */
+  /** Facts with no value are not shown. */
   facts: { label: string; value: string | undefined }[];
   actions: ReactNode;
   description: string;

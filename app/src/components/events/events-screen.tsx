@@ -27,7 +27,7 @@ export function EventsScreen() {
   const [chosen, setChosen] = useState(today);
   const day = chosen < today ? today : chosen;
 
-  // Those that are on that day come first, since they began earliest.
+  // The list is sorted by first day, so events that are already running on the chosen day come first.
   const listed = eventsFrom(events, day);
   const firstLater = listed.find((event) => !runsOn(event, day));
 

@@ -46,7 +46,7 @@ function ParkToday() {
   const now = useParkNow();
   const status = openingStatus(openDays, now);
   const isTopShown = useAfterFirstFrame();
-  // Out of hours, the trial is the best thing to do here. While it runs, it explains the clock.
+  // "Try a visit" goes at the top while the park is closed, and while it runs, to explain the shifted clock.
   const trialComesFirst = useTrialVisit().running || status.state !== "open";
 
   return (

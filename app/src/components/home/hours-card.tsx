@@ -22,7 +22,7 @@ export function HoursCard({ status }: { status: OpeningStatus }) {
   const today = useParkNow().date;
   const hours = findOpenDay(parkInfo.openDays, today);
   const hasTicket = useMyOrders().upcoming.some(({ status, visitDate }) => status === "paid" && visitDate === today);
-  // During a visit, the ticket and the day ahead need the picture's room.
+  // During a visit the banner picture is left out, to make room for the ticket and the day's plan.
   const banner = hasTicket && "today" in status ? undefined : about.imageUrls[0];
   const ink = { color: colors.onSecondaryContainer };
 

@@ -16,7 +16,7 @@ interface Props {
   onPress: () => void;
 }
 
-/** A picture above its words, as tall as the tallest card beside it. */
+/** A card with a picture above its text. It stretches to the height of the tallest card beside it. */
 export function PictureCard({ title, when, detail, imageUrl, icon, onPress }: Props) {
   const colors = useColors();
   return (

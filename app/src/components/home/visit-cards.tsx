@@ -13,7 +13,9 @@ import { Thumbnail } from "../ui/park-image";
 import { RowCard } from "../ui/row-card";
 import { OrderRow } from "../tickets/order-row";
 
-/** The next visit's tickets, any whose day has been closed, and on the day itself what is next. */
+/**
+ * Shows the next visit's tickets, tickets for days that the park has closed, and during a visit the next planned item.
+ */
 export function VisitCards() {
   const { t } = useTranslation();
   const format = useFormat();

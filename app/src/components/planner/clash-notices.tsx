@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/ui/use-format";
 import { Notice } from "../ui/notice";
 
-/** A star that had to go is too important to be mentioned only beneath the timeline. */
+/** Names each starred item that was left out for a clash. Beneath the timeline it would be easy to miss. */
 export function ClashNotices({ leftOut }: { leftOut: Omission[] }) {
   const { t } = useTranslation();
   const format = useFormat();

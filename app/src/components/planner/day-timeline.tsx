@@ -13,7 +13,7 @@ import { MutedText } from "../ui/muted-text";
 import { StopRow } from "./stop-row";
 import { TimelineMarker, TimelineNote, TimelineRow } from "./timeline-row";
 
-/** A shorter pause is only a margin for getting there. */
+/** A pause shorter than this is not shown as free time. */
 const FREE_TIME_MINUTES = 5;
 
 export function DayTimeline({

@@ -41,7 +41,7 @@ function TodaysNext({ itinerary, fallback }: { itinerary: Itinerary; fallback: R
   return (
     <Section title={t("planner.next.title")} action={seeDay}>
       <ReplanNotice status={status} />
-      {/* Nobody is told to set off for a show that is no longer on then. */}
+      {/* The time to set off is hidden when the show has been moved or cancelled. */}
       {!changes.some(({ stop }) => stop === next.stop) && <NextStop date={itinerary.date} timing={next} />}
     </Section>
   );

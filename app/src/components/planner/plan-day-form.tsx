@@ -14,7 +14,7 @@ import { Screen } from "../ui/screen";
 import { DayOptionsCard } from "./day-options-card";
 import { WishPicker } from "./wish-picker";
 
-/** Its children, the choice of date, come first on the page. */
+/** The form for one day. Its children hold the date chips, and are shown above the rest. */
 export function PlanDayForm({ day, children }: PropsWithChildren<{ day: OpenDay }>) {
   const { t } = useTranslation();
   const openMyPlan = useOpenMyPlan();
@@ -28,7 +28,7 @@ export function PlanDayForm({ day, children }: PropsWithChildren<{ day: OpenDay 
   const highlights = choices.wishes.length === 0;
 
   function edit({ stepFree, ...change }: Partial<DayOptions>) {
-    // Step-free is one setting with the map's, so that "Walk there" takes the way that was planned.
+    // The map uses the same step-free setting, so that "Walk there" takes the way that was planned.
     if (stepFree !== undefined) void reportSave(setStepFree(stepFree));
     setEditsByDate({ ...editsByDate, [day.date]: { ...editsByDate[day.date], ...change } });
   }

@@ -5,7 +5,7 @@ import { useReplan } from "@/hooks/planner/use-replan";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 
-/** Says why the itinerary no longer holds. Nothing in it changes until the visitor takes the offer. */
+/** Says why the itinerary is out of date, and offers a replan. Nothing changes until the visitor accepts. */
 export function ReplanNotice({ status: { parkNews, advice, replannableDay } }: { status: DayStatus }) {
   const { t } = useTranslation();
   const offer = replannableDay && <ReplanButton day={replannableDay} />;

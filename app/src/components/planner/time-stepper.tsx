@@ -10,7 +10,7 @@ interface Props {
   value: string;
   lessLabel: string;
   moreLabel: string;
-  /** Leave one out at that end of the range. */
+  /** Omit `onLess` or `onMore` when the value is at that end of its range. */
   onLess?: () => void;
   onMore?: () => void;
 }

@@ -65,7 +65,7 @@ export function TimelineMarker({ content, quiet }: { content: number | IconName;
   );
 }
 
-/** What happens between two stops. */
+/** A line between two stops, such as a walk or free time. */
 export function TimelineNote({ icon, text }: { icon: IconName; text: string }) {
   return (
     <TimelineRow>

@@ -12,12 +12,12 @@ import { RetryView } from "../ui/retry-view";
 import { LoadingView } from "../ui/loading-view";
 
 interface Props {
-  /** Its photos are stored names. */
+  /** The card's photos are given as stored file names, not uris. */
   card: RecapCard<string>;
   shape: RecapShape;
 }
 
-/** Shows the very file that is saved or shared. */
+/** Previews the exported file itself, so the visitor sees exactly what is saved or shared. */
 export function RecapPreview({ card, shape }: Props) {
   const { t } = useTranslation();
   const share = useShare();

@@ -15,7 +15,7 @@ import { Notice } from "../ui/notice";
 import { RowList } from "../ui/row-list";
 import { useScheduleRows } from "./schedule-row";
 
-/** With this many ended items above it, what is next would start low on a small phone's screen. */
+/** Ended items are folded away once there are this many, so that the next one shows on a small screen. */
 const FOLD_FROM = 3;
 
 export function DaySchedule({ date, onPickDate }: { date: ParkDate; onPickDate: (date: ParkDate) => void }) {

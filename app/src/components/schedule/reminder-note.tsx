@@ -13,7 +13,7 @@ function describeReminders(allowed: boolean) {
   return { note: REMINDERS_NEED_OPEN_PAGE ? "inBrowser" : "onPhone" } as const;
 }
 
-/** What to expect of reminders on this device, and the setting that would make them better. */
+/** Explains the limits of reminders on this device, and links to the setting that lifts them. */
 export function ReminderNote() {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();

@@ -13,14 +13,14 @@ import { SlotCard } from "./slot-card";
 
 interface Props {
   item: ScheduleItem;
-  /** Given only when the item is in it, so that a star redraws no unstarred row. */
+  /** Passed only to starred rows, so that a change to the plan does not redraw the other rows. */
   plan: PlanEntry[] | undefined;
   now: ParkMoment;
   onOpen: (entry: PlanEntry) => void;
   onToggle: (item: ScheduleItem, starred: boolean) => void;
 }
 
-// A list makes its rows in a callback, where the compiler cannot keep them.
+// Needs `memo`, because the list creates its rows in a callback, which React Compiler does not cache.
 const ScheduleRow = memo(function ScheduleRow({ item, plan, now, onOpen, onToggle }: Props) {
   const format = useFormat();
   const colors = useColors();

@@ -24,9 +24,9 @@ export function ScheduleScreen({ route }: StaticScreenProps<Params | undefined>)
 
   const view = route.params?.view === "plan" ? "plan" : "all";
   const asked = parkDateSchema.safeParse(route.params?.date).data ?? today;
-  // A plan outlives its day, but the park's schedule does not.
+  // My plan can show past days, but the park's schedule starts today.
   const date = view === "all" && asked < today ? today : asked;
-  // The date picker answers first, and the list follows.
+  // Deferred, so that the date picker updates at once and the slower list afterwards.
   const listedDate = useDeferredValue(date);
   const show = (change: Params) =>
     navigation.replaceParams({ date: date === today ? undefined : date, view, ...change });

@@ -41,7 +41,7 @@ function listStates(entry: PlanEntry, plan: PlanEntry[], now: ParkMoment, format
 
 interface Props {
   entry: PlanEntry;
-  /** What the entry may overlap. */
+  /** The plan's entries, which this one is checked against for overlaps. */
   plan: PlanEntry[] | undefined;
   now: ParkMoment;
   onOpen: (entry: PlanEntry) => void;

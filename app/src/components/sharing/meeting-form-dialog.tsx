@@ -34,7 +34,7 @@ export function MeetingFormDialog({ place, onSaved, onDismiss }: Props) {
   const { control, handleSubmit } = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note: "" } });
   const { isDirty, isSubmitting } = useFormState({ control });
 
-  // A choice that has slipped into the past gives way to the next that is still to come.
+  // If the chosen day or time has passed, the next available one is used.
   const day = days.find(({ date }) => date === chosen.date) ?? days[0];
   const time = day?.times.find((candidate) => candidate >= (chosen.time ?? "")) ?? day?.times[0];
 

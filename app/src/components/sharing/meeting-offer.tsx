@@ -22,7 +22,7 @@ export function MeetingOffer({ share }: { share: MeetingShare }) {
   const { accept, decline, isSaving } = useAnswerShare(share);
   const showTheWay = () => openTab({ screen: "Map", params: { meeting: idOfMeeting(share) } });
 
-  // Someone who is a few minutes late still wants the way there.
+  // The meeting can be accepted all that day, since someone who is late still wants directions.
   const acceptButton = share.date >= now.date && (
     <Button
       icon="walk"

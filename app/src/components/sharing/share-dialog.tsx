@@ -18,7 +18,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** One link, as a code for the friend who is here and through the share sheet for the one who is not. */
+/** Offers a link as a QR code for a friend nearby, and through the share sheet for anyone else. */
 export function ShareDialog({ share, message, onDismiss, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const { link } = useShare();

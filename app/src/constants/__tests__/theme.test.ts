@@ -17,7 +17,7 @@ function contrast(pair) {
 
 const tooFaint = (pairs: string[][]) => pairs.filter((pair) => !(contrast(pair) >= 4.5));
 
-// axe gives no verdict on text that is scrolled out of sight or lies over the map.
+// Checked here because axe cannot measure text that is scrolled out of sight or lies over the map.
 it.each(["light", "dark"])("gives every ink of the %s theme a contrast of 4.5 on its fills", (name) => {
   const { colors } = THEMES[name].paper;
   const inks = ["onSurface", "onSurfaceVariant", "primary", "secondary", "tertiary", "error"];

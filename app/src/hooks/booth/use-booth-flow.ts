@@ -14,7 +14,7 @@ type Step =
   | { name: "camera"; strip?: Frame }
   | { name: "editor"; scene: Scene };
 
-/** From the booth's door to the editor, by way of the camera or the library. */
+/** Tracks the booth's step: the start screen, then the camera or the library, then the editor. */
 export function useBoothFlow(frame: Frame) {
   const stamp = useStamp();
   const [step, setStep] = useState<Step>({ name: "start" });

@@ -26,10 +26,10 @@ export function useFinishPicture(scene: Scene, images: SceneImages) {
   const { sharePhoto, settingsAction } = usePictureOutlets();
   const [savedScene, setSavedScene] = useState<Scene>();
   const [busyWith, setBusyWith] = useState<Job>();
-  // State would let through a second tap that lands before the next render.
+  // A ref, because state would not stop a second tap that lands before the next render.
   const isBusy = useRef(false);
 
-  // News of this picture would otherwise lie over the buttons that start the next.
+  // Used to dismiss the message about this picture, which would cover the buttons that start the next one.
   const setSnackbar = useSetAtom(shownMessageAtom);
   useEffect(() => () => setSnackbar(null), [setSnackbar]);
 
@@ -37,7 +37,7 @@ export function useFinishPicture(scene: Scene, images: SceneImages) {
     if (isBusy.current) return;
     isBusy.current = true;
     setBusyWith(job);
-    // The spinner has to be on its way to the screen before drawing takes over this thread.
+    // Waits a frame so that the spinner shows before drawing blocks this thread.
     await nextFrame()
       .then(() => exportScene(scene, images))
       .then(deliver, () => showSnackbar(t("booth.problem.exportFailed")));
@@ -45,7 +45,7 @@ export function useFinishPicture(scene: Scene, images: SceneImages) {
     setBusyWith(undefined);
   }
 
-  /** Each of the two copies is tried whatever became of the other, and the visitor is told which exist. */
+  /** Saves to the gallery and to My booth photos, even if one of them fails, and says which worked. */
   async function keep(uri: string) {
     const isKept = await keepPhoto(uri, { frameId: scene.frame.id, date }).then(
       () => true,

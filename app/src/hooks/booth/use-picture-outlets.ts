@@ -5,7 +5,7 @@ import { useContent } from "../content/use-content";
 import { useShare } from "../sharing/use-share";
 import { useSnackbar } from "../ui/use-feedback";
 
-/** The two ways in which a finished picture leaves the app. */
+/** Saves a finished picture to the gallery, or shares it. */
 export function usePictureOutlets() {
   const { t } = useTranslation();
   const share = useShare();

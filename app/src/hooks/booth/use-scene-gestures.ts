@@ -24,7 +24,7 @@ interface Options {
   onRelease: (selection: Selection, moved: Scene | undefined) => void;
 }
 
-/** While fingers are down, the scene changes only in shared values on the UI thread, and React hears nothing. */
+/** While fingers are down, the scene changes only in shared values on the UI thread, with no React render. */
 export function useSceneGestures({ scene, selection, size, onRelease }: Options) {
   const liveScene = useSharedValue(scene);
   const liveSelection = useSharedValue(selection);
@@ -56,11 +56,12 @@ export function useSceneGestures({ scene, selection, size, onRelease }: Options)
       lastSpan.set(null);
       if (numberOfTouches < 2) return;
       handleTouch.set(null);
-      // Two fingers rarely fit on a sticker, so a pinch beside the selected one is meant for it.
+      // Two fingers rarely fit on a sticker, so a pinch beside the selected sticker applies to it.
       const isBeside = liveSelection.get().kind === "shot" && selectionBefore.get().kind === "layer";
       if (isBeside) liveSelection.set(selectionBefore.get());
     })
-    // Not `Gesture.Pinch`, which ignores the first 45 dp of a pinch: most of one on a sticker.
+    // `Gesture.Pinch` ignores the first 45 dp of a pinch, which on a sticker is most of it, so touches are read
+    // directly.
     .onTouchesMove(({ allTouches: [first, second] }) => {
       const from = lastSpan.get();
       const span: Span | null = first && second ? [first, second] : null;

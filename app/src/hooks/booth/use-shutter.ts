@@ -17,7 +17,7 @@ interface Progress {
 
 const aSecond = () => new Promise((resolve) => setTimeout(resolve, 1000));
 
-/** Counts down to each of a sitting's shots. `progress` is null between sittings. */
+/** Counts down to each photo in a series. `progress` is null when no series is running. */
 export function useShutter({ shotCount, countdownSeconds, camera, onDone, onError }: Options) {
   const [progress, setProgress] = useState<Progress | null>(null);
   const sitting = useRef<AbortController>(null);

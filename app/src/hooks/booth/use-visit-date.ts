@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import { clockAtomFor } from "@/atoms/clock-atoms";
 import { useContent } from "../content/use-content";
 
-/** The park's today, or the phone's until it has learned where the park is. */
+/** Today's date in the park, or on the phone until the first sync brings the park's time zone. */
 export function useVisitDate(): ParkDate {
   return useAtomValue(clockAtomFor(useContent()?.parkInfo.timeZone)).date;
 }

@@ -32,6 +32,6 @@ export const contentQuery = queryOptions({
 export async function restoreContent(client: QueryClient): Promise<void> {
   const cached = await openKeptContent();
   if (!cached) return;
-  // Dated to 1970, the content counts as stale: it is shown, and synced as soon as there is a signal.
+  // An `updatedAt` of 0 marks the content as stale: it is shown, and synced as soon as there is a signal.
   client.setQueryData(contentQuery.queryKey, cached, { updatedAt: needsFullSync(cached) ? 0 : cached.checkedAt });
 }

@@ -13,7 +13,7 @@ export function useImageUri(url: string | undefined): string | undefined {
 
 /** For work that must not wait on a signal: the phone's copies of these images by URL, once all are looked up. */
 export function useKeptImageUris(urls: string[]): ReadonlyMap<string, string | null> | undefined {
-  // As text, so that a new list of the same images makes no new atom.
+  // Joined into one string, so that a new array of the same URLs does not create a new atom.
   const listed = urls.join("\n");
   const urisAtom = useMemo(
     () =>

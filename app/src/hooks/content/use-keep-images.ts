@@ -6,7 +6,7 @@ import { useContent, useParkContent } from "./use-content";
 
 const DOWNLOAD = "kept-images";
 
-/** Downloads the content's pictures for keeps. What fails is tried again on foreground and on reconnecting. */
+/** Downloads the content's pictures for offline use. Failures are tried again on foreground and on reconnecting. */
 export function useKeepImages(): void {
   const content = useContent();
   const keepImages = useSetAtom(keepImagesAtom);
@@ -22,7 +22,7 @@ export function useKeepImages(): void {
   });
 }
 
-/** A hook of its own, so that the compiler keeps the list from one download to the next. */
+/** A separate hook, so that React Compiler does not rebuild the list after each download. */
 function useWantedNames(): string[] {
   "use memo";
   const content = useParkContent();

@@ -5,7 +5,7 @@ import { CONTENT_STALE_MS } from "@/constants/timing";
 import { useOnline } from "../shell/use-online";
 import { contentQuery } from "./content-query";
 
-/** How the content's sync stands. Only watches: it starts no request until `refresh` is called. */
+/** The state of the content's sync. This hook starts no request until `refresh` is called. */
 export function useSyncState() {
   const { data, fetchStatus, isError, refetch } = useQuery({ ...contentQuery, enabled: false });
   const online = useOnline();

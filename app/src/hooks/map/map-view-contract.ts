@@ -22,7 +22,7 @@ export interface MapViewHandle {
   glideTo: (camera: Camera) => void;
 }
 
-/** The contract of both views. They draw what they are given and report touches; `ParkMap` decides the rest. */
+/** The props of the Google view and the drawn view. Both only draw and report touches; `ParkMap` decides the rest. */
 export interface MapViewProps {
   ref: Ref<MapViewHandle>;
   ground: ParkGround;

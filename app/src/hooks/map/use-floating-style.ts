@@ -1,7 +1,7 @@
 import type { ViewStyle } from "react-native";
 import { useColors } from "../ui/use-colors";
 
-/** The app is flat, except for what floats over the map. In the dark, where no shadow shows, the edge sets it off. */
+/** A shadow for controls that float over the map, and a border for the dark theme, where a shadow does not show. */
 export function useFloatingStyle() {
   const colors = useColors();
   return {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { watchHeading } from "@/services/location/location";
 
-/** A compass trembles many times a second; steps of this size are all that the eye needs. */
+/** Compass readings jitter many times a second, so the heading changes only in steps of this size. */
 const STEP_DEGREES = 5;
 
 /** Where the phone faces, clockwise from north, or null without a compass. The compass runs while mounted. */

@@ -12,7 +12,7 @@ import {
 import { scheduleOnRN } from "react-native-worklets";
 
 const GLIDE = { duration: 380, easing: Easing.out(Easing.cubic) };
-/** React hears of the camera once it has rested this long, and during a pan each time it has moved this far. */
+/** The camera is reported to React once it has rested this long, and during a pan each time it has moved this far. */
 const REST_MS = 80;
 const REPORT_DP = 64;
 
@@ -47,7 +47,10 @@ export function useLiveCamera(initial: Camera, limits: CameraLimits, onChange: (
     [onChange],
   );
 
-  /** A shot may have left the camera out of bounds, and the first touch must not snap it back. */
+  /**
+   * Widens the range to include the current offset, so that a camera aimed out of bounds does not jump at the first
+   * touch.
+   */
   const offsetRange = (offset: number, min: number, max: number): [number, number] => {
     "worklet";
     return [Math.min(offset, -max * scale.get()), Math.max(offset, -min * scale.get())];

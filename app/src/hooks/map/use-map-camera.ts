@@ -10,7 +10,7 @@ import type { MapViewHandle } from "./map-view-contract";
 /** What the camera should hold in view. It moves whenever it is given a new one. */
 export interface Shot {
   positions: LatLng[];
-  /** Slides there without coming closer. */
+  /** Pans to the target without zooming in. */
   keepScale?: boolean;
 }
 
@@ -19,7 +19,7 @@ const WHOLE_PARK_PADDING = 8;
 export function useMapCamera(ground: ParkGround, pins: LatLng[], viewport: Viewport, cover: Cover, shot: Shot | null) {
   const view = useRef<MapViewHandle>(null);
   const limits = limitCamera(ground.bounds, pins.map(ground.plane.toPoint), viewport);
-  // A shot comes this close unless the visitor is already closer. A small, crowded zoo needs more than a large one.
+  // The camera zooms in to this scale, unless it is already closer. A small, crowded zoo needs more than a large one.
   const closeUpScale = Math.max(1.7, 5 * limits.minScale);
 
   function frame(points: Point[], closest: number, padding?: number): Camera {
@@ -34,7 +34,7 @@ export function useMapCamera(ground: ParkGround, pins: LatLng[], viewport: Viewp
   const frameWholePark = () => frame(ground.grounds.flat(), Infinity, WHOLE_PARK_PADDING);
   const [camera, setCamera] = useState(() => (shot ? frameShot(shot, 0) : frameWholePark()));
 
-  // A second tap during a glide builds on where the first one is heading.
+  // Where the running camera animation will end, so that a second tap continues from there.
   const destination = useRef<Camera>(null);
   function glideTo(getTarget: (from: Camera) => Camera) {
     destination.current = getTarget(destination.current ?? camera);
@@ -43,7 +43,7 @@ export function useMapCamera(ground: ParkGround, pins: LatLng[], viewport: Viewp
 
   function report(next: Camera) {
     destination.current = null;
-    // Drawing what a pan uncovers must give way to the pan itself.
+    // A transition, so that rendering the newly visible area never holds up the pan.
     startTransition(() => setCamera(next));
   }
 
@@ -58,7 +58,7 @@ export function useMapCamera(ground: ParkGround, pins: LatLng[], viewport: Viewp
     limits,
     report,
     zoomBy: (factor: number) => glideTo((from) => ({ ...from, scale: clampScale(from.scale * factor, limits) })),
-    /** Comes close enough to part a cluster, but not so close that the visitor loses their place. */
+    /** Zooms in enough to split a cluster, but not so far that the visitor loses their place. */
     zoomInto: (points: Point[]) => glideTo(({ scale }) => frame(points, scale * 3)),
   };
 }

@@ -54,7 +54,9 @@ function frameWalk({ from, target, route }: Walk, { nearbyFix }: Visitor): LatLn
   return [target, ...(isStartOnMap ? [from] : []), ...(route?.points ?? [])];
 }
 
-/** Apart from the rest, and given ids in place of the walk, so that a new fix does not lay the pins out again. */
+/**
+ * A separate hook that takes the walk's ids and not the walk, so that a new GPS fix does not lay the pins out again.
+ */
 function usePins(
   { filters, selectedId, highlightedIds }: MapState,
   spots: Spot[],

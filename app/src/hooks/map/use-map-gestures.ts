@@ -7,9 +7,9 @@ import type { LiveCamera } from "./use-live-camera";
 
 interface MapGestureHandlers {
   onMove: () => void;
-  /** As soon as a tap ends, though it may be half of a double tap. */
+  /** Called as soon as a tap ends, even if it turns out to be half of a double tap. */
   onTouch: (point: Point) => void;
-  /** After `onTouch`, once no second tap has come. */
+  /** Called after `onTouch`, when no second tap has followed. */
   onSingleTap: () => void;
   onLongPress: (point: Point) => void;
 }

@@ -5,7 +5,7 @@ import { hasGoogleMapsKey } from "@/services/location/google-maps";
 import { useSnackbar } from "../ui/use-feedback";
 import { useOnline } from "../shell/use-online";
 
-/** Google Maps needs a key and a signal. Only its failing despite both is news to the visitor. */
+/** Uses Google Maps when there is a key and a signal. The visitor is told only if it still fails to load. */
 export function useMapProvider() {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();

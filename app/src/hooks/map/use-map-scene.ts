@@ -25,7 +25,7 @@ export function useMapScene(ground: ParkGround, content: MapContent, camera: Cam
   const box = visibleBox(camera, viewport, PIN_MARGIN);
   const { fix } = content;
 
-  // The way ahead matters more than the places beside it, which return as the visitor passes them.
+  // Pins that would cover the route are hidden. They return once the visitor has walked past them.
   const nearby = pins.filter((pin) => isInBox(pin, box));
   const inTheWay = nearby.filter((pin) => lines.some(({ points }) => coversLine(pin, points, camera.scale)));
   const isClear = ({ id }: { id: string }) => !inTheWay.some((pin) => pin.id === id);

@@ -7,7 +7,7 @@ import { isLocationAllowed, locate, watchFix } from "@/services/location/locatio
 import type { LocateResult } from "@/services/location/location-result";
 import { useTrialFix } from "./use-trial-fix";
 
-/** After a glance at another screen the last fix still stands; after longer it would be a guess. */
+/** The last fix is kept this long after the screen is left. An older one may be far from the visitor. */
 const FIX_LIFETIME_MS = MINUTE_MS;
 
 /** The visitor's position. It is watched only while the screen is in sight, and only `requestFix` ever prompts. */

@@ -23,7 +23,7 @@ export function useSpotMatches(spots: Spot[], from: LatLng | undefined, query: s
     .map(({ place, meters }) => ({ spot: place, meters, ...matches.get(place.id) }));
 }
 
-/** A hook of its own, so that typing does not measure every walk again. */
+/** A separate hook, so that React Compiler does not measure every walk again on each keystroke. */
 function useSpotIndex(spots: Spot[], from: LatLng | undefined) {
   const { t } = useTranslation();
   const getNetwork = useWalkingNetwork();

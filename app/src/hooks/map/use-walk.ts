@@ -37,7 +37,7 @@ export function useWalk(request: MapState["walk"], spots: Spot[], visitor: Visit
   const destination = findById(spots, request?.toId);
   const start = findById(spots, request?.fromId);
   const target = destination && findWalkTarget(destination, spots);
-  // The way to the car matters from anywhere, even from beyond the last path.
+  // A walk to the car starts at the visitor even when they are far from any path.
   const automatic = (destination?.kind === "car" && visitor.fix) || defaultOrigin;
   const from = start ? findWalkTarget(start, spots) : automatic;
 

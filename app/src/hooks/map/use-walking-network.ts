@@ -3,7 +3,10 @@ import { useAtomValue } from "jotai";
 import { stepFreeAtom } from "@/atoms/map-atoms";
 import { useParkContent } from "../content/use-content";
 
-/** The park's paths, honoring the step-free setting. A function, so that the map can open before they are joined up. */
+/**
+ * Returns a function that gives the path network for the step-free setting. It is built on first use, so the map opens
+ * sooner.
+ */
 export function useWalkingNetwork(): () => WalkingNetwork {
   const { parkInfo } = useParkContent();
   const stepFree = useAtomValue(stepFreeAtom) ?? false;

@@ -17,7 +17,7 @@ const GOOD_ACCURACY_METERS = 50;
 /** Why the visitor is placing the pin by hand. */
 export type DropReason = "denied" | "unavailable" | "chosen";
 
-/** Saving a spot: its note and photo, the fix or the dropped pin, and the questions on the way. */
+/** Handles saving a spot: its note and photo, the GPS fix or the dropped pin, and any confirmations. */
 export function useNewSpot({ requestFix }: PositionWatch, onSaved: () => void) {
   const { t } = useTranslation();
   const format = useFormat();

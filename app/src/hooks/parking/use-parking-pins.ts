@@ -6,7 +6,7 @@ import { toPin } from "../map/use-map-content";
 import type { MapPin } from "../map/use-map-scene";
 import { toSpot } from "../map/use-spots";
 
-/** The car among the places that help to find it: the lots and the entrance. */
+/** The pins for the parking map: the car, the parking lots and the entrance. */
 export function useParkingPins(car: LatLng | undefined): { landmarks: MapPin[]; pins: MapPin[] } {
   const { t } = useTranslation();
   const landmarks = useParkContent()

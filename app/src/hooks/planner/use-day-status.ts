@@ -16,7 +16,7 @@ const BEHIND_MINUTES = 15;
 
 export type DayStatus = ReturnType<typeof useDayStatus>;
 
-/** An itinerary against the clock, the park's latest content and the visitor's latest choices. */
+/** Compares an itinerary with the time now, the park's latest content and the visitor's latest choices. */
 export function useDayStatus(itinerary: Itinerary) {
   const format = useFormat();
   const park = useParkContent();
@@ -30,7 +30,7 @@ export function useDayStatus(itinerary: Itinerary) {
   const isToday = date === now.date;
   const isOver = date < now.date || (isToday && now.time >= options.leave);
   const next = isToday && !isOver ? findNextStop(timeline, minute) : undefined;
-  // Once the day is over its shows drop out of the content, which is no news.
+  // A past day's shows are no longer in the content, and that must not be reported as a change.
   const changes = isOver
     ? []
     : findScheduleChanges(itinerary, park).filter(({ stop }) => {
@@ -61,7 +61,7 @@ export function useDayStatus(itinerary: Itinerary) {
     /** The park's hours, while the day can still be replanned. */
     replannableDay: isOver ? undefined : day,
     hasBegun: isToday && now.time >= options.arrive,
-    /** What the park has changed, and else any other reason to replan. */
+    /** `parkNews` lists what the park has changed. `advice` gives any other reason to replan. */
     parkNews: isOver ? [] : listParkNews(),
     advice: isOver ? undefined : findAdvice(),
   };

@@ -16,7 +16,7 @@ export interface ItineraryOverlay {
   stops: { number: number; position: LatLng; title: string; mapPointId?: string; done: boolean }[];
 }
 
-/** It takes a search for each walk, so it is made only while it is shown. */
+/** The itinerary as map lines and stops. Each walk needs a route search, so this is computed only while it is shown. */
 export function useItineraryOverlay(isShown: boolean): ItineraryOverlay | undefined {
   const { parkInfo } = useParkContent();
   const itinerary = useMappedItinerary();

@@ -62,7 +62,7 @@ export function usePlanDay(day: OpenDay) {
   const { mutateAsync, isPending } = useMutation({ mutationFn: planAndSave, networkMode: "always" });
 
   return {
-    /** Those of the day's itinerary if it has one, else the park's hours. */
+    /** The options of the day's itinerary if it has one, or else defaults from the park's hours. */
     options: { ...(current ? keepToHours(current.options, day) : defaultOptions(day, now)), stepFree },
     planning: isPending,
     /** Resolves with whether the itinerary was saved. */

@@ -20,7 +20,9 @@ export function useReplan(day: OpenDay) {
   const itinerary = useItinerary(day.date);
   const { options, planning, plan } = usePlanDay(day);
 
-  /** A visitor who ticks nothing off may have kept to the plan or come late, and only they know which. */
+  /**
+   * Asks whether the past stops were made. With none ticked off, the visitor may have kept to the plan or come late.
+   */
   async function askAboutPastStops(): Promise<boolean> {
     const past = itinerary && day.date === now.date ? listUntickedPast(itinerary, toMinutesOfDay(now.time)) : [];
     if (past.length === 0) return true;

@@ -27,7 +27,7 @@ export function useStopLook(date: ParkDate, stop: Stop) {
     title,
     icon: ICONS[stop.kind],
     imageUrl: show?.imageUrl ?? place?.imageUrl,
-    /** What is seen there, or where it is: whatever the title leaves unsaid. */
+    /** The names of what is seen there and of its place, except those that the title already contains. */
     subtitle: [...names].filter((name) => name && !foldForSearch(title).includes(foldForSearch(name))).join(", "),
   };
 }

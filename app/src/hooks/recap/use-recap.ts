@@ -11,7 +11,7 @@ import { useKeptImageUris } from "../content/use-image-uri";
 import { useParkNow } from "../shell/use-park-now";
 import { useFormat } from "../ui/use-format";
 
-/** The days that there is something to look back on, latest first, and the card for any of them. */
+/** Lists the days that have a recap, latest first, and builds the card for any of them. */
 export function useRecap() {
   const { t } = useTranslation();
   const format = useFormat();

@@ -3,7 +3,7 @@ import { type PlanEntry, toPlanItem } from "@park/domain/schedule/plan-entries";
 import type { Meeting } from "@park/domain/schedule/plan-schema";
 import { useStore } from "jotai";
 import { useTranslation } from "react-i18next";
-import { meetings , planItems , canNotifyAtom } from "@/atoms/schedule-atoms";
+import { meetings, planItems, canNotifyAtom } from "@/atoms/schedule-atoms";
 import { openAppSettings } from "@/services/links/external-links";
 import { feelSelection } from "@/services/screen/haptics";
 import { askToNotify } from "@/services/reminders/notifications";
@@ -49,7 +49,7 @@ export function usePlanActions() {
       );
     },
     remove,
-    /** For My plan, where the row goes with the entry and leaves no star to tap again. */
+    /** Offers Undo, because in My plan the removed row disappears and has no star to tap again. */
     async removeWithUndo(entry: PlanEntry) {
       const item = store.get(planItems.allAtom).find(({ scheduleItemId }) => scheduleItemId === entry.id);
       const meeting = store.get(meetings.allAtom).find(({ id }) => id === entry.id);

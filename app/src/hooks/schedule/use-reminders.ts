@@ -45,7 +45,7 @@ export function useReminders(): void {
       const fireAt = reminderTime(entry, timeZone) - clockOffset;
       return [{ id: reminderId, entryId: id, date, title: entryTitle(entry), body, fireAt }];
     });
-    // A failure is put right by the next run, a minute later at most.
+    // A failure can be ignored, because this runs again within a minute.
     reconcileReminders(wanted).catch(() => undefined);
   }, [allowed, clockOffset, content, entries, format, now]);
 }

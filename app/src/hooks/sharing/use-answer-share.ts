@@ -6,7 +6,7 @@ import { feelSuccess } from "@/services/screen/haptics";
 import { useReportedSave } from "../ui/use-feedback";
 import { useOpenTab } from "../ui/use-open-tab";
 
-/** A share waits until it is declined, or accepted and saved. */
+/** Accepts or declines a share. It stays in the waiting list until it is declined, or accepted and saved. */
 export function useAnswerShare(share: Share) {
   const openTab = useOpenTab();
   const reportSave = useReportedSave();

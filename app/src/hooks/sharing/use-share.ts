@@ -13,7 +13,10 @@ interface Invitation {
 
 const withUrl = ({ text, path }: Invitation) => ({ text, url: toPublicLink(path) });
 
-/** Opens the share sheet, or says what a browser did in its place. Never rejects, and ignores a double tap. */
+/**
+ * Opens the share sheet. A browser without one copies or downloads, and the visitor is told. Never rejects, and ignores
+ * a double tap.
+ */
 export function useShare() {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();

@@ -5,7 +5,9 @@ import { shownMessageAtom } from "@/atoms/feedback-atoms";
 import { t } from "@/i18n/i18n";
 import { hasOfflineCopy, keepOfflineCopy, watchForUpdates } from "@/services/lifecycle/offline-copy";
 
-/** Keeps the app itself in a browser. A failed download is tried again on foreground and on reconnecting. */
+/**
+ * Stores the web app's own files for offline use. A failed download is tried again on foreground and on reconnecting.
+ */
 export function useOfflineCopy() {
   const { data, isFetching, refetch } = useQuery({
     queryKey: ["offline-copy"],

@@ -11,7 +11,7 @@ export function useFullBrightness(): void {
 
   useEffect(() => {
     if (!focused || !inFront) return;
-    // A code still scans on a device that refuses.
+    // A failure is ignored, since the code still scans at normal brightness.
     const brightened = brightenScreen().catch(() => undefined);
     return () => void brightened.then((restore) => restore?.()).catch(() => undefined);
   }, [focused, inFront]);

@@ -16,7 +16,7 @@ export async function sharpenViewfinder(holder: HTMLElement | null): Promise<voi
   await nextFrame(video);
   await nextFrame(video);
   const [track] = video.srcObject instanceof MediaStream ? video.srcObject.getVideoTracks() : [];
-  // A camera that refuses carries on as it was.
+  // If the camera refuses the larger size, it keeps its current one.
   await track?.applyConstraints(FULL_SIZE).catch(() => {});
   await nextFrame(video);
 }

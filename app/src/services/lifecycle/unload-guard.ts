@@ -1,4 +1,4 @@
-/** A phone gives an app no say in being closed. Returns a function that lifts the guard. */
+/** Does nothing, because a phone app cannot stop itself from being closed. Returns a function that lifts the guard. */
 export function guardUnload(): () => void {
   return () => {};
 }

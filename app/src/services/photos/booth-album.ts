@@ -1,7 +1,7 @@
 import { deletePhotoFile, savePhotoFile } from "./photo-files";
 import { importPhoto } from "./photo-import";
 
-/** Sharp in a third of the widest phone's screen, at a twentieth of the photo's memory. */
+/** Large enough to look sharp in a three-column grid, with a twentieth of the photo's memory. */
 const THUMBNAIL_LONG_EDGE = 480;
 
 /** Relative names, because iOS moves the app's folder in an update. */

@@ -70,7 +70,7 @@ export function watchTaps(onTap: (reminder: Reminder) => void): () => void {
   let lastTap: string | undefined;
   const report = (response: Notifications.NotificationResponse | null) => {
     const reminder = reminderSchema.safeParse(response?.notification.request.content.data).data;
-    // A cold start delivers the same tap both ways.
+    // On a cold start the same tap arrives twice: as the last response, and through the listener.
     if (!reminder || lastTap === `${reminder.id}@${reminder.fireAt}`) return;
     lastTap = `${reminder.id}@${reminder.fireAt}`;
     Notifications.clearLastNotificationResponse();

@@ -1,11 +1,11 @@
 import type { Reminder } from "./notifications";
 
-/** A browser has no alarm clock for a closed page, short of a push service. */
+/** Without a push service, a browser cannot notify once the page is closed. */
 export const REMINDERS_NEED_OPEN_PAGE: boolean = true;
 
 export const openAlarmSettings = undefined;
 
-/** Checked on a short beat, because one long timer stops while a device sleeps. */
+/** Reminders are checked at this interval, because one long timer would pause while the device sleeps. */
 const BEAT_MS = 5_000;
 
 const scheduled = new Map<string, Reminder>();

@@ -1,7 +1,7 @@
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 
-// Or the splash would give way to a blank frame while the fonts and the stored content load.
+// Keeps the splash screen up. Otherwise a blank frame shows while the fonts and the stored content load.
 void preventAutoHideAsync();
 
 export function hideSplash(): void {

@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
 
-// Some phones have no motor, and nobody needs telling.
+// Some phones cannot vibrate, so errors are ignored.
 const ignore = () => undefined;
 
 export function feelSelection(): void {

@@ -3,7 +3,7 @@ import { AccessibilityInfo, type HostInstance } from "react-native";
 /** React hands out a new view's ref before the native view exists. */
 const NATIVE_MOUNT_MS = 150;
 
-/** Queued, or on iOS it would cut off the name of the control that caused it. */
+/** Queues the announcement. Otherwise iOS would cut off the name of the control that caused it. */
 export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }

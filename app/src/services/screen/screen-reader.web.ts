@@ -7,6 +7,6 @@ export function announce(): void {}
 export function lendFocus(view: HostInstance): () => void {
   const opener = document.activeElement;
   if (!opener?.closest("[role=dialog]")) view.focus();
-  // The opener is inert until the next render.
+  // The control that opened the view cannot take the focus until after the next render.
   return () => requestAnimationFrame(() => opener instanceof HTMLElement && opener.focus());
 }

@@ -28,7 +28,7 @@ function drawImage(canvas: SkCanvas, image: SkImage, from: Rect, to: Rect, look:
   if (matrix) paint.setColorFilter(Skia.ColorFilter.MakeMatrix(matrix));
   // Mipmaps stop a much reduced image from sparkling, but would soften one drawn near its own size.
   const mipmaps = to.width < from.width / 2 ? MipmapMode.Linear : MipmapMode.None;
-  // The whole image behind a clip, because `drawImageRectOptions` ignores mipmaps.
+  // Draws the whole image and clips it, because `drawImageRectOptions` ignores mipmaps.
   canvas.save();
   canvas.clipRect(to, ClipOp.Intersect, true);
   canvas.translate(to.x, to.y);

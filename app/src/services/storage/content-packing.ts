@@ -10,13 +10,15 @@ interface Essentials extends Omit<ParkContent, "schedule" | "parkInfo"> {
   parkInfo: Omit<ParkInfo, keyof Ground>;
 }
 
-/** No character of Base64. */
+/** Separates the two packed parts. Base64 never contains it. */
 const SEPARATOR = ".";
 
 const compress = (value: unknown) => btoa(strFromU8(gzipSync(strToU8(JSON.stringify(value)), { level: 1 }), true));
 const expand = (text: string): unknown => JSON.parse(strFromU8(gunzipSync(strToU8(atob(text), true))));
 
-/** Nine tenths of the content are the schedule and the map's ground, so a start must not have to read either in full. */
+/**
+ * The schedule and the map's paths and areas are nine tenths of the content, so both are packed to be cheap at start.
+ */
 export function packContent({ schedule, parkInfo: { paths, areas, ...parkInfo }, ...rest }: ParkContent): string {
   return [
     { ...rest, parkInfo, schedule: foldSchedule(schedule) },
@@ -36,7 +38,7 @@ export function unpackContent(packed: string): ParkContent {
   return {
     ...rest,
     schedule: unfoldSchedule(schedule),
-    // Not a spread, which a compiler may turn into a copy that reads the getters.
+    // `defineProperties` keeps the getters lazy. Babel may compile a spread into a copy that calls them.
     parkInfo: Object.defineProperties(parkInfo as ParkInfo, {
       paths: { enumerable: true, get: () => readGround().paths },
       areas: { enumerable: true, get: () => readGround().areas },

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-/** Files kept for good. Records store a file's name, never its uri: iOS moves the app's folder in an update. */
+/** A folder of permanent files. Records store a file's name, never its uri: iOS moves the app's folder in an update. */
 export interface FileFolder {
   list(): Promise<string[]>;
   /** A uri to show or share, good until the app closes, or null if the file is gone. */

@@ -20,7 +20,7 @@ const PARKING = { kind: "parking", lat: 33.47, lng: -116.83, note: "Row 4", save
 const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const keptFiles = () => [...files.keys()].filter((uri) => uri.includes("/photos/"));
 
-/** Jest has no layout engine, and the viewfinder and the picture wait to be told their room. */
+/** Jest has no layout engine, so this gives the viewfinder and the picture the size that they wait for. */
 const layOutStage = async () =>
   fireEvent(await screen.findByTestId("stage"), "layout", { nativeEvent: { layout: { width: 336, height: 448 } } });
 

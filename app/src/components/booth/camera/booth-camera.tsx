@@ -16,9 +16,9 @@ import { ShutterButton } from "./shutter-button";
 import { StripProgress } from "./strip-progress";
 
 interface Props {
-  /** A photo is taken for each of its windows. */
+  /** The camera takes one photo for each window in this frame. */
   frame: Frame;
-  /** The choice of frames, which a strip has no use for until it is shot. */
+  /** The row of frames to choose from. It is not shown while a photo strip is being shot. */
   frameTray: ReactNode;
   onDone: (photos: Photo[]) => void;
   onClose: () => void;

@@ -5,7 +5,7 @@ import { Tappable } from "../../ui/tappable";
 
 interface Props {
   label: string;
-  /** Turns the round release into a square stop. */
+  /** While true, the round shutter button is drawn as a square stop button. */
   isRunning: boolean;
   disabled: boolean;
   onPress: () => void;

@@ -23,7 +23,7 @@ function layOutSwatches(tileWidth: number): Frame {
   return { id: "looks", ...row, paper: "transparent", windows };
 }
 
-/** The swatches are one scene with a window for each look, on one canvas behind the tiles. */
+/** All the looks' previews are drawn as one scene, on a single canvas behind the tiles. */
 export function LookTray({ shot, images, onSelect }: Props) {
   const { t } = useTranslation();
   const frame = layOutSwatches(useTileWidth());

@@ -13,7 +13,7 @@ interface Props {
   size: Size;
 }
 
-// These lie on the photo, whatever the theme.
+// These colors are drawn over the photo, so they do not follow the theme.
 const LIGHT = "#FFFFFF";
 const DARK = "#171D18";
 
