@@ -1,4 +1,6 @@
 import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { LatLng } from "@park/domain/geo/lat-lng";
+import { isOutsidePark } from "@park/domain/geo/whereabouts";
 import { getWalkingNetwork } from "@park/domain/paths/walking-network";
 import { defaultOptions, earliestArrival, keepToHours } from "@park/domain/planner/day-options";
 import { planHighlights } from "@park/domain/planner/highlights";
@@ -8,14 +10,15 @@ import { measureProgress } from "@park/domain/planner/progress";
 import { toMinutesOfDay } from "@park/domain/time/park-time";
 import { useMutation } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
-import { itineraries, wishes } from "@/atoms/planner-atoms";
 import { stepFreeAtom } from "@/atoms/map-atoms";
+import { itineraries, wishes } from "@/atoms/planner-atoms";
+import { isLocationAllowed, locateQuietly } from "@/services/location/location";
 import { feelSuccess } from "@/services/screen/haptics";
 import { runInSlices } from "@/utils/run-in-slices";
 import { useParkContent } from "../content/use-content";
-import { useReadPositionInPark } from "../map/use-read-position-in-park";
-import { useReportedSave } from "../ui/use-feedback";
+import { useTrialFix } from "../map/use-trial-fix";
 import { useParkNow } from "../shell/use-park-now";
+import { useReportedSave } from "../ui/use-feedback";
 import { useDayChoices } from "./use-day-choices";
 import { useItinerary } from "./use-itinerary";
 
@@ -67,5 +70,18 @@ export function usePlanDay(day: OpenDay) {
     planning: isPending,
     /** Resolves with whether the itinerary was saved. */
     plan: (order: Order) => reportSave(mutateAsync(order)),
+  };
+}
+
+/** Reads where in the park the visitor is, without ever prompting. Null when that is unknown or they are elsewhere. */
+function useReadPositionInPark(): () => Promise<LatLng | null> {
+  const { parkInfo } = useParkContent();
+  const trialFix = useTrialFix();
+
+  return async () => {
+    if (trialFix) return trialFix;
+    if (!(await isLocationAllowed())) return null;
+    const result = await locateQuietly();
+    return result.status === "found" && !isOutsidePark(result.fix, parkInfo) ? result.fix : null;
   };
 }
