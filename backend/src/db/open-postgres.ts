@@ -4,23 +4,60 @@ import pg from "pg";
 import { OperatorError } from "../operator-error";
 import { MIGRATIONS_DIR } from "../package-paths";
 import type { Database, DatabaseConnection } from "./database";
-import { isDatabaseDown, unwrapQueryError } from "./database-errors";
+import { isDatabaseDown, reasonOf } from "./database-errors";
 
 const CONNECT_TIMEOUT_MS = 5_000;
 /** A database that hangs becomes a 503 before the app's own 15 seconds are up. */
-const QUERY_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 12_000;
+/** The database gives up first. If only we did, it would keep a connection for a query that waits on a lock. */
+const STATEMENT_TIMEOUT_MS = 10_000;
+const STALLED_CHECK_MS = 5_000;
+
+/**
+ * A server whose link goes silent cannot let go of its locks, so the database ends its sessions. These are statements
+ * because a pooler refuses most settings that are sent on connecting. The pool closes its idle connections after 10 s.
+ */
+const SESSION_SETTINGS = `
+  set application_name = 'wildlife-park';
+  set idle_in_transaction_session_timeout = '5s';
+  set idle_session_timeout = '20s';`;
+
+/** No timeout covers a link that goes silent in the middle of a statement or its answer, so other servers end those. */
+const END_STALLED_SESSIONS = `
+  select pg_terminate_backend(pid) from pg_stat_activity
+  where datname = current_database() and usename = session_user and application_name = 'wildlife-park'
+    and state = 'active' and wait_event_type = 'Client' and query_start < now() - interval '${QUERY_TIMEOUT_MS} ms'`;
 
 // A lost connection also fails the query that needs it, which is where it is handled. Unheard, it ends the process.
 const ignoreLostConnection = () => {};
 
 export async function openPostgres(connectionString: string): Promise<DatabaseConnection> {
-  const settings = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  const settings = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: QUERY_TIMEOUT_MS,
+  };
   await migrateOneAtATime(settings);
 
-  const pool = new pg.Pool({ ...settings, query_timeout: QUERY_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    ...settings,
+    query_timeout: QUERY_TIMEOUT_MS,
+    onConnect: (client) =>
+      client
+        .on("error", ignoreLostConnection)
+        .query(`${SESSION_SETTINGS} set statement_timeout = ${STATEMENT_TIMEOUT_MS}`),
+  });
   pool.on("error", ignoreLostConnection);
-  pool.on("connect", (client) => client.on("error", ignoreLostConnection));
-  return { db: Object.assign(drizzle(pool), { transaction: transactionOn(pool) }), close: () => pool.end() };
+  const watch = setInterval(() => pool.query(END_STALLED_SESSIONS).catch(ignoreLostConnection), STALLED_CHECK_MS);
+  watch.unref();
+  return {
+    db: Object.assign(drizzle(pool), { transaction: transactionOn(pool) }),
+    close() {
+      clearInterval(watch);
+      return pool.end();
+    },
+  };
 }
 
 /** Drizzle's own never gives its connection back when `begin` fails, so a few outages would empty the pool for good. */
@@ -41,6 +78,7 @@ function transactionOn(pool: pg.Pool): Database["transaction"] {
 async function migrateOneAtATime(settings: pg.ClientConfig): Promise<void> {
   const client = await connect(settings);
   try {
+    await client.query(SESSION_SETTINGS);
     await client.query("select pg_advisory_lock(hashtext('wildlife-park migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
   } catch (error) {
@@ -56,13 +94,8 @@ async function connect(settings: pg.ClientConfig): Promise<pg.Client> {
     await client.connect();
     return client;
   } catch (error) {
-    throw new OperatorError(`Cannot connect to the database: ${reasonOf(error)}`);
+    const isBadUrl = (error as NodeJS.ErrnoException).code === "ERR_INVALID_URL";
+    const reason = isBadUrl ? "its URL is not valid. Percent-encode any # / or ? in the password." : reasonOf(error);
+    throw new OperatorError(`Cannot connect to the database: ${reason}`);
   }
-}
-
-function reasonOf(error: unknown): string | undefined {
-  const { message, code } = unwrapQueryError(error) as NodeJS.ErrnoException;
-  return code === "ERR_INVALID_URL"
-    ? "its URL is not valid. Percent-encode any # / or ? in the password."
-    : message || code;
 }

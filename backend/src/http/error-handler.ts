@@ -1,10 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { isDatabaseDown } from "../db/database-errors";
+import { isDatabaseDown, isDiskFull } from "../db/database-errors";
 import { ApiError } from "./api-error";
 
 export function answerWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message, details } = toApiError(error);
-  if (statusCode >= 500) request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
+  if (statusCode >= 500) {
+    const summary = isDiskFull(error) ? "the database's disk is full" : "request failed";
+    request.log.error({ err: error, route: request.routeOptions.url }, summary);
+  }
   if (statusCode === 503) reply.header("retry-after", 5);
   void reply
     .code(statusCode)
@@ -22,6 +25,7 @@ function toApiError(error: FastifyError): ApiError {
   if (statusCode === 404) return new ApiError(404, "not_found", message);
   if (statusCode === 413) return new ApiError(413, "too_large", "The request is too large.");
   if (statusCode < 500) return new ApiError(statusCode, "invalid", message);
+  if (isDiskFull(error)) return new ApiError(503, "unavailable", "The database's disk is full.");
   if (isDatabaseDown(error)) return new ApiError(503, "unavailable", "The service is unavailable. Try again shortly.");
   return new ApiError(500, "internal", "Something went wrong on our side.");
 }

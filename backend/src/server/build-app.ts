@@ -19,7 +19,7 @@ import { webhookRoutes } from "../orders/webhook-routes";
 import { publishingRoutes } from "../publishing/publishing-routes";
 import type { StandIn } from "../stand-in/stand-in";
 import { subscriptionRoutes } from "../subscriptions/subscription-routes";
-import { healthRoutes } from "./health-routes";
+import { addHealthRoute } from "./health-route";
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 /** An idle connection outlasts a load balancer's usual minute, so that it is never closed under a request. */
@@ -41,7 +41,6 @@ export interface ServerContext {
 }
 
 const GUARDED_ROUTES: FastifyPluginAsyncZod<ServerContext>[] = [
-  healthRoutes,
   contentRoutes,
   publishingRoutes,
   orderRoutes,
@@ -88,6 +87,7 @@ export async function buildApp(context: ServerContext, settings: AppSettings): P
       log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, "answered");
       done();
     });
+    addHealthRoute(scope, context.db);
     for (const routes of GUARDED_ROUTES) await scope.register(routes, context);
     if (standIn) await scope.register(standIn.routes, context);
   });

@@ -1,5 +1,6 @@
 import { type DestinationStream, type Logger, pino } from "pino";
 import { unwrapQueryError } from "../db/database-errors";
+import { OperatorError } from "../operator-error";
 
 /** JSON lines that never hold a visitor's data: no URLs, no bodies, and no error text that could quote a value. */
 export function createLogger(level: string, destination?: DestinationStream): Logger {
@@ -9,6 +10,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
 function describeError(error: unknown) {
   const cause = unwrapQueryError(error);
   if (!(cause instanceof Error)) return { type: typeof cause };
+  if (cause instanceof OperatorError) return { message: cause.message };
   const code = "code" in cause ? cause.code : undefined;
   return {
     type: cause.constructor.name,

@@ -9,5 +9,6 @@ export const serveCommand = () =>
     .addOption(hostOption().env("HOST"))
     .action(async (options: ListenOptions) => {
       const { runLive } = await import("../../server/run-live");
-      await runLive(options);
+      const { explainOutage } = await import("../../db/database-errors");
+      await runLive(options).catch(explainOutage);
     });

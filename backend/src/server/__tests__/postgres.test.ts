@@ -1,5 +1,3 @@
-import { once } from "node:events";
-import { connect, createServer, type Socket } from "node:net";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { ordersApi, purchase } from "../../__tests__/support/purchases";
 import { createThrowawayDatabase, POSTGRES_URL } from "../../__tests__/support/test-database";
@@ -7,6 +5,7 @@ import { startTestServer } from "../../__tests__/support/test-server";
 import { openPostgres } from "../../db/open-postgres";
 import { picture, writeParkFolder } from "../../publishing/__tests__/support/park-folder-fixture";
 import { publishFolder } from "../../publishing/publish-folder";
+import { plugIn } from "./support/cable";
 
 const PARK = {
   "hours.csv": "openTime,closeTime\n09:00,17:00",
@@ -28,24 +27,10 @@ async function startServerOn(url: string, park?: string) {
   return server;
 }
 
-/** A cable between a server and its database that the test can pull out. */
-async function plugIn(databaseUrl: string) {
-  const url = new URL(databaseUrl);
-  const [port, host] = [Number(url.port || 5432), url.hostname];
-  const sockets = new Set<Socket>();
-  const relay = createServer((near) => {
-    const far = connect(port, host);
-    for (const socket of [near, far]) sockets.add(socket.on("error", () => {}));
-    near.pipe(far).pipe(near);
-  });
-  function pull() {
-    relay.close();
-    for (const socket of sockets) socket.destroy();
-  }
-  onTestFinished(pull);
-  await once(relay.listen(0, "127.0.0.1"), "listening");
-  url.host = `127.0.0.1:${relay.address().port}`;
-  return { url: url.href, pull, restore: () => once(relay.listen(Number(url.port), "127.0.0.1"), "listening") };
+async function newCable(url: string) {
+  const cable = await plugIn(url);
+  onTestFinished(cable.pull);
+  return cable;
 }
 
 describe.runIf(POSTGRES_URL)("on PostgreSQL", () => {
@@ -63,7 +48,7 @@ describe.runIf(POSTGRES_URL)("on PostgreSQL", () => {
   });
 
   it("answers 503 while the database is away, and sells again by itself", async () => {
-    const cable = await plugIn(await newDatabase());
+    const cable = await newCable(await newDatabase());
     const { app, db } = await startServerOn(cable.url, writeParkFolder(PARK));
     const api = ordersApi(app);
     const paid = await api.buy();
@@ -91,7 +76,7 @@ describe.runIf(POSTGRES_URL)("on PostgreSQL", () => {
 
   it("serves the content that it holds while the database is away, and then catches up by itself", async () => {
     const url = await newDatabase();
-    const cable = await plugIn(url);
+    const cable = await newCable(url);
     const connected = await startServerOn(url, writeParkFolder(PARK));
     const { app, context, logs } = await startServerOn(cable.url);
     const sync = async (since = "") => (await app.inject({ url: "/content/sync", query: { since } })).json();
