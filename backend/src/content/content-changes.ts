@@ -6,7 +6,10 @@ import {
 } from "@park/domain/content/sync-schema";
 
 /** The ids that one version added, altered or removed, and whether it altered either single page. */
-export type ContentChanges = Partial<Record<CollectionName, string[]> & Record<"about" | "parkInfo", true>>;
+export interface ContentChanges extends Partial<Record<CollectionName, string[]> & Record<"about" | "parkInfo", true>> {
+  /** Nobody edited the park. The version came of a new day, new settings or a new release. */
+  sameSource?: true;
+}
 
 export interface ContentVersion {
   syncedAt: string;

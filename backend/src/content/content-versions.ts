@@ -2,9 +2,9 @@ import { listImageUrls } from "@park/domain/content/image-urls";
 import type { PaymentSetup } from "@park/domain/content/park-info-schema";
 import type { Database } from "../db/database";
 import { buildContent } from "./build-content";
-import { findChanges } from "./content-changes";
+import { findChanges, isSameJson } from "./content-changes";
 import {
-  readPublishedContent,
+  readPublishedPark,
   readPublishedSource,
   savePublishedPark,
   saveVersion,
@@ -34,7 +34,7 @@ export function rollForward(settings: ContentSettings): Promise<void> {
 
 /** Stores a source with today's content, as a new version if phones would see a difference. Needs the content lock. */
 export async function storeContent({ db, now, payment }: ContentSettings, source: ParkSource) {
-  const previous = await readPublishedContent(db);
+  const previous = await readPublishedPark(db);
   const today = todayIn(source, now());
   // Real time, not the park's clock, which a demo can set back. It rises even if this machine's clock is behind.
   const nextVersion = new Date(Math.max(Date.now(), previous ? Date.parse(previous.syncedAt) + 1 : 0)).toISOString();
@@ -46,6 +46,7 @@ export async function storeContent({ db, now, payment }: ContentSettings, source
   const changes = previous ? findChanges(previous.content, content) : {};
   const changed = !previous || Object.keys(changes).length > 0;
   const syncedAt = changed ? nextVersion : previous.syncedAt;
+  if (isSameJson(previous?.source, source)) changes.sameSource = true;
   if (changed) await saveVersion(db, { syncedAt, changes });
   // Kept even with no change, since the source may differ about days that are still more than a year away.
   await savePublishedPark(db, { syncedAt, date: today, source, content: changed ? content : previous.content });

@@ -27,7 +27,7 @@ export const publishRequestSchema = z.object({
   previewed: z
     .string()
     .optional()
-    .describe("The preview's `syncedAt`. If the content has moved on, nothing is applied"),
+    .describe("The preview's `syncedAt`. If somebody has published since, nothing is applied"),
 });
 export type PublishRequest = z.infer<typeof publishRequestSchema>;
 

@@ -1,6 +1,6 @@
 import { isSameJson } from "../content/content-changes";
 import type { ContentService } from "../content/content-service";
-import { readPublishedSource, withContentLock } from "../content/content-store";
+import { isPublishedSince, readPublishedSource, withContentLock } from "../content/content-store";
 import { type ContentSettings, listImageKeys, storeContent } from "../content/content-versions";
 import { findMissingImages } from "../content/image-store";
 import { todayIn } from "../content/park-calendar";
@@ -32,7 +32,7 @@ async function replaceSource(
 ): Promise<PublishResult> {
   const { db } = settings;
   const previous = await readPublishedSource(db);
-  if (previewed !== undefined && previewed !== (previous?.syncedAt ?? "")) {
+  if (previous && previewed !== undefined && (await isPublishedSince(db, previewed))) {
     throw new ApiError(409, "content_changed", "The park changed after the preview. Publish again to see how.");
   }
   const now = settings.now();

@@ -1,8 +1,9 @@
 import { PassThrough } from "node:stream";
-import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from "vitest";
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from "vitest";
 import { ordersApi } from "../../__tests__/support/purchases";
 import { runCommand } from "../../__tests__/support/run-command";
 import { startTestServer, TEST_NOW, type TestServer } from "../../__tests__/support/test-server";
+import { startContentService } from "../../content/content-service";
 import { publications } from "../publication-tables";
 import { publishFolder } from "../publish-folder";
 import { picture, writeParkFolder, type ParkFiles } from "./support/park-folder-fixture";
@@ -123,13 +124,46 @@ it("says whose work an old copy would undo, even in a row that it edits itself, 
   expect(await publish(oldCopy)).toMatchObject({ exitCode: 0, stdout: expect.not.stringContaining("UNDO") });
 });
 
-it("applies nothing if a colleague publishes while the question waits", async () => {
-  whenAsked(async () => {
-    await publishFolder(server.context, writeParkFolder({ ...PARK, ...CANCELLATION }));
-    return "yes\n";
+describe("while the question waits", () => {
+  const colleague = (files: ParkFiles) => () => publishFolder(server.context, writeParkFolder({ ...PARK, ...files }));
+  const midnight = () => server.setNow("2027-06-16T07:00:00Z");
+  const rollForward = () => server.context.content.refresh();
+  const newPaymentKey = async () => {
+    const payment = { processor: "stripe", publishableKey: "pk_test_new" } as const;
+    await (await startContentService({ ...server.context, payment })).stop();
+  };
+
+  async function removeEmuAfter(events: (() => unknown)[]) {
+    const previewed = server.context.content.answers().syncedAt;
+    let newest = previewed;
+    whenAsked(async () => {
+      for (const event of events) await event();
+      await server.context.content.refresh();
+      newest = server.context.content.answers().syncedAt;
+      return "yes\n";
+    });
+    const result = await publish({ "species.csv": SPECIES });
+    expect(newest).not.toBe(previewed);
+    return result;
+  }
+
+  it.each([
+    ["a colleague publishes", [colleague(CANCELLATION)]],
+    ["a colleague publishes and then the day rolls forward", [colleague(CANCELLATION), midnight, rollForward]],
+    ["the day rolls forward and then a colleague publishes", [midnight, rollForward, colleague(CANCELLATION)]],
+  ])("applies nothing if %s", async (_name, events) => {
+    expect((await removeEmuAfter(events)).stderr).toContain("The park changed after the preview");
+    expect(content().species).toHaveLength(2);
   });
-  expect((await publish({ "species.csv": SPECIES })).stderr).toContain("The park changed after the preview");
-  expect(content().species).toHaveLength(2);
+
+  it.each([
+    ["the day rolls forward", [midnight, rollForward]],
+    ["a server starts with a new payment key", [newPaymentKey]],
+    ["the unchanged folder is published on a new day", [midnight, colleague({})]],
+  ])("goes ahead if %s", async (_name, events) => {
+    expect(await removeEmuAfter(events)).toMatchObject({ exitCode: 0, stderr: "" });
+    expect(content().species).toHaveLength(1);
+  });
 });
 
 it("applies nothing if a picture turns out to be cut short", async () => {
