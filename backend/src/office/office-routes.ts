@@ -6,6 +6,7 @@ import {
   refundRequestSchema,
 } from "@park/domain/orders/office-schema";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import { sendList } from "../http/json-list";
 import { createOfficeService, type OfficeContext } from "./office-service";
 
 // Both take a body, so that e-mail addresses and order numbers stay out of a proxy's log of URLs.
@@ -18,7 +19,7 @@ export const officeRoutes: FastifyPluginAsyncZod<OfficeContext> = async (app, co
       config: { access: "staff" },
       schema: { summary: "Find orders", body: orderSearchSchema, response: { 200: foundOrdersSchema } },
     },
-    async (request) => ({ orders: await office.search(request.body) }),
+    (request, reply) => sendList(reply, foundOrdersSchema, "orders", office.search(request.body)),
   );
 
   app.post(

@@ -17,21 +17,27 @@ export interface OfficeContext {
 export function createOfficeService({ db, now, content, orders: { store, settlement } }: OfficeContext) {
   const office = createOfficeStore(db);
 
-  async function search(query: OrderSearch): Promise<OfficeOrder[]> {
-    if (query.by === "email") return office.boughtBy(query.email);
+  async function findByNumber(typed: string): Promise<OfficeOrder | undefined> {
+    const orderNumber = readOrderNumber(typed);
+    return orderNumber ? office.withNumber(orderNumber) : undefined;
+  }
+
+  /** The matching orders in pages, oldest first. */
+  async function* search(query: OrderSearch): AsyncGenerator<OfficeOrder[]> {
+    if (query.by === "email") return yield* office.boughtBy(query.email);
     if (query.by === "number") {
-      const orderNumber = readOrderNumber(query.orderNumber);
-      return orderNumber ? office.withNumber(orderNumber) : [];
+      const order = await findByNumber(query.orderNumber);
+      if (order) yield [order];
+      return;
     }
     const timeZone = content.timeZone();
     const { date = toParkMoment(now(), timeZone).date } = query;
-    if (query.by === "visitDate") return office.visitingOn(date);
     const midnight = (days: number) => new Date(toEpochMs({ date: addDays(date, days), time: "00:00" }, timeZone));
-    return office.soldBetween(midnight(0), midnight(1));
+    yield* query.by === "visitDate" ? office.visitingOn(date) : office.soldBetween(midnight(0), midnight(1));
   }
 
   async function refund(typedNumber: string): Promise<OfficeOrder> {
-    const [listed] = await search({ by: "number", orderNumber: typedNumber });
+    const listed = await findByNumber(typedNumber);
     const order = listed && (await store.findByNumber(listed.orderNumber));
     if (!order) throw new ApiError(404, "not_found", "No order has that number.");
     if (order.status === "pending" || order.status === "failed") {

@@ -8,6 +8,7 @@ import type { FastifyReply } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { ContentService } from "../content/content-service";
+import { sendList } from "../http/json-list";
 import { createSubscriptionService, type SubscriptionContext, UNSUBSCRIBE_PATH } from "./subscription-service";
 import { unsubscribePage, type UnsubscribeStep } from "./unsubscribe-page";
 
@@ -37,7 +38,7 @@ export const subscriptionRoutes: Routes = async (app, context) => {
       config: { access: "staff" },
       schema: { summary: "List the subscribers", response: { 200: subscriberListSchema } },
     },
-    async () => ({ subscribers: await subscriptions.list() }),
+    (_request, reply) => sendList(reply, subscriberListSchema, "subscribers", subscriptions.listInPages()),
   );
 
   await app.register(unsubscribeRoutes, context);

@@ -2,7 +2,7 @@ import type { Subscriber, SubscriptionRequest } from "@park/domain/subscriptions
 import type { Database } from "../db/database";
 import { ApiError } from "../http/api-error";
 import { withAsciiDomain } from "../people/email-domains";
-import { deleteSubscriber, hasSubscriber, insertSubscriber, selectSubscribers } from "./subscription-store";
+import { deleteSubscriber, hasSubscriber, insertSubscriber, readSubscriberPages } from "./subscription-store";
 
 export const UNSUBSCRIBE_PATH = "/subscriptions/unsubscribe";
 
@@ -22,13 +22,15 @@ export function createSubscriptionService({ db, now, publicUrl }: SubscriptionCo
       }
     },
 
-    async list(): Promise<Subscriber[]> {
-      return (await selectSubscribers(db)).map(({ email, firstName, consentedAt, unsubscribeToken }) => ({
-        email,
-        firstName,
-        consentedAt: consentedAt.toISOString(),
-        unsubscribeUrl: `${publicUrl()}${UNSUBSCRIBE_PATH}/${unsubscribeToken}`,
-      }));
+    async *listInPages(): AsyncGenerator<Subscriber[]> {
+      for await (const page of readSubscriberPages(db)) {
+        yield page.map(({ email, firstName, consentedAt, unsubscribeToken }) => ({
+          email,
+          firstName,
+          consentedAt: consentedAt.toISOString(),
+          unsubscribeUrl: `${publicUrl()}${UNSUBSCRIBE_PATH}/${unsubscribeToken}`,
+        }));
+      }
     },
 
     isSubscribed: (token: string) => hasSubscriber(db, token),

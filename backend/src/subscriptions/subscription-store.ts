@@ -1,5 +1,6 @@
-import { asc, eq } from "drizzle-orm";
+import { eq, gt } from "drizzle-orm";
 import type { Database } from "../db/database";
+import { readInPages } from "../db/pages";
 import { subscribers } from "./subscription-tables";
 
 /** False if the address was there already, in which case nothing changes. */
@@ -8,8 +9,15 @@ export async function insertSubscriber(db: Database, subscriber: typeof subscrib
   return added.length > 0;
 }
 
-export function selectSubscribers(db: Database) {
-  return db.select().from(subscribers).orderBy(asc(subscribers.consentedAt), asc(subscribers.email));
+export function readSubscriberPages(db: Database) {
+  return readInPages<typeof subscribers.$inferSelect>((last, limit) =>
+    db
+      .select()
+      .from(subscribers)
+      .where(last && gt(subscribers.email, last.email))
+      .orderBy(subscribers.email)
+      .limit(limit),
+  );
 }
 
 export async function hasSubscriber(db: Database, token: string): Promise<boolean> {

@@ -1,8 +1,14 @@
 import { Command } from "commander";
-import { foundOrdersSchema, type OrderSearch, orderSearchSchema } from "@park/domain/orders/office-schema";
+import {
+  foundOrdersSchema,
+  type OfficeOrder,
+  type OrderSearch,
+  orderSearchSchema,
+} from "@park/domain/orders/office-schema";
 import { OperatorError } from "../../operator-error";
 import { readOrderNumber } from "../../orders/order-codes";
-import { ordersAsCsv, ordersAsTable, ordersAsTotals } from "../shared/order-text";
+import { printCsv } from "../shared/csv";
+import { ORDER_COLUMNS, ordersAsTable, ordersAsTotals } from "../shared/order-text";
 import { createStaffClient, serverOption } from "../shared/staff-client";
 
 export const ordersCommand = () =>
@@ -17,10 +23,13 @@ export const ordersCommand = () =>
       if (!search.success)
         throw new OperatorError(`"${query}" is not an order number, e-mail address or date (YYYY-MM-DD).`);
       const client = createStaffClient(options.server);
-      const { orders } = await client.request("/staff/orders/search", foundOrdersSchema, { json: search.data });
+      const pages = client.list("/staff/orders/search", foundOrdersSchema, "orders", { json: search.data });
+      if (options.csv) return printCsv(ORDER_COLUMNS, pages);
 
-      if (options.csv) process.stdout.write(ordersAsCsv(orders));
-      else if (orders.length === 0) console.log("No orders found.");
+      // A table needs every row before its first line, for the columns' widths.
+      const orders: OfficeOrder[] = [];
+      for await (const page of pages) orders.push(...page);
+      if (orders.length === 0) console.log("No orders found.");
       else console.log(`${ordersAsTable(orders)}\n\n${ordersAsTotals(orders)}`);
     });
 

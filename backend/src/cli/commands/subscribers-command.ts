@@ -1,15 +1,19 @@
 import { Command } from "commander";
-import { subscriberListSchema } from "@park/domain/subscriptions/subscription-schema";
-import { toCsv } from "../shared/csv";
+import { type Subscriber, subscriberListSchema } from "@park/domain/subscriptions/subscription-schema";
+import { type CsvColumns, printCsv } from "../shared/csv";
 import { createStaffClient, serverOption } from "../shared/staff-client";
 
-const COLUMNS = ["email", "firstName", "consentedAt", "unsubscribeUrl"] as const;
+const COLUMNS: CsvColumns<Subscriber> = {
+  email: (subscriber) => subscriber.email,
+  firstName: (subscriber) => subscriber.firstName,
+  consentedAt: (subscriber) => subscriber.consentedAt,
+  unsubscribeUrl: (subscriber) => subscriber.unsubscribeUrl,
+};
 
 export const subscribersCommand = () =>
   new Command("subscribers")
     .description("print the mailing list as CSV, with each person's unsubscribe link")
     .addOption(serverOption())
-    .action(async ({ server }: { server: string }) => {
-      const { subscribers } = await createStaffClient(server).request("/staff/subscribers", subscriberListSchema);
-      process.stdout.write(toCsv([[...COLUMNS], ...subscribers.map((row) => COLUMNS.map((column) => row[column]))]));
-    });
+    .action(({ server }: { server: string }) =>
+      printCsv(COLUMNS, createStaffClient(server).list("/staff/subscribers", subscriberListSchema, "subscribers")),
+    );

@@ -1,6 +1,36 @@
+import { once } from "node:events";
 import { stringify } from "csv-stringify/sync";
+import { OperatorError } from "../../operator-error";
 
-/** A cell that a spreadsheet would run as a formula gets an apostrophe in front, so that people's text stays text. */
-export function toCsv(rows: (string | number | null | undefined)[][]): string {
-  return stringify(rows, { escape_formulas: true });
+type Cell = string | number | null;
+
+/** Each column's heading, and how to read it from a row. */
+export type CsvColumns<Row> = Record<string, (row: Row) => Cell>;
+
+const INCOMPLETE = "INCOMPLETE EXPORT: rows are missing. Do not use this file.";
+
+class OutputFailed extends OperatorError {}
+
+/** Prints rows as they arrive. If they break off, the last line says so, since a file outlives the error message. */
+export async function printCsv<Row>(columns: CsvColumns<Row>, pages: AsyncIterable<Row[]>): Promise<void> {
+  // The heading waits for the first rows, so that a refusal prints nothing.
+  let heading = [Object.keys(columns)];
+  try {
+    for await (const page of pages) {
+      await print([...heading, ...page.map((row) => Object.values(columns).map((cellOf) => cellOf(row)))]);
+      heading = [];
+    }
+  } catch (error) {
+    if (heading.length === 0 && !(error instanceof OutputFailed)) await print([[INCOMPLETE]]);
+    throw error;
+  }
+  if (heading.length > 0) await print(heading);
+}
+
+async function print(rows: Cell[][]): Promise<void> {
+  // A cell that a spreadsheet would run as a formula gets an apostrophe in front, so that people's text stays text.
+  if (process.stdout.write(stringify(rows, { escape_formulas: true }))) return;
+  await once(process.stdout, "drain").catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OutputFailed(`Cannot write the whole export (${code}). Do not use what was written.`);
+  });
 }

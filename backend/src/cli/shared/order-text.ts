@@ -2,7 +2,7 @@ import type { OfficeOrder } from "@park/domain/orders/office-schema";
 import type { OrderLine } from "@park/domain/orders/order-schema";
 import { countTickets, formatMoney } from "@park/domain/orders/pricing";
 import { PLAIN_FORMAT } from "@park/domain/text/format";
-import { toCsv } from "./csv";
+import type { CsvColumns } from "./csv";
 
 export const describeLines = (lines: readonly OrderLine[]) => lines.map(({ qty, name }) => `${qty} ${name}`).join(", ");
 
@@ -53,20 +53,17 @@ export function ordersAsTotals(orders: OfficeOrder[]): string {
   ].join("\n");
 }
 
-export function ordersAsCsv(orders: OfficeOrder[]): string {
-  const columns: Record<string, (order: OfficeOrder) => string | number | null> = {
-    orderNumber: (order) => order.orderNumber,
-    status: (order) => order.status,
-    refundStatus: (order) => order.refundStatus,
-    visitDate: (order) => order.visitDate,
-    tickets: (order) => describeLines(order.lines),
-    people: (order) => countTickets(order.lines),
-    entered: (order) => order.admitted,
-    total: (order) => (order.totalMinor / 100).toFixed(2),
-    buyerName: (order) => order.buyerName,
-    buyerEmail: (order) => order.buyerEmail,
-    createdAt: (order) => order.createdAt,
-    paymentId: (order) => order.paymentId,
-  };
-  return toCsv([Object.keys(columns), ...orders.map((order) => Object.values(columns).map((cell) => cell(order)))]);
-}
+export const ORDER_COLUMNS: CsvColumns<OfficeOrder> = {
+  orderNumber: (order) => order.orderNumber,
+  status: (order) => order.status,
+  refundStatus: (order) => order.refundStatus,
+  visitDate: (order) => order.visitDate,
+  tickets: (order) => describeLines(order.lines),
+  people: (order) => countTickets(order.lines),
+  entered: (order) => order.admitted,
+  total: (order) => (order.totalMinor / 100).toFixed(2),
+  buyerName: (order) => order.buyerName,
+  buyerEmail: (order) => order.buyerEmail,
+  createdAt: (order) => order.createdAt,
+  paymentId: (order) => order.paymentId,
+};
