@@ -7,7 +7,7 @@ const TESTS = ["**/__tests__/**", "e2e/**", "app/jest/**"];
 
 const DEVICE_LIBRARIES = {
   regex:
-    "^(expo-(brightness|calendar|camera|clipboard|crypto|file-system|haptics|image-manipulator|image-picker|linking|location|media-library|network|notifications|sharing|splash-screen|system-ui)|react-native-(maps|share)|@react-native-async-storage|@stripe|idb-keyval)(/|$)",
+    "^(expo-(brightness|calendar|camera|clipboard|crypto|file-system|haptics|image-manipulator|image-picker|linking|localization|location|media-library|network|notifications|sharing|splash-screen|system-ui)|react-native-(maps|share)|@react-native-async-storage|@stripe|idb-keyval)(/|$)",
   message: "Only services/ and *-native-view files import device libraries.",
   allowTypeImports: true,
 };

@@ -1,6 +1,6 @@
 import { button, openTab, text } from "./support/steps";
 import { expect, test } from "./support/test";
-import { COLOR_RULES, findAxeFaults, findClippedText, findSmallTargets } from "./tour/checks";
+import { COLOR_RULES, findAxeFaults, findClippedText, findRawValues, findSmallTargets } from "./tour/checks";
 import { allowFontScale, setFontScale, setTheme, settle } from "./tour/looks";
 import { TOUR } from "./tour/tour";
 
@@ -18,6 +18,7 @@ for (const [title, leg] of Object.entries(TOUR)) {
       const note = (look: string, found: string[]) => faults.push(...found.map((it) => `${name}, ${look}: ${it}`));
       await expect(sign).toBeVisible();
       await settle(page);
+      note("words", await findRawValues(page));
       note(themes[0], [...(await findAxeFaults(page)), ...(await findSmallTargets(page))]);
       // The next stop begins in the theme that this one ends in, which saves a switch.
       await setTheme(page, themes.reverse()[0]);

@@ -10,7 +10,7 @@ test("at midnight, Try a visit moves the app to 10:30 at the entrance, until it 
   await button(page, "Try a visit").click();
   await expect(text(page, /it is 10:3\d on Thursday, March 11/)).toBeVisible();
   await expect(text(page, "Open now")).toBeVisible();
-  await expect(button(page, /^Barnyard Parade, Today, 10:45\sAM/)).toBeVisible();
+  await expect(button(page, /^Barnyard Parade, 10:45\sAM/)).toBeVisible();
 
   // This browser has given no permission to locate it.
   await button(page, /^Save parking spot/).click();

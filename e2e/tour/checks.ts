@@ -86,3 +86,13 @@ export function findClippedText(page: Page): Promise<string[]> {
       });
   });
 }
+
+/** A stored "14:30", "2027-03-10" or "390 m" that reached the words or labels of a US phone without being formatted. */
+export function findRawValues(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const RAW = /\d:\d\d(?!(–\d+:\d\d)?\s[AP]M)|\d{4}-\d\d-\d\d|\d\sk?m\b/;
+    const words = [...document.querySelectorAll("#root [dir]")].map((text) => text.textContent);
+    const labels = [...document.querySelectorAll("[aria-label]")].map((control) => control.ariaLabel);
+    return [...words, ...labels].filter((text) => RAW.test(text)).map((text) => `"${text}" is not formatted`);
+  });
+}

@@ -60,7 +60,9 @@ export function createFormat(settings: FormatSettings) {
 
   /** "Sat, Mar 13 – Sun, Mar 21", or the one day. */
   function dateRange(first: ParkDate, last: ParkDate): string {
-    return [...new Set([first, last])].map((on) => unbroken(date(on, "short"))).join(" – ");
+    // In large text a date with its year is wider than a row, so the year may take the next line.
+    const wrapping = (on: ParkDate) => unbroken(date(on, "short")).replace(/\u00a0(?=\d{4})/, " ");
+    return [...new Set([first, last])].map(wrapping).join(" – ");
   }
 
   /** "Mar 13, 2:05 PM" */

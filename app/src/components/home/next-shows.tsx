@@ -37,7 +37,9 @@ export function NextShows() {
           <PictureCard
             key={show.id}
             title={show.title}
-            when={`${format.day(show.date, "monthDay")}, ${format.time(show.start)}`}
+            when={[show.date !== now.date && format.day(show.date, "monthDay"), format.time(show.start)]
+              .filter(Boolean)
+              .join(", ")}
             detail={entryPlace(show, content)}
             imageUrl={entryImage(show, content)}
             icon="drama-masks"

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useTrialVisit } from "@/hooks/home/use-trial-visit";
+import { TRIAL_TIME, useTrialVisit } from "@/hooks/home/use-trial-visit";
 import { useParkNow } from "@/hooks/shell/use-park-now";
 import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
@@ -17,7 +17,9 @@ export function TrialVisitNotice() {
       tone="neutral"
       icon="flask-outline"
       text={
-        running ? t("home.trialRunning", { time: format.time(time), date: format.date(date) }) : t("home.trialOffer")
+        running
+          ? t("home.trialRunning", { time: format.time(time), date: format.date(date) })
+          : t("home.trialOffer", { time: format.time(TRIAL_TIME) })
       }
       actions={
         <Button kind="text" label={t(running ? "home.endTrial" : "home.tryAVisit")} onPress={running ? end : start} />

@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  reading: { flexGrow: 1, minWidth: 56, alignItems: "center" },
+  // Fits "10:30 AM", so that a step to a longer time moves no button from under the finger.
+  reading: { flexGrow: 1, minWidth: 88, alignItems: "center" },
 });

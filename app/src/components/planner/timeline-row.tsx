@@ -9,7 +9,8 @@ import { useLargeText } from "@/hooks/ui/use-large-text";
 import { Icon } from "../ui/icon";
 import { MutedText } from "../ui/muted-text";
 
-const RAIL_WIDTH = 44;
+/** Wide enough for "10:30 AM" beneath the marker, or for the marker alone. */
+const RAIL_WIDTH = { withTime: 60, markerOnly: 44 };
 const MARKER_SIZE = 26;
 
 interface Props {
@@ -34,7 +35,7 @@ export function TimelineRow({ marker, time, children }: PropsWithChildren<Props>
 
   return (
     <View style={styles.row}>
-      <View style={[styles.rail, { width: isLarge ? RAIL_WIDTH : RAIL_WIDTH * fontScale }]}>
+      <View style={[styles.rail, { width: isLarge ? RAIL_WIDTH.markerOnly : RAIL_WIDTH.withTime * fontScale }]}>
         {line}
         {marker}
         {!isLarge && clock}

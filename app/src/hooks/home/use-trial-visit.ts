@@ -6,7 +6,7 @@ import { MINUTE_MS } from "@/constants/timing";
 import { useParkContent } from "../content/use-content";
 import { useReportedSave } from "../ui/use-feedback";
 
-const TRIAL_TIME = "10:30";
+export const TRIAL_TIME = "10:30";
 
 /** The stand-in's "Try a visit": the app's clock goes to 10:30 on the next open day. */
 export function useTrialVisit() {

@@ -32,7 +32,7 @@ export const home = {
     noRoom: "There is no room to keep park info on this device. Free some space.",
     failed: "Park info could not be saved on this device, so it will need a signal next time.",
   },
-  trialOffer: "This is a demo. See the app as a visitor would at the entrance, at 10:30 on an open day.",
+  trialOffer: "This is a demo. See the app as a visitor would at the entrance, at {{time}} on an open day.",
   trialRunning: "Trying a visit: for the app it is {{time}} on {{date}}, and you are at the entrance.",
   tryAVisit: "Try a visit",
   endTrial: "Back to real time",

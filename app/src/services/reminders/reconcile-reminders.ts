@@ -6,8 +6,11 @@ const MAX_PENDING = 60;
 
 const inTurn = pLimit(1);
 
-const isSame = (a: Reminder, b: Reminder) =>
-  a.id === b.id && a.fireAt === b.fireAt && a.title === b.title && a.body === b.body;
+/** New words replace a reminder only while it is ahead, since one that is overdue could not be set again. */
+function isSame(a: Reminder, b: Reminder): boolean {
+  const readsTheSame = a.title === b.title && a.body === b.body;
+  return a.id === b.id && a.fireAt === b.fireAt && (readsTheSame || a.fireAt <= Date.now());
+}
 
 /**
  * Makes the system's reminders match `wanted`, which is in time order. One whose time has passed is never set, but is

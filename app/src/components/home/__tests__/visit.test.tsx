@@ -1,3 +1,4 @@
+import { getCalendars } from "expo-localization";
 import { randomBytes } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -58,6 +59,19 @@ describe("the plan, on a phone in Chicago", () => {
     await syncChange("2027-03-10T18:54:00Z", (answer) => answer.deleted.schedule.push(SHOW));
     await expectReminders([]);
     expect(screen.getByText("No longer scheduled")).toBeOnTheScreen();
+  });
+
+  test("switching the phone to the 24-hour clock rewrites the screen and the reminder that is already set", async () => {
+    await launchApp("/schedule");
+    await tap("Star Seal Splash at 12:30 PM", "checkbox");
+    await expectReminders(["2027-03-10T20:15:00.000Z"]);
+
+    getCalendars.mockReturnValue([{ uses24hourClock: true }]);
+    await returnToApp();
+    expect(await screen.findByRole("checkbox", { name: "Star Gorilla Keeper Talk at 13:00" })).toBeOnTheScreen();
+    expect(screen.queryByText(/\d\s[AP]M/)).toBeNull();
+    const bodies = () => [...notifications.scheduled.values()].map(({ content }) => content.body);
+    await waitFor(() => expect(bodies()).toEqual([expect.stringMatching(/^Starts at 12:30 · /)]));
   });
 
   test("a reminder tapped while the app is closed opens its item, once", async () => {

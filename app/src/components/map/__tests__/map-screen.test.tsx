@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
+import { getLocales } from "expo-localization";
 import * as Location from "expo-location";
 import { AccessibilityInfo } from "react-native";
 import MapView from "react-native-maps";
@@ -122,4 +123,13 @@ it("starts a walk from any place in the list", async () => {
   await press("From Gate");
   await press(/^Toilets/);
   expect(screen.getByText("4 min · 750 ft")).toBeOnTheScreen();
+});
+
+it.each([
+  ["metric", "4 min · 200 m"],
+  ["uk", "4 min · 650 ft"],
+])("tells a phone that is set to %s units that the walk is %s", async (measurementSystem, walk) => {
+  getLocales.mockReturnValue([{ measurementSystem }]);
+  await showInPark(MapScreen, { walkTo: "lions" });
+  expect(screen.getByText(walk)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { sendIntent } from "expo-linking";
 import { Platform } from "react-native";
+import { setNow } from "../../../../jest/fakes/fake-clock";
 import { notifications } from "../../../../jest/fakes/fake-notifications";
 import { NOW } from "../../../../jest/test-time";
 import { openAlarmSettings } from "../notifications";
@@ -41,4 +42,11 @@ test("a reminder that is right is left alone until it is renewed", async () => {
   await renewReminders();
   expect(notifications.scheduled.get("in 30")).not.toBe(first);
   expect([...notifications.scheduled.values()]).toEqual([first]);
+});
+
+test("new words replace a reminder that is ahead, and never cost one that is overdue", async () => {
+  await reconcileReminders([dueIn(1), dueIn(30)]);
+  setNow(Date.parse(NOW) + 2 * 60_000);
+  await reconcileReminders([dueIn(1), dueIn(30)].map((reminder) => ({ ...reminder, body: "New" })));
+  expect([...notifications.scheduled.values()].map(({ content }) => content.body)).toEqual(["", "New"]);
 });
