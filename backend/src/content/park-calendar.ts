@@ -1,6 +1,5 @@
 import type { ParkEvent, ScheduleItem } from "@park/domain/content/content-schema";
-import type { DayHours } from "@park/domain/content/park-info-schema";
-import { DAYS_AHEAD } from "@park/domain/time/opening-hours";
+import { DAYS_AHEAD, type DayHours } from "@park/domain/time/opening-hours";
 import { addDays, toClockTime, toMinutesOfDay, toParkMoment } from "@park/domain/time/park-time";
 import type { ClockTime, ParkDate } from "@park/domain/time/time-schema";
 import moment from "moment";

@@ -1,20 +1,7 @@
 import { z } from "zod";
 import { latLngSchema } from "../geo/lat-lng";
-import { clockTimeSchema, parkDateSchema } from "../time/time-schema";
-
-const openDaySchema = z.object({
-  date: parkDateSchema,
-  open: z.literal(true),
-  openTime: clockTimeSchema,
-  closeTime: clockTimeSchema,
-});
-export type OpenDay = z.infer<typeof openDaySchema>;
-
-const dayHoursSchema = z.discriminatedUnion("open", [
-  openDaySchema,
-  z.object({ date: parkDateSchema, open: z.literal(false), openTime: z.null(), closeTime: z.null() }),
-]);
-export type DayHours = z.infer<typeof dayHoursSchema>;
+import { dayHoursSchema } from "../time/opening-hours";
+import { parkDateSchema } from "../time/time-schema";
 
 const ringSchema = z.array(latLngSchema);
 

@@ -1,5 +1,4 @@
 import { getDistance, getGreatCircleBearing, isPointInPolygon } from "geolib";
-import type { ParkInfo } from "../content/park-info-schema";
 import type { LatLng } from "./lat-lng";
 import { closestOnLine, createPlane } from "./plane";
 
@@ -9,7 +8,7 @@ export interface Fix extends LatLng {
 }
 
 /** True only when the fix is outside by more than its own accuracy, so a vague fix near the fence counts as inside. */
-export function isOutsidePark(fix: Fix, park: Pick<ParkInfo, "boundary" | "boundaryAnnexes">): boolean {
+export function isOutsidePark(fix: Fix, park: { boundary: LatLng[]; boundaryAnnexes: LatLng[][] }): boolean {
   const { toPoint } = createPlane(fix);
   return [park.boundary, ...park.boundaryAnnexes].every((ring) => {
     const fence = [...ring, ...ring.slice(0, 1)].map(toPoint);

@@ -1,4 +1,4 @@
-import type { OpenDay } from "../content/park-info-schema";
+import type { OpenDay } from "../time/opening-hours";
 import { toMinutesOfDay, type ParkMoment } from "../time/park-time";
 import type { ClockTime } from "../time/time-schema";
 import type { DayOptions } from "./itinerary-schema";

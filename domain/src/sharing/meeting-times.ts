@@ -1,5 +1,4 @@
-import type { DayHours } from "../content/park-info-schema";
-import { findOpenDay } from "../time/opening-hours";
+import { findOpenDay, type DayHours } from "../time/opening-hours";
 import { addDays, toClockTime, type ParkMoment } from "../time/park-time";
 import type { ClockTime, ParkDate } from "../time/time-schema";
 

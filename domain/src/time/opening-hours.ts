@@ -1,6 +1,20 @@
-import type { DayHours, OpenDay } from "../content/park-info-schema";
+import { z } from "zod";
 import { addDays, type ParkMoment } from "./park-time";
-import type { ParkDate } from "./time-schema";
+import { clockTimeSchema, type ParkDate, parkDateSchema } from "./time-schema";
+
+const openDaySchema = z.object({
+  date: parkDateSchema,
+  open: z.literal(true),
+  openTime: clockTimeSchema,
+  closeTime: clockTimeSchema,
+});
+export type OpenDay = z.infer<typeof openDaySchema>;
+
+export const dayHoursSchema = z.discriminatedUnion("open", [
+  openDaySchema,
+  z.object({ date: parkDateSchema, open: z.literal(false), openTime: z.null(), closeTime: z.null() }),
+]);
+export type DayHours = z.infer<typeof dayHoursSchema>;
 
 /** How far ahead open days and the schedule are published, and tickets sold. */
 export const DAYS_AHEAD = 365;

@@ -1,4 +1,4 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import { earliestArrival } from "@park/domain/planner/day-options";
 import { type DayOptions, paceSchema } from "@park/domain/planner/itinerary-schema";
 import { PACES } from "@park/domain/planner/pace";

@@ -1,4 +1,4 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import type { Itinerary } from "@park/domain/planner/itinerary-schema";
 import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";

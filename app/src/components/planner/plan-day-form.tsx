@@ -1,4 +1,4 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import type { DayOptions } from "@park/domain/planner/itinerary-schema";
 import { useSetAtom } from "jotai";
 import { type PropsWithChildren, useState } from "react";

@@ -1,4 +1,4 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import { useTranslation } from "react-i18next";
 import type { DayStatus } from "@/hooks/planner/use-day-status";
 import { useReplan } from "@/hooks/planner/use-replan";

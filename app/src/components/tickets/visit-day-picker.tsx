@@ -1,6 +1,6 @@
 import type { ParkEvent } from "@park/domain/content/content-schema";
 import { runsOn } from "@park/domain/content/event-days";
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import { toMinutesOfDay } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useTranslation } from "react-i18next";

@@ -1,6 +1,5 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
 import type { Itinerary } from "@park/domain/planner/itinerary-schema";
-import { visitableDays } from "@park/domain/time/opening-hours";
+import { visitableDays, type OpenDay } from "@park/domain/time/opening-hours";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useAtomValue } from "jotai";
 import { itineraries } from "@/atoms/planner-atoms";

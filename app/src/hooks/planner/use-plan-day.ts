@@ -1,4 +1,4 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import type { LatLng } from "@park/domain/geo/lat-lng";
 import { isOutsidePark } from "@park/domain/geo/whereabouts";
 import { getWalkingNetwork } from "@park/domain/paths/walking-network";

@@ -1,4 +1,4 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import { listUntickedPast, setStopStatus } from "@park/domain/planner/progress";
 import { toMinutesOfDay } from "@park/domain/time/park-time";
 import { useSetAtom } from "jotai";

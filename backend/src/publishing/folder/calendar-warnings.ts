@@ -1,4 +1,4 @@
-import type { OpenDay } from "@park/domain/content/park-info-schema";
+import type { OpenDay } from "@park/domain/time/opening-hours";
 import { PLAIN_FORMAT } from "@park/domain/text/format";
 import type { ClockTime, ParkDate } from "@park/domain/time/time-schema";
 import { changedTimes, expandEvents, expandHours, isYearly, recursOn } from "../../content/park-calendar";
