@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { button, doubleTap, middleOf, openSynced, openThenGoOffline, text } from "./support/steps";
+import { button, doubleTap, middleOf, openSynced, openThenGoOffline, stopClock, text } from "./support/steps";
 import { expect, test } from "./support/test";
 
 const IN_THE_LOT = { latitude: 33.4744, longitude: -116.8352, accuracy: 12 };
@@ -129,4 +129,23 @@ test("check 5: with location denied, a dropped pin is saved, and only once by a 
   await expect(text(page, "pin dropped by hand")).toBeVisible();
   await expect(page.getByTestId("pin-car")).toBeInViewport();
   expect(await countStoredPhotos(page)).toBe(1);
+});
+
+test("a tap made before the map has been drawn drops the pin where it landed", async ({ page }) => {
+  await openSynced(page);
+  await saveCard(page).click();
+  await expect(button(page, "Drop a pin instead")).toBeVisible();
+  // The map is measured on a timer, so it cannot mount while the clock stands still.
+  await stopClock(page);
+  await button(page, "Drop a pin instead").click();
+  await expect(page.getByTestId("park-map")).toBeVisible();
+  await page.touchscreen.tap(90, 300);
+  await expect(page.getByTestId("drawn-map")).toHaveCount(0);
+  await page.clock.resume();
+
+  await expect(button(page, "Save this spot")).toBeEnabled();
+  expect(await middleOf(page.getByTestId("pin-car"))).toEqual({
+    x: expect.closeTo(90, -1),
+    y: expect.closeTo(300, -1),
+  });
 });

@@ -9,12 +9,17 @@ export const text = (page, words) => page.getByText(words).filter({ visible: tru
 
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
+/** Stops the page's timers until `page.clock.resume()`. The clock may only be stopped at a time still to come. */
+export async function stopClock(page) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+}
+
 /**
  * Two real touches in one place, `gapMs` apart on the page's clock. The clock stands still until `between` has seen the
  * first touch's result, so that a busy machine cannot stretch the gap.
  */
 export async function doubleTap(page, { x, y }, gapMs, between = async () => {}) {
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await stopClock(page);
   await page.touchscreen.tap(x, y);
   await between();
   await page.clock.runFor(gapMs);

@@ -1,12 +1,14 @@
 import type { LatLng } from "@park/domain/geo/lat-lng";
+import type { Point } from "@park/domain/geo/plane";
 import type { Cover, Viewport } from "@park/domain/map/camera";
 import { getParkGround } from "@park/domain/map/park-ground";
-import { canPart, type PlacedPin } from "@park/domain/map/pin-layout";
-import { startTransition, useState, type ReactNode } from "react";
+import { canPart, findPinAt, type PlacedPin } from "@park/domain/map/pin-layout";
+import { startTransition, useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { GAP, GUTTER, RADIUS } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
+import type { MapViewProps } from "@/hooks/map/map-view-contract";
 import { useMapCamera, type Shot } from "@/hooks/map/use-map-camera";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { useMapProvider } from "@/hooks/map/use-map-provider";
@@ -14,22 +16,22 @@ import { useMapScene, type MapContent } from "@/hooks/map/use-map-scene";
 import { useColors } from "@/hooks/ui/use-colors";
 import { MutedText } from "../ui/muted-text";
 import { DrawnMapView } from "./drawn/drawn-map-view";
+import { EarlyTapCatcher } from "./early-tap-catcher";
 import { GoogleMapView } from "./google/google-map-native-view";
 import { MapButton } from "./map-button";
-import type { MapViewProps } from "@/hooks/map/map-view-contract";
 
 interface Props {
   content: MapContent;
   shot: Shot | null;
-  /** The camera opens on what the controls leave clear, so the map waits until they are measured. */
+  /** How much the controls hide. The first view is fitted to the rest, so the map waits until they are measured. */
   cover?: Cover | "unmeasured";
   hasZoomButtons?: boolean;
   /** Goes in the corner, beneath the zoom buttons. */
   button?: ReactNode;
-  /** The visitor has moved the map, so `shot` should be let go. */
+  /** The visitor has moved the map, so the caller should clear `shot`. */
   onMove?: () => void;
   onPressPin?: (id: string) => void;
-  /** A cluster whose places are too close together for any zoom to part. */
+  /** A cluster whose places are too close together to be shown apart at any zoom. */
   onPressStack?: (ids: string[]) => void;
   onPressGround?: (position: LatLng) => void;
   onLongPress?: (position: LatLng) => void;
@@ -41,18 +43,22 @@ const UNCOVERED = { top: 0, bottom: 0 };
 export function ParkMap({ cover = UNCOVERED, ...props }: Props) {
   const palette = useMapPalette();
   const [viewport, setViewport] = useState<Viewport>();
+  const [earlyTap, setEarlyTap] = useState<Point>();
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;
-    // A hidden screen measures nothing, and should come back as it was.
+    // In a browser a hidden screen measures zero. Keeping the last size keeps the camera.
     if (height === 0 || (width === viewport?.width && height === viewport.height)) return;
-    // Drawing a park takes many frames, in which taps must still be answered.
+    // Drawing the park is slow. As a transition, it lets other taps be answered meanwhile.
     startTransition(() => setViewport({ width, height }));
   }
 
   return (
     <View testID="park-map" style={[styles.map, { backgroundColor: palette.outside }]} onLayout={measure}>
-      {viewport && cover !== "unmeasured" && <MeasuredMap {...props} cover={cover} viewport={viewport} />}
+      <EarlyTapCatcher onTap={setEarlyTap} />
+      {viewport && cover !== "unmeasured" && (
+        <MeasuredMap {...props} cover={cover} viewport={viewport} earlyTap={earlyTap} />
+      )}
     </View>
   );
 }
@@ -62,10 +68,11 @@ function MeasuredMap({
   shot,
   cover,
   viewport,
+  earlyTap,
   hasZoomButtons,
   button,
   ...on
-}: Props & { cover: Cover; viewport: Viewport }) {
+}: Props & { cover: Cover; viewport: Viewport; earlyTap?: Point }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { parkInfo, mapPoints } = useParkContent();
@@ -87,6 +94,22 @@ function MeasuredMap({
     zoomInto(members);
   }
 
+  const pressGround = (point: Point) => on.onPressGround?.(ground.plane.toLatLng(point));
+
+  // A tap that came before the map could take it counts as a tap on what the map shows there.
+  const replayTap = useEffectEvent(({ x, y }: Point) => {
+    const point = {
+      x: camera.x + (x - viewport.width / 2) / camera.scale,
+      y: camera.y + (y - viewport.height / 2) / camera.scale,
+    };
+    const pin = findPinAt(scene.pins, point, camera.scale);
+    if (pin) pressPin(pin);
+    else pressGround(point);
+  });
+  useEffect(() => {
+    if (earlyTap) replayTap(earlyTap);
+  }, [earlyTap]);
+
   const viewProps: Omit<MapViewProps, "ref"> = {
     ground,
     scene,
@@ -97,7 +120,7 @@ function MeasuredMap({
     onCameraChange: report,
     onGesture: () => on.onMove?.(),
     onPressPin: pressPin,
-    onPressGround: (point) => on.onPressGround?.(ground.plane.toLatLng(point)),
+    onPressGround: pressGround,
     onLongPress: (point) => on.onLongPress?.(ground.plane.toLatLng(point)),
   };
 
@@ -130,7 +153,7 @@ function MeasuredMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: "hidden" },
-  // It leaves the left corner to Google's logo.
+  // The left corner stays free for Google's logo.
   corner: { position: "absolute", left: 80, right: GAP.tiny, alignItems: "flex-end", pointerEvents: "box-none" },
   buttons: { alignItems: "center", gap: GAP.small, margin: GUTTER - GAP.tiny, pointerEvents: "box-none" },
   credit: { paddingHorizontal: GAP.tiny, borderRadius: RADIUS, pointerEvents: "none" },

@@ -15,7 +15,7 @@ interface MapGestureHandlers {
 }
 
 /** A finger may wander this many dp and still be tapping. */
-const TAP_SLOP = 10;
+export const TAP_SLOP = 10;
 
 /** In a browser, Enter on a focused pin also arrives as a tap, somewhere else. */
 function isKey(pointerType: PointerType): boolean {

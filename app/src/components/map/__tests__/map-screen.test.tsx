@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { getLocales } from "expo-localization";
 import * as Location from "expo-location";
@@ -13,6 +13,12 @@ jest.mock("expo-location");
 const googleMap = () => screen.getByTestId("google-map");
 const pinKinds = () => screen.getAllByTestId(/^pin-/).map(({ props }) => props.testID);
 const setKeys = (hasKey) => (Constants.expoConfig.extra.googleMaps = { android: hasKey, ios: hasKey });
+
+async function touchBeneathMap(down, up) {
+  fireEvent(screen.getByTestId("early-tap-catcher"), "responderGrant", { nativeEvent: down });
+  fireEvent(screen.getByTestId("early-tap-catcher"), "responderRelease", { nativeEvent: up });
+  await layOut();
+}
 
 let gps;
 beforeEach(() => {
@@ -39,14 +45,27 @@ describe("on a phone with a key", () => {
 
   it("holds a camera move until the map is ready, then centers the pin above the sheet", async () => {
     await showInPark(MapScreen);
-    fireEvent.press(screen.getByTestId("pin-animal"));
-    await layOut();
+    await press(/^Search/);
+    await press(/^Lions, Animal ·/);
     expect(MapView.moves).toEqual([]);
 
     fireEvent(googleMap(), "mapReady");
     const [region] = MapView.moves;
     expect(region.longitude).toBeCloseTo(at(0, -200).lng, 6);
     expect(Math.abs(region.latitude - at(0, -200).lat)).toBeLessThan(region.latitudeDelta / 10);
+  });
+
+  it("opens a pin that is tapped before Google takes touches, and ignores a drag", async () => {
+    await showInPark(MapScreen);
+    const { initialRegion } = googleMap().props;
+    const dpPerDegree = 640 / initialRegion.latitudeDelta;
+    const lions = { locationX: 180, locationY: 320 - (at(0, -200).lat - initialRegion.latitude) * dpPerDegree };
+    await userEvent.press(screen.getByTestId("pin-animal"));
+
+    await touchBeneathMap(lions, { ...lions, locationX: 220 });
+    expect(screen.queryByRole("button", { name: "Walk there" })).toBeNull();
+    await touchBeneathMap(lions, lions);
+    expect(screen.getByRole("heading", { name: "Lions" })).toBeOnTheScreen();
   });
 
   it("falls back to the drawn map, with a notice, when Google never loads", async () => {
