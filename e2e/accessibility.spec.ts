@@ -45,19 +45,39 @@ test("the keyboard reaches only the screen in front, and the one beneath comes b
     }
     return [...reached];
   }
-  const belowTheFold = button(page, /^Four-toed hedgehog/);
+  const farDown = button(page, /zebra/);
 
   await page.goto("/");
-  await expect(page.getByText("Appearance")).toBeAttached();
+  await openTab(page, "More");
+  await expect(text(page, "Appearance")).toBeVisible();
   expect(await tabThrough()).toEqual(["shown"]);
 
   await openTab(page, "Animals");
-  await belowTheFold.hover();
-  const left = await belowTheFold.boundingBox();
-  await belowTheFold.click();
+  await expect(button(page, /^African lion/)).toBeVisible();
+  await page.getByRole("searchbox").fill("e");
+  await expect(button(page, /^African lion/)).toBeHidden();
+  // The list keeps only the rows near the window, so this far down earlier rows are gone.
+  for (const name of [/^Four-toed hedgehog/, /^Harbor seal/, /^Mule deer/]) await button(page, name).hover();
+  await farDown.hover();
+  await expect(button(page, /^Four-toed hedgehog/)).toHaveCount(0);
+  const left = await farDown.boundingBox();
+  await farDown.click();
   await expect(text(page, "Fun facts")).toBeVisible();
   expect(await tabThrough()).toEqual(["shown"]);
 
   await button(page, "Back").click();
-  await expect.poll(() => belowTheFold.boundingBox()).toEqual(left);
+  await expect.poll(() => farDown.boundingBox()).toEqual(left);
+
+  await openTab(page, "Map");
+  const pin = button(page, /^Lion Rock/);
+  await button(page, "Zoom in").click();
+  await settle(page);
+  const pinLeft = await pin.boundingBox();
+  await openTab(page, "Animals");
+  await settle(page);
+  expect(await farDown.boundingBox()).toEqual(left);
+  await expect(page.getByRole("searchbox")).toHaveValue("e");
+  await openTab(page, "Map");
+  await settle(page);
+  expect(await pin.boundingBox()).toEqual(pinLeft);
 });

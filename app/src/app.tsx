@@ -13,7 +13,7 @@ import { CrashBoundary } from "@/components/shell/crash-boundary";
 import { InputRoot } from "@/components/shell/input-root";
 import { MessageSnackbar } from "@/components/shell/message-snackbar";
 import { TapShield } from "@/components/shell/tap-shield";
-import { UnderDialogs } from "@/components/shell/under-dialogs";
+import { UnderDialogs } from "@/components/ui/dialog";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/fonts";
 import { contentQuery } from "@/hooks/content/content-query";

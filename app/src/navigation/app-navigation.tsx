@@ -1,3 +1,5 @@
+import type { DecodedShare } from "@park/domain/sharing/share-codec";
+import { findAppPath, readSharePath } from "@park/domain/sharing/share-link";
 import { createStaticNavigation, type Theme } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
@@ -6,8 +8,9 @@ import { receiveShareAtom } from "@/atoms/sharing-atoms";
 import { APP_NAME } from "@/constants/app";
 import { contentQuery } from "@/hooks/content/content-query";
 import { useContent } from "@/hooks/content/use-content";
+import { watchIncomingLinks } from "@/services/links/incoming-links";
 import { watchTaps } from "@/services/reminders/notifications";
-import { createLinking } from "./linking";
+import { LINK_PREFIXES } from "@/utils/public-link";
 import { navigationRef, openPlanAt } from "./navigation-ref";
 import { usePrefetchScreens } from "./on-demand/on-demand";
 import { RootStack } from "./root-stack";
@@ -32,4 +35,17 @@ export function AppNavigation({ theme }: { theme: Theme }) {
       onStateChange={() => void queryClient.prefetchQuery(contentQuery)}
     />
   );
+}
+
+/** Call once per launch. A friend's share goes to `receive`, and the navigator sees only the address without it. */
+function createLinking(receive: (received: DecodedShare) => void) {
+  return {
+    prefixes: LINK_PREFIXES,
+    // Going back from a screen that a link opened leads to Home.
+    config: { initialRouteName: "Tabs" },
+    ...watchIncomingLinks((url) => {
+      const received = readSharePath(findAppPath(url, LINK_PREFIXES) ?? "");
+      if (received) receive(received);
+    }),
+  };
 }

@@ -1,4 +1,6 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
 import { AnimalsScreen } from "@/components/animals/animals-screen";
 import { HomeScreen } from "@/components/home/home-screen";
 import { MoreScreen } from "@/components/more/more-screen";
@@ -8,7 +10,10 @@ import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/fonts";
 import { t } from "@/i18n/i18n";
 import { gestureScreen } from "./on-demand/on-demand";
-import { afterHeader, atOnce, withContent } from "./screen-layouts";
+import { withContent } from "./screen-layouts";
+
+// On by default on phones. Without it, a browser leaves inactive tabs within reach of the keyboard.
+if (Platform.OS === "web") enableScreens();
 
 function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -19,19 +24,17 @@ function tab(title: string, idleIcon: IconName, activeIcon: IconName): BottomTab
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
-  screenOptions: { headerShown: false, lazy: false },
+  screenOptions: { headerShown: false },
   screens: {
     Home: {
       screen: HomeScreen,
       linking: "",
       options: () => tab(t("home.title"), "home-outline", "home"),
-      layout: atOnce,
     },
     Map: {
       screen: gestureScreen("MapScreen"),
       linking: "map",
-      // Too much drawing to spend on a visitor who never opens it.
-      options: () => ({ ...tab(t("map.title"), "map-outline", "map"), lazy: true }),
+      options: () => tab(t("map.title"), "map-outline", "map"),
       layout: withContent,
     },
     Schedule: {
@@ -50,7 +53,6 @@ export const Tabs = createBottomTabNavigator({
       screen: MoreScreen,
       linking: "more",
       options: () => tab(t("more.title"), "view-grid-outline", "view-grid"),
-      layout: afterHeader,
     },
   },
 });

@@ -3,7 +3,6 @@ import { openingStatus } from "@park/domain/time/opening-hours";
 import { useTranslation } from "react-i18next";
 import { useContent, useParkContent } from "@/hooks/content/use-content";
 import { useTrialVisit } from "@/hooks/home/use-trial-visit";
-import { useAfterFirstFrame } from "@/hooks/ui/use-after-first-frame";
 import { useOpenLink } from "@/hooks/ui/use-open-link";
 import { useParkNow } from "@/hooks/shell/use-park-now";
 import { drivingDirectionsUrl } from "@/services/links/external-links";
@@ -45,7 +44,6 @@ function ParkToday() {
   const { notice, openDays } = useParkContent().parkInfo;
   const now = useParkNow();
   const status = openingStatus(openDays, now);
-  const isTopShown = useAfterFirstFrame();
   // "Try a visit" goes at the top while the park is closed, and while it runs, to explain the shifted clock.
   const trialComesFirst = useTrialVisit().running || status.state !== "open";
 
@@ -57,14 +55,10 @@ function ParkToday() {
       {notice && now.date <= notice.until && <Notice tone="accent" icon="bullhorn-outline" text={notice.text} />}
       <ParkingCard />
       <NextShows />
-      {isTopShown && (
-        <>
-          <DiscoverCards />
-          <DirectionsCard />
-          <OfflineReadiness />
-          {!trialComesFirst && <TrialVisitNotice />}
-        </>
-      )}
+      <DiscoverCards />
+      <DirectionsCard />
+      <OfflineReadiness />
+      {!trialComesFirst && <TrialVisitNotice />}
     </>
   );
 }

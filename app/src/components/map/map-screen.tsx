@@ -20,7 +20,7 @@ import { SpotCard } from "./spot-card";
 import { SpotList } from "./spot-list";
 import { WalkCard } from "./walk-card";
 
-/** A hidden tab measures nothing, and should come back as it was. */
+/** In a browser a hidden tab measures zero. Keeping the last height keeps the camera. */
 const keepMeasured = (last: number, height: number) => height || last;
 
 export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
@@ -30,14 +30,14 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>) {
   const visitor = useVisitor();
   const origin = useDefaultOrigin(visitor);
   const walk = useWalk(state.walk, spots, visitor);
-  // A chip or a sheet answers at once, and the pins follow as soon as they are laid out.
+  // Deferred, so that a chip or a sheet responds at once while the pins are still being laid out.
   const mapState = useDeferredValue(state);
   const { content, shot } = useMapContent(mapState, spots, walk, visitor);
   const selected = findById(spots, state.selectedId);
 
   const [top, setTop] = useReducer(keepMeasured, 0);
   const [bottom, setBottom] = useReducer(keepMeasured, 0);
-  // In step with `mapState`, or the camera would refit the last shot to the new sheet.
+  // Deferred like `mapState`. Otherwise a new sheet would first move the camera to the previous selection.
   const cover = { top: useDeferredValue(top), bottom: useDeferredValue(bottom) };
   const hasSheet = Boolean(selected ?? walk);
   const finding = { spots, origin, dispatch };

@@ -17,7 +17,7 @@ interface Props {
 
 const GOOGLE_LOGO_HEIGHT = 32;
 
-/** The visitor's own day and car, each once there is one. */
+/** Buttons for the planned day and the parked car. Each shows only if the visitor has one. */
 export function MapShortcuts({ showsItinerary, bottom, dispatch }: Props) {
   const { t } = useTranslation();
   const hasItinerary = useMappedItinerary() !== undefined;

@@ -20,7 +20,7 @@ interface Props {
   onHeight: (height: number) => void;
 }
 
-/** Search and filters, which make way for the route during a walk. */
+/** Search and filters. They are hidden during a walk, to leave room for the route. */
 export function MapTopBar({ state, isWalking, isOutside, dispatch, onHeight }: Props) {
   const { t } = useTranslation();
   const floating = useFloatingStyle();
@@ -52,7 +52,7 @@ export function MapTopBar({ state, isWalking, isOutside, dispatch, onHeight }: P
 }
 
 const styles = StyleSheet.create({
-  // It comes before the map for a screen reader, and so must be lifted above it.
+  // It is rendered before the map so that a screen reader reads it first. `zIndex` keeps it on top.
   bar: {
     position: "absolute",
     zIndex: 1,

@@ -15,8 +15,8 @@ export function SpotList(props: SpotListProps) {
   const colors = useColors();
   const [query, setQuery] = useState("");
   const isChoosingStart = list.purpose === "start";
-  // The field and the chips answer at once. The rows follow, as they take a walk to every place.
-  const rowsQuery = useDeferredValue<string | null>(query.trim(), null);
+  // Deferred, so that rebuilding the rows does not hold up typing or a tap on a chip.
+  const rowsQuery = useDeferredValue(query.trim());
   const rowsFilters = useDeferredValue(filters);
 
   return (
@@ -37,7 +37,7 @@ export function SpotList(props: SpotListProps) {
           <FilterChips filters={filters} dispatch={dispatch} />
         )}
       </View>
-      {rowsQuery !== null && <SpotRows {...props} query={rowsQuery} filters={rowsFilters} />}
+      <SpotRows {...props} query={rowsQuery} filters={rowsFilters} />
     </View>
   );
 }

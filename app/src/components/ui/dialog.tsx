@@ -1,10 +1,10 @@
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { type HostInstance, ScrollView, StyleSheet, View } from "react-native";
 import { Portal, Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { openDialogsAtom } from "@/atoms/overlay-atoms";
+import { hasOpenDialogAtom, openDialogsAtom } from "@/atoms/overlay-atoms";
 import { GAP } from "@/constants/layout";
 import { useColors } from "@/hooks/ui/use-colors";
 import { watchBackButton } from "@/services/screen/back-button";
@@ -65,6 +65,15 @@ export function Dialog({ title, actions, onDismiss, children }: PropsWithChildre
   );
 }
 
+/** Keeps screen readers and the keyboard out of the app while a dialog is open. Only iOS does that by itself. */
+export function UnderDialogs({ children }: PropsWithChildren) {
+  return (
+    <InertView inert={useAtomValue(hasOpenDialogAtom)} style={styles.fill}>
+      {children}
+    </InertView>
+  );
+}
+
 /** Counts the dialog as open, lets Back or Escape close it, and tells whether another has opened above it. */
 function useDialogLayer(onDismiss: () => void): { isCovered: boolean } {
   const id = useId();
@@ -81,6 +90,7 @@ function useDialogLayer(onDismiss: () => void): { isCovered: boolean } {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   layer: { position: "absolute", inset: 0, justifyContent: "center" },
   // A wider margin would make a calendar's days too narrow for a thumb on a small phone.
   frame: { marginHorizontal: 10, maxHeight: "92%" },

@@ -16,7 +16,7 @@ interface Props {
   announced?: boolean;
 }
 
-/** Says why there is nothing here. Its children are the way on, usually one button. */
+/** Says why there is nothing here. Its children offer what to do next, usually one button. */
 export function EmptyView({ icon, title, hint, announced, children }: PropsWithChildren<Props>) {
   const colors = useColors();
   useAnnouncement(announced ? title : undefined);

@@ -1,4 +1,4 @@
-// A browser makes room for its keyboard by itself, and the library would bring Reanimated into every start.
+// A browser makes room for its keyboard by itself, and the library would add Reanimated to the first script.
 export {
   ScrollView as KeyboardAwareScrollView,
   View as KeyboardAvoidingView,

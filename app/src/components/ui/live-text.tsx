@@ -3,7 +3,7 @@ import { useAnnouncement } from "@/hooks/ui/use-announcement";
 
 interface Props extends Omit<TextProps<never>, "children"> {
   children: string;
-  /** Said in place of text that means little alone: "2 Adult" for "2". */
+  /** Spoken in place of text that means little alone: "2 Adult" for "2". */
   spoken?: string;
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "@/hooks/ui/use-colors";
 
-/** For a wait whose result has no rows for a skeleton to stand in for. */
+/** A spinner. While a list loads, use `SkeletonList` instead. */
 export function LoadingView() {
   const { t } = useTranslation();
   const colors = useColors();

@@ -13,7 +13,7 @@ interface Props {
   maxSize?: number;
 }
 
-/** A code with the screen at full brightness. It needs a screen above it, which a dialog's content lacks. */
+/** A code with the screen at full brightness. It uses the navigator's focus, so it cannot be used inside a dialog. */
 export function QrCode(props: Props) {
   useFullBrightness();
   return <QrPicture {...props} />;

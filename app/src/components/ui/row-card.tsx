@@ -27,7 +27,7 @@ export function RowCard({ title, details = [], leading, trailing, tags = [], onP
   const lines = details.filter(Boolean);
   const shownTags = tags.flatMap((tag) => tag || []);
   const spoken = [title, ...lines, ...shownTags.map(({ label }) => label)].join(", ");
-  // Two lines of large text hold too little to cut it there.
+  // Large text gets as many lines as it needs.
   const lineLimit = useLargeText() ? undefined : 2;
 
   return (

@@ -19,7 +19,7 @@ export function RowList<Row extends { id: string }>({ rows, renderRow, resetKey,
   const list = useRef<FlatList<Row>>(null);
   const shownKey = useRef(resetKey);
   useLayoutEffect(() => {
-    // Scrolling makes a browser lay the page out, which a new list can do without.
+    // Skipped on mount, because scrolling forces a browser to lay out the page.
     if (shownKey.current !== resetKey) list.current?.scrollToOffset({ offset: 0, animated: false });
     shownKey.current = resetKey;
   }, [resetKey]);

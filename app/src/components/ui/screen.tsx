@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type PropsWithChildren, type ReactNode, use } from "react";
-import { StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useSetAtom } from "jotai";
+import { type PropsWithChildren, type ReactNode, use, useEffect, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { footerHeightAtom } from "@/atoms/overlay-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useColors } from "@/hooks/ui/use-colors";
-import { useSnackbarClearance } from "@/hooks/ui/use-snackbar-clearance";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard-views";
 
 /** Room for a field's error line, and for the footer that rides on the keyboard. */
@@ -52,6 +54,21 @@ function Footer({ children }: PropsWithChildren) {
       </View>
     </KeyboardStickyView>
   );
+}
+
+/** Returns the footer's `onLayout`. It keeps the snackbar above the footer while this screen is in front. */
+function useSnackbarClearance(): (event: LayoutChangeEvent) => void {
+  const isFocused = useIsFocused();
+  const setFooterHeight = useSetAtom(footerHeightAtom);
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    setFooterHeight(height);
+    return () => setFooterHeight(0);
+  }, [isFocused, height, setFooterHeight]);
+
+  return ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export function TextField({ label, error, hint, ...input }: TextFieldProps) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         error={Boolean(error)}
-        // Paper would stop at 1.5.
+        // Paper's default would stop enlarging the text at 150%.
         maxFontSizeMultiplier={0}
         outlineStyle={styles.outline}
         style={[styles.input, { height, backgroundColor: colors.surface }]}

@@ -1,5 +1,5 @@
 // Every screen that draws a map or a picture. They load as one piece, because Metro would move whatever two pieces
-// share, Reanimated above all, back into the start.
+// share, Reanimated above all, back into the first script.
 export { BoothScreen } from "@/components/booth/booth-screen";
 export { BoothPhotoScreen } from "@/components/booth/photos/booth-photo-screen";
 export { BoothPhotosScreen } from "@/components/booth/photos/booth-photos-screen";

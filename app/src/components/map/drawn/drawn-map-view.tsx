@@ -2,18 +2,17 @@ import type { Point } from "@park/domain/geo/plane";
 import { visibleBox } from "@park/domain/map/camera";
 import { findOverviewTile, findTiles } from "@park/domain/map/ground-tiles";
 import { findPinAt } from "@park/domain/map/pin-layout";
-import { useImperativeHandle, useRef } from "react";
+import { startTransition, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
+import { MAP_SURFACE_STYLE, PAN_LAYER_STYLE } from "@/constants/browser-styles";
 import { useLiveCamera } from "@/hooks/map/use-live-camera";
 import { useMapGestures } from "@/hooks/map/use-map-gestures";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { useWheelZoom } from "@/hooks/map/use-wheel-zoom";
-import { useAfterFirstFrame } from "@/hooks/ui/use-after-first-frame";
 import type { MapViewProps } from "@/hooks/map/map-view-contract";
-import { PAN_LAYER_STYLE, MAP_SURFACE_STYLE } from "@/constants/browser-styles";
 import { DrawnLabel, DrawnPin } from "./drawn-pin";
 import { AccuracyDisc, DrawnVisitor } from "./drawn-visitor";
 import { GroundTile } from "./ground-tile";
@@ -28,13 +27,17 @@ export function DrawnMapView({ ref, ground, scene, viewport, camera, limits, ...
   const live = useLiveCamera(camera, limits, on.onCameraChange);
   const { offsetX, offsetY, scale } = live;
   const { visitor } = scene;
-  // The map opens with its pins on the coarse tile, and sharpens a moment later.
-  const isSharp = useAfterFirstFrame();
+  // The first frame shows the pins on one coarse tile of the whole park. The detailed tiles, which are slow, follow.
+  const [isSharp, setIsSharp] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setIsSharp(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
   const tiles = isSharp ? findTiles(visibleBox(camera, viewport, TILE_MARGIN), camera.scale) : [];
 
   // Handlers that never change, so that a pan re-renders no pin and rebuilds no gesture.
   const activate = useLatestCallback(on.onPressPin);
-  // A pin answers at once. Bare ground waits, because a second tap there would mean "zoom".
+  // A tap on a pin counts at once. A tap on the ground waits, in case it is a double tap to zoom.
   const touchedGround = useRef<Point>(null);
   const onTouch = useLatestCallback((point: Point) => {
     const pin = findPinAt(scene.pins, point, scale.get());

@@ -17,7 +17,7 @@ export function DrawnVisitor({ x, y, scale }: Point & { scale: SharedValue<numbe
   );
 }
 
-/** Lies on the ground, and so lays itself out in meters. */
+/** It zooms with the ground, so its size is in meters. */
 export function AccuracyDisc({ x, y, accuracyM }: Point & { accuracyM: number }) {
   const transform = [{ translateX: x }, { translateY: y }, { scale: (2 * accuracyM) / DISC_SIZE }];
   return <View style={[styles.disc, { transform }]} />;

@@ -2,10 +2,10 @@ import { drawTile, plantTile, TILE_UNITS, traceInTile, type Tile } from "@park/d
 import type { ParkGround } from "@park/domain/map/park-ground";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
+import { TILE_LAYER_STYLE } from "@/constants/browser-styles";
 import { MAP_INK } from "@/constants/map-pins";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
 import type { MapLine } from "@/hooks/map/map-view-contract";
-import { TILE_LAYER_STYLE } from "@/constants/browser-styles";
 import { TileArea } from "./tile-area";
 import { TileScenery } from "./tile-scenery";
 import { TileWays } from "./tile-ways";

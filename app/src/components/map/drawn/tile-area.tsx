@@ -32,7 +32,7 @@ export function TileArea({ area: { kind, layer, outline }, unitsPerMeter, palett
         </>
       );
     case "building":
-      // The outline again, lower and darker, stands the roof on walls.
+      // A darker copy of the outline, drawn a little lower, looks like the walls under a roof.
       return (
         <>
           <G transform={`translate(0 ${Math.min(1.6 * unitsPerMeter, 6)})`}>

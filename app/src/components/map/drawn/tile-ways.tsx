@@ -9,7 +9,7 @@ interface TileWaysProps {
 
 /** Roads, the safari drive, paths and steps: each a wide edge under a narrower surface, so that junctions merge. */
 export function TileWays({ drawing: { lines, unitsPerMeter }, palette }: TileWaysProps) {
-  // Wider than life from afar and narrower from close up, so they neither vanish nor swamp the map.
+  // The width grows more slowly than the zoom, so that paths are visible from afar and not huge close up.
   const pathWidth = 4.2 * unitsPerMeter ** 0.65;
   const roadWidth = 1.5 * pathWidth;
   const footways = lines.path + lines.steps;

@@ -4,7 +4,7 @@ import { Polygon, Polyline } from "react-native-maps";
 import { useMapPalette } from "@/hooks/map/use-map-palette";
 import { toCoordinate } from "./google-geometry";
 
-/** What Google may not know of a private park, and a route needs beneath it: the fence, enclosures and paths. */
+/** The park's fence, enclosures and paths, which Google's own map may lack. */
 export function GoogleGround({ ground }: { ground: ParkGround }) {
   const palette = useMapPalette();
   const trace = (points: Point[]) => points.map((point) => toCoordinate(ground.plane, point));

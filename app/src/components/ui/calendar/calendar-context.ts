@@ -17,7 +17,7 @@ export interface CalendarOptions {
   onSelect: (date: ParkDate) => void;
 }
 
-/** Reaches the day cells past the library's memoisation. */
+/** A context, because the library memoizes its day cells and would not pass them new props. */
 export const CalendarContext = createContext<CalendarOptions | undefined>(undefined);
 
 export function useCalendar(): CalendarOptions {

@@ -21,7 +21,7 @@ export function MonthCalendar({
   ...options
 }: CalendarOptions & { onMonthChange?: (firstDay: ParkDate) => void }) {
   const [month, setMonth] = useState(() => firstOfMonth(options.selected ?? options.today, 0));
-  // The title answers a tap at once, and the days follow.
+  // Deferred, so that the month's name changes at once while its days are still being drawn.
   const drawnMonth = useDeferredValue(month);
 
   const turn = (months: number) => {
