@@ -11,10 +11,27 @@ export type DeclineBrake = ReturnType<typeof createDeclineBrake>;
  * visitors may share it. The counts are in the database, so all servers count together.
  */
 export function createDeclineBrake(db: Database, now: () => number) {
+  // Every purchase runs these two, so they are prepared once.
+  const fromAddress = eq(declines.address, sql.placeholder("address"));
+  const selectDeclines = db
+    .select()
+    .from(declines)
+    .where(fromAddress)
+    .orderBy(declines.sequence)
+    .prepare("select_declines");
+  const latest = db
+    .select({ sequence: max(declines.sequence) })
+    .from(declines)
+    .where(fromAddress);
+  const addPayment = db
+    .update(declines)
+    .set({ paymentsAfter: sql`${declines.paymentsAfter} + 1` })
+    .where(eq(declines.sequence, latest))
+    .prepare("add_payment_after_decline");
+
   return {
     async check(address: string): Promise<void> {
-      const stored = await db.select().from(declines).where(eq(declines.address, address)).orderBy(declines.sequence);
-      if (mustPause(stored, now())) {
+      if (mustPause(await selectDeclines.execute({ address }), now())) {
         throw new ApiError(429, "rate_limited", "Too many cards were declined. Try again in half a minute.");
       }
     },
@@ -27,15 +44,7 @@ export function createDeclineBrake(db: Database, now: () => number) {
     },
 
     async countPayment(address: string, amountMinor: number): Promise<void> {
-      if (amountMinor < SMALLEST_COUNTED_PAYMENT_MINOR) return;
-      const latest = db
-        .select({ sequence: max(declines.sequence) })
-        .from(declines)
-        .where(eq(declines.address, address));
-      await db
-        .update(declines)
-        .set({ paymentsAfter: sql`${declines.paymentsAfter} + 1` })
-        .where(eq(declines.sequence, latest));
+      if (amountMinor >= SMALLEST_COUNTED_PAYMENT_MINOR) await addPayment.execute({ address });
     },
 
     async forgetOld(): Promise<void> {

@@ -7,10 +7,32 @@ import { type Order, orders } from "./order-tables";
 /** Order numbers are drawn from 55 billion, so this many clashes in a row mean that something else is wrong. */
 const MOST_DRAWS = 5;
 
+/** A placeholder that goes to the driver as it is, because Drizzle throws when it encodes a null timestamp. */
+const value = (name: string) => sql`${sql.placeholder(name)}`;
+
+/** The columns that can change after an order is stored. */
+const CHANGING = {
+  status: value("status"),
+  paymentId: value("paymentId"),
+  ticketCode: value("ticketCode"),
+  failureReason: value("failureReason"),
+  refundStatus: value("refundStatus"),
+  sweepAt: value("sweepAt"),
+  sweeps: value("sweeps"),
+};
+
+const UNSET = {
+  visitDate: null,
+  paymentId: null,
+  ticketCode: null,
+  failureReason: null,
+  refundStatus: null,
+  sweepAt: null,
+  sweeps: 0,
+};
+
 export type OrderDraft = Omit<typeof orders.$inferInsert, "orderNumber">;
-export type OrderChange = Partial<
-  Pick<Order, "status" | "paymentId" | "ticketCode" | "failureReason" | "refundStatus" | "sweepAt" | "sweeps">
->;
+export type OrderChange = Partial<Pick<Order, keyof typeof CHANGING>>;
 export type OrderStore = ReturnType<typeof createOrderStore>;
 
 /** Matches the orders of one mailbox, in any case and with either spelling of its domain. */
@@ -19,6 +41,37 @@ export const hasBuyerEmail = (email: string) =>
 
 /** `db` may be a transaction. A lost race raises no database error here, so it never aborts one. */
 export function createOrderStore(db: Database) {
+  // Every purchase runs these two, so they are prepared once.
+  const insertRow = db
+    .insert(orders)
+    .values({
+      id: value("id"),
+      orderNumber: value("orderNumber"),
+      visitDate: value("visitDate"),
+      lines: sql.placeholder("lines"),
+      totalMinor: value("totalMinor"),
+      buyerName: value("buyerName"),
+      buyerEmail: value("buyerEmail"),
+      createdAt: value("createdAt"),
+      ...CHANGING,
+    })
+    .onConflictDoNothing()
+    .returning({ id: orders.id })
+    .prepare("insert_order");
+  const updateRow = db
+    .update(orders)
+    .set(CHANGING)
+    .where(
+      and(
+        eq(orders.id, value("id")),
+        eq(orders.status, value("seenStatus")),
+        sql`${orders.paymentId} is not distinct from ${value("seenPaymentId")}`,
+        sql`${orders.refundStatus} is not distinct from ${value("seenRefundStatus")}`,
+      ),
+    )
+    .returning({ id: orders.id })
+    .prepare("change_order");
+
   async function findOne(condition: SQL): Promise<Order | undefined> {
     const [order] = await db.select().from(orders).where(condition);
     return order;
@@ -33,24 +86,21 @@ export function createOrderStore(db: Database) {
     /** Stores the draft, unless its id is taken. Either way, returns the order that has the id. */
     async insert(draft: OrderDraft): Promise<{ order: Order; created: boolean }> {
       for (let draw = 0; draw < MOST_DRAWS; draw++) {
-        const row = { ...draft, orderNumber: newOrderNumber() };
-        const [inserted] = await db.insert(orders).values(row).onConflictDoNothing().returning();
-        const order = inserted ?? (await find(draft.id));
-        if (order) return { order, created: order === inserted };
+        const order = { orderNumber: newOrderNumber(), ...UNSET, ...draft };
+        const [inserted] = await insertRow.execute(order);
+        if (inserted) return { order, created: true };
+        // The id or the order number was taken.
+        const earlier = await find(draft.id);
+        if (earlier) return { order: earlier, created: false };
       }
       throw new Error("No free order number was found.");
     },
 
     /** Applies the change only if nobody has moved the order on since it was `seen`. Returns the order as it is now. */
     async change(seen: Order, change: OrderChange): Promise<Order> {
-      const standsAsSeen = and(
-        eq(orders.id, seen.id),
-        eq(orders.status, seen.status),
-        sql`${orders.paymentId} is not distinct from ${seen.paymentId}`,
-        sql`${orders.refundStatus} is not distinct from ${seen.refundStatus}`,
-      );
-      const [changed] = await db.update(orders).set(change).where(standsAsSeen).returning();
-      const order = changed ?? (await find(seen.id));
+      const asSeen = { seenStatus: seen.status, seenPaymentId: seen.paymentId, seenRefundStatus: seen.refundStatus };
+      const [changed] = await updateRow.execute({ ...seen, ...change, ...asSeen });
+      const order = changed ? { ...seen, ...change } : await find(seen.id);
       if (!order) throw new Error("An order has vanished.");
       return order;
     },
