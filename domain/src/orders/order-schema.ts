@@ -52,7 +52,7 @@ export type OrderLine = z.infer<typeof orderLineSchema>;
 export const orderStatusSchema = z.enum(["pending", "paid", "failed", "refunded"]);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
-const failureReasonSchema = z.enum([
+export const failureReasonSchema = z.enum([
   "card_declined",
   "insufficient_funds",
   "expired_card",

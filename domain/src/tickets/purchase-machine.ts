@@ -1,0 +1,151 @@
+import type { TicketType } from "../content/content-schema";
+import { type Buyer, MAX_TICKETS_PER_TYPE, type OrderAnswer, type OrderStatus } from "../orders/order-schema";
+import { totalMinor } from "../orders/pricing";
+import type { ParkDate } from "../time/time-schema";
+import {
+  type Basket,
+  EMPTY_BASKET,
+  type Purchase,
+  type Quote,
+  type RefusalCode,
+  type TicketOrder,
+} from "./purchase-schema";
+import { canPay, failureOf } from "./purchase-view";
+
+export interface Refusal {
+  refused: RefusalCode;
+  /** The backend's own price list, which comes with `price_changed`. */
+  ticketTypes?: TicketType[];
+}
+
+export type PurchaseEvent =
+  /** The buyer picks a day, adds or removes a ticket, or both. */
+  | { type: "chose"; date: ParkDate; eventId?: string; count?: { ticketTypeId: string; by: 1 | -1 } }
+  /** The buyer confirms what a screen shows, by Continue or by accepting a review. */
+  | { type: "agreed"; quote: Quote; eventId?: string }
+  /** The buyer has been told about this paid order, and wants the same tickets again. */
+  | { type: "wantedAgain"; id: string }
+  | { type: "tappedPay"; id: string; shown: Quote; buyer: Buyer; at: number }
+  | { type: "answered"; answers: OrderAnswer[] }
+  | { type: "unanswered"; id: string }
+  | { type: "refused"; id: string; refusal: Refusal; listed: readonly TicketType[] }
+  /** The buyer has come to this window, so it is the one to announce outcomes. */
+  | { type: "arrived" }
+  | { type: "announced"; id: string }
+  /** `status` is the one that the buyer saw when they chose to delete the order. */
+  | { type: "deleted"; id: string; status: OrderStatus };
+
+/** The purchase after an event in one of the app's windows. An event that comes too late changes nothing. */
+export function advance(purchase: Purchase, event: PurchaseEvent, windowId: string): Purchase {
+  const { basket, orders } = purchase;
+  switch (event.type) {
+    case "chose":
+      return { orders, basket: choose(basket, event) };
+    case "agreed":
+      return { orders, basket: { ...fillWith(event.quote, basket), eventId: event.eventId ?? basket.eventId } };
+    case "wantedAgain": {
+      const emptiedBy = orders.find(({ id }) => id === event.id && id === basket.emptiedBy);
+      const filled = emptiedBy ? fillWith(emptiedBy, basket) : basket;
+      return filled.agreed ? { orders, basket: { ...filled, buyingAgain: true } } : purchase;
+    }
+    case "tappedPay":
+      if (!canPay(purchase, event.shown)) return purchase;
+      return { basket: { ...basket, failure: undefined }, orders: [...orders, pendingOrder(event, windowId)] };
+    case "answered":
+      return event.answers.reduce((current, answer) => takeAnswer(current, answer, windowId), purchase);
+    case "unanswered":
+      return changeOrder(purchase, event.id, (order) =>
+        order.waitingFor === "answer" ? { ...order, waitingFor: undefined } : order,
+      );
+    case "refused":
+      return takeRefusal(purchase, event);
+    case "arrived":
+      return { basket, orders: orders.map((order) => (order.announceIn ? { ...order, announceIn: windowId } : order)) };
+    case "announced":
+      return changeOrder(purchase, event.id, (order) => {
+        if (order.status === "pending") return order;
+        return order.hidden ? undefined : { ...order, announceIn: undefined };
+      });
+    case "deleted":
+      return changeOrder(purchase, event.id, (order) => {
+        if (order.status !== event.status) return order;
+        return order.status === "pending" ? { ...order, hidden: true } : undefined;
+      });
+  }
+}
+
+type EventOf<Type> = Extract<PurchaseEvent, { type: Type }>;
+
+/** Any choice withdraws what the buyer had agreed to. */
+function choose({ quantities, corrections }: Basket, { date, eventId, count }: EventOf<"chose">): Basket {
+  if (!count) return { date, eventId, corrections, quantities };
+  const qty = Math.min(Math.max((quantities[count.ticketTypeId] ?? 0) + count.by, 0), MAX_TICKETS_PER_TYPE);
+  return { date, eventId, corrections, quantities: { ...quantities, [count.ticketTypeId]: qty } };
+}
+
+function fillWith({ visitDate, lines }: Quote, { corrections }: Basket): Basket {
+  const quantities = Object.fromEntries(lines.map(({ ticketTypeId, qty }) => [ticketTypeId, qty]));
+  return { date: visitDate, quantities, corrections, agreed: { visitDate, lines } };
+}
+
+function pendingOrder({ id, shown, buyer, at }: EventOf<"tappedPay">, windowId: string): TicketOrder {
+  return {
+    id,
+    status: "pending",
+    visitDate: shown.visitDate,
+    lines: shown.lines,
+    totalMinor: totalMinor(shown.lines),
+    codePayload: null,
+    buyerName: buyer.name,
+    buyerEmail: buyer.email,
+    createdAt: new Date(at).toISOString(),
+    waitingFor: "answer",
+    announceIn: windowId,
+  };
+}
+
+function takeAnswer(purchase: Purchase, answer: OrderAnswer, windowId: string): Purchase {
+  const { id, orderNumber, status, codePayload, reason } = answer;
+  return changeOrder(purchase, id, (order) => {
+    // An id that was cancelled before its order arrived has no lines on the backend.
+    const lines = answer.lines.length > 0 ? answer.lines : order.lines;
+    const answered = { ...order, orderNumber, status, codePayload, reason, lines };
+    if (order.status === "pending") {
+      const waitingFor = answer.nextAction && "bank";
+      const hidden = order.hidden && status !== "paid";
+      return { ...answered, waitingFor, hidden, announceIn: order.announceIn ?? windowId };
+    }
+    // Answers can arrive out of order, and only a refund follows a settled order.
+    return order.status === "paid" && (status === "paid" || status === "refunded") ? answered : order;
+  });
+}
+
+function takeRefusal(purchase: Purchase, { id, refusal, listed }: EventOf<"refused">): Purchase {
+  // A browser may send a request twice, and only the second may have been limited. So a re-check has to end that order.
+  const status = refusal.refused === "rate_limited" ? "pending" : "failed";
+  const refused = changeOrder(purchase, id, (order) =>
+    order.status === "pending"
+      ? { ...order, status, refusal: refusal.refused, waitingFor: undefined, hidden: true }
+      : order,
+  );
+  if (!refusal.ticketTypes) return refused;
+
+  const corrections = refusal.ticketTypes.flatMap(({ id, priceMinor }) => {
+    const type = listed.find((candidate) => candidate.id === id);
+    return type ? [[id, { listedMinor: type.priceMinor, priceMinor }] as const] : [];
+  });
+  return { ...refused, basket: { ...refused.basket, corrections: Object.fromEntries(corrections) } };
+}
+
+/** Replaces or removes one order. When that settles its payment, the basket follows. */
+function changeOrder(purchase: Purchase, id: string, change: (order: TicketOrder) => TicketOrder | undefined): Purchase {
+  const before = purchase.orders.find((order) => order.id === id);
+  if (!before) return purchase;
+  const after = change(before);
+  const orders = purchase.orders.flatMap((order) => (order === before ? (after ?? []) : order));
+
+  if (before.status !== "pending" || !after || after.status === "pending") return { ...purchase, orders };
+  if (after.status === "failed") return { orders, basket: { ...purchase.basket, failure: failureOf(after) } };
+  // Even a basket that was edited meanwhile is emptied, since most of it is what has just been paid for.
+  return { orders, basket: { ...EMPTY_BASKET, emptiedBy: id } };
+}
