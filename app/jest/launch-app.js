@@ -4,6 +4,8 @@ import { getLinkingURL } from "expo-linking";
 import { AppState } from "react-native";
 import { App } from "@/app";
 import { navigationRef } from "@/navigation/navigation-ref";
+import { setNow } from "./fakes/fake-clock";
+import { network } from "./fakes/fake-network";
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -39,4 +41,17 @@ export async function returnToApp() {
     );
     await act(async () => listening.forEach(([, listener]) => listener(state)));
   }
+}
+
+/** Returns to the app at `time`, when the next sync brings this change. */
+export async function syncChange(time, change) {
+  network.intercept(async (request, send) => {
+    const response = await send();
+    if (request.url !== "/content/sync") return response;
+    const answer = JSON.parse(response.data);
+    change(answer);
+    return { ...response, data: JSON.stringify(answer) };
+  });
+  setNow(time);
+  await returnToApp();
 }

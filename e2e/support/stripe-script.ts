@@ -4,7 +4,7 @@ import type { Page } from "@playwright/test";
  * Serves a stand-in for Stripe.js, written from its type definitions. Its card field takes the id of a test
  * PaymentMethod, and its 3-D Secure calls `authenticate`. Returns the addresses that the page asked Stripe for.
  */
-export async function stubStripeScript(page: Page, authenticate: (clientSecret: string) => void): Promise<string[]> {
+export async function stubStripeScript(page: Page, authenticate: (clientSecret: string) => unknown): Promise<string[]> {
   const requested: string[] = [];
   await page.exposeFunction("authenticateAtBank", authenticate);
   await page.route("https://js.stripe.com/**", (route) => {

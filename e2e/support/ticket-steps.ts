@@ -10,6 +10,10 @@ export async function fillCheckout(page, card = TEST_CARD) {
   await button(page, "Add one Adult").click();
   await button(page, "Add one Child").click();
   await button(page, "Continue").click();
+  await fillBuyer(page, card);
+}
+
+export async function fillBuyer(page, card = TEST_CARD) {
   await page.getByRole("textbox", { name: "Name" }).fill("Test Buyer");
   await page.getByRole("textbox", { name: "E-mail" }).fill("buyer@example.com");
   await page.getByRole("textbox", { name: "Card number" }).fill(card);

@@ -39,4 +39,12 @@ const expoNetwork = {
   },
 };
 
-module.exports = { network, expoNetwork };
+/** What guest Wi-Fi answers to every request. */
+const loginPage = async (config) => ({
+  status: 200,
+  headers: { "content-type": "text/html" },
+  data: "<html>Log in</html>",
+  config,
+});
+
+module.exports = { network, loginPage, expoNetwork };

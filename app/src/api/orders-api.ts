@@ -1,21 +1,16 @@
-import type { TicketType } from "@park/domain/content/content-schema";
 import {
+  MAX_ORDERS_PER_READ,
   type OrderAnswer,
   type OrderRequest,
   priceChangedSchema,
   tolerantOrderAnswerSchema,
 } from "@park/domain/orders/order-schema";
+import type { Refusal } from "@park/domain/tickets/purchase-machine";
+import { refusalCodeSchema } from "@park/domain/tickets/purchase-schema";
 import { isAxiosError } from "axios";
+import { z } from "zod";
 import { bankReturnUrl } from "@/services/payments/stripe";
 import { apiClient, errorCodeOf } from "./api-client";
-
-/** Only these prove that nothing was stored or charged. */
-const REFUSALS = ["invalid", "price_changed", "order_conflict", "date_closed", "ticket_unavailable"] as const;
-
-export interface Refusal {
-  refused: (typeof REFUSALS)[number];
-  ticketTypes?: TicketType[];
-}
 
 /** Rejects when it is unknown what became of the order. */
 export async function postOrder(request: OrderRequest): Promise<OrderAnswer | Refusal> {
@@ -24,7 +19,7 @@ export async function postOrder(request: OrderRequest): Promise<OrderAnswer | Re
       (await apiClient.post("/orders", { ...request, returnUrl: bankReturnUrl })).data,
     );
   } catch (error) {
-    const refused = REFUSALS.find((code) => code === errorCodeOf(error));
+    const refused = refusalCodeSchema.safeParse(errorCodeOf(error)).data;
     if (!refused || !isAxiosError(error)) throw error;
     return { refused, ticketTypes: priceChangedSchema.safeParse(error.response?.data).data?.ticketTypes };
   }
@@ -38,6 +33,17 @@ export async function fetchOrder(id: string): Promise<OrderAnswer | undefined> {
     if (errorCodeOf(error) === "not_found") return undefined;
     throw error;
   }
+}
+
+/** Leaves out the orders that the backend does not have. */
+export async function fetchOrders(ids: string[]): Promise<OrderAnswer[]> {
+  const found: OrderAnswer[] = [];
+  for (let first = 0; first < ids.length; first += MAX_ORDERS_PER_READ) {
+    const params = { ids: ids.slice(first, first + MAX_ORDERS_PER_READ).join() };
+    const { data } = await apiClient.get("/orders", { params });
+    found.push(...z.object({ orders: z.array(tolerantOrderAnswerSchema) }).parse(data).orders);
+  }
+  return found;
 }
 
 export async function cancelOrder(id: string): Promise<OrderAnswer> {

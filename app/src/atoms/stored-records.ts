@@ -2,13 +2,15 @@ import { type Atom, atom } from "jotai";
 import pLimit from "p-limit";
 import { z } from "zod";
 import { writeMakingRoom } from "@/services/storage/content-keeper";
-import { listKeys, readValues, removeValues } from "@/services/storage/key-value-store";
+import { type Changes, changeValues, listKeys, readValues } from "@/services/storage/key-value-store";
 
 const PREFIX = "record/";
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
+type StoredTexts = ReadonlyMap<string, string>;
+
 /** Every record on the phone as its stored text, by key. Changed only once the disk has the change. */
-const storedTextAtom = atom<ReadonlyMap<string, string>>(new Map());
+const storedTextAtom = atom<StoredTexts>(new Map());
 
 /** Reads and writes take turns, so that a reload never overtakes a save. */
 const inTurn = pLimit(1);
@@ -21,15 +23,26 @@ export const loadRecordsAtom = atom(null, (_get, set) =>
   }),
 );
 
-const changeRecordAtom = atom(null, (get, set, key: string, nextText: () => string | undefined) =>
+/** Changes the records under these key prefixes in one step. It starts from storage, which another window may have changed. */
+export const changeRecordsAtom = atom(null, (get, set, prefixes: string[], change: (stored: StoredTexts) => Changes) =>
   inTurn(async () => {
-    const text = nextText();
-    if (text === get(storedTextAtom).get(key)) return;
-    await (text === undefined ? removeValues([key]) : writeMakingRoom(key, text));
-    const records = new Map(get(storedTextAtom));
-    if (text === undefined) records.delete(key);
-    else records.set(key, text);
-    set(storedTextAtom, records);
+    let current: Changes = [];
+    await writeMakingRoom(() =>
+      changeValues(prefixes, (stored) => {
+        const changes = change(stored).filter(([key, text]) => text !== stored.get(key));
+        current = [...stored, ...changes];
+        return changes;
+      }),
+    );
+
+    const texts = new Map(
+      [...get(storedTextAtom)].filter(([key]) => !prefixes.some((prefix) => key.startsWith(prefix))),
+    );
+    for (const [key, text] of current) {
+      if (text === undefined) texts.delete(key);
+      else texts.set(key, text);
+    }
+    set(storedTextAtom, texts);
   }),
 );
 
@@ -61,34 +74,47 @@ export function storedCollection<Value>({
     }
   }
 
-  // One string, so that saving a record of another kind leaves this list's identity alone.
-  const textsAtom = atom((get) =>
-    JSON.stringify(
-      [...get(storedTextAtom)]
-        .filter(([key]) => key.startsWith(prefix))
-        .sort(([a], [b]) => (a < b ? -1 : 1))
-        .map(([, text]) => text),
-    ),
-  );
+  const textsIn = (stored: StoredTexts) =>
+    [...stored]
+      .filter(([key]) => key.startsWith(prefix))
+      .sort(([a], [b]) => (a < b ? -1 : 1))
+      .map(([, text]) => text);
+  const fromTexts = (texts: string[]) => texts.map(fromText).filter((value) => value !== undefined);
 
-  const allAtom = atom((get) =>
-    (JSON.parse(get(textsAtom)) as string[]).map(fromText).filter((value) => value !== undefined),
-  );
+  // One string, so that saving a record of another kind leaves this list's identity alone.
+  const textsAtom = atom((get) => JSON.stringify(textsIn(get(storedTextAtom))));
+  const allAtom = atom((get) => fromTexts(JSON.parse(get(textsAtom)) as string[]));
   recordKinds.set(name, allAtom);
+
+  const changeOneAtom = atom(null, (_get, set, id: string, change: (text: string | undefined) => string | undefined) =>
+    set(changeRecordsAtom, [prefix + id], (stored) => [[prefix + id, change(stored.get(prefix + id))]]),
+  );
 
   return {
     /** In order of id. */
     allAtom,
-    saveAtom: atom(null, (_get, set, value: Value) => set(changeRecordAtom, prefix + idOf(value), () => toText(value))),
+    saveAtom: atom(null, (_get, set, value: Value) => set(changeOneAtom, idOf(value), () => toText(value))),
     /** Changes the record as it is when its turn comes. Does nothing if it has gone. */
-    updateAtom: atom(null, (get, set, id: string, change: (value: Value) => Value) =>
-      set(changeRecordAtom, prefix + id, () => {
-        const text = get(storedTextAtom).get(prefix + id);
+    updateAtom: atom(null, (_get, set, id: string, change: (value: Value) => Value) =>
+      set(changeOneAtom, id, (text) => {
         const value = fromText(text);
         return value === undefined ? text : toText(change(value));
       }),
     ),
-    removeAtom: atom(null, (_get, set, id: string) => set(changeRecordAtom, prefix + id, () => undefined)),
+    removeAtom: atom(null, (_get, set, id: string) => set(changeOneAtom, id, () => undefined)),
+
+    // These three let `changeRecordsAtom` change several kinds of record together.
+    prefix,
+    readAll: (stored: StoredTexts) => fromTexts(textsIn(stored)),
+    listChanges(before: Value[], after: Value[]): Changes {
+      const remaining = new Set(after.map(idOf));
+      const saved = after.filter((value) => !before.includes(value));
+      const removed = before.filter((value) => !remaining.has(idOf(value)));
+      return [
+        ...saved.map((value): Changes[number] => [prefix + idOf(value), toText(value)]),
+        ...removed.map((value): Changes[number] => [prefix + idOf(value), undefined]),
+      ];
+    },
   };
 }
 

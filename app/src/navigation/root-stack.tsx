@@ -1,6 +1,7 @@
 import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-navigation/native-stack";
 import { GoneView } from "@/components/ui/gone-view";
 import { AppHeader } from "@/components/shell/app-header";
+import { PaymentNews } from "@/components/tickets/payment-news";
 import { guideScreens } from "./screens/guide-screens";
 import { ticketScreens } from "./screens/ticket-screens";
 import { visitScreens } from "./screens/visit-screens";
@@ -17,6 +18,12 @@ function renderHeader({ navigation, options, route }: NativeStackHeaderProps) {
 }
 
 export const RootStack = createNativeStackNavigator({
+  layout: ({ state, children }) => (
+    <>
+      {children}
+      <PaymentNews atCheckout={state.routes[state.index]?.name === "Checkout"} />
+    </>
+  ),
   screenOptions: { header: renderHeader },
   screens: {
     Tabs: { screen: Tabs },

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { ContentGate } from "@/components/shell/content-gate";
 import { OnlineGate } from "@/components/shell/online-gate";
+import { UnconfirmedPayment } from "@/components/tickets/unconfirmed-payment";
 
 /** For a screen that shows park content. */
 export const withContent = ({ children }: PropsWithChildren) => <ContentGate>{children}</ContentGate>;
@@ -8,5 +9,12 @@ export const withContent = ({ children }: PropsWithChildren) => <ContentGate>{ch
 /** For a screen that is no use without a connection. */
 export const withConnection = ({ children }: PropsWithChildren) => <OnlineGate>{children}</OnlineGate>;
 
-export const withContentAndConnection = (screen: PropsWithChildren) =>
-  withConnection({ children: withContent(screen) });
+/** For buying. An unconfirmed payment shows even with no content or connection. */
+export const forBuying = ({ children }: PropsWithChildren) => (
+  <>
+    <UnconfirmedPayment />
+    <OnlineGate>
+      <ContentGate>{children}</ContentGate>
+    </OnlineGate>
+  </>
+);

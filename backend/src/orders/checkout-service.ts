@@ -87,6 +87,8 @@ export function createCheckoutService(dependencies: Dependencies) {
       return order?.status === "pending" ? settlement.refresh(order) : order;
     },
 
+    findAll: store.findAll,
+
     /** Ends a pending order. An id that has not arrived is stored as failed, so that a late request cannot charge. */
     cancel: (id: string): Promise<SettledOrder> =>
       enqueue(id, async () => {

@@ -3,6 +3,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import {
+  MAX_ORDERS_PER_READ,
   type OrderAnswer,
   orderAnswerSchema,
   orderRequestSchema,
@@ -38,6 +39,24 @@ export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = asy
       const { order, created } = await checkout.place(request.body, normalizeIP(request.ip));
       return reply.code(created ? 201 : 200).send(toAnswer(order));
     },
+  );
+
+  app.get(
+    "/orders",
+    {
+      schema: {
+        summary: "Read several orders as they are stored. Unknown ids are left out.",
+        querystring: z.object({
+          ids: z
+            .string()
+            .describe(`Up to ${MAX_ORDERS_PER_READ} ids, separated by commas`)
+            .transform((ids) => ids.split(","))
+            .pipe(z.array(uuidSchema).max(MAX_ORDERS_PER_READ)),
+        }),
+        response: { 200: z.object({ orders: z.array(orderAnswerSchema) }) },
+      },
+    },
+    async ({ query: { ids } }) => ({ orders: (await checkout.findAll(ids)).map(toAnswer) }),
   );
 
   app.get(

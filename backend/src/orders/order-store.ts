@@ -80,6 +80,7 @@ export function createOrderStore(db: Database) {
 
   return {
     find,
+    findAll: (ids: string[]) => db.select().from(orders).where(inArray(orders.id, ids)),
     findByNumber: (orderNumber: string) => findOne(eq(orders.orderNumber, orderNumber)),
     findByPayment: (paymentId: string) => findOne(eq(orders.paymentId, paymentId)),
 

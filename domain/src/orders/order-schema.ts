@@ -86,6 +86,9 @@ export const tolerantOrderAnswerSchema = orderAnswerSchema.extend({
   nextAction: orderAnswerSchema.shape.nextAction.catch(undefined),
 });
 
+/** Keeps the address of `GET /orders` well within what proxies allow. */
+export const MAX_ORDERS_PER_READ = 100;
+
 export const priceChangedSchema = apiErrorSchema.extend({
   code: z.literal("price_changed"),
   ticketTypes: z.array(ticketTypeSchema),

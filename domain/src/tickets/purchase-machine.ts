@@ -18,6 +18,12 @@ export interface Refusal {
   ticketTypes?: TicketType[];
 }
 
+/** A browser tab, or one run of the phone app. */
+export interface AppWindow {
+  id: string;
+  inFront: boolean;
+}
+
 export type PurchaseEvent =
   /** The buyer picks a day, adds or removes a ticket, or both. */
   | { type: "chose"; date: ParkDate; eventId?: string; count?: { ticketTypeId: string; by: 1 | -1 } }
@@ -36,7 +42,7 @@ export type PurchaseEvent =
   | { type: "deleted"; id: string; status: OrderStatus };
 
 /** The purchase after an event in one of the app's windows. An event that comes too late changes nothing. */
-export function advance(purchase: Purchase, event: PurchaseEvent, windowId: string): Purchase {
+export function advance(purchase: Purchase, event: PurchaseEvent, window: AppWindow): Purchase {
   const { basket, orders } = purchase;
   switch (event.type) {
     case "chose":
@@ -50,9 +56,9 @@ export function advance(purchase: Purchase, event: PurchaseEvent, windowId: stri
     }
     case "tappedPay":
       if (!canPay(purchase, event.shown)) return purchase;
-      return { basket: { ...basket, failure: undefined }, orders: [...orders, pendingOrder(event, windowId)] };
+      return { basket: { ...basket, failure: undefined }, orders: [...orders, pendingOrder(event, window.id)] };
     case "answered":
-      return event.answers.reduce((current, answer) => takeAnswer(current, answer, windowId), purchase);
+      return event.answers.reduce((current, answer) => takeAnswer(current, answer, window), purchase);
     case "unanswered":
       return changeOrder(purchase, event.id, (order) =>
         order.waitingFor === "answer" ? { ...order, waitingFor: undefined } : order,
@@ -60,7 +66,10 @@ export function advance(purchase: Purchase, event: PurchaseEvent, windowId: stri
     case "refused":
       return takeRefusal(purchase, event);
     case "arrived":
-      return { basket, orders: orders.map((order) => (order.announceIn ? { ...order, announceIn: windowId } : order)) };
+      return {
+        basket,
+        orders: orders.map((order) => (order.announceIn ? { ...order, announceIn: window.id } : order)),
+      };
     case "announced":
       return changeOrder(purchase, event.id, (order) => {
         if (order.status === "pending") return order;
@@ -104,7 +113,7 @@ function pendingOrder({ id, shown, buyer, at }: EventOf<"tappedPay">, windowId: 
   };
 }
 
-function takeAnswer(purchase: Purchase, answer: OrderAnswer, windowId: string): Purchase {
+function takeAnswer(purchase: Purchase, answer: OrderAnswer, window: AppWindow): Purchase {
   const { id, orderNumber, status, codePayload, reason } = answer;
   return changeOrder(purchase, id, (order) => {
     // An id that was cancelled before its order arrived has no lines on the backend.
@@ -113,7 +122,9 @@ function takeAnswer(purchase: Purchase, answer: OrderAnswer, windowId: string): 
     if (order.status === "pending") {
       const waitingFor = answer.nextAction && "bank";
       const hidden = order.hidden && status !== "paid";
-      return { ...answered, waitingFor, hidden, announceIn: order.announceIn ?? windowId };
+      // The window that paid may have been closed since, so one that the buyer can see takes over.
+      const announceIn = window.inFront ? window.id : (order.announceIn ?? window.id);
+      return { ...answered, waitingFor, hidden, announceIn };
     }
     // Answers can arrive out of order, and only a refund follows a settled order.
     return order.status === "paid" && (status === "paid" || status === "refunded") ? answered : order;
@@ -138,7 +149,11 @@ function takeRefusal(purchase: Purchase, { id, refusal, listed }: EventOf<"refus
 }
 
 /** Replaces or removes one order. When that settles its payment, the basket follows. */
-function changeOrder(purchase: Purchase, id: string, change: (order: TicketOrder) => TicketOrder | undefined): Purchase {
+function changeOrder(
+  purchase: Purchase,
+  id: string,
+  change: (order: TicketOrder) => TicketOrder | undefined,
+): Purchase {
   const before = purchase.orders.find((order) => order.id === id);
   if (!before) return purchase;
   const after = change(before);

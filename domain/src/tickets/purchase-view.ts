@@ -52,7 +52,7 @@ export function findUnconfirmed({ orders }: Purchase): TicketOrder | undefined {
 }
 
 /** A payment whose outcome this window has yet to announce. */
-export function findNews({ orders }: Purchase, windowId: string): TicketOrder | undefined {
+export function findNews(orders: readonly TicketOrder[], windowId: string): TicketOrder | undefined {
   return orders.find(({ status, announceIn }) => status !== "pending" && announceIn === windowId);
 }
 

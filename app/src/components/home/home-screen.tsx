@@ -13,6 +13,7 @@ import { ParkingCard } from "../parking/parking-card";
 import { RowCard } from "../ui/row-card";
 import { Screen } from "../ui/screen";
 import { WaitingShareCard } from "../sharing/waiting-share-card";
+import { UnconfirmedPayment } from "../tickets/unconfirmed-payment";
 import { DiscoverCards } from "./discover-cards";
 import { HoursCard } from "./hours-card";
 import { NextShows } from "./next-shows";
@@ -25,6 +26,7 @@ export function HomeScreen() {
   return (
     <>
       <LastUpdated />
+      <UnconfirmedPayment />
       <Screen>
         <WaitingShareCard />
         {hasContent ? (

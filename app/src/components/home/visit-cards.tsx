@@ -23,7 +23,7 @@ export function VisitCards() {
   const content = useParkContent();
   const now = useParkNow();
   const isClosedOn = useIsClosedOn();
-  const upcoming = useMyOrders().upcoming.filter(({ visitDate }) => visitDate >= now.date);
+  const upcoming = useMyOrders().upcoming.filter(({ status, visitDate }) => status === "paid" && visitDate >= now.date);
   const nextVisit = upcoming.find(({ visitDate }) => !isClosedOn(visitDate))?.visitDate;
   const tickets = upcoming.filter(({ visitDate }) => visitDate === nextVisit || isClosedOn(visitDate));
   const titleFor = (date: ParkDate) =>

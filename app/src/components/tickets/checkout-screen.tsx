@@ -1,79 +1,99 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { buyerSchema } from "@park/domain/orders/order-schema";
-import { formatMoney } from "@park/domain/orders/pricing";
+import { formatMoney, totalMinor } from "@park/domain/orders/pricing";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useStore } from "jotai";
+import { useAtomValue, useStore } from "jotai";
 import { useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { buyerDraftAtom } from "@/atoms/checkout-atoms";
+import { buyerDraftAtom, paymentNewsAtom } from "@/atoms/ticket-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useBasket } from "@/hooks/tickets/use-basket";
 import { useCheckout } from "@/hooks/tickets/use-checkout";
+import { useDescribeOrder } from "@/hooks/tickets/use-describe-order";
+import { useIsPaying } from "@/hooks/tickets/use-payment-flow";
 import { useFormat } from "@/hooks/ui/use-format";
-import { useLargeText } from "@/hooks/ui/use-large-text";
+import { PaymentForm } from "../payments/payment-form";
+import type { PaymentFormHandle } from "../payments/payment-form-handle";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { EmptyView } from "../ui/empty-view";
-import { ErrorText } from "../ui/error-text";
 import { EmailField, FormField } from "../ui/form-field";
-import { Notice } from "../ui/notice";
-import { PaymentForm } from "../payments/payment-form";
-import type { PaymentFormHandle } from "../payments/payment-form-handle";
+import { LoadingView } from "../ui/loading-view";
+import { MutedText } from "../ui/muted-text";
+import { FooterProblem } from "../ui/notice";
 import { Screen } from "../ui/screen";
 import { OrderSummary } from "./order-summary";
+import { PriceReview } from "./price-review";
 
 export function CheckoutScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const store = useStore();
+  const describeOrder = useDescribeOrder();
   const navigation = useNavigation();
   const { payment } = useParkContent().parkInfo;
-  const { day, dayLapsed, lines, total } = useBasket();
-  const { pay, busy, problem } = useCheckout();
-  const isLargeText = useLargeText();
+  const { stage, problem, pay, accept, showTicket, buyAgain } = useCheckout();
+  const isPaying = useIsPaying();
+  const news = useAtomValue(paymentNewsAtom);
   const cardForm = useRef<PaymentFormHandle>(null);
-  const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(buyerSchema),
-    defaultValues: store.get(buyerDraftAtom),
-    mode: "onTouched",
-  });
-  useEffect(() => () => store.set(buyerDraftAtom, getValues()), [getValues, store]);
+  const { control, handleSubmit, setFocus } = useBuyerForm();
+  const chooseTickets = () => navigation.dispatch(StackActions.popTo("Tickets", undefined, { merge: true }));
 
-  if (!day || dayLapsed || lines.length === 0) {
+  // The confirmation is about to take this screen's place.
+  if (news?.status === "paid") return <LoadingView />;
+  if (stage.name === "bought") {
     return (
-      <EmptyView icon="ticket-outline" title={t(dayLapsed ? "tickets.problems.date_closed" : "tickets.chooseFirst")}>
-        <Button label={t("tickets.choose")} onPress={() => navigation.dispatch(StackActions.popTo("Tickets"))} />
+      <EmptyView announced icon="ticket-outline" title={t("tickets.twinTitle")} hint={describeOrder(stage.order)}>
+        <Button label={t("tickets.showTicket")} onPress={() => showTicket(stage.order)} />
+        <Button kind="text" label={t("tickets.buyAgain")} onPress={() => buyAgain(stage.order)} />
+      </EmptyView>
+    );
+  }
+  if (stage.name === "empty" || stage.name === "dayLapsed") {
+    const title =
+      stage.name === "empty"
+        ? t("tickets.chooseFirst")
+        : t("tickets.dayLapsed", { date: format.date(stage.quote.visitDate) });
+    return (
+      <EmptyView announced icon="ticket-outline" title={title} hint={problem}>
+        <Button label={t("tickets.choose")} onPress={chooseTickets} />
       </EmptyView>
     );
   }
 
+  const { quote } = stage;
+  const total = totalMinor(quote.lines);
   const submit = () =>
     handleSubmit((buyer) =>
-      pay({ visitDate: day.date, lines, buyer, createToken: async () => cardForm.current?.createToken(buyer) }),
+      pay({ shown: quote, buyer, createToken: async () => cardForm.current?.createToken(buyer) }),
     )();
-  const payLabel = total === 0 ? t("tickets.getFree") : t("tickets.pay", { total: formatMoney(total) });
-  const message = problem && t(`tickets.problems.${problem}`);
+
+  const footer =
+    stage.name === "review" ? (
+      <PriceReview
+        before={quote}
+        now={stage.changedTo}
+        onAccept={() => accept(stage.changedTo)}
+        onChangeTickets={chooseTickets}
+      />
+    ) : (
+      <>
+        {isPaying ? <MutedText>{t("tickets.confirming")}</MutedText> : problem && <FooterProblem text={problem} />}
+        <Button
+          icon="lock-outline"
+          label={total === 0 ? t("tickets.getFree") : t("tickets.pay", { total: formatMoney(total) })}
+          busy={isPaying}
+          disabled={stage.name === "unconfirmed" && !isPaying}
+          onPress={submit}
+        />
+      </>
+    );
 
   return (
-    <Screen
-      footer={
-        <>
-          {/* In large text, a whole notice would leave the form no room above the footer. */}
-          {message && (isLargeText ? <ErrorText>{message}</ErrorText> : <Notice tone="error" text={message} />)}
-          <Button
-            icon="lock-outline"
-            label={problem === "unconfirmed" ? t("common.retry") : payLabel}
-            busy={busy}
-            onPress={submit}
-          />
-        </>
-      }
-    >
+    <Screen footer={footer}>
       <Card>
-        <Text variant="titleMedium">{format.date(day.date, "full")}</Text>
-        <OrderSummary lines={lines} />
+        <Text variant="titleMedium">{format.date(quote.visitDate, "full")}</Text>
+        <OrderSummary lines={quote.lines} />
       </Card>
       <FormField
         control={control}
@@ -85,7 +105,19 @@ export function CheckoutScreen() {
         onSubmitEditing={() => setFocus("email")}
       />
       <EmailField control={control} name="email" label={t("tickets.email")} />
-      {total > 0 && <PaymentForm ref={cardForm} setup={payment} disabled={busy} />}
+      {total > 0 && <PaymentForm ref={cardForm} setup={payment} disabled={isPaying} />}
     </Screen>
   );
+}
+
+function useBuyerForm() {
+  const store = useStore();
+  const form = useForm({
+    resolver: zodResolver(buyerSchema),
+    defaultValues: store.get(buyerDraftAtom),
+    mode: "onTouched",
+  });
+  const { getValues } = form;
+  useEffect(() => () => store.set(buyerDraftAtom, getValues()), [getValues, store]);
+  return form;
 }

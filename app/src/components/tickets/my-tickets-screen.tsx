@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
-import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
+import { useAllOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
 import { Button } from "../ui/button";
 import { EmptyView } from "../ui/empty-view";
 import { Screen } from "../ui/screen";
@@ -13,7 +13,7 @@ export function MyTicketsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const orders = useMyOrders();
-  useOrderRechecks({ includePast: true });
+  useAllOrderRechecks();
   const groups = (["upcoming", "earlier"] as const).filter((group) => orders[group].length > 0);
 
   return (

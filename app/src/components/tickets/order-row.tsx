@@ -1,9 +1,9 @@
+import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { orderKey, type TicketOrder } from "@/atoms/order-atoms";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useFormat } from "@/hooks/ui/use-format";
-import { describeParty } from "@/utils/order-text";
+import { describeParty, orderKey } from "@/utils/order-text";
 import { IconTile } from "../ui/icon-tile";
 import { RowCard } from "../ui/row-card";
 

@@ -16,10 +16,10 @@ import { MutedText } from "../ui/muted-text";
 interface Props {
   type: TicketType;
   qty: number;
-  onChange: (ticketTypeId: string, qty: number) => void;
+  onCount: (ticketTypeId: string, by: 1 | -1) => void;
 }
 
-export const QuantityRow = memo(function QuantityRow({ type, qty, onChange }: Props) {
+export const QuantityRow = memo(function QuantityRow({ type, qty, onCount }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useLargeText();
@@ -43,7 +43,7 @@ export const QuantityRow = memo(function QuantityRow({ type, qty, onChange }: Pr
         icon="minus"
         label={t("tickets.removeOne", { name })}
         disabled={qty === 0}
-        onPress={() => onChange(id, qty - 1)}
+        onPress={() => onCount(id, -1)}
         {...step}
       />
       <LiveText variant="titleMedium" spoken={`${qty} ${name}`} style={styles.count}>
@@ -53,7 +53,7 @@ export const QuantityRow = memo(function QuantityRow({ type, qty, onChange }: Pr
         icon="plus"
         label={t("tickets.addOne", { name })}
         disabled={qty >= MAX_TICKETS_PER_TYPE}
-        onPress={() => onChange(id, qty + 1)}
+        onPress={() => onCount(id, 1)}
         {...step}
       />
     </Card>

@@ -1,8 +1,8 @@
+import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import { findOpenDay } from "@park/domain/time/opening-hours";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { TicketOrder } from "@/atoms/order-atoms";
 import { GAP } from "@/constants/layout";
 import { toneColors } from "@/constants/theme";
 import { useContent } from "@/hooks/content/use-content";

@@ -1,27 +1,28 @@
+import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { deleteOrderAtom, orderKey, type TicketOrder } from "@/atoms/order-atoms";
+import { dispatchPurchaseAtom } from "@/atoms/ticket-atoms";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
 import { useMyOrders } from "@/hooks/tickets/use-my-orders";
-import { useOrderRechecks } from "@/hooks/tickets/use-order-rechecks";
+import { useOrderRecheck } from "@/hooks/tickets/use-order-rechecks";
 import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { orderKey } from "@/utils/order-text";
+import { ShareTicketButton } from "../sharing/share-ticket-button";
 import { Button } from "../ui/button";
 import { EmptyView } from "../ui/empty-view";
 import { Notice } from "../ui/notice";
 import { Screen } from "../ui/screen";
-import { ShareTicketButton } from "../sharing/share-ticket-button";
 import { ClosedDayNotice } from "./closed-day-notice";
 import { TicketCard } from "./ticket-card";
-import { UnpaidNotice } from "./unpaid-notice";
+import { UnconfirmedNotice } from "./unconfirmed-payment";
 
 /** `booked` is set when checkout leads here, which makes this the confirmation. */
 export function TicketScreen({ route }: StaticScreenProps<{ order: string; booked?: "yes" }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { upcoming, earlier } = useMyOrders();
-  useOrderRechecks({ includePast: true });
   const order = [...upcoming, ...earlier].find((candidate) => orderKey(candidate) === route.params.order);
 
   if (!order) {
@@ -41,9 +42,10 @@ function Ticket({ order, isUpcoming, isNew }: { order: TicketOrder; isUpcoming: 
   const confirm = useConfirm();
   const report = useReportedSave();
   const isClosedOn = useIsClosedOn();
-  const deleteOrder = useSetAtom(deleteOrderAtom);
+  const dispatch = useSetAtom(dispatchPurchaseAtom);
+  useOrderRecheck(order.id);
 
-  const { status, orderNumber, codePayload, visitDate, lines } = order;
+  const { id, status, orderNumber, codePayload, visitDate, lines } = order;
   const dayClosed = status === "paid" && isClosedOn(visitDate);
   const admits = status === "paid" && isUpcoming && !dayClosed;
 
@@ -56,14 +58,22 @@ function Ticket({ order, isUpcoming, isNew }: { order: TicketOrder; isUpcoming: 
       confirmLabel: t("common.delete"),
       destructive: true,
     };
-    if ((await confirm(question)) && (await report(deleteOrder(order)))) navigation.goBack();
+    if ((await confirm(question)) && (await report(dispatch({ type: "deleted", id, status })))) navigation.goBack();
   }
 
   const planThatDay = () => openTab({ screen: "Schedule", params: { date: visitDate } });
 
   return (
     <Screen footer={admits && <Button icon="calendar-star" label={t("tickets.planDay")} onPress={planThatDay} />}>
-      <UnpaidNotice order={order} />
+      {status === "pending" && <UnconfirmedNotice order={order} />}
+      {(status === "failed" || status === "refunded") && (
+        <Notice
+          announced
+          tone={status === "failed" ? "error" : "sand"}
+          title={t(`tickets.status.${status}`)}
+          text={t(`tickets.explained.${status}`)}
+        />
+      )}
       {dayClosed && <ClosedDayNotice date={visitDate} />}
       {status === "paid" && !isUpcoming && <Notice tone="neutral" icon="history" text={t("tickets.dayPassed")} />}
       {admits && (

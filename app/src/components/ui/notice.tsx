@@ -6,6 +6,8 @@ import { GAP, RADIUS } from "@/constants/layout";
 import { type Tone, toneColors } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useLargeText } from "@/hooks/ui/use-large-text";
+import { ErrorText } from "./error-text";
 import { Icon } from "./icon";
 
 interface Props {
@@ -47,6 +49,11 @@ export function Notice({ text, title, tone = "sand", icon, actions, announced }:
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
+}
+
+/** A problem that stands above a screen's main button. In large text, a whole notice would leave the page no room. */
+export function FooterProblem({ text }: { text: string }) {
+  return useLargeText() ? <ErrorText>{text}</ErrorText> : <Notice tone="error" text={text} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { loadKeptImagesAtom } from "@/atoms/image-atoms";
 import { loadRecordsAtom } from "@/atoms/stored-records";
 import { FONT_FILES } from "@/constants/fonts";
 import { hideSplash } from "@/services/screen/app-chrome";
+import { watchOtherWindows } from "@/services/storage/key-value-store";
 import { restoreContent } from "../content/content-query";
 import { useOnForeground } from "./use-on-foreground";
 
@@ -26,7 +27,8 @@ export function useStartup(): boolean {
     );
   }, [loadKeptImages, loadRecords, queryClient]);
 
-  // In a browser, another tab may have saved something meanwhile.
+  useEffect(() => watchOtherWindows(() => void loadRecords()), [loadRecords]);
+  // A browser may freeze a hidden tab, which then hears nothing from the others.
   useOnForeground(() => void loadRecords());
 
   return started;

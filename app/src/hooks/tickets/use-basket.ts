@@ -1,42 +1,53 @@
 import { findById } from "@park/domain/content/content-lookup";
 import { runsOn } from "@park/domain/content/event-days";
-import { priceLines, ticketTypesOnSale, totalMinor } from "@park/domain/orders/pricing";
+import { countTickets, ticketTypesOnSale } from "@park/domain/orders/pricing";
+import type { PurchaseEvent } from "@park/domain/tickets/purchase-machine";
+import { correctPrices, quoteBasket } from "@park/domain/tickets/purchase-view";
 import { visitableDays } from "@park/domain/time/opening-hours";
 import type { ParkDate } from "@park/domain/time/time-schema";
-import { useAtom } from "jotai";
-import { basketAtom } from "@/atoms/checkout-atoms";
+import { useAtomValue, useSetAtom } from "jotai";
+import { useState } from "react";
+import { dispatchPurchaseAtom, purchaseAtom } from "@/atoms/ticket-atoms";
 import { useParkContent } from "../content/use-content";
 import { useParkNow } from "../shell/use-park-now";
+import { useReportedSave } from "../ui/use-feedback";
 
-/** What is being bought. An event only preselects its first open day and puts its ticket types first. */
+/** What is being chosen, or nothing when no day is on sale. An event preselects its first open day and leads with its types. */
 export function useBasket(eventId?: string) {
-  const content = useParkContent();
-  const [basket, setBasket] = useAtom(basketAtom);
-  const days = visitableDays(content.parkInfo.openDays, useParkNow());
-  const event = findById(content.events, eventId);
+  const { parkInfo, events, ticketTypes } = useParkContent();
+  const { basket } = useAtomValue(purchaseAtom);
+  const dispatch = useSetAtom(dispatchPurchaseAtom);
+  const report = useReportedSave();
+  const days = visitableDays(parkInfo.openDays, useParkNow());
+  const event = findById(events, eventId);
 
-  // A day that was chosen for another outing gives way to the event's.
-  const chosen = event && basket.eventId !== event.id ? undefined : basket.date;
   const suggested = (event && days.find(({ date }) => runsOn(event, date))) ?? days[0];
+  // The day that the screen opened on counts as chosen, so that it cannot change unannounced at closing time.
+  const [firstSuggested] = useState(suggested?.date);
+  const isForAnotherOuting = event !== undefined && basket.eventId !== event.id;
+  const chosen = (isForAnotherOuting ? undefined : basket.date) ?? firstSuggested;
   const day = days.find(({ date }) => date === chosen) ?? suggested;
+  if (!day) return undefined;
 
-  const { ticketTypes: priceList } = basket.correction?.corrects === content.ticketTypes ? basket.correction : content;
+  const quote = quoteBasket(basket, ticketTypes, day.date);
   const rank = (id: string) => (event?.ticketTypeIds.includes(id) ? 0 : 1);
-  const wanted = Object.entries(basket.quantities).map(([ticketTypeId, qty]) => ({ ticketTypeId, qty }));
-  const lines = day ? priceLines(wanted, priceList, day.date).lines : [];
+  const save = (choice: PurchaseEvent) => report(dispatch(choice));
 
   return {
     event,
     days,
     day,
-    /** The day that the visitor chose is no longer on sale, and `day` is only a suggestion. */
-    dayLapsed: chosen !== undefined && chosen !== day?.date,
-    types: day ? ticketTypesOnSale(priceList, day.date).sort((a, b) => rank(a.id) - rank(b.id)) : [],
+    /** The chosen day, if it is no longer on sale. `day` is then only a suggestion. */
+    lapsedDate: chosen === day.date ? undefined : chosen,
+    types: ticketTypesOnSale(correctPrices(basket, ticketTypes), day.date).sort((a, b) => rank(a.id) - rank(b.id)),
     quantities: basket.quantities,
-    lines,
-    total: totalMinor(lines),
-    setDate: (date: ParkDate) => setBasket((current) => ({ ...current, date, eventId })),
-    setQuantity: (id: string, qty: number) =>
-      setBasket((current) => ({ ...current, quantities: { ...current.quantities, [id]: qty } })),
+    lines: quote.lines,
+    /** How many of the chosen tickets are not on sale for this day. */
+    leftOut: Object.values(basket.quantities).reduce((sum, qty) => sum + qty, 0) - countTickets(quote.lines),
+    setDate: (date: ParkDate) => void save({ type: "chose", date, eventId }),
+    count: (ticketTypeId: string, by: 1 | -1) =>
+      void save({ type: "chose", date: chosen ?? day.date, eventId, count: { ticketTypeId, by } }),
+    /** Resolves with whether it was stored. */
+    agree: () => save({ type: "agreed", quote, eventId }),
   };
 }

@@ -1,6 +1,7 @@
+import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import { useAtomValue } from "jotai";
 import { clockAtomFor } from "@/atoms/clock-atoms";
-import { orders, type TicketOrder } from "@/atoms/order-atoms";
+import { ordersAtom } from "@/atoms/ticket-atoms";
 import { useContent } from "../content/use-content";
 
 /** The furthest-behind clock on Earth: with no content, no ticket is taken for past too soon. */
@@ -9,7 +10,7 @@ const LATEST_ZONE = "Etc/GMT+12";
 /** The orders on this phone: usable ones soonest first, and the rest newest first. Needs no content. */
 export function useMyOrders() {
   const today = useAtomValue(clockAtomFor(useContent()?.parkInfo.timeZone ?? LATEST_ZONE)).date;
-  const all = useAtomValue(orders.allAtom).filter(({ hidden }) => !hidden);
+  const all = useAtomValue(ordersAtom).filter(({ hidden }) => !hidden);
   const isUpcoming = ({ status, visitDate }: TicketOrder) =>
     status === "pending" || (status === "paid" && visitDate >= today);
 

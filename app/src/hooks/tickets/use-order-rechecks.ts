@@ -1,31 +1,50 @@
 import { addDays, toParkMoment } from "@park/domain/time/park-time";
+import type { ParkDate } from "@park/domain/time/time-schema";
 import { useQuery } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
-import { orders, recheckOrderAtom, sendingOrderIdAtom } from "@/atoms/order-atoms";
+import { fetchOrders } from "@/api/orders-api";
+import { dispatchPurchaseAtom, ordersAtom } from "@/atoms/ticket-atoms";
+import { usePaymentFlow } from "./use-payment-flow";
 
 const WHILE_PENDING_MS = 20_000;
 
-/**
- * Re-checks pending orders, and paid ones for a refund, on mount, foreground and reconnect. Past visits pile up, so
- * only the screens that show them ask for those.
- */
-export function useOrderRechecks({ includePast = false } = {}): void {
-  const store = useStore();
-  const anyPending = useAtomValue(orders.allAtom).some(({ status }) => status === "pending");
+/** Runs on mount, foreground and reconnect. The result goes into the stored orders, and a failure changes nothing. */
+function useRecheck(name: string, recheck: () => Promise<unknown>, refetchInterval: number | false = false): void {
+  useQuery({ queryKey: ["recheck", name], queryFn: () => recheck().then(() => null), gcTime: 0, refetchInterval });
+}
 
-  useQuery({
-    queryKey: ["order-rechecks", includePast],
-    gcTime: 0,
-    refetchInterval: anyPending && !includePast && WHILE_PENDING_MS,
-    async queryFn() {
-      // A day's margin covers any time zone, so this works with no content.
-      const since = includePast ? "" : addDays(toParkMoment(Date.now(), "UTC").date, -1);
-      const open = store
-        .get(orders.allAtom)
-        .filter(({ status, visitDate }) => status === "pending" || (status === "paid" && visitDate >= since))
-        .filter(({ id }) => id !== store.get(sendingOrderIdAtom));
-      await Promise.allSettled(open.map((order) => store.set(recheckOrderAtom, order)));
-      return null;
-    },
-  });
+/** Asks about all paid orders from a day on at once, in case one has been refunded. */
+function useRecheckPaid() {
+  const store = useStore();
+  return async (since: ParkDate) => {
+    const paid = store.get(ordersAtom).filter(({ status, visitDate }) => status === "paid" && visitDate >= since);
+    const answers = await fetchOrders(paid.map(({ id }) => id));
+    await store.set(dispatchPurchaseAtom, { type: "answered", answers });
+  };
+}
+
+/** Follows pending and upcoming orders, whichever screen is open. */
+export function useOpenOrderRechecks(): void {
+  const { recheck } = usePaymentFlow();
+  const recheckPaid = useRecheckPaid();
+  const pending = useAtomValue(ordersAtom).filter(({ status }) => status === "pending");
+
+  useRecheck(
+    "pending",
+    () => Promise.all(pending.map(({ id }) => recheck(id))),
+    pending.length > 0 && WHILE_PENDING_MS,
+  );
+  // A day's margin covers any time zone, so this works with no content.
+  useRecheck("upcoming", () => recheckPaid(addDays(toParkMoment(Date.now(), "UTC").date, -1)));
+}
+
+/** Past visits pile up, so only the list that shows them asks about those. */
+export function useAllOrderRechecks(): void {
+  const recheckPaid = useRecheckPaid();
+  useRecheck("all", () => recheckPaid(""));
+}
+
+export function useOrderRecheck(id: string): void {
+  const { recheck } = usePaymentFlow();
+  useRecheck(id, () => recheck(id));
 }

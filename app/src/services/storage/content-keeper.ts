@@ -7,7 +7,7 @@ import {
   readCachedContent,
   writeCachedContent,
 } from "./content-cache";
-import { isOutOfRoom, writeValue } from "./key-value-store";
+import { isOutOfRoom } from "./key-value-store";
 
 /** Whether the content on screen is also in storage, and if not, why. */
 type CacheState = "kept" | "noRoom" | "failed";
@@ -52,16 +52,16 @@ export function repairKeptContent(): Promise<void> {
   });
 }
 
-/** Writes one of the visitor's records. If storage is full, deletes the content, which can be downloaded again. */
-export async function writeMakingRoom(key: string, value: string): Promise<void> {
+/** Writes the visitor's records. If storage is full, deletes the content, which can be downloaded again. */
+export async function writeMakingRoom(write: () => Promise<void>): Promise<void> {
   try {
-    await writeValue(key, value);
+    await write();
   } catch (error) {
     if (!isOutOfRoom(error)) throw error;
     await inTurn(async () => {
       report("noRoom");
       await clearCachedContent();
-      await writeValue(key, value);
+      await write();
     });
   }
 }

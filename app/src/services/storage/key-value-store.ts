@@ -25,3 +25,23 @@ export async function removeValues(keys: string[]): Promise<void> {
   // Android rejects an empty list.
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
+
+/** Keys with their new values, in the order to write them. A key with no value is removed. */
+export type Changes = [key: string, value: string | undefined][];
+
+/** Reads the values under these prefixes and writes what `change` makes of them. A phone has no other writer. */
+export async function changeValues(
+  prefixes: string[],
+  change: (stored: Map<string, string>) => Changes,
+): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+  const values = await readValues(keys);
+  for (const [key, value] of change(new Map(keys.map((key, index) => [key, values[index] ?? ""])))) {
+    await (value === undefined ? removeValues([key]) : writeValue(key, value));
+  }
+}
+
+/** A phone runs the app in one window. */
+export function watchOtherWindows(_onChange: () => void): () => void {
+  return () => undefined;
+}

@@ -196,6 +196,20 @@ describe("changing a stored order", () => {
   });
 });
 
+describe("reading several orders", () => {
+  const read = (ids: string[]) => server.app.inject(`/orders?ids=${ids.join()}`);
+
+  it("answers the known ones, and refuses more than a hundred ids or none", async () => {
+    const bought = [(await api.post(purchase())).json(), (await api.post(purchase())).json()];
+    const { orders } = (await read([bought[0].id, randomUUID(), bought[1].id])).json();
+    expect(orders).toHaveLength(2);
+    expect(orders).toEqual(expect.arrayContaining(bought));
+
+    expect((await read(Array.from({ length: 101 }, () => randomUUID()))).statusCode).toBe(400);
+    expect((await server.app.inject("/orders")).statusCode).toBe(400);
+  });
+});
+
 describe("cancelling", () => {
   it("stops a request that arrives late from charging", async () => {
     const id = randomUUID();

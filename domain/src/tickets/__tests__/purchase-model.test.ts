@@ -77,19 +77,24 @@ class Visit {
     recheck: async (window) => this.withPending(window, window.flow.recheck),
     finishAtBank: async (window) => this.withPending(window, window.flow.finishAtBank),
     cancel: async (window) => this.withPending(window, window.flow.cancel),
-    deletePending: async (window) => this.withPending(window, (id) => window.dispatch({ type: "deleted", id, status: "pending" })),
+    deletePending: async (window) =>
+      this.withPending(window, (id) => window.dispatch({ type: "deleted", id, status: "pending" })),
 
     /** The buyer is on some screen of this window. Going Back changes the screen, and nothing of the purchase. */
     look: async (window) => {
       window.seen = this.shop.stored;
-      const news = findNews(window.seen, window.id);
+      const news = findNews(window.seen.orders, window.id);
       if (!news) return;
       await window.dispatch({ type: "announced", id: news.id });
       expect(this.announced.has(news.id), "promise 2: announced only once").toBe(false);
       this.announced.set(news.id, news.status);
     },
-    switchTo: (window) => window.dispatch({ type: "arrived" }),
-    sync: async (window) => (window.offer = { days: this.shop.backend.days, ticketTypes: this.shop.backend.ticketTypes }),
+    switchTo: (window) => {
+      for (const each of this.windows) each.inFront = each === window;
+      return window.dispatch({ type: "arrived" });
+    },
+    sync: async (window) =>
+      (window.offer = { days: this.shop.backend.days, ticketTypes: this.shop.backend.ticketTypes }),
     kill: async (window) => (window.alive = false),
     killWhileWriting: async () => (this.shop.writeFault = "killedHalfway"),
     fillDisk: async () => (this.shop.writeFault = "full"),
@@ -131,7 +136,9 @@ class Visit {
         failures.push(error);
       }
     };
-    void this.actions[name](this.windows[slot], n).catch((error) => error.name === "AssertionError" && failures.push(error));
+    void this.actions[name](this.windows[slot], n).catch(
+      (error) => error.name === "AssertionError" && failures.push(error),
+    );
     await this.shop.pause();
     this.shop.onStored = onStored;
     if (failures.length > 0) throw failures[0];

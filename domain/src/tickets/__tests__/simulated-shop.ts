@@ -38,7 +38,10 @@ export class Backend {
   settle(id: string, isPaid: boolean, reason: any = "card_declined") {
     const order = { ...this.orders.get(id), nextAction: undefined };
     if (order.status !== "pending") return order;
-    this.orders.set(id, isPaid ? { ...order, status: "paid", codePayload: id } : { ...order, status: "failed", reason });
+    this.orders.set(
+      id,
+      isPaid ? { ...order, status: "paid", codePayload: id } : { ...order, status: "failed", reason },
+    );
     if (isPaid) this.charges.push(order);
     return this.orders.get(id);
   }
@@ -87,7 +90,7 @@ export class Shop {
 
     const dispatch = async (event: PurchaseEvent) => {
       const before = this.stored;
-      const after = advance(before, event, id);
+      const after = advance(before, event, window);
       const fault = this.writeFault;
       this.writeFault = undefined;
       if (fault === "full") throw new Error("Disk full");
@@ -105,6 +108,7 @@ export class Shop {
     const window = {
       id,
       alive: true,
+      inFront: true,
       /** Lags behind another window's writes until the test lets it catch up. */
       seen: this.stored,
       offer: { days: backend.days, ticketTypes: backend.ticketTypes },
