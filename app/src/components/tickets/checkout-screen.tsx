@@ -83,7 +83,7 @@ export function CheckoutScreen() {
           icon="lock-outline"
           label={total === 0 ? t("tickets.getFree") : t("tickets.pay", { total: formatMoney(total) })}
           busy={isPaying}
-          disabled={stage.name === "unconfirmed" && !isPaying}
+          disabled={(stage.name === "unconfirmed" && !isPaying) || (total > 0 && payment.processor === "unknown")}
           onPress={submit}
         />
       </>

@@ -67,7 +67,7 @@ export const tickets = {
     expired_card: "Your card has expired. Try another card.",
     incorrect_details: "Your card was declined. Check its details and try again.",
     authentication_failed: "Your bank could not confirm the payment, and nothing was charged.",
-    cancelled: "The payment did not go through, and nothing was charged. You can pay again.",
+    cancelled: "The payment could not be completed, and nothing was charged. You can try again.",
     price_changed: "Prices changed, please review",
     date_closed: "That day is no longer on sale. Choose another.",
     ticket_unavailable: "One of these tickets is no longer on sale. Please review your order.",

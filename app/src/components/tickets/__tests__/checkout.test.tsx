@@ -159,7 +159,7 @@ describe("when no answer comes", () => {
     expect(await findButton("Pay $30.00")).toBeDisabled();
 
     await tap("Retry");
-    await screen.findByText(/did not go through, and nothing was charged/);
+    await screen.findByText(/could not be completed, and nothing was charged/);
     await tap("Pay $30.00");
     await screen.findByText("You're booked");
     expect(await statuses()).toEqual(["failed", "paid"]);
