@@ -110,6 +110,13 @@ export type GuideSection = z.infer<typeof guideSectionSchema>;
 export const aboutPageSchema = z.object({ body: z.string(), imageUrls: z.array(z.string()) });
 export type AboutPage = z.infer<typeof aboutPageSchema>;
 
+/** The earliest entry on a ticket: a time of day, or a time counted back from that day's closing. */
+export const entryFromSchema = z.union([
+  z.object({ time: clockTimeSchema }),
+  z.object({ minutesBeforeClosing: z.int().positive() }),
+]);
+export type EntryFrom = z.infer<typeof entryFromSchema>;
+
 export const ticketTypeSchema = z.object({
   id,
   name: z.string(),
@@ -121,6 +128,9 @@ export const ticketTypeSchema = z.object({
   validFrom: parkDateSchema.optional(),
   validTo: parkDateSchema.optional(),
   active: z.boolean(),
+  entryFrom: entryFromSchema.optional(),
+  /** Ids of ticket types. An order with this type needs a ticket of at least one of them. */
+  requires: z.array(z.string()).optional(),
 });
 export type TicketType = z.infer<typeof ticketTypeSchema>;
 

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { ticketTypeSchema } from "../content/content-schema";
+import { entryFromSchema, ticketTypeSchema } from "../content/content-schema";
 import { apiErrorSchema } from "../http/api-error-schema";
 import { emailSchema, personNameSchema } from "../people/contact-schema";
-import { parkDateSchema } from "../time/time-schema";
+import { parkDateSchema, timestampSchema } from "../time/time-schema";
 
 export const MAX_TICKETS_PER_TYPE = 10;
 
@@ -40,12 +40,15 @@ export const orderRequestSchema = z.object({
 });
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
 
-/** A line keeps its own name and price, so that a later price list cannot rewrite a sale. */
+/** A line keeps its own name, price and terms, so that a later price list cannot rewrite a sale. */
 export const orderLineSchema = z.object({
   ticketTypeId: z.string(),
   name: z.string(),
   qty: z.int(),
   priceMinor: z.int(),
+  entryFrom: entryFromSchema.optional(),
+  /** How many of `qty` were refunded as part of an order that still stands. */
+  refundedQty: z.int().optional(),
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
@@ -77,8 +80,34 @@ export const orderAnswerSchema = z.object({
   codePayload: z.string().nullable(),
   reason: failureReasonSchema.optional(),
   nextAction: nextActionSchema.optional(),
+  /** Grows with every change to the order. An answer with a lower one is old news. */
+  revision: z.int().optional(),
+  /** Somebody has entered on this order. */
+  entered: z.boolean().optional(),
+  /** The park has closed the order's day. It stays known after that day has passed. */
+  dayClosed: z.boolean().optional(),
 });
 export type OrderAnswer = z.infer<typeof orderAnswerSchema>;
+
+export const moveRequestSchema = z.object({ visitDate: parkDateSchema });
+
+export const findRequestSchema = z.object({ orderNumber: z.string().max(100), email: z.string().max(300) });
+export type FindRequest = z.infer<typeof findRequestSchema>;
+
+/** A found order also has what the buyer's phone noted when it was bought. */
+export const foundOrderSchema = orderAnswerSchema.extend({
+  visitDate: parkDateSchema,
+  buyerName: z.string(),
+  createdAt: timestampSchema,
+});
+export type FoundOrder = z.infer<typeof foundOrderSchema>;
+
+/** What anyone who holds a ticket's code may know. It has no id, buyer or prices. */
+export const ticketStatusSchema = orderAnswerSchema.pick({ status: true, revision: true, dayClosed: true }).extend({
+  visitDate: parkDateSchema,
+  lines: z.array(orderLineSchema.omit({ priceMinor: true })),
+});
+export type TicketStatus = z.infer<typeof ticketStatusSchema>;
 
 /** How the app reads an answer: a reason or a next step that only a newer server knows counts as not given. */
 export const tolerantOrderAnswerSchema = orderAnswerSchema.extend({

@@ -18,9 +18,9 @@ export function priceLines(
   visitDate: ParkDate,
 ): { lines: OrderLine[]; unavailableIds: string[] } {
   const quantities = new Map(wanted.filter(({ qty }) => qty > 0).map(({ ticketTypeId, qty }) => [ticketTypeId, qty]));
-  const lines = ticketTypesOnSale(types, visitDate).flatMap(({ id, name, priceMinor }) => {
+  const lines = ticketTypesOnSale(types, visitDate).flatMap(({ id, name, priceMinor, entryFrom }) => {
     const qty = quantities.get(id);
-    return qty === undefined ? [] : [{ ticketTypeId: id, name, qty, priceMinor }];
+    return qty === undefined ? [] : [{ ticketTypeId: id, name, qty, priceMinor, ...(entryFrom && { entryFrom }) }];
   });
   const unavailableIds = [...quantities.keys()].filter((id) => !lines.some((line) => line.ticketTypeId === id));
   return { lines, unavailableIds };
