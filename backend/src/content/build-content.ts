@@ -24,6 +24,7 @@ export function buildContent(source: ParkSource, { today, payment, updatedAt, pr
       const before = previousSpecies.get(row.id);
       return before && isSameJson(before, { ...row, updatedAt: before.updatedAt }) ? before : { ...row, updatedAt };
     }),
+    ticketTypes: source.ticketTypes.map(({ capacity: _keptOnServer, ...type }) => type),
     schedule: expandSchedule({ timetable, changes }, openDays),
     events: expandEvents(events, today),
     parkInfo: { ...info, notice: currentNotice(info.notice, today), openDays, payment },

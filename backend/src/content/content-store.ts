@@ -2,7 +2,7 @@ import { setTimeout } from "node:timers/promises";
 import { asc, desc, gte, lte, notInArray, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { DatabaseUnavailable } from "../db/database-errors";
-import type { ContentHistory, ContentVersion } from "./content-changes";
+import type { ContentVersion } from "./content-changes";
 import { contentVersions, publishedPark } from "./content-tables";
 
 /** A phone that has missed more than this gets everything again. */
@@ -42,11 +42,6 @@ export async function readPublishedPark(db: Database) {
   return (await db.select().from(publishedPark)).at(0);
 }
 
-async function readPublishedContent(db: Database) {
-  const { syncedAt, content } = publishedPark;
-  return (await db.select({ syncedAt, content }).from(publishedPark)).at(0);
-}
-
 export async function savePublishedPark(db: Database, park: typeof publishedPark.$inferInsert): Promise<void> {
   await db.delete(publishedPark);
   await db.insert(publishedPark).values(park);
@@ -75,8 +70,9 @@ export async function readHead(db: Database) {
   return (await db.select({ syncedAt: publishedPark.syncedAt, date: publishedPark.date }).from(publishedPark)).at(0);
 }
 
-export async function readHistory(db: Database): Promise<ContentHistory | undefined> {
-  const park = await readPublishedContent(db);
+/** The published park, with the versions that led to it. */
+export async function readHistory(db: Database) {
+  const park = await readPublishedPark(db);
   if (!park) return undefined;
   const { syncedAt } = contentVersions;
   const versions = await db.select().from(contentVersions).where(lte(syncedAt, park.syncedAt)).orderBy(asc(syncedAt));

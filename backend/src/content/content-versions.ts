@@ -12,7 +12,7 @@ import {
 } from "./content-store";
 import { imageKeyOf } from "./image-address";
 import { keepOnlyUsedImages } from "./image-store";
-import { todayIn } from "./park-calendar";
+import { expandCapacities, todayIn } from "./park-calendar";
 import type { ParkSource } from "./park-source";
 
 export interface ContentSettings {
@@ -32,7 +32,7 @@ export function rollForward(settings: ContentSettings): Promise<void> {
   });
 }
 
-/** Stores a source with today's content, as a new version if phones would see a difference. Needs the content lock. */
+/** Stores a source with today's content, as a new version if anything differs. Needs the content lock. */
 export async function storeContent({ db, now, payment }: ContentSettings, source: ParkSource) {
   const previous = await readPublishedPark(db);
   const today = todayIn(source, now());
@@ -44,7 +44,11 @@ export async function storeContent({ db, now, payment }: ContentSettings, source
 
   // No phone has a version before the first, so that one needs no list of changes.
   const changes = previous ? findChanges(previous.content, content) : {};
-  const changed = !previous || Object.keys(changes).length > 0;
+  // Phones never see capacities, but a new version is how the other servers learn of them.
+  const changed =
+    !previous ||
+    Object.keys(changes).length > 0 ||
+    !isSameJson(expandCapacities(previous.source, today), expandCapacities(source, today));
   const syncedAt = changed ? nextVersion : previous.syncedAt;
   if (isSameJson(previous?.source, source)) changes.sameSource = true;
   if (changed) await saveVersion(db, { syncedAt, changes });

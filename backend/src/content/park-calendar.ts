@@ -1,4 +1,5 @@
 import type { ParkEvent, ScheduleItem } from "@park/domain/content/content-schema";
+import type { Capacities } from "@park/domain/orders/capacities";
 import { DAYS_AHEAD, type DayHours } from "@park/domain/time/opening-hours";
 import { addDays, toClockTime, toMinutesOfDay, toParkMoment } from "@park/domain/time/park-time";
 import type { ClockTime, ParkDate } from "@park/domain/time/time-schema";
@@ -23,16 +24,33 @@ export function recursOn({ from, to, weekdays }: Recurrence, date: ParkDate): bo
   return spansNewYear ? started || notEnded : started && notEnded;
 }
 
+const comingDates = (today: ParkDate) => Array.from({ length: DAYS_AHEAD + 1 }, (_, offset) => addDays(today, offset));
+
 /** A park that has published no hours has no days at all, so that the app does not call it closed. */
 export function expandHours(hours: ParkSource["hours"], today: ParkDate): DayHours[] {
   if (hours.length === 0) return [];
-  return Array.from({ length: DAYS_AHEAD + 1 }, (_, offset) => {
-    const date = addDays(today, offset);
+  return comingDates(today).map((date) => {
     const { openTime, closeTime } = hours.findLast((row) => recursOn(row, date)) ?? {};
     return openTime && closeTime
       ? { date, open: true, openTime, closeTime }
       : { date, open: false, openTime: null, closeTime: null };
   });
+}
+
+/** A row of hours that gives no capacity keeps that of the rows above it, so that new hours never lift a limit. */
+export function expandCapacities(
+  { hours, ticketTypes }: Pick<ParkSource, "hours" | "ticketTypes">,
+  today: ParkDate,
+): Capacities {
+  const limiting = hours.filter(({ capacity }) => capacity !== undefined);
+  const limitsAmong = (entries: [string, number | null | undefined][]) =>
+    Object.fromEntries(entries.filter((entry): entry is [string, number] => typeof entry[1] === "number"));
+  return {
+    days: limitsAmong(
+      comingDates(today).map((date) => [date, limiting.findLast((row) => recursOn(row, date))?.capacity]),
+    ),
+    ticketTypes: limitsAmong(ticketTypes.map(({ id, capacity }) => [id, capacity])),
+  };
 }
 
 export function expandSchedule(source: Pick<ParkSource, "timetable" | "changes">, days: DayHours[]): ScheduleItem[] {

@@ -32,7 +32,11 @@ const recurrenceSchema = z.object({
 });
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 
-const richText = { body: z.string().overwrite(sanitizeRichText) };
+/** How many may be sold for one day. Null says outright that there is no limit. */
+const capacitySchema = z.int().nonnegative().nullable();
+
+const richTextSchema = z.string().overwrite(sanitizeRichText);
+const richText = { body: richTextSchema };
 
 /** A checked park folder. It says nothing about today, so the server can make any day's content from it. */
 export const parkSourceSchema = z.object({
@@ -40,9 +44,14 @@ export const parkSourceSchema = z.object({
     timeZone: z.string().refine(isTimeZone),
     notice: z.object({ text: z.string(), until: calendarDaySchema }).optional(),
     socialLinks: z.array(z.object({ network: z.string(), url: z.url({ protocol: /^https?$/ }) })),
+    policies: z.object({ privacy: richTextSchema.optional(), terms: richTextSchema.optional() }).optional(),
   }),
   hours: z.array(
-    recurrenceSchema.extend({ openTime: clockTimeSchema.optional(), closeTime: clockTimeSchema.optional() }),
+    recurrenceSchema.extend({
+      openTime: clockTimeSchema.optional(),
+      closeTime: clockTimeSchema.optional(),
+      capacity: capacitySchema.optional(),
+    }),
   ),
   timetable: z
     .array(scheduleItemSchema.omit({ date: true, cancelled: true }).extend(recurrenceSchema.shape))
@@ -63,7 +72,7 @@ export const parkSourceSchema = z.object({
   shows: z.array(showSchema),
   guide: z.array(guideSectionSchema.extend(richText)),
   about: aboutPageSchema.extend(richText),
-  ticketTypes: z.array(ticketTypeSchema),
+  ticketTypes: z.array(ticketTypeSchema.extend({ capacity: capacitySchema.optional() })),
   boothFrames: z.array(boothFrameSchema),
 });
 export type ParkSource = z.infer<typeof parkSourceSchema>;

@@ -1,13 +1,13 @@
-import type { ParkContent } from "@park/domain/content/sync-schema";
 import type { OrderLine, OrderRequest } from "@park/domain/orders/order-schema";
 import { priceLines, totalMinor } from "@park/domain/orders/pricing";
 import { PLAIN_FORMAT } from "@park/domain/text/format";
 import { visitableDays } from "@park/domain/time/opening-hours";
 import { toParkMoment } from "@park/domain/time/park-time";
+import type { Offer } from "../content/content-service";
 import { ApiError } from "../http/api-error";
 import type { Order } from "./order-tables";
 
-export type Offer = Pick<ParkContent, "parkInfo" | "ticketTypes">;
+export type { Offer };
 
 /** Prices a request by what is on offer now, or throws the reason why it cannot be sold. */
 export function quoteOrder(request: OrderRequest, { parkInfo, ticketTypes }: Offer, now: number): OrderLine[] {

@@ -45,7 +45,7 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
   const orders = createOrderServices({
     ...settings,
     currentOffer() {
-      const offer = content.current();
+      const offer = content.offer();
       return offer && standIn ? { ...offer, ticketTypes: standIn.adjustPrices(offer.ticketTypes) } : offer;
     },
   });

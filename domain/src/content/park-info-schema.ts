@@ -30,6 +30,12 @@ const paymentSetupSchema = z.discriminatedUnion("processor", [
 /** No server sends `unknown`: it is how the app reads a processor that is newer than itself. */
 export type PaymentSetup = z.infer<typeof paymentSetupSchema> | { processor: "unknown" };
 
+/** Each is a page of rich text. The park may not have written it. */
+export const policiesSchema = z.object({ privacy: z.string().optional(), terms: z.string().optional() });
+export type Policies = z.infer<typeof policiesSchema>;
+export type PolicyName = keyof Policies;
+export const POLICY_NAMES = policiesSchema.keyof().options;
+
 export const parkInfoSchema = z.object({
   name: z.string(),
   timeZone: z.string(),
@@ -47,5 +53,6 @@ export const parkInfoSchema = z.object({
   paths: z.array(parkPathSchema),
   areas: z.array(parkAreaSchema),
   payment: paymentSetupSchema,
+  policies: policiesSchema.optional(),
 });
 export type ParkInfo = Omit<z.infer<typeof parkInfoSchema>, "payment"> & { payment: PaymentSetup };

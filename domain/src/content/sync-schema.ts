@@ -41,7 +41,7 @@ export type ParkContent = Collections & { about: AboutPage; parkInfo: ParkInfo }
  * Changes whenever `parkContentSchema` does, which a test enforces. An app drops the fields and rows that it does not
  * know, so one that finds its content stored under another fingerprint asks for everything again.
  */
-export const CONTENT_SCHEMA_FINGERPRINT = "d43109bf";
+export const CONTENT_SCHEMA_FINGERPRINT = "3ccdf222";
 
 /** What this release's server sends. The app reads answers with `readSyncAnswer`, which also accepts a newer server's. */
 export const syncAnswerSchema = collectionsSchema.extend({

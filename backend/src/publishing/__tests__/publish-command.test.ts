@@ -105,6 +105,27 @@ it("asks before closing a day that has tickets sold, and only such a day", async
   expect(content().parkInfo.openDays[3]).toMatchObject({ date: "2027-06-18", open: false });
 });
 
+it("shows a change of capacity alone, and gives it to every server but to no phone", async () => {
+  const other = await startContentService(server.context);
+  const since = other.answers().syncedAt;
+  const { stdout } = await publish({
+    "hours.csv": "from,to,openTime,closeTime,capacity\n,,09:00,17:00,\n2027-07-04,2027-07-04,09:00,17:00,900",
+    "tickets.csv": "id,name,price,capacity\nadult,Adult,30,\nchild,Child,15,40",
+  });
+  await other.refresh();
+  await other.stop();
+
+  expect(stdout).toContain('opening on Jul 4, 2027: capacity from "unlimited" to "900"');
+  expect(stdout).toContain('ticket type "Child": capacity from "unlimited" to "40"\n\nPublished');
+  expect(other.offer().capacities).toEqual({ days: { "2027-07-04": 900 }, ticketTypes: { child: 40 } });
+  expect(JSON.stringify(other.offer().ticketTypes)).not.toContain("capacity");
+  expect((await server.app.inject("/content/sync")).body).not.toContain("capacit");
+  expect((await server.app.inject(`/content/sync?since=${since}`)).json()).toMatchObject({
+    ticketTypes: [],
+    parkInfo: null,
+  });
+});
+
 it("says whose work an old copy would undo, even in a row that it edits itself, for 90 days", async () => {
   await publish({ ...CANCELLATION, "tickets.csv": TICKETS.replace("30", "35") });
   const oldCopy = { "tickets.csv": TICKETS.replace("Adult", "Grown-up").replace("15", "16") };

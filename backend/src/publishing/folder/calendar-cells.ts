@@ -1,3 +1,4 @@
+import type { EntryFrom } from "@park/domain/content/content-schema";
 import moment from "moment";
 import { z } from "zod";
 import { cell, list, refuse, text } from "./cells";
@@ -48,15 +49,34 @@ export const calendarDay = text.transform((written, context) => {
   return yearly?.slice("YYYY-".length) ?? readDate(written, context, '2027-06-30, 6/30/2027 or "every June 30"');
 });
 
-export const time = text.transform((written, context) => {
+function readTime(written: string, context: z.RefinementCtx, example: string): string {
   if (/^[1-6]:\d\d(:00)?$/.test(written))
     return refuse(context, written, "could be morning or afternoon. Add AM or PM.");
   if (/^0\.\d{3,}$/.test(written)) return refuse(context, written, "is a plain number. Format the cell as a time.");
   if (written.startsWith("24:")) return refuse(context, written, "is in the next day. Write 23:59 for midnight.");
   const clock = moment.utc(written.replace(/\s*([ap])\.?m\.?$/i, "$1m"), TIME_FORMATS, true);
-  return clock.isValid()
-    ? clock.format("HH:mm")
-    : refuse(context, written, "is not a time. Write it like 14:30 or 2:30 PM.");
+  return clock.isValid() ? clock.format("HH:mm") : refuse(context, written, `is not a time. Write it like ${example}.`);
+}
+
+export const time = text.transform((written, context) => readTime(written, context, "14:30 or 2:30 PM"));
+
+const BEFORE_CLOSING = /\s*before\s+clos(?:e|ing)(?:\s+time)?\.?$/i;
+const HOURS_AND_MINUTES =
+  /^(?:(\d*\.?\d+)\s*(?:h|hrs?|hours?)\.?)?\s*(?:and\s+)?(?:(\d+)\s*(?:m|mins?|minutes?)\.?)?$/i;
+
+/** A time of day, or a length of time before closing. */
+export const entryFrom = text.transform((written, context): EntryFrom => {
+  const example = '3:00 PM or "3 hours before closing"';
+  if (!BEFORE_CLOSING.test(written)) return { time: readTime(written, context, example) };
+
+  const [, hours, minutes] = HOURS_AND_MINUTES.exec(written.replace(BEFORE_CLOSING, "")) ?? [];
+  if (!hours && !minutes) {
+    return refuse(context, written, `does not give hours or minutes in digits. Write it like ${example}.`);
+  }
+  const minutesBeforeClosing = Math.round(Number(hours ?? 0) * 60) + Number(minutes ?? 0);
+  return minutesBeforeClosing >= 1 && minutesBeforeClosing < 24 * 60
+    ? { minutesBeforeClosing }
+    : refuse(context, written, "is not within the day. Give at least 1 minute, and less than 24 hours.");
 });
 
 function weekdayNumber(written: string): number {

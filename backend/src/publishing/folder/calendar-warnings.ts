@@ -1,4 +1,6 @@
 import type { OpenDay } from "@park/domain/time/opening-hours";
+import { ticketTypesOnSale } from "@park/domain/orders/pricing";
+import { entryTime } from "@park/domain/orders/ticket-rules";
 import { PLAIN_FORMAT } from "@park/domain/text/format";
 import type { ClockTime, ParkDate } from "@park/domain/time/time-schema";
 import { changedTimes, expandEvents, expandHours, isYearly, recursOn } from "../../content/park-calendar";
@@ -8,7 +10,7 @@ import type { Table } from "./read-table";
 
 type CalendarTables = {
   [Name in "hours" | "timetable" | "changes" | "attractions" | "events"]: Table<ParkSource[Name][number]>;
-};
+} & { tickets: Table<ParkSource["ticketTypes"][number]> };
 
 const isOutside = (day: OpenDay, start: ClockTime = day.openTime, end: ClockTime = day.closeTime) =>
   start < day.openTime || start >= day.closeTime || end > day.closeTime || end <= day.openTime;
@@ -18,7 +20,7 @@ const hoursOn = ({ date, openTime, closeTime }: OpenDay) =>
 
 /** Notes whatever takes place in the coming year while the park is closed. */
 export function warnAboutCalendar(tables: CalendarTables, today: ParkDate, problems: Problems): void {
-  const { hours, timetable, changes, attractions, events } = tables;
+  const { hours, timetable, changes, attractions, events, tickets } = tables;
   const days = expandHours(hours.rows, today);
   const openDays = days.filter((day) => day.open);
 
@@ -62,6 +64,14 @@ export function warnAboutCalendar(tables: CalendarTables, today: ParkDate, probl
       ? "has times that are outside opening hours on every day."
       : undefined,
   );
+  warnAboutRows(tickets, "id", (type) => {
+    const { entryFrom } = type;
+    const day = openDays.find(
+      ({ date, closeTime }) =>
+        entryFrom && entryTime(entryFrom, closeTime) >= closeTime && ticketTypesOnSale([type], date).length > 0,
+    );
+    return day && `has an entryFrom that is not before closing on ${hoursOn(day)}.`;
+  });
   warnAboutRows(events, "id", (event) => {
     const missed = expandEvents([event], today).find(({ startDate, endDate }) => {
       const during = days.filter(({ date }) => date >= startDate && date <= endDate);

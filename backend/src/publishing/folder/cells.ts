@@ -60,6 +60,18 @@ export const minutes = cell((written) => {
   return count >= 1 && count <= 24 * 60 ? count : undefined;
 }, "is not a number of minutes. Write a whole number from 1 to 1440.");
 
+const MAX_CAPACITY = 9_999_999;
+
+/** A count, or null for "unlimited". "None" is refused, since it could mean no limit or no tickets. */
+export const capacity = text.transform((written, context) => {
+  if (/^(unlimited|no limit)$/i.test(written)) return null;
+  const digits = /^(\d+|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.00?)?$/.exec(written)?.[1];
+  const count = Number(digits?.replace(/\D/g, ""));
+  if (count <= MAX_CAPACITY) return count;
+  const cause = digits ? `is over ${MAX_CAPACITY.toLocaleString("en-US")}` : "is not a whole number of 0 or more";
+  return refuse(context, written, `${cause}. Write it like 1200, 0 to sell none, or "unlimited".`);
+});
+
 /** Dollars, as cents. Two digits after a comma can only be cents, and three only thousands. */
 export const price = cell((written) => {
   const amount = written.replace(/^(?:US)?\$\s*|^USD\s*|\s*(?:\$|USD)$/i, "");

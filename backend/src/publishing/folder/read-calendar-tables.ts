@@ -3,7 +3,7 @@ import { z } from "zod";
 import { changedTimes, isYearly } from "../../content/park-calendar";
 import { MAX_TIMETABLE_ROWS, type ParkSource, type Recurrence } from "../../content/park-source";
 import { calendarDay, time, weekdays } from "./calendar-cells";
-import { id, oneOf, reference, text, yesOrNo, type KnownIds } from "./cells";
+import { capacity, id, oneOf, reference, text, yesOrNo, type KnownIds } from "./cells";
 import type { ParkFolder } from "./park-folder";
 import { mapRows, readTable, type Table } from "./read-table";
 import { before, bothOrNeither, emptyUnlike, notAfter, rowRule, timesInOrder } from "./row-rules";
@@ -19,10 +19,24 @@ const soundSeason = rowRule<Pick<Recurrence, "from" | "to">>(["from", "to"], ({ 
   else if (to && isYearly(to)) complain("from", emptyUnlike("to"));
 });
 
+/** Whoever writes such a row most likely wants to limit the day, and would close it. */
+const noCapacityWhenClosed = rowRule<ParkSource["hours"][number]>(
+  ["openTime", "closeTime", "capacity"],
+  (row, complain) => {
+    if (row.capacity === undefined || row.openTime || row.closeTime) return;
+    complain("capacity", "is on a row with no times, which closes the park. Fill in the times, or clear the capacity.");
+  },
+);
+
 export function readHours(folder: ParkFolder) {
   const schema = z
-    .object({ ...recurrence, openTime: time.optional(), closeTime: time.optional() })
-    .check(soundSeason, bothOrNeither("openTime", "closeTime"), timesInOrder("openTime", "closeTime"));
+    .object({ ...recurrence, openTime: time.optional(), closeTime: time.optional(), capacity: capacity.optional() })
+    .check(
+      soundSeason,
+      bothOrNeither("openTime", "closeTime"),
+      timesInOrder("openTime", "closeTime"),
+      noCapacityWhenClosed,
+    );
   return readTable(folder, "hours", schema);
 }
 

@@ -1,7 +1,7 @@
 import { conservationStatusSchema, speciesGroupSchema } from "@park/domain/content/content-schema";
 import { z } from "zod";
 import { date, time } from "./calendar-cells";
-import { id, list, minutes, oneOf, optionalText, price, reference, text, yesOrNo, type KnownIds } from "./cells";
+import { id, list, minutes, oneOf, optionalText, reference, text, yesOrNo, type KnownIds } from "./cells";
 import type { ParkFolder } from "./park-folder";
 import type { Pictures } from "./pictures";
 import { mapRows, readTable } from "./read-table";
@@ -75,26 +75,6 @@ export async function readShows({ folder, pictures, places }: Catalog) {
     mapPointId: reference(places),
   });
   return mapRows(await readTable(folder, "shows", schema), withImageUrl);
-}
-
-export async function readTickets({ folder }: Catalog) {
-  const schema = z
-    .object({
-      id,
-      name: text,
-      price,
-      validFrom: date.optional(),
-      validTo: date.optional(),
-      active: yesOrNo.default(true),
-      description: text.optional(),
-    })
-    .check(datesInOrder("validFrom", "validTo"));
-  return mapRows(await readTable(folder, "tickets", schema), ({ price: priceMinor, ...row }, order) => ({
-    ...row,
-    order,
-    priceMinor,
-    currency: "USD" as const,
-  }));
 }
 
 export async function readEvents({ folder, pictures }: Catalog, tickets: KnownIds) {

@@ -6,10 +6,11 @@ import { reportUnknownFiles } from "./folder-contents";
 import { ParkFolder } from "./park-folder";
 import { openPictures, type PictureDestination, type Pictures } from "./pictures";
 import { readChanges, readHours, readTimetable } from "./read-calendar-tables";
-import { readAttractions, readEvents, readFrames, readShows, readSpecies, readTickets } from "./read-catalog-tables";
+import { readAttractions, readEvents, readFrames, readShows, readSpecies } from "./read-catalog-tables";
 import { readMapFile } from "./read-map-file";
 import { readAbout, readGuide } from "./read-pages";
 import { readSettings } from "./read-settings";
+import { readTickets } from "./read-tickets";
 
 export interface CheckedPark {
   source: ParkSource;
@@ -54,7 +55,7 @@ async function readSource(folder: ParkFolder, pictures: Pictures, now: number): 
   const { map, ...places } = await readMapFile(folder, pictures);
   const catalog = { folder, pictures, places };
   const shows = await readShows(catalog);
-  const tickets = await readTickets(catalog);
+  const tickets = await readTickets(folder);
   const attractions = await readAttractions(catalog);
   const events = await readEvents(catalog, tickets);
 
@@ -65,7 +66,7 @@ async function readSource(folder: ParkFolder, pictures: Pictures, now: number): 
   const changes = await readChanges(folder, timetable);
   if (hoursAreSound) {
     const today = toParkMoment(now, settings?.timeZone ?? "UTC").date;
-    warnAboutCalendar({ hours, timetable, changes, attractions, events }, today, folder.problems);
+    warnAboutCalendar({ hours, timetable, changes, attractions, events, tickets }, today, folder.problems);
   }
 
   const rest = {

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { calendarDay, date, time, weekdays } from "../calendar-cells";
-import { minutes, price, yesOrNo } from "../cells";
+import { calendarDay, date, entryFrom, time, weekdays } from "../calendar-cells";
+import { capacity, minutes, price, yesOrNo } from "../cells";
 
-const cells = { calendarDay, date, time, weekdays, minutes, price, yesOrNo };
+const cells = { calendarDay, date, time, weekdays, minutes, price, yesOrNo, capacity, entryFrom };
 
 it.each([
   ["date", "2027-03-04", "2027-03-04"],
@@ -40,6 +40,16 @@ it.each([
   ["price", "15.00 USD", 1500],
   ["yesOrNo", "TRUE", true],
   ["yesOrNo", "No", false],
+  ["capacity", "1,200", 1200],
+  ["capacity", "1\u00A0200", 1200],
+  ["capacity", "1200.00", 1200],
+  ["capacity", "0", 0],
+  ["capacity", "No limit", null],
+  ["entryFrom", "3 PM", { time: "15:00" }],
+  ["entryFrom", "3 hours before closing", { minutesBeforeClosing: 180 }],
+  ["entryFrom", "90 minutes before close", { minutesBeforeClosing: 90 }],
+  ["entryFrom", "1.5 Hours Before Closing", { minutesBeforeClosing: 90 }],
+  ["entryFrom", "2 hr 15 min before closing time", { minutesBeforeClosing: 135 }],
 ])("reads the %s %j", (kind, written, value) => {
   expect(cells[kind].parse(written)).toEqual(value);
 });
@@ -63,6 +73,16 @@ it.each([
   ["price", "-5", "is not a price"],
   ["price", "€30", "is not a price"],
   ["yesOrNo", "maybe", "true or false"],
+  ["capacity", "1.200", "is not a whole number"],
+  ["capacity", "12,50", "is not a whole number"],
+  ["capacity", "-1", "is not a whole number"],
+  ["capacity", "none", '0 to sell none, or "unlimited"'],
+  ["capacity", "99999999999", "is over 9,999,999"],
+  ["entryFrom", "3:00", "Add AM or PM"],
+  ["entryFrom", "3 hours", "3 hours before closing"],
+  ["entryFrom", "3 before closing", "does not give hours or minutes"],
+  ["entryFrom", "0 minutes before closing", "at least 1 minute"],
+  ["entryFrom", "90 hours before closing", "less than 24 hours"],
 ])("refuses the %s %j", (kind, written, message) => {
   expect(cells[kind].safeParse(written).error?.issues[0].message).toContain(message);
 });
