@@ -1,5 +1,5 @@
 import type { ParkContent } from "@park/domain/content/sync-schema";
-import { boolean, customType, json, pgTable, text, timestamp } from "drizzle-orm/pg-core";
+import { boolean, customType, date, json, pgTable, text, timestamp } from "drizzle-orm/pg-core";
 import type { ParkSource } from "./park-source";
 import type { ContentChanges } from "./content-changes";
 
@@ -23,6 +23,9 @@ export const contentVersions = pgTable("content_versions", {
   syncedAt: text("synced_at").primaryKey(),
   changes: json("changes").$type<ContentChanges>().notNull(),
 });
+
+/** The content starts at today, so this is what remembers that the park was closed on a day that has passed. */
+export const closedDays = pgTable("closed_days", { date: date("date").primaryKey() });
 
 export const images = pgTable("images", {
   key: text("key").primaryKey(),

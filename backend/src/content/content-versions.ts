@@ -2,6 +2,7 @@ import { listImageUrls } from "@park/domain/content/image-urls";
 import type { PaymentSetup } from "@park/domain/content/park-info-schema";
 import type { Database } from "../db/database";
 import { buildContent } from "./build-content";
+import { recordClosedDays } from "./closed-days";
 import { findChanges, isSameJson } from "./content-changes";
 import {
   readPublishedPark,
@@ -41,6 +42,7 @@ export async function storeContent({ db, now, payment }: ContentSettings, source
   const content = buildContent(source, { today, payment, updatedAt: nextVersion, previous: previous?.content });
 
   await keepOnlyUsedImages(db, listImageKeys(source));
+  await recordClosedDays(db, source.hours, today);
 
   // No phone has a version before the first, so that one needs no list of changes.
   const changes = previous ? findChanges(previous.content, content) : {};

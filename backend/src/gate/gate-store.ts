@@ -26,8 +26,11 @@ export function withLockedOrder<Result>(
       .from(admissions)
       .where(eq(admissions.orderId, order.id))
       .orderBy(desc(admissions.at));
-    const admit = async (admission: Admission) =>
-      (await tx.insert(admissions).values(admission).onConflictDoNothing().returning()).length > 0;
+    async function admit(admission: Admission): Promise<boolean> {
+      const [counted] = await tx.insert(admissions).values(admission).onConflictDoNothing().returning();
+      if (counted) await tx.update(orders).set({ entered: true }).where(eq(orders.id, counted.orderId));
+      return counted !== undefined;
+    }
     return decide({ order, admitted, admit });
   });
 }

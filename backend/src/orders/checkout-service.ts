@@ -1,15 +1,17 @@
 import type { OrderRequest } from "@park/domain/orders/order-schema";
 import { formatMoney } from "@park/domain/orders/pricing";
 import { PLAIN_FORMAT } from "@park/domain/text/format";
+import type { Offer } from "../content/content-service";
 import { ApiError } from "../http/api-error";
 import type { Sale } from "../payments/card-processor";
 import { withUnicodeDomain } from "../people/email-domains";
 import type { DeclineBrake } from "./decline-brake";
 import { createKeyedQueue } from "./keyed-queue";
-import { isSamePurchase, type Offer, quoteOrder } from "./order-quote";
+import { isSamePurchase, quoteOrder, requireOffer } from "./order-quote";
 import type { OrderDraft, OrderStore } from "./order-store";
 import type { Order } from "./order-tables";
 import { asFailed, asPaid } from "./order-transitions";
+import { limitsOn } from "./places";
 import type { SettledOrder, SettlementService } from "./settlement-service";
 
 export type CheckoutService = ReturnType<typeof createCheckoutService>;
@@ -30,13 +32,13 @@ export function createCheckoutService(dependencies: Dependencies) {
   const enqueue = createKeyedQueue();
 
   async function draftOrder(request: OrderRequest, address: string): Promise<OrderDraft> {
-    const offer = currentOffer();
-    if (!offer) throw new ApiError(422, "date_closed", "The park has not published any open days.");
+    const offer = requireOffer(currentOffer());
     const { id, visitDate, buyer, expectedTotalMinor: totalMinor } = request;
     const lines = quoteOrder(request, offer, now());
     const createdAt = new Date(now());
     const buyerEmail = withUnicodeDomain(buyer.email);
-    const draft = { id, visitDate, lines, totalMinor, buyerName: buyer.name, buyerEmail, createdAt };
+    const limits = limitsOn(visitDate, offer.capacities);
+    const draft = { id, visitDate, lines, limits, totalMinor, buyerName: buyer.name, buyerEmail, createdAt };
     if (totalMinor === 0) return { ...draft, ...asPaid() };
 
     if (!request.paymentToken) throw new ApiError(400, "invalid", "This order needs a paymentToken.");
@@ -86,8 +88,6 @@ export function createCheckoutService(dependencies: Dependencies) {
       const order = await store.find(id);
       return order?.status === "pending" ? settlement.refresh(order) : order;
     },
-
-    findAll: store.findAll,
 
     /** Ends a pending order. An id that has not arrived is stored as failed, so that a late request cannot charge. */
     cancel: (id: string): Promise<SettledOrder> =>

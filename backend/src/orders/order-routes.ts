@@ -4,18 +4,18 @@ import { z } from "zod";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import {
   MAX_ORDERS_PER_READ,
-  type OrderAnswer,
+  moveRequestSchema,
   orderAnswerSchema,
   orderRequestSchema,
   priceChangedSchema,
   uuidSchema,
 } from "@park/domain/orders/order-schema";
 import { ApiError } from "../http/api-error";
-import type { CheckoutService } from "./checkout-service";
+import { toAnswer, toAnswers } from "./order-answers";
 import type { OrderServices } from "./order-services";
-import type { SettledOrder } from "./settlement-service";
 
-export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = async (app, { orders: { checkout } }) => {
+export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = async (app, { orders }) => {
+  const { checkout, store } = orders;
   app.addHook("onRequest", (_request, reply, done) => {
     reply.header("cache-control", "no-store");
     done();
@@ -37,7 +37,7 @@ export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = asy
     },
     async (request, reply) => {
       const { order, created } = await checkout.place(request.body, normalizeIP(request.ip));
-      return reply.code(created ? 201 : 200).send(toAnswer(order));
+      return reply.code(created ? 201 : 200).send(await toAnswer(order, orders));
     },
   );
 
@@ -56,7 +56,7 @@ export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = asy
         response: { 200: z.object({ orders: z.array(orderAnswerSchema) }) },
       },
     },
-    async ({ query: { ids } }) => ({ orders: (await checkout.findAll(ids)).map(toAnswer) }),
+    async ({ query: { ids } }) => ({ orders: await toAnswers(await store.findAll(ids), orders) }),
   );
 
   app.get(
@@ -68,18 +68,30 @@ export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = asy
         response: { 200: orderAnswerSchema, 404: apiErrorSchema },
       },
     },
-    async ({ params: { id } }) => {
-      const order = uuidSchema.safeParse(id).success && (await checkout.find(id));
-      if (!order) throw new ApiError(404, "not_found", "There is no such order.");
-      return toAnswer(order);
+    async ({ params: { id } }) => toAnswer(await findOrRefuse(id, checkout.find), orders),
+  );
+
+  app.post(
+    "/orders/:id/move",
+    {
+      schema: {
+        summary: "Change a paid order's date. No money moves. Safe to repeat.",
+        params: z.object({ id: z.string() }),
+        body: moveRequestSchema,
+        response: { 200: orderAnswerSchema, 404: apiErrorSchema, 409: apiErrorSchema, 422: apiErrorSchema },
+      },
+    },
+    async ({ params: { id }, body: { visitDate, revision } }) => {
+      const order = await findOrRefuse(id, store.find);
+      return toAnswer(await orders.move(order, visitDate, { seenRevision: revision }), orders);
     },
   );
 
-  await app.register(cancelRoute, { checkout });
+  await app.register(cancelRoute, { orders });
 };
 
 /** It takes no body, so it accepts whatever content type a client names for an empty one. */
-const cancelRoute: FastifyPluginAsyncZod<{ checkout: CheckoutService }> = async (app, { checkout }) => {
+const cancelRoute: FastifyPluginAsyncZod<{ orders: OrderServices }> = async (app, { orders }) => {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
 
@@ -92,12 +104,12 @@ const cancelRoute: FastifyPluginAsyncZod<{ checkout: CheckoutService }> = async 
         response: { 200: orderAnswerSchema },
       },
     },
-    async (request) => toAnswer(await checkout.cancel(request.params.id)),
+    async (request) => toAnswer(await orders.checkout.cancel(request.params.id), orders),
   );
 };
 
-function toAnswer(order: SettledOrder): OrderAnswer {
-  const { id, orderNumber, status, totalMinor, visitDate, lines, ticketCode, failureReason, nextAction } = order;
-  const reason = failureReason ?? undefined;
-  return { id, orderNumber, status, totalMinor, visitDate, lines, codePayload: ticketCode, reason, nextAction };
+async function findOrRefuse<Found>(id: string, find: (id: string) => Promise<Found | undefined>): Promise<Found> {
+  const order = uuidSchema.safeParse(id).success && (await find(id));
+  if (!order) throw new ApiError(404, "not_found", "There is no such order.");
+  return order;
 }

@@ -1,10 +1,13 @@
 import type { Logger } from "pino";
+import type { ParkDate } from "@park/domain/time/time-schema";
+import { findClosedDays } from "../content/closed-days";
+import type { Offer } from "../content/content-service";
 import type { Database } from "../db/database";
 import { waitForBulkTurn } from "../payments/bulk-pace";
 import type { CardProcessor } from "../payments/card-processor";
 import { createCheckoutService } from "./checkout-service";
 import { createDeclineBrake } from "./decline-brake";
-import type { Offer } from "./order-quote";
+import { createMove } from "./move-service";
 import { createOrderStore } from "./order-store";
 import { createSettlementService } from "./settlement-service";
 import { createSweep } from "./sweep-service";
@@ -28,12 +31,13 @@ interface Dependencies extends OrderSettings {
 export type OrderServices = ReturnType<typeof createOrderServices>;
 
 export function createOrderServices(dependencies: Dependencies) {
-  const { db, now, processor, authenticationTimeoutMs } = dependencies;
+  const { db, now, currentOffer, processor, authenticationTimeoutMs } = dependencies;
   const firstWaitMs = Math.min(LONGEST_PURCHASE_MS, authenticationTimeoutMs);
   const shared = {
     ...dependencies,
     store: createOrderStore(db),
     brake: createDeclineBrake(db, now),
+    closedAmong: (dates: ParkDate[]) => findClosedDays(db, currentOffer()?.parkInfo.openDays ?? [], dates),
     nextSweep: () => new Date(now() + firstWaitMs),
   };
   const settlement = createSettlementService(shared);
@@ -41,6 +45,8 @@ export function createOrderServices(dependencies: Dependencies) {
     store: shared.store,
     processor,
     settlement,
+    closedAmong: shared.closedAmong,
+    move: createMove(shared),
     checkout: createCheckoutService({ ...shared, settlement, minimumMinor: processor.minimumMinor }),
     sweep: createSweep({
       ...shared,

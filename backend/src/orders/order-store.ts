@@ -1,8 +1,10 @@
 import { and, desc, eq, inArray, lte, type SQL, sql } from "drizzle-orm";
+import type { ParkDate } from "@park/domain/time/time-schema";
 import type { Database } from "../db/database";
 import { withAsciiDomain, withUnicodeDomain } from "../people/email-domains";
 import { newOrderNumber } from "./order-codes";
-import { type Order, orders } from "./order-tables";
+import { type DayLimits, type Order, orders } from "./order-tables";
+import { refuseIfSoldOut } from "./places";
 
 /** Order numbers are drawn from 55 billion, so this many clashes in a row mean that something else is wrong. */
 const MOST_DRAWS = 5;
@@ -10,7 +12,7 @@ const MOST_DRAWS = 5;
 /** A placeholder that goes to the driver as it is, because Drizzle throws when it encodes a null timestamp. */
 const value = (name: string) => sql`${sql.placeholder(name)}`;
 
-/** The columns that can change after an order is stored. */
+/** The columns that follow an order's payment. */
 const CHANGING = {
   status: value("status"),
   paymentId: value("paymentId"),
@@ -29,17 +31,21 @@ const UNSET = {
   refundStatus: null,
   sweepAt: null,
   sweeps: 0,
+  limits: null,
 };
 
 export type OrderDraft = Omit<typeof orders.$inferInsert, "orderNumber">;
-export type OrderChange = Partial<Pick<Order, keyof typeof CHANGING>>;
+export type OrderChange = Partial<Pick<Order, keyof typeof CHANGING | "lines">>;
 export type OrderStore = ReturnType<typeof createOrderStore>;
 
 /** Matches the orders of one mailbox, in any case and with either spelling of its domain. */
 export const hasBuyerEmail = (email: string) =>
   sql`lower(${orders.buyerEmail}) in (lower(${withUnicodeDomain(email)}), lower(${withAsciiDomain(email)}))`;
 
-/** `db` may be a transaction. A lost race raises no database error here, so it never aborts one. */
+/**
+ * `db` may be a transaction. A lost race raises no database error here, so only `sold_out` aborts one. Triggers keep
+ * each order's revision and places right, in the statement that changes it.
+ */
 export function createOrderStore(db: Database) {
   // Every purchase runs these two, so they are prepared once.
   const insertRow = db
@@ -53,23 +59,25 @@ export function createOrderStore(db: Database) {
       buyerName: value("buyerName"),
       buyerEmail: value("buyerEmail"),
       createdAt: value("createdAt"),
+      limits: value("limits"),
       ...CHANGING,
     })
     .onConflictDoNothing()
-    .returning({ id: orders.id })
+    .returning()
     .prepare("insert_order");
   const updateRow = db
     .update(orders)
-    .set(CHANGING)
+    .set({ ...CHANGING, lines: sql`coalesce(${value("newLines")}::jsonb, ${orders.lines})` })
     .where(
       and(
         eq(orders.id, value("id")),
         eq(orders.status, value("seenStatus")),
         sql`${orders.paymentId} is not distinct from ${value("seenPaymentId")}`,
         sql`${orders.refundStatus} is not distinct from ${value("seenRefundStatus")}`,
+        sql`${orders.lines} = coalesce(${value("seenLines")}::jsonb, ${orders.lines})`,
       ),
     )
-    .returning({ id: orders.id })
+    .returning()
     .prepare("change_order");
 
   async function findOne(condition: SQL): Promise<Order | undefined> {
@@ -78,18 +86,25 @@ export function createOrderStore(db: Database) {
   }
   const find = (id: string) => findOne(eq(orders.id, id));
 
+  async function reread({ id }: Order): Promise<Order> {
+    const order = await find(id);
+    if (!order) throw new Error("An order has vanished.");
+    return order;
+  }
+
   return {
     find,
     findAll: (ids: string[]) => db.select().from(orders).where(inArray(orders.id, ids)),
     findByNumber: (orderNumber: string) => findOne(eq(orders.orderNumber, orderNumber)),
+    findByCode: (ticketCode: string) => findOne(eq(orders.ticketCode, ticketCode)),
     findByPayment: (paymentId: string) => findOne(eq(orders.paymentId, paymentId)),
 
-    /** Stores the draft, unless its id is taken. Either way, returns the order that has the id. */
+    /** Stores the draft, unless its id is taken, and returns the order that has the id. Throws `sold_out`. */
     async insert(draft: OrderDraft): Promise<{ order: Order; created: boolean }> {
       for (let draw = 0; draw < MOST_DRAWS; draw++) {
-        const order = { orderNumber: newOrderNumber(), ...UNSET, ...draft };
-        const [inserted] = await insertRow.execute(order);
-        if (inserted) return { order, created: true };
+        const row = { orderNumber: newOrderNumber(), ...UNSET, ...draft };
+        const [order] = await insertRow.execute(row).catch(refuseIfSoldOut);
+        if (order) return { order, created: true };
         // The id or the order number was taken.
         const earlier = await find(draft.id);
         if (earlier) return { order: earlier, created: false };
@@ -97,13 +112,33 @@ export function createOrderStore(db: Database) {
       throw new Error("No free order number was found.");
     },
 
-    /** Applies the change only if nobody has moved the order on since it was `seen`. Returns the order as it is now. */
+    /**
+     * Applies the change only if the order's payment stands as it did when `seen`, and so do its lines if the change
+     * replaces them. Returns the order as it is now.
+     */
     async change(seen: Order, change: OrderChange): Promise<Order> {
       const asSeen = { seenStatus: seen.status, seenPaymentId: seen.paymentId, seenRefundStatus: seen.refundStatus };
-      const [changed] = await updateRow.execute({ ...seen, ...change, ...asSeen });
-      const order = changed ? { ...seen, ...change } : await find(seen.id);
-      if (!order) throw new Error("An order has vanished.");
-      return order;
+      const lines = change.lines
+        ? { newLines: JSON.stringify(change.lines), seenLines: JSON.stringify(seen.lines) }
+        : { newLines: null, seenLines: null };
+      const [changed] = await updateRow.execute({ ...seen, ...change, ...asSeen, ...lines });
+      return changed ?? reread(seen);
+    },
+
+    /** Moves the order only if it is still at the revision that was `seen`. Returns it as it is now. Throws `sold_out`. */
+    async move(seen: Order, visitDate: ParkDate, limits: DayLimits): Promise<Order> {
+      const [moved] = await db
+        .update(orders)
+        .set({
+          visitDate,
+          limits,
+          firstVisitDate: seen.firstVisitDate ?? seen.visitDate,
+          movedRevision: seen.revision + 1,
+        })
+        .where(and(eq(orders.id, seen.id), eq(orders.revision, seen.revision)))
+        .returning()
+        .catch(refuseIfSoldOut);
+      return moved ?? reread(seen);
     },
 
     /**

@@ -1,7 +1,13 @@
 import { isNotNull, sql } from "drizzle-orm";
-import { date, index, integer, jsonb, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import type { RefundStatus } from "@park/domain/orders/office-schema";
 import type { FailureReason, OrderLine, OrderStatus } from "@park/domain/orders/order-schema";
+
+/** The capacities that apply to one day. Whatever is not listed has no limit. */
+export interface DayLimits {
+  people?: number;
+  ticketTypes: Record<string, number>;
+}
 
 export const orders = pgTable(
   "orders",
@@ -25,6 +31,15 @@ export const orders = pgTable(
     sweepAt: timestamp("sweep_at", { withTimezone: true }),
     /** How often the sweep has looked at the open payment or refund, which sets how long it waits next. */
     sweeps: integer("sweeps").notNull().default(0),
+    /** A trigger adds one whenever the status, the date, the lines or `entered` change. */
+    revision: integer("revision").notNull().default(1),
+    /** Whether the order has any admission. It is on this row, so that a move and a scan cannot both go through. */
+    entered: boolean("entered").notNull().default(false),
+    /** The date that was bought, and the revision that the latest move made. Both are null until the first move. */
+    firstVisitDate: date("first_visit_date"),
+    movedRevision: integer("moved_revision"),
+    /** What the trigger behind `placesTaken` checks when this order takes places. */
+    limits: jsonb("limits").$type<DayLimits>(),
   },
   (table) => [
     index("orders_visit_date").on(table.visitDate),
@@ -34,3 +49,14 @@ export const orders = pgTable(
   ],
 );
 export type Order = typeof orders.$inferSelect;
+
+/** The unrefunded tickets of pending and paid orders. Only a trigger on `orders` writes it: see docs/orders.md. */
+export const placesTaken = pgTable(
+  "places_taken",
+  {
+    visitDate: date("visit_date").notNull(),
+    ticketTypeId: text("ticket_type_id").notNull(),
+    places: integer("places").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.visitDate, table.ticketTypeId] })],
+);

@@ -89,7 +89,11 @@ export const orderAnswerSchema = z.object({
 });
 export type OrderAnswer = z.infer<typeof orderAnswerSchema>;
 
-export const moveRequestSchema = z.object({ visitDate: parkDateSchema });
+export const moveRequestSchema = z.object({
+  visitDate: parkDateSchema,
+  /** The revision that the sender saw. With it, a request that arrives late cannot undo a later move. */
+  revision: z.int().optional(),
+});
 
 export const findRequestSchema = z.object({ orderNumber: z.string().max(100), email: z.string().max(300) });
 export type FindRequest = z.infer<typeof findRequestSchema>;

@@ -32,6 +32,8 @@ export function ordersApi(app: FastifyInstance) {
     post,
     buy: async (overrides?: Partial<OrderRequest>) => (await post(purchase(overrides))).json<OrderAnswer>(),
     get: async (id: string) => (await app.inject(`/orders/${id}`)).json<OrderAnswer>(),
+    move: (id: string, visitDate: string, revision?: number) =>
+      app.inject({ method: "POST", url: `/orders/${id}/move`, payload: { visitDate, revision } }),
     cancel: async (id: string) =>
       (await app.inject({ method: "POST", url: `/orders/${id}/cancel` })).json<OrderAnswer>(),
   };

@@ -38,6 +38,9 @@ describe("buying", () => {
       id: request.id,
       orderNumber: expect.stringMatching(/^\w{4}-\w{4}$/),
       status: "paid",
+      revision: 2,
+      entered: false,
+      dayClosed: false,
       totalMinor: 7500,
       visitDate: "2027-06-15",
       lines: [
