@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 
-const PAGE_ROWS = 250;
+const PAGE_ROWS = 100;
 /** Resting twice as long as a page took leaves most of the server and the database to the gate and to buyers. */
 const REST_FACTOR = 2;
 
