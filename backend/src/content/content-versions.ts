@@ -42,13 +42,13 @@ export async function storeContent({ db, now, payment }: ContentSettings, source
 
   await keepOnlyUsedImages(db, listImageKeys(source));
 
-  // No phone has a version before the first, so that one needs no list of changes.
+  // The first version needs no list of changes, since no phone has an earlier one.
   const changes = previous ? findChanges(previous.content, content) : {};
   const changed = !previous || Object.keys(changes).length > 0;
   const syncedAt = changed ? nextVersion : previous.syncedAt;
   if (isSameJson(previous?.source, source)) changes.sameSource = true;
   if (changed) await saveVersion(db, { syncedAt, changes });
-  // Kept even with no change, since the source may differ about days that are still more than a year away.
+  // Saved even with no new version, since the source may have changed for days more than a year away.
   await savePublishedPark(db, { syncedAt, date: today, source, content: changed ? content : previous.content });
   return { syncedAt, changed };
 }

@@ -28,7 +28,7 @@ const END_STALLED_SESSIONS = `
   where datname = current_database() and usename = session_user and application_name = 'wildlife-park'
     and state = 'active' and wait_event_type = 'Client' and query_start < now() - interval '${QUERY_TIMEOUT_MS} ms'`;
 
-// A lost connection also fails the query that needs it, which is where it is handled. Unheard, it ends the process.
+// A lost connection also fails its query, and is handled there. An error event with no listener ends the process.
 const ignoreLostConnection = () => {};
 
 export async function openPostgres(connectionString: string): Promise<DatabaseConnection> {
@@ -60,7 +60,7 @@ export async function openPostgres(connectionString: string): Promise<DatabaseCo
   };
 }
 
-/** Drizzle's own never gives its connection back when `begin` fails, so a few outages would empty the pool for good. */
+/** Drizzle's `transaction` keeps its connection when `begin` fails, so a few outages would empty the pool for good. */
 function transactionOn(pool: pg.Pool): Database["transaction"] {
   return async (work, config) => {
     const client = await pool.connect();

@@ -31,7 +31,7 @@ export async function applyBrowserPolicy(app: FastifyInstance): Promise<void> {
     strictTransportSecurity: { includeSubDomains: false },
   });
   app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
-  // There are no cookies to ride on, and without Authorization no other site's page can call a staff route.
+  // Any origin is safe: there are no cookies, and other sites may not send the Authorization that staff routes need.
   await app.register(cors, { methods: ["GET", "POST", "PUT"], allowedHeaders: ["content-type"], maxAge: 7200 });
 }
 

@@ -41,7 +41,7 @@ export function previewPark({ parkInfo, about }: ParkContent): Preview {
   };
 }
 
-/** The server never sees what a friend's link carries, so all of them read alike. */
+/** A shared link keeps its data after the #, which the server never sees, so all get the same preview. */
 export function previewShared(content: ParkContent): Preview {
   return {
     ...previewPark(content),
@@ -58,7 +58,7 @@ export function previewRemoved(content: ParkContent): Preview {
   };
 }
 
-/** Changes whenever the picture would, since a photo's address names its bytes. */
+/** Changes whenever the drawn picture would, because a new photo has a new address. */
 export function pictureVersion(picture: PreviewPicture): string {
   return createHash("sha256").update(JSON.stringify(picture)).digest("hex").slice(0, 16);
 }

@@ -9,7 +9,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { sendList } from "../http/json-list";
 import { createOfficeService, type OfficeContext } from "./office-service";
 
-// Both take a body, so that e-mail addresses and order numbers stay out of a proxy's log of URLs.
+// Both routes take a body, so that e-mail addresses and order numbers stay out of a proxy's log of URLs.
 export const officeRoutes: FastifyPluginAsyncZod<OfficeContext> = async (app, context) => {
   const office = createOfficeService(context);
 

@@ -7,7 +7,7 @@ import { listItems, type ParkItem } from "./park-items";
 
 const LONGEST_VALUE_SHOWN = 40;
 
-/** Fingerprints of one value before and after a publish, each together with where that value belongs. */
+/** Hashes of one value before and after a publish. Each includes the item and field, so it matches only there. */
 export interface Edit {
   before: string;
   after: string;

@@ -3,7 +3,7 @@ import type { Database } from "../db/database";
 import type { Edit } from "./compare-sources";
 import { publications } from "./publication-tables";
 
-/** After this long, going back to an old value is more likely a new season than an old copy. */
+/** After this long, restoring an old value is more likely deliberate than a publish from an outdated folder. */
 const REMEMBERED_MS = 90 * 24 * 3_600_000;
 
 interface Publication {

@@ -62,11 +62,11 @@ export async function buildApp(context: ServerContext, settings: AppSettings): P
   const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
     loggerInstance,
-    // Fastify's own request log holds URLs, and an order's URL is its secret.
+    // Fastify's own request log holds URLs, and an order's URL is enough to fetch its ticket.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     return503OnClosing: false,
-    // The stand-in may be holding answers back for good.
+    // With the demo's `timeout` switch on, requests never finish, so a stop cannot wait for them.
     forceCloseConnections: standIn !== undefined,
     ...TIMEOUTS_MS,
     bodyLimit: BODY_LIMIT_BYTES,

@@ -3,8 +3,7 @@ import { openPostgres } from "../db/open-postgres";
 import { createStripeProcessor } from "../payments/stripe-processor";
 import { createLogger } from "./logger";
 import { kindOfKey, liveSettingsSchema, readSettings, toSharedSettings } from "./settings";
-import { type ListenOptions, startServer } from "./start-server";
-import { serveUntilStopped } from "./until-stopped";
+import { type ListenOptions, serveUntilStopped, startServer } from "./start-server";
 
 export async function runLive({ host, port }: ListenOptions): Promise<void> {
   const settings = readSettings(liveSettingsSchema, process.env);

@@ -56,7 +56,7 @@ const unsubscribeRoutes: Routes = async (app, context) => {
       .header("cache-control", "no-store")
       .send(unsubscribePage(step, context.content.current()?.parkInfo.name));
 
-  // The page's form, or a mail program's one-click button. Neither body says anything that the link does not.
+  // The page's form and a mail program's one-click button each send a body. The link is enough, so it is ignored.
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
 
   // Mail scanners open every link, so opening one changes nothing.

@@ -2,7 +2,7 @@ import moment from "moment";
 import { z } from "zod";
 import { cell, list, refuse, text } from "./cells";
 
-// Formats as `words` leaves them: one space between the parts, and numbers without leading zeros.
+// These match text after `words` has tidied it: one space between the parts, and no leading zeros.
 const withYear = (...formats: string[]) => formats.flatMap((format) => [`${format} YYYY`, `${format} YY`]);
 const NAMED_DAYS = ["MMM D", "MMMM D", "D MMM", "D MMMM"];
 const DATE_FORMATS = ["YYYY M D", ...withYear("M D", ...NAMED_DAYS, "ddd MMM D", "dddd MMMM D")];
@@ -72,7 +72,7 @@ const weekdayRange = cell((written) => {
 }, "is not a weekday. Write them like Sat|Sun or Mon-Fri, or leave the cell blank for every day.");
 
 export const weekdays = list(weekdayRange, /[|,;/&]/).transform((ranges) => {
-  // However the same days are written, they make the same content.
+  // Sorted, so that rewriting the same days in another way does not count as a change.
   const days = [...new Set(ranges.flat())].sort();
   return days.length === 7 ? [] : days;
 });

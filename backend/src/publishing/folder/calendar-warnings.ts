@@ -56,7 +56,7 @@ export function warnAboutCalendar(tables: CalendarTables, today: ParkDate, probl
     const times = PLAIN_FORMAT.timeRange(item.start, item.end);
     return first && `is outside opening hours at ${times} on ${hoursOn(first)}${more}.`;
   });
-  // Hours that fit the summer are merely cut short in winter.
+  // Times that fit on some days are fine, as summer hours do in a park that closes earlier in winter.
   warnAboutRows(attractions, "id", ({ openTime, closeTime }) =>
     openDays.every((day) => isOutside(day, openTime, closeTime))
       ? "has times that are outside opening hours on every day."

@@ -1,7 +1,7 @@
 import type { MapPoint } from "@park/domain/content/content-schema";
 import type { ParkSource } from "../../content/park-source";
 
-/** Links each place to the first species and attraction found there, which lend it any text or picture it lacks. */
+/** Links each place to the first species and attraction there, and fills a missing text or picture from them. */
 export function describePlaces(
   places: MapPoint[],
   { species, attractions, shows }: Pick<ParkSource, "species" | "attractions" | "shows">,

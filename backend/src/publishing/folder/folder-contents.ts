@@ -24,7 +24,7 @@ export function filesOfTable({ names }: ParkFolder, table: TableName): string[] 
   return names.filter((name) => TABLE_FILE.exec(name)?.[1]?.toLowerCase() === table);
 }
 
-/** An absent file unpublishes its rows, so species.ods or "species (1).csv" must not pass for no file at all. */
+/** A missing file unpublishes its rows, so a near miss such as species.ods or "species (1).csv" is an error. */
 export function reportUnknownFiles(folder: ParkFolder): void {
   const { names, problems } = folder;
   const known = [...OTHER_NAMES, ...TABLES.flatMap((table) => filesOfTable(folder, table))];

@@ -6,9 +6,9 @@ import { OperatorError } from "../../operator-error";
 import { Problems } from "./problems";
 
 const MAX_FILE_MB = 25;
-/** For what people type: the settings, and each page. */
+/** The most characters in park.yaml or in one Markdown page. */
 export const MAX_PAGE_LENGTH = 50_000;
-/** What a US park's programs write when they write no byte order mark. */
+/** The encodings to expect from a US park when a file has no byte order mark. */
 const ENCODINGS = { includeEncodings: ["utf-8", "windows-1252"], maxBytes: MAX_FILE_MB * 2 ** 20 };
 
 /** No-break spaces come with text pasted from the web, and break Markdown and YAML where nobody can see them. */
@@ -80,7 +80,7 @@ export class ParkFolder {
 
 export function reasonOf(error: unknown): string {
   if (error instanceof UnusableFile) return error.message;
-  // Parsers call themselves for each bracket or quote within another.
+  // The parsers are recursive, so deep nesting overflows the stack.
   if (error instanceof RangeError && error.message.includes("call stack")) return "is nested too deeply. Simplify it.";
   throw error;
 }

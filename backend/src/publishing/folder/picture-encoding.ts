@@ -6,7 +6,7 @@ const MAX_MEGAPIXELS = 100;
 const READABLE_FORMATS = ["jpeg", "png", "webp", "gif", "tiff", "heif"];
 const NOT_A_PICTURE = "is damaged, or not a kind of picture that we read. Save it again as JPEG, PNG or WebP.";
 
-/** For each use: the longest edge, the formats that phones get (the first by choice), and the most left as it is. */
+/** For each use: the longest edge, the formats allowed (preferred first), and the largest file sent unconverted. */
 const USES = {
   photo: { edge: 1280, formats: ["webp", "jpeg", "png"], keptKb: 300 },
   overlay: { edge: 2048, formats: ["png"], keptKb: 2048 },
@@ -22,7 +22,7 @@ export interface PicturePlan {
   height: number;
   /** Whether the file already suits a phone. */
   asItIs: boolean;
-  /** A WebP's header states its length, so one that is cut short does not get as far as a plan. */
+  /** Whether reading the header proved the file complete. It does for WebP, whose header states its length. */
   knownWhole: boolean;
 }
 
@@ -49,7 +49,7 @@ export async function planPicture(original: Buffer, use: PictureUse): Promise<Pi
   return { key: `${hash}.${format}`, format, width, height, asItIs: keptFormat !== undefined, knownWhole };
 }
 
-/** Nothing that could say who took it or where, and nothing that phones might draw differently. */
+/** True if it has no metadata about who took it or where, and nothing that phones might draw differently. */
 function isPlain({ exif, xmp, iptc, icc, comments, space, pages = 1 }: Metadata): boolean {
   return !(exif || xmp || iptc || icc || comments) && space === "srgb" && pages === 1;
 }

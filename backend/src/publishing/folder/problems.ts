@@ -3,7 +3,7 @@ import { LineCounter } from "yaml";
 import { OperatorError } from "../../operator-error";
 
 const LONGEST_VALUE_SHOWN = 60;
-/** Past this, the same slip is on every row of a file. */
+/** More problems than this in one file are usually one mistake, repeated on every row. */
 const MOST_SHOWN_PER_FILE = 100;
 
 interface Location {
@@ -21,7 +21,7 @@ interface Finding extends Location {
   message: string;
 }
 
-/** Everything wrong with a park folder. A message continues the sentence that its value starts, and gives the fix. */
+/** Everything wrong with a park folder. A message is printed after the bad value, and says how to fix it. */
 export class Problems {
   private readonly errors: Finding[] = [];
   private readonly warnings: Finding[] = [];
@@ -39,7 +39,7 @@ export class Problems {
     this.warnings.push({ ...at, message });
   }
 
-  /** A name close to an absent one is a slip that would lose content. Any other is the team's own business. */
+  /** An unknown name that resembles a missing one is a typo that would lose content. Any other only gets a warning. */
   addUnknownName(at: Location & { value: string }, kind: "file" | "column" | "setting", absentNames: string[]): void {
     const unknown = `is not a ${kind} that we read`;
     const meant = didYouMean(at.value, absentNames, { threshold: 0.65 });
@@ -77,7 +77,7 @@ function describe({ file, line, row, column, value, message }: Finding): string 
   return shown ? `${place}: ${JSON.stringify(shown)} ${message}` : `${place} ${message}`;
 }
 
-/** Words the fix for a name that is not among the known ones. Searching is slow, so only the first few get one. */
+/** Suggests the known name closest to an unknown one. Searching is slow, so only the first few get one. */
 export function createSuggester(known: Iterable<string>, otherwise: string): (name: string) => string {
   const names = [...known];
   let searchesLeft = MOST_SHOWN_PER_FILE;

@@ -43,7 +43,7 @@ export async function readGuide(folder: ParkFolder, pictures: Pictures): Promise
     if (sections.some((section) => section.id === id)) {
       problems.add({ file, value: id }, "is the name of another page too. Rename one of them.");
     }
-    // The app shows the title itself. Its lines stay, so that those below keep their numbers.
+    // The app shows the title itself. It is blanked, not removed, so that problems keep their line numbers.
     const rest = markdown.replace(TITLE, (lines) => lines.replace(/.+/g, ""));
     const { html, urls } = await render(rest, file, folder, pictures);
     sections.push({ id, order: Number(order), title, body: replacePictures(html, (source) => urls.get(source)) });

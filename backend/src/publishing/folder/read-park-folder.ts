@@ -16,7 +16,7 @@ export interface CheckedPark {
   warnings: string[];
   /** Reads every picture to its end, and throws if any is damaged. So far only their headers have been read. */
   checkPictures(): Promise<void>;
-  /** As `checkPictures`, for those that the destination lacks, and hands them over. */
+  /** Converts and sends the pictures that the destination lacks. Throws if any of them is damaged. */
   sendPictures(destination: PictureDestination): Promise<void>;
 }
 

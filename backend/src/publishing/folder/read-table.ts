@@ -50,7 +50,7 @@ export async function readTable<Schema extends z.ZodObject>(
     columns.forEach((column, index) => {
       if (column && cells[index]) values[column] = cells[index];
     });
-    // A note beside the table, in a column that we do not read, is no row of it.
+    // Skips a row that holds only a note, in a column that we do not read.
     if (Object.keys(values).length === 0) return [];
 
     const firstRow = values.id && rowsById.get(values.id);

@@ -7,7 +7,7 @@ import type { Sheet } from "./sheet";
 const MAX_UNPACKED_MB = 30;
 /** A time of day is stored as a moment on the calendar's first day, which is in 1899 or 1904. */
 const LAST_YEAR_OF_TIMES = 1904;
-/** All that a spreadsheet shows. Past these, 30 × 1.1 has a rounding error. */
+/** A spreadsheet shows this many digits. More would reveal rounding errors, as in 30 × 1.1. */
 const SIGNIFICANT_DIGITS = 15;
 
 /** A workbook's sheets, with each cell as it would be typed. Undefined once the reason has been reported. */

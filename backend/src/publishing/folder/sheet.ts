@@ -1,7 +1,7 @@
 import { foldForSearch } from "@park/domain/text/search-text";
 import type { Problems } from "./problems";
 
-/** Room for a title and a few remarks. */
+/** A table may have a title and a few remarks above its column names. */
 export const MOST_ROWS_ABOVE_HEADER = 20;
 const MAX_COLUMNS = 200;
 const LONGEST_HEADING = 100;
@@ -47,7 +47,7 @@ export function findTable(sheets: Sheet[], { name, file, columnNames }: WantedTa
     const namesOnRow = sheet.rows
       .slice(0, MOST_ROWS_ABOVE_HEADER + 1)
       .map(({ cells }) => cells.filter((cell) => columnNamed(cell, columnNames)).length);
-    // One name alone could be a title, or a column of some other table.
+    // The header needs two known column names, since one alone could be a title or belong to another table.
     const start = namesOnRow.indexOf(Math.max(2, ...namesOnRow));
     const [header, ...records] = start < 0 ? [] : sheet.rows.slice(start);
     return header ? { sheetName: sheet.name, header, records } : [];

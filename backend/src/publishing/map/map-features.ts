@@ -88,7 +88,7 @@ function toFeature({ id: rawId, properties, geometry }: z.output<typeof featureS
   const geometries = geometry?.type === "GeometryCollection" ? geometry.geometries : geometry ? [geometry] : [];
   const shapes = geometries.map(toShapes);
   const lines = shapes.flatMap((shape) => shape.lines ?? []).filter((points) => points.length > 1);
-  // A closed way is an area unless it is a way round, and exporters differ on which they write.
+  // Some exporters write an area as a closed line. A closed footpath or road is a loop, not an area.
   const closedWays = tags.highway && tags.area !== "yes" ? [] : lines.filter(isRing);
 
   return {

@@ -4,7 +4,7 @@ import { polygonArea, polygonHull } from "d3-polygon";
 import polylabel from "polylabel";
 import type { Polygon } from "./map-features";
 
-/** About a centimeter. */
+/** Seven decimals of a degree are about a centimeter. */
 const DECIMALS = 7;
 const LABEL_PRECISION_METERS = 0.5;
 

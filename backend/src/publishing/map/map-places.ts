@@ -62,9 +62,9 @@ function toPoint(feature: MapFeature, grounds: Grounds): MapPoint | undefined {
 }
 
 function belongsToPark({ tags }: MapFeature, category: MapCategory, position: LatLng, grounds: Grounds): boolean {
-  // Visitors may not enter an enclosure either, but they come to see it.
+  // Places that are closed to visitors are left out, except enclosures, which are looked at from outside.
   if (category !== "animal" && isClosedToVisitors(tags)) return false;
-  // Every door of every animal house is an `entrance` too.
+  // Doors of buildings are tagged `entrance` too, so an exit counts only at the park's edge.
   const mustBeOnEdge = category === "exit" && tags.entrance !== "main";
   const { reachMeters } = CATEGORIES[category];
   return mustBeOnEdge ? grounds.metersToEdge(position) <= reachMeters : grounds.isWithin(reachMeters, position);

@@ -7,7 +7,7 @@ import { readPlaces } from "./map-places";
 import { areaKindOf, isClosedToVisitors, nameOf, pathTraitsOf } from "./osm-tags";
 import { findGrounds, type Grounds } from "./park-grounds";
 
-/** Far enough to keep the way from any parking lot that is kept. */
+/** Paths this far outside the park are kept, so that its parking lots stay connected to it. */
 const PATH_REACH_METERS = 400;
 const AREA_REACH_METERS: Partial<Record<ParkArea["kind"], number>> = { building: 2, playground: 2, parking: 400 };
 const LANDSCAPE_REACH_METERS = 100;
