@@ -7,7 +7,7 @@ test("at midnight, Try a visit moves the app to 10:30 at the entrance, until it 
   await expect(text(page, "Closed for the day")).toBeVisible();
   await expect(text(page, "Opens tomorrow at 9:00 AM")).toBeVisible();
   await button(page, "Try a visit").click();
-  await expect(text(page, /it is 10:3\d on Thursday, March 11/)).toBeVisible();
+  await expect(text(page, /it is 10:3\d\sAM on Thursday, March 11/)).toBeVisible();
   await expect(text(page, "Open now")).toBeVisible();
   await expect(button(page, /^Barnyard Parade, 10:45\sAM/)).toBeVisible();
 
