@@ -157,6 +157,7 @@ test("a four-shot strip is shared with its link, and joins the day's animal and 
   await page.goto("/booth");
   await booth.button("4-shot strip").click();
   await booth.button("Start the four shots").click();
+  // The clock runs fast, so that the four countdowns do not take twelve real seconds.
   await expect
     .poll(() => page.clock.fastForward(1000).then(() => booth.picture.isVisible()), {
       intervals: [50],

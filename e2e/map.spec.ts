@@ -47,7 +47,7 @@ test("check 7: the restroom filter leaves only restrooms, and a pin leads to a w
   });
 
   await test.step("a pin tapped while the map glides opens, wherever the glide then takes it", async () => {
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 30_000));
     await button(page, "Close").click();
     await button(page, "Zoom out").click();
     await page.clock.runFor(32);

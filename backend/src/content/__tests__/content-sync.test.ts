@@ -187,7 +187,7 @@ describe("several servers", () => {
 
     await publish();
     const { syncedAt } = await sync();
-    await vi.waitFor(async () => expect(await sync(syncedAt, other)).toMatchObject({ syncedAt, full: false }));
+    expect(await sync(syncedAt, other)).toMatchObject({ syncedAt, full: false });
   });
 
   it("roll forward once, at the park's midnight", async () => {
