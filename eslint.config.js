@@ -63,6 +63,9 @@ export default defineConfig(
       "import/export": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+      // ESLint's own rule finds the same without resolving every import.
+      "import/no-duplicates": "off",
+      "no-duplicate-imports": ["error", { allowSeparateTypeImports: true }],
     },
   },
   {

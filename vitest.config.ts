@@ -3,6 +3,8 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["{domain,backend,bench,scripts}/**/__tests__/**/*.test.ts"],
+    isolate: false,
+    setupFiles: "scripts/vitest-setup.ts",
     // Optimizing the embedded database's WebAssembly takes longer than a test's queries do.
     execArgv: ["--liftoff-only"],
     // Starting an embedded PostgreSQL takes seconds on a busy machine.

@@ -7,12 +7,18 @@ import { TOUR } from "./tour/tour";
 // A screen that kept moving all the same would never settle.
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
+/** `npm test -- --all` sets this. */
+const EVERY_LOOK = Boolean(process.env.TEST_ALL);
+const PROMISE = EVERY_LOOK
+  ? "axe passes in both themes, targets fit a thumb, and text at 200% is whole"
+  : "axe passes in the light theme, and targets fit a thumb";
+
 for (const [title, leg] of Object.entries(TOUR)) {
-  test(`${title}: axe passes in both themes, targets fit a thumb, and text at 200% is whole`, async ({ page }) => {
+  test(`${title}: ${PROMISE}`, async ({ page }) => {
     test.slow();
     const faults: string[] = [];
     const themes: ("light" | "dark")[] = ["light", "dark"];
-    await allowFontScale(page);
+    if (EVERY_LOOK) await allowFontScale(page);
 
     await leg(page, async (name, sign) => {
       const note = (look: string, found: string[]) => faults.push(...found.map((it) => `${name}, ${look}: ${it}`));
@@ -20,6 +26,8 @@ for (const [title, leg] of Object.entries(TOUR)) {
       await settle(page);
       note("words", await findRawValues(page));
       note(themes[0], [...(await findAxeFaults(page)), ...(await findSmallTargets(page))]);
+      if (!EVERY_LOOK) return;
+
       // The next stop begins in the theme that this one ends in, which saves a switch.
       await setTheme(page, themes.reverse()[0]);
       note(themes[0], await findAxeFaults(page, COLOR_RULES));

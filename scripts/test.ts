@@ -1,20 +1,30 @@
 import { availableParallelism } from "node:os";
 import path from "node:path";
+import { Command } from "commander";
 import pLimit from "p-limit";
-import { buildBackend } from "./build-backend";
 import { buildWeb } from "./build-web";
 import { ensureChromium } from "./chromium";
+import { prepareDemoData } from "./demo-server";
 import { exportNative } from "./native-bundles";
-import { APP, ROOT, run, type RunOptions } from "./workspace";
+import { APP, CACHE, run, type RunOptions } from "./workspace";
 
 type Step = (options: RunOptions) => Promise<void>;
 
-const CACHE = path.join(ROOT, ".cache");
+const { all } = new Command("npm test --")
+  .description("Check formatting, lint and types, and run every test.")
+  .option("--all", "add the phone bundles, every screen test on Android, the dark and 200% tours, and PostgreSQL")
+  .parse()
+  .opts<{ all?: true }>();
+
+// Jest's configuration and the accessibility tour read this.
+if (all) process.env.TEST_ALL = "1";
+
+const cores = availableParallelism();
+const perCore = pLimit(cores);
 const failed: string[] = [];
-const perCore = pLimit(availableParallelism());
 const secondsSince = (start: number) => `${((performance.now() - start) / 1000).toFixed(1)} s`;
 
-/** Steps overlap, so each one's output is held back and printed in one piece. */
+/** Waits for a free core. Steps overlap, so each one's output is held back and printed in one piece. */
 function runStep(name: string, step: Step): Promise<boolean> {
   return perCore(async () => {
     const start = performance.now();
@@ -32,9 +42,9 @@ function runStep(name: string, step: Step): Promise<boolean> {
 }
 
 const command =
-  (line: string, cwd = ROOT): Step =>
+  (line: string, where?: RunOptions): Step =>
   (options) =>
-    run(line.split(" "), { ...options, cwd });
+    run(line.split(" "), { ...options, ...where });
 
 const nativeBundle =
   (platform: "android" | "ios"): Step =>
@@ -43,30 +53,28 @@ const nativeBundle =
 
 const start = performance.now();
 
-// Nothing here has a time limit, so these share the cores. The longest go first.
-const [webBuilt, browserFound, backendBuilt] = await Promise.all([
+// The longest steps go first. Each suite has one worker, since a second would compile the same files again.
+const screenTests = runStep("Screen tests", command("jest --runInBand", { cwd: APP }));
+const [webBuilt, demoPrepared, browserFound] = await Promise.all([
   runStep("Web build", buildWeb),
+  runStep("Backend build and demo data", prepareDemoData),
   runStep("Chromium", ensureChromium),
-  runStep("Backend build", buildBackend),
-  runStep("Android bundle", nativeBundle("android")),
-  runStep("iOS bundle", nativeBundle("ios")),
+  runStep("Unit and API tests", command("vitest run --maxWorkers 1", { env: { TEST_DATABASE_URL: undefined } })),
   runStep("ESLint", command("eslint . --max-warnings 0")),
   runStep("Types: app", command("tsc -p app")),
   runStep("Types: backend and scripts", command("tsc -p .")),
-  runStep("Types: domain", command("tsc -p domain")),
   runStep("Prettier", command("prettier --check .")),
+  runStep("Types: domain", command("tsc -p domain")),
 ]);
 
-// The suites have time limits and workers of their own, so each gets the whole machine.
-const workers = Math.min(availableParallelism(), 4);
-const vitest = command(`vitest run --maxWorkers ${workers}`);
-await runStep("Unit and API tests", (options) => vitest({ ...options, env: { TEST_DATABASE_URL: undefined } }));
-if (process.env.TEST_DATABASE_URL) {
-  await runStep("API tests on PostgreSQL", command(`vitest run backend --maxWorkers ${workers}`));
+if (webBuilt && demoPrepared && browserFound) {
+  await runStep("Browser journeys", command(`playwright test --workers ${Math.min(cores, 4)}`));
 }
-await runStep("Screen tests", command(`jest --maxWorkers ${workers}`, APP));
-if (webBuilt && browserFound && backendBuilt) {
-  await runStep("Browser journeys", command(`playwright test --workers ${Math.min(workers, 3)}`));
+await screenTests;
+
+if (all) {
+  await runStep("API tests on PostgreSQL", command("scripts/with-postgres.sh vitest run backend --maxWorkers 2"));
+  await Promise.all([runStep("Android bundle", nativeBundle("android")), runStep("iOS bundle", nativeBundle("ios"))]);
 }
 
 console.log(`\n${failed.length ? `FAILED: ${failed.join(", ")}` : "Everything passed"} (${secondsSince(start)})`);

@@ -24,15 +24,19 @@ const UNCOMPILED = [
   "ngraph",
 ];
 
-function phoneProject(platform) {
+function phoneProject(platform, testFiles) {
   return {
     rootDir,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
-    testMatch: ["<rootDir>/src/**/__tests__/*.test.{ts,tsx}"],
-    testPathIgnorePatterns: ["\\.pixels\\.test\\."],
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`, "/@react-native/babel-preset/"],
+    testMatch: testFiles.map((file) => `<rootDir>/${file}`),
+    transform: { "\\.[jt]sx?$": [require.resolve("./transformer"), { platform }] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED.join("|")})`,
+      "/@react-native/babel-preset/",
+      "/lib/commonjs/",
+    ],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       // Its Node build, so that screens talk to the real backend.

@@ -3,8 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import * as Linking from "expo-linking";
 import * as Location from "expo-location";
-import { Platform } from "react-native";
 import { parkingSpotAtom } from "@/atoms/parking-atoms";
+import { walkingDirectionsUrl } from "@/services/links/external-links";
 import {
   at,
   layOut,
@@ -58,13 +58,7 @@ it("opens the system's maps app on a walk to the car", async () => {
   await showInPark(ParkingScreen);
   await press("Save here");
   await press("Directions");
-  const car = `${at(0, -10).lat},${at(0, -10).lng}`;
-  expect(Linking.openURL).toHaveBeenCalledWith(
-    Platform.select({
-      ios: `https://maps.apple.com/?daddr=${car}&dirflg=w`,
-      android: `https://www.google.com/maps/dir/?api=1&destination=${car}&travelmode=walking`,
-    }),
-  );
+  expect(Linking.openURL).toHaveBeenCalledWith(walkingDirectionsUrl(at(0, -10)));
 });
 
 it.each([150, 400])("keeps the old spot when Save anyway is tapped twice, %i ms apart", async (gap) => {
