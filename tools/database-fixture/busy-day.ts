@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { RefundedTickets } from "@park/domain/orders/office-schema";
 import type { OrderAnswer } from "@park/domain/orders/order-schema";
 import { ordersApi } from "../../backend/src/__tests__/support/purchases";
 import { asStaff, startTestServer, type TestServer } from "../../backend/src/__tests__/support/test-server";
@@ -22,9 +23,9 @@ export async function liveThroughBusyDay({ app, db }: TestServer): Promise<Order
     return work(server.app).finally(server.stop);
   }
 
-  async function refunded(faults: Partial<CardProcessor>): Promise<OrderAnswer> {
+  async function refunded(faults: Partial<CardProcessor>, tickets?: RefundedTickets[]): Promise<OrderAnswer> {
     const order = await buy();
-    const payload = { orderNumber: order.orderNumber };
+    const payload = { orderNumber: order.orderNumber, tickets };
     await withProcessor(faults, (faulty) =>
       faulty.inject({ method: "POST", url: "/staff/refunds", payload, headers: asStaff }),
     );
@@ -61,7 +62,13 @@ export async function liveThroughBusyDay({ app, db }: TestServer): Promise<Order
     await cancel(randomUUID()),
     await refunded({}),
     await refunded({ refund: noAnswer }),
-    await refunded({ refund: (payment) => local.refund(payment).then(() => ({ status: "refunded", settled: false })) }),
+    await refunded({
+      refund: (payment, claim) =>
+        local
+          .refund(payment, claim)
+          .then(() => ({ status: "paid", refunds: { returnedMinor: 0, pendingMinor: claim.dueMinor } })),
+    }),
+    await refunded({}, [{ ticketTypeId: "child", refundedQty: 1 }]),
     await refunded({ refund: local.check }),
   ];
 }

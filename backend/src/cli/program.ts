@@ -3,6 +3,8 @@ import { version } from "../../../package.json";
 import { admitCommand } from "./commands/admit-command";
 import { checkCommand } from "./commands/check-command";
 import { demoCommand } from "./commands/demo-command";
+import { forgetCommand } from "./commands/forget-command";
+import { moveCommand } from "./commands/move-command";
 import { ordersCommand } from "./commands/orders-command";
 import { publishCommand } from "./commands/publish-command";
 import { refundCommand } from "./commands/refund-command";
@@ -17,6 +19,8 @@ const COMMANDS = [
   admitCommand,
   ordersCommand,
   refundCommand,
+  moveCommand,
+  forgetCommand,
   subscribersCommand,
 ];
 

@@ -19,6 +19,10 @@ const CHANGING = {
   ticketCode: value("ticketCode"),
   failureReason: value("failureReason"),
   refundStatus: value("refundStatus"),
+  refundDueMinor: value("refundDueMinor"),
+  returnedMinor: value("returnedMinor"),
+  refundPendingMinor: value("refundPendingMinor"),
+  refundRefusals: value("refundRefusals"),
   sweepAt: value("sweepAt"),
   sweeps: value("sweeps"),
 };
@@ -29,18 +33,32 @@ const UNSET = {
   ticketCode: null,
   failureReason: null,
   refundStatus: null,
+  refundDueMinor: 0,
+  returnedMinor: 0,
+  refundPendingMinor: 0,
+  refundRefusals: 0,
   sweepAt: null,
   sweeps: 0,
   limits: null,
 };
 
+/** A change applies only while these stand as they were seen. The revision covers the status, the date and the lines. */
+const COMPARED = [
+  "revision",
+  "paymentId",
+  "refundStatus",
+  "returnedMinor",
+  "refundPendingMinor",
+  "refundRefusals",
+] as const;
+
 export type OrderDraft = Omit<typeof orders.$inferInsert, "orderNumber">;
 export type OrderChange = Partial<Pick<Order, keyof typeof CHANGING | "lines">>;
 export type OrderStore = ReturnType<typeof createOrderStore>;
 
-/** Matches the orders of one mailbox, in any case and with either spelling of its domain. */
+/** Matches the orders of one mailbox, in any case and with either spelling of its domain. An erased one has none. */
 export const hasBuyerEmail = (email: string) =>
-  sql`lower(${orders.buyerEmail}) in (lower(${withUnicodeDomain(email)}), lower(${withAsciiDomain(email)}))`;
+  sql`(${orders.buyerEmail} <> '' and lower(${orders.buyerEmail}) in (lower(${withUnicodeDomain(email)}), lower(${withAsciiDomain(email)})))`;
 
 /**
  * `db` may be a transaction. A lost race raises no database error here, so only `sold_out` aborts one. Triggers keep
@@ -71,10 +89,7 @@ export function createOrderStore(db: Database) {
     .where(
       and(
         eq(orders.id, value("id")),
-        eq(orders.status, value("seenStatus")),
-        sql`${orders.paymentId} is not distinct from ${value("seenPaymentId")}`,
-        sql`${orders.refundStatus} is not distinct from ${value("seenRefundStatus")}`,
-        sql`${orders.lines} = coalesce(${value("seenLines")}::jsonb, ${orders.lines})`,
+        ...COMPARED.map((name) => sql`${orders[name]} is not distinct from ${value(`seen ${name}`)}`),
       ),
     )
     .returning()
@@ -112,16 +127,11 @@ export function createOrderStore(db: Database) {
       throw new Error("No free order number was found.");
     },
 
-    /**
-     * Applies the change only if the order's payment stands as it did when `seen`, and so do its lines if the change
-     * replaces them. Returns the order as it is now.
-     */
+    /** Applies the change only if nobody has changed the order since it was `seen`. Returns the order as it is now. */
     async change(seen: Order, change: OrderChange): Promise<Order> {
-      const asSeen = { seenStatus: seen.status, seenPaymentId: seen.paymentId, seenRefundStatus: seen.refundStatus };
-      const lines = change.lines
-        ? { newLines: JSON.stringify(change.lines), seenLines: JSON.stringify(seen.lines) }
-        : { newLines: null, seenLines: null };
-      const [changed] = await updateRow.execute({ ...seen, ...change, ...asSeen, ...lines });
+      const asSeen = Object.fromEntries(COMPARED.map((name) => [`seen ${name}`, seen[name]]));
+      const newLines = change.lines ? JSON.stringify(change.lines) : null;
+      const [changed] = await updateRow.execute({ ...seen, ...change, ...asSeen, newLines });
       return changed ?? reread(seen);
     },
 
@@ -139,6 +149,12 @@ export function createOrderStore(db: Database) {
         .returning()
         .catch(refuseIfSoldOut);
       return moved ?? reread(seen);
+    },
+
+    /** Erases the name and address from a buyer's orders, and returns how many there were. */
+    async forgetBuyer(email: string): Promise<number> {
+      const erased = { buyerName: "", buyerEmail: "" };
+      return (await db.update(orders).set(erased).where(hasBuyerEmail(email)).returning({ id: orders.id })).length;
     },
 
     /**

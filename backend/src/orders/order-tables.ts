@@ -26,6 +26,12 @@ export const orders = pgTable(
     ticketCode: text("ticket_code").unique(),
     failureReason: text("failure_reason").$type<FailureReason>(),
     refundStatus: text("refund_status").$type<RefundStatus>(),
+    /** What the payment's refunds should add up to, now that tickets have been voided. */
+    refundDueMinor: integer("refund_due_minor").notNull().default(0),
+    /** What the processor last said of the payment's refunds, those from its dashboard included. */
+    returnedMinor: integer("returned_minor").notNull().default(0),
+    refundPendingMinor: integer("refund_pending_minor").notNull().default(0),
+    refundRefusals: integer("refund_refusals").notNull().default(0),
     createdAt: timestamp("created_at", { withTimezone: true }).notNull(),
     /** When the sweep should next look at it. Null while no payment or refund is open. */
     sweepAt: timestamp("sweep_at", { withTimezone: true }),

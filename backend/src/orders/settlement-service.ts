@@ -1,4 +1,5 @@
 import type { Logger } from "pino";
+import type { RefundedTickets } from "@park/domain/orders/office-schema";
 import type { NextAction } from "@park/domain/orders/order-schema";
 import {
   type Card,
@@ -11,7 +12,7 @@ import {
 } from "../payments/card-processor";
 import type { OrderStore } from "./order-store";
 import type { Order } from "./order-tables";
-import { asFailed, asRefunding, changeFor } from "./order-transitions";
+import { asFailed, asRefundEnded, changeFor, changeForRefund } from "./order-transitions";
 
 /** An order, and what its processor said that is not stored with it. */
 export type SettledOrder = Order & { nextAction?: NextAction; unanswered?: true };
@@ -65,10 +66,17 @@ export function createSettlementService({ store, processor, log, nextSweep }: De
         return { ...order, nextAction: { type: "authenticate", clientSecret: state.clientSecret } };
       }
       const change = changeFor(order, state, nextSweep());
-      if (change?.refundStatus === "failed") log.error({ paymentId }, "a refund failed");
-      return change ? store.change(order, change) : order;
+      if (!change) return order;
+      if (change.refundStatus === "failed") log.error({ paymentId }, "a refund failed");
+      const current = await store.change(order, change);
+      // Another change came first, such as a move. Nothing else may bring this news again, so it is asked for afresh.
+      const isLost = state.status === "paid" && current.status !== "failed" && changeFor(current, state, nextSweep());
+      return isLost ? refresh(current) : current;
     });
   }
+
+  const refresh = (order: Order) =>
+    follow(order, order.status === "pending" || order.status === "failed" ? processor.check : processor.checkRefunds);
 
   /** Fails a pending order, unless its payment has gone through. */
   async function abandon(order: Order): Promise<SettledOrder> {
@@ -79,11 +87,26 @@ export function createSettlementService({ store, processor, log, nextSweep }: De
   const confirmOrCancel = (payment: Payment, card: Card) =>
     processor.confirm(payment, card).catch(ifRefused(payment.id, () => processor.cancel(payment)));
 
-  const refundOrCheck = (payment: Payment) =>
-    processor.refund(payment).catch(ifRefused(payment.id, () => processor.check(payment)));
+  /** Asks for the money of a requested refund, and fails it if the processor answers without it. */
+  async function returnMoney(order: Order): Promise<SettledOrder> {
+    const claim = { dueMinor: order.refundDueMinor, refusals: order.refundRefusals };
+    let { refusals } = claim;
+    const answered = await follow(order, (payment) =>
+      processor.refund(payment, claim).catch(
+        ifRefused(payment.id, () => {
+          refusals += 1;
+          return processor.checkRefunds(payment);
+        }),
+      ),
+    );
+    // A claim that has grown or been made anew meanwhile has not had its answer yet.
+    const isSameClaim = answered.refundDueMinor === claim.dueMinor && answered.refundRefusals === claim.refusals;
+    if (answered.refundStatus !== "requested" || answered.unanswered || !isSameClaim) return answered;
+    return store.change(answered, { ...asRefundEnded("failed"), refundRefusals: refusals });
+  }
 
   return {
-    refresh: (order: Order) => follow(order, processor.check),
+    refresh,
     abandon,
 
     /** Takes a pending order as far towards paid as the card allows, from wherever an earlier try left it. */
@@ -104,14 +127,22 @@ export function createSettlementService({ store, processor, log, nextSweep }: De
       });
     },
 
-    /** Voids the tickets first, so that nobody enters on an order whose money is on its way back. */
-    async refund(order: Order): Promise<SettledOrder> {
-      if (!order.paymentId) return store.change(order, { status: "refunded", refundStatus: "succeeded" });
-      const requested =
-        order.refundStatus === "requested" ? order : await store.change(order, asRefunding("requested", nextSweep()));
-      const answered = await follow(requested, refundOrCheck);
-      const refused = answered.refundStatus === "requested" && !answered.unanswered;
-      return refused ? store.change(answered, { refundStatus: "failed", sweepAt: null }) : answered;
+    returnMoney,
+
+    /**
+     * Refunds these tickets, or the whole order. They are voided first, so that nobody enters on a ticket whose money is
+     * on its way back. `vet` sees the order as it is just before that, and throws to leave it alone.
+     */
+    async refund(seen: Order, tickets?: RefundedTickets[], vet?: (order: Order) => void): Promise<SettledOrder> {
+      let order = seen;
+      for (;;) {
+        vet?.(order);
+        const change = changeForRefund(order, tickets, nextSweep());
+        if (!change) break;
+        order = await store.change(order, change);
+      }
+      if (order.refundStatus === "requested") return returnMoney(order);
+      return order.refundStatus === "pending" ? refresh(order) : order;
     },
   };
 }

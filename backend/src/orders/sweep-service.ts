@@ -26,7 +26,7 @@ export function createSweep(dependencies: Dependencies) {
   const waits = { firstMs: firstWaitMs, longestMs: LONGEST_WAIT_MS };
 
   async function settle(order: Order): Promise<unknown> {
-    if (order.refundStatus === "requested") return settlement.refund(order);
+    if (order.refundStatus === "requested") return settlement.returnMoney(order);
     const current = await settlement.refresh(order);
     if (current.status !== "pending" || current.unanswered) return;
     const buyerHasTime = current.nextAction && now() < order.createdAt.getTime() + authenticationTimeoutMs;

@@ -8,6 +8,7 @@ export interface Sale {
   amountMinor: number;
   description: string;
   visitDate: ParkDate;
+  /** Empty if the buyer has been forgotten. */
   receiptEmail: string;
 }
 
@@ -24,12 +25,26 @@ export interface Card {
   returnUrl?: string;
 }
 
+/** All of a payment's refunds that have not failed, whoever made them. */
+export interface Refunds {
+  returnedMinor: number;
+  pendingMinor: number;
+}
+
+export interface RefundClaim {
+  /** What the payment's refunds should add up to. */
+  dueMinor: number;
+  /** How often the processor has refused one, so that a new try is not taken for a repeat of the refused one. */
+  refusals: number;
+}
+
 export type PaymentState =
-  | { status: "unconfirmed" | "processing" | "paid" }
+  | { status: "unconfirmed" | "processing" }
+  /** `refunds` is left out by calls that do not read them. */
+  | { status: "paid"; refunds?: Refunds }
   | { status: "authenticating"; clientSecret: string }
   /** Final: this payment has charged nothing and never can. */
-  | { status: "failed"; reason: FailureReason }
-  | { status: "refunded"; settled: boolean };
+  | { status: "failed"; reason: FailureReason };
 
 /**
  * One payment charges at most once, however often and from however many servers these are called. Each call answers
@@ -45,8 +60,10 @@ export interface CardProcessor {
   check(payment: Payment): Promise<PaymentState>;
   /** Fails the payment, unless it is too late for that. */
   cancel(payment: Payment): Promise<PaymentState>;
-  /** Returns whatever has not been returned yet. */
-  refund(payment: Payment): Promise<PaymentState>;
+  /** `check` for a payment that is known to be paid, at less cost. */
+  checkRefunds(payment: Payment): Promise<PaymentState>;
+  /** Returns what the payment's refunds lack of the amount due, so asking again returns nothing more. */
+  refund(payment: Payment, claim: RefundClaim): Promise<PaymentState>;
   /** Checks a webhook's signature, and returns the id of the payment that it is about, if any. */
   readWebhook?(body: Buffer, signature: string): string | undefined;
 }

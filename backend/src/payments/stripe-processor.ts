@@ -8,6 +8,7 @@ import {
   type PaymentState,
   ProcessorRefusal,
   ProcessorUnavailable,
+  type RefundClaim,
 } from "./card-processor";
 import { readIntent, readRefunds } from "./stripe-states";
 
@@ -25,6 +26,9 @@ const { StripeError, StripeIdempotencyError, StripeInvalidRequestError } = Strip
 
 /** The errors with which Stripe says that it did not act on a request, and would not if it were sent again. */
 const REFUSALS = ["StripeInvalidRequestError", "StripeAuthenticationError", "StripePermissionError", "StripeCardError"];
+
+/** Marks the part refunds that a park server made. */
+const PART_REFUND = { made_by: "wildlife-park" };
 
 const hasCode = (error: unknown, code: Stripe.PaymentIntent.LastPaymentError.Code) =>
   error instanceof StripeError && error.code === code;
@@ -84,9 +88,37 @@ export function createStripeProcessor(settings: StripeSettings): CardProcessor {
     return settle(intent);
   }
 
-  async function checkRefunds({ id, amountMinor }: Payment): Promise<PaymentState> {
-    const refunds = await stripe.refunds.list({ payment_intent: id, limit: 100 });
-    return readRefunds(refunds.data, amountMinor);
+  const listRefunds = async ({ id }: Payment) => (await stripe.refunds.list({ payment_intent: id, limit: 100 })).data;
+
+  async function checkRefunds(payment: Payment): Promise<PaymentState> {
+    return { status: "paid", refunds: readRefunds(await listRefunds(payment)) };
+  }
+
+  /** With no amount, Stripe returns what is left, and refuses when that is nothing. */
+  async function refundRest(payment: Payment): Promise<PaymentState> {
+    await stripe.refunds.create({ payment_intent: payment.id }).catch((error: unknown) => {
+      if (!hasCode(error, "charge_already_refunded")) throw error;
+    });
+    return checkRefunds(payment);
+  }
+
+  /**
+   * The list shows what earlier tries did, however long ago. The key covers tries that are under way: all who read the
+   * same list use the same key, so Stripe makes one refund for them.
+   */
+  async function refundPart(payment: Payment, claim: RefundClaim): Promise<PaymentState> {
+    const listed = await listRefunds(payment);
+    const refunds = readRefunds(listed);
+    const amount = claim.dueMinor - refunds.returnedMinor - refunds.pendingMinor;
+    if (amount <= 0) return { status: "paid", refunds };
+
+    // A refund from the dashboard is not counted, or it would give two tries different keys.
+    const earlierParts = listed.filter(({ metadata }) => metadata?.made_by === PART_REFUND.made_by).length;
+    await stripe.refunds.create(
+      { payment_intent: payment.id, amount, metadata: PART_REFUND },
+      { idempotencyKey: `refund-${payment.id}-${earlierParts}-${claim.refusals}` },
+    );
+    return checkRefunds(payment);
   }
 
   return {
@@ -98,7 +130,7 @@ export function createStripeProcessor(settings: StripeSettings): CardProcessor {
         currency: "usd",
         allowed_payment_method_types: ["card"],
         description,
-        receipt_email: withAsciiDomain(receiptEmail),
+        receipt_email: withAsciiDomain(receiptEmail) || undefined,
         metadata: { order_number: orderNumber, visit_date: visitDate },
       });
       return intent.id;
@@ -109,13 +141,10 @@ export function createStripeProcessor(settings: StripeSettings): CardProcessor {
       const state = await settle(await stripe.paymentIntents.retrieve(payment.id));
       return state.status === "paid" ? checkRefunds(payment) : state;
     }),
-    refund: withOurErrors(async (payment) => {
-      // With no amount, Stripe returns what is left, and refuses when that is nothing.
-      await stripe.refunds.create({ payment_intent: payment.id }).catch((error: unknown) => {
-        if (!hasCode(error, "charge_already_refunded")) throw error;
-      });
-      return checkRefunds(payment);
-    }),
+    checkRefunds: withOurErrors(checkRefunds),
+    refund: withOurErrors((payment, claim) =>
+      claim.dueMinor < payment.amountMinor ? refundPart(payment, claim) : refundRest(payment),
+    ),
     readWebhook(body, signature) {
       const { object } = verifyEvent(stripe, body, signature, settings.webhookSecret).data;
       if ("object" in object && object.object === "payment_intent") return object.id;

@@ -1,6 +1,6 @@
 import type Stripe from "stripe";
 import type { FailureReason } from "@park/domain/orders/order-schema";
-import type { PaymentState } from "./card-processor";
+import type { PaymentState, Refunds } from "./card-processor";
 
 /** Any other card error is a plain decline. Stripe asks that buyers not be told that a card is lost or stolen. */
 const REASONS: Partial<Record<string, FailureReason>> = {
@@ -30,9 +30,11 @@ export function readIntent({ status, client_secret, last_payment_error: error }:
   return status === "canceled" ? { status: "failed", reason: "cancelled" } : { status: "unconfirmed" };
 }
 
-/** A part refund, which only Stripe's dashboard can make, leaves the order paid. */
-export function readRefunds(refunds: Stripe.Refund[], amountMinor: number): PaymentState {
-  const standing = refunds.filter(({ status }) => status !== "failed" && status !== "canceled");
-  if (standing.reduce((sum, { amount }) => sum + amount, 0) < amountMinor) return { status: "paid" };
-  return { status: "refunded", settled: standing.every(({ status }) => status === "succeeded") };
+export function readRefunds(refunds: Stripe.Refund[]): Refunds {
+  const totals = { returnedMinor: 0, pendingMinor: 0 };
+  for (const { status, amount } of refunds) {
+    if (status === "succeeded") totals.returnedMinor += amount;
+    else if (status !== "failed" && status !== "canceled") totals.pendingMinor += amount;
+  }
+  return totals;
 }

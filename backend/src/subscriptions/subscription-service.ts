@@ -1,8 +1,13 @@
 import type { Subscriber, SubscriptionRequest } from "@park/domain/subscriptions/subscription-schema";
 import type { Database } from "../db/database";
 import { ApiError } from "../http/api-error";
-import { withAsciiDomain } from "../people/email-domains";
-import { deleteSubscriber, hasSubscriber, insertSubscriber, readSubscriberPages } from "./subscription-store";
+import {
+  asSubscriberKey,
+  deleteSubscriber,
+  hasSubscriber,
+  insertSubscriber,
+  readSubscriberPages,
+} from "./subscription-store";
 
 export const UNSUBSCRIBE_PATH = "/subscriptions/unsubscribe";
 
@@ -15,7 +20,7 @@ export interface SubscriptionContext {
 export function createSubscriptionService({ db, now, publicUrl }: SubscriptionContext) {
   return {
     async subscribe({ email, firstName }: SubscriptionRequest): Promise<void> {
-      const mailbox = withAsciiDomain(email).toLowerCase();
+      const mailbox = asSubscriberKey(email);
       const subscriber = { email: mailbox, firstName: firstName || null, consentedAt: new Date(now()) };
       if (!(await insertSubscriber(db, subscriber))) {
         throw new ApiError(409, "already_subscribed", "You're already on the list.");

@@ -1,7 +1,10 @@
 import { eq, gt } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { readInPages } from "../db/pages";
+import { withAsciiDomain } from "../people/email-domains";
 import { subscribers } from "./subscription-tables";
+
+export const asSubscriberKey = (email: string) => withAsciiDomain(email).toLowerCase();
 
 /** False if the address was there already, in which case nothing changes. */
 export async function insertSubscriber(db: Database, subscriber: typeof subscribers.$inferInsert): Promise<boolean> {
@@ -26,4 +29,14 @@ export async function hasSubscriber(db: Database, token: string): Promise<boolea
 
 export async function deleteSubscriber(db: Database, token: string): Promise<void> {
   await db.delete(subscribers).where(eq(subscribers.unsubscribeToken, token));
+}
+
+/** Returns how many were deleted: one or none. */
+export async function deleteSubscriberByEmail(db: Database, email: string): Promise<number> {
+  return (
+    await db
+      .delete(subscribers)
+      .where(eq(subscribers.email, asSubscriberKey(email)))
+      .returning()
+  ).length;
 }

@@ -24,6 +24,7 @@ export interface FakeRefund {
   payment_intent: string;
   amount: number;
   status: "pending" | "succeeded" | "failed";
+  metadata: { made_by?: string };
 }
 
 export interface FakeEvent {
@@ -120,17 +121,22 @@ export class StripeAccount {
     return this.#move(this.#unfinished(id), "canceled", "canceled");
   }
 
-  refund(id: string): FakeRefund {
-    const { status, amount } = this.retrieve(id);
+  /** With no amount, it returns what is left. */
+  refund(id: string, amount?: number, metadata: FakeRefund["metadata"] = {}): FakeRefund {
+    const { status, amount: charged } = this.retrieve(id);
+    const left = charged - this.refundedOf(id);
     if (status !== "succeeded") throw invalid("payment_intent_unexpected_state");
     if (this.refundOutcome === "disputed") throw invalid("charge_disputed");
-    if (this.refundsOf(id).some((refund) => refund.status !== "failed")) throw invalid("charge_already_refunded");
+    if (left === 0) throw invalid("charge_already_refunded");
+    if (amount !== undefined && amount < 1) throw invalid("parameter_invalid_integer", "amount");
+    if (amount !== undefined && amount > left) throw invalid("amount_too_large", "amount");
     const refund = {
       id: newId("re"),
       object: "refund" as const,
       payment_intent: id,
-      amount,
+      amount: amount ?? left,
       status: this.refundOutcome,
+      metadata,
     };
     this.refunds.push(refund);
     this.#announce("refund.created", refund);
@@ -145,6 +151,11 @@ export class StripeAccount {
 
   refundsOf(id: string): FakeRefund[] {
     return this.refunds.filter((refund) => refund.payment_intent === id);
+  }
+
+  /** The money that has gone back or is on its way. */
+  refundedOf(id: string): number {
+    return this.refundsOf(id).reduce((sum, { status, amount }) => (status === "failed" ? sum : sum + amount), 0);
   }
 
   #unfinished(id: string): FakeIntent {

@@ -95,7 +95,11 @@ export async function startStripeFake() {
   );
   app.post(
     "/v1/refunds",
-    handle("refund", (form) => account.refund(form.get("payment_intent") ?? "")),
+    handle("refund", (form) =>
+      account.refund(form.get("payment_intent") ?? "", form.has("amount") ? Number(form.get("amount")) : undefined, {
+        made_by: form.get("metadata[made_by]") ?? undefined,
+      }),
+    ),
   );
   app.get(
     "/v1/refunds",
@@ -119,6 +123,8 @@ export async function startStripeFake() {
     interfereWith(interference: Interference = () => undefined) {
       interfere = interference;
     },
+    /** What Stripe does with an idempotency key after 24 hours. */
+    forgetKeys: () => answersByKey.clear(),
     stop: () => app.close(),
   };
 }

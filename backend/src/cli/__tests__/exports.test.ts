@@ -67,7 +67,9 @@ describe.each([
 
   it("is printed whole, with names as they were typed", async () => {
     const { stdout, exitCode } = await run();
-    const rows = parse(stdout, { columns: true });
+    const rows = parse(stdout, { columns: true, bom: true });
+    // One byte order mark, at the start, is how Excel knows that the file is UTF-8.
+    expect(stdout.lastIndexOf("\uFEFF")).toBe(0);
     expect([exitCode, rows.length, new Set(rows.map((row) => row[name]))]).toEqual([0, ROWS, new Set([NAME])]);
   });
 

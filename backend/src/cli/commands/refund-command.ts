@@ -1,27 +1,33 @@
-import { Command } from "commander";
-import { officeOrderSchema, type RefundStatus } from "@park/domain/orders/office-schema";
-import { formatMoney } from "@park/domain/orders/pricing";
-import { count } from "../shared/order-text";
+import { Command, Option } from "commander";
+import { OperatorError } from "../../operator-error";
+import { refundDay } from "../refunds/refund-day";
+import { refundOrder } from "../refunds/refund-order";
+import { readDate } from "../shared/date-argument";
 import { createStaffClient, serverOption } from "../shared/staff-client";
 
-const OUTCOMES: Record<RefundStatus, string> = {
-  succeeded: "is refunded",
-  pending: "is being refunded; the card processor has not finished yet",
-  requested: "will be refunded; the card processor did not answer, and the server keeps asking",
-  failed: "could NOT be refunded; look at the payment in the card processor's dashboard, then try again",
-};
+interface Options {
+  server: string;
+  tickets?: string[];
+  date?: string;
+  yes?: true;
+}
 
 export const refundCommand = () =>
   new Command("refund")
-    .description("void an order's tickets and return its money; safe to repeat")
-    .argument("<order-number>")
+    .description("void tickets and return their money: a whole order, a part of one, or a whole day")
+    .argument("[order-number]")
+    .option(
+      "--tickets <type=count>",
+      "only these tickets, such as child=1 or adult=1,child=2",
+      (typed, earlier: string[] = []) => [...earlier, ...typed.split(",")],
+    )
+    .addOption(
+      new Option("--date <date>", "every order for that day (YYYY-MM-DD)").argParser(readDate).conflicts("tickets"),
+    )
+    .option("-y, --yes", "do not ask first")
     .addOption(serverOption())
-    .action(async (orderNumber: string, { server }: { server: string }) => {
-      const order = await createStaffClient(server).request("/staff/refunds", officeOrderSchema, {
-        json: { orderNumber },
-      });
-      const refundStatus = order.refundStatus ?? "failed";
-      console.log(`Order ${order.orderNumber} (${formatMoney(order.totalMinor)}) ${OUTCOMES[refundStatus]}.`);
-      if (order.admitted > 0) console.log(`${count(order.admitted, "person", "people")} had already entered on it.`);
-      if (refundStatus === "failed") process.exitCode = 1;
+    .action((orderNumber: string | undefined, { server, tickets, date, yes }: Options) => {
+      if (orderNumber !== undefined && !date) return refundOrder(createStaffClient(server), orderNumber, tickets, yes);
+      if (date && orderNumber === undefined) return refundDay(createStaffClient(server), date, yes);
+      throw new OperatorError("Give either an order number or --date.");
     });

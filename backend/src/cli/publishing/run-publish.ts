@@ -4,9 +4,9 @@ import type { PictureDestination } from "../../publishing/folder/pictures";
 import { readParkFolder } from "../../publishing/folder/read-park-folder";
 import { previewSchema, publishResultSchema } from "../../publishing/publishing-schema";
 import type { StaffClient } from "../shared/staff-client";
+import { confirmOrStop, startProgress } from "../shared/terminal";
 import { summarize } from "./park-summary";
 import { describePreview, questionFor } from "./preview-text";
-import { confirmOrStop, startProgress } from "./terminal";
 
 /** Previews, asks if need be, then publishes. Pictures go first, and show nowhere until the content names them. */
 export async function runPublish(client: StaffClient, folder: string, { yes }: { yes?: boolean }): Promise<void> {
@@ -16,7 +16,7 @@ export async function runPublish(client: StaffClient, folder: string, { yes }: {
   const preview = await client.request("/staff/content/preview", previewSchema, { json: source });
   for (const line of describePreview(preview, source.info.timeZone)) console.log(line);
   const question = questionFor(preview);
-  if (question && !yes) await confirmOrStop(question);
+  if (question && !yes) await confirmOrStop(question, "publish", "Nothing was published.");
 
   await sendPictures(uploadsTo(client));
   const publisher = process.env.USER ?? process.env.USERNAME;

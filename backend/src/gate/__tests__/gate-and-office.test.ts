@@ -103,7 +103,14 @@ describe("the gate", () => {
   it("needs its token, which can do nothing else", async () => {
     expect((await server.app.inject({ method: "POST", url: "/gate/scans" })).statusCode).toBe(401);
     const { orderNumber, id } = await api.buy();
-    for (const args of [["orders"], ["refund", orderNumber], ["subscribers"], ["publish", TICKET_PARK]]) {
+    for (const args of [
+      ["orders"],
+      ["refund", orderNumber],
+      ["move", orderNumber, "2027-06-16"],
+      ["forget", "ada@example.org", "--yes"],
+      ["subscribers"],
+      ["publish", TICKET_PARK],
+    ]) {
       const result = await runCommand([...args, "--server", server.url], { STAFF_TOKEN: GATE_TOKEN });
       expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining("refused STAFF_TOKEN") });
     }
@@ -122,8 +129,8 @@ describe("the ticket office", () => {
       expect(stdout).toContain("Paid: 1 order, $75.00");
     }
     expect((await run("orders", "AAAA-AAAA")).stdout).toBe("No orders found.\n");
-    for (const query of [order.codePayload, "Grace Hopper", "2027-02-30", "0000-01-01"]) {
-      expect((await run("orders", query)).stderr).toContain("is not an order number, e-mail address or date");
+    for (const query of ["grace@", "6/15/2027", "2027-02-30", "0000-01-01"]) {
+      expect((await run("orders", query)).stderr).toContain("is not an order number, name, e-mail address or date");
     }
   });
 
@@ -147,7 +154,7 @@ describe("the ticket office", () => {
   it("exports CSV in which a buyer's text stays text", async () => {
     const names = ['=HYPERLINK("x","y")', "+1", "-1", "@SUM(A1)", 'Zoë "Z", Jr.'];
     for (const name of names) await api.buy({ visitDate: "2027-08-01", buyer: { name, email: "a@example.org" } });
-    const rows = parse((await run("orders", "2027-08-01", "--csv")).stdout, { columns: true });
+    const rows = parse((await run("orders", "2027-08-01", "--csv")).stdout, { columns: true, bom: true });
     expect(rows.map((row) => row.buyerName).sort()).toEqual(
       [`'=HYPERLINK("x","y")`, "'+1", "'-1", "'@SUM(A1)", 'Zoë "Z", Jr.'].sort(),
     );

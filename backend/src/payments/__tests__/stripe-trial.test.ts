@@ -68,6 +68,14 @@ function runTrial(connect: () => Promise<{ settings(): StripeSettings; stop?(): 
     expect([refunded.refundStatus, await scan(order)]).toEqual(["succeeded", "refunded"]);
   });
 
+  it("refunds a part once, and then the rest", async () => {
+    const order = await api.buy({ paymentToken: "pm_card_visa" });
+    const refund = (tickets?: object[]) => post("/staff/refunds", asStaff, { orderNumber: order.orderNumber, tickets });
+    const child = [{ ticketTypeId: "child", refundedQty: 1 }];
+    const answers = [await refund(child), await refund(child), await refund()];
+    expect(answers.map(({ returnedMinor }) => returnedMinor)).toEqual([1500, 1500, 7500]);
+  });
+
   it("follows a refund that was made in Stripe", async () => {
     const order = await api.buy({ paymentToken: "pm_card_visa" });
     const object = await dashboard.refunds.create({ payment_intent: (await stored(order)).paymentId });

@@ -4,17 +4,17 @@ import { OperatorError } from "../../operator-error";
 const PROGRESS_LINES_IN_A_LOG = 10;
 
 /** Returns only on a typed yes. A script cannot have read the preview, so it has to say --yes beforehand. */
-export async function confirmOrStop(question: string): Promise<void> {
+export async function confirmOrStop(question: string, verb: string, otherwise: string): Promise<void> {
   if (!process.stdin.isTTY) {
-    throw new OperatorError(`${question}\nNothing was published. To go ahead, run it in a terminal or add --yes.`);
+    throw new OperatorError(`${question}\n${otherwise} To go ahead, run it in a terminal or add --yes.`);
   }
   const terminal = createInterface({ input: process.stdin, output: process.stderr });
   const answer = await new Promise<string>((resolve) => {
     terminal.once("close", () => resolve(""));
-    terminal.question(`${question} Type yes to publish: `, resolve);
+    terminal.question(`${question} Type yes to ${verb}: `, resolve);
   });
   terminal.close();
-  if (!/^y(es)?$/i.test(answer.trim())) throw new OperatorError("Nothing was published.");
+  if (!/^y(es)?$/i.test(answer.trim())) throw new OperatorError(otherwise);
 }
 
 /** Returns the function to call as each piece of work is done. A terminal shows one line that counts up. */
