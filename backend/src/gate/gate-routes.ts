@@ -22,6 +22,9 @@ export const gateRoutes: FastifyPluginAsyncZod<GateContext> = async (app, { db, 
         response: { 200: verdictSchema, 409: apiErrorSchema },
       },
     },
-    (request) => judgeScan(db, request.body, now(), content.timeZone()),
+    ({ body }) => {
+      const calendar = { timeZone: content.timeZone(), openDays: content.current()?.parkInfo.openDays ?? [] };
+      return judgeScan(db, body, calendar, now());
+    },
   );
 };

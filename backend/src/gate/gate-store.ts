@@ -11,7 +11,7 @@ export interface LockedOrder {
   admit(admission: Admission): Promise<boolean>;
 }
 
-/** Holds the order's row while `decide` runs, so that another gate or a refund waits for the decision. */
+/** Holds the order's row while `decide` runs, so that another gate, a move or a refund waits for the decision. */
 export function withLockedOrder<Result>(
   db: Database,
   key: "orderNumber" | "ticketCode",

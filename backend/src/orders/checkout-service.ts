@@ -21,13 +21,14 @@ interface Dependencies {
   settlement: SettlementService;
   brake: DeclineBrake;
   currentOffer(): Offer | undefined;
+  publicUrl(): string;
   minimumMinor: number;
   now(): number;
   nextSweep(): Date;
 }
 
 export function createCheckoutService(dependencies: Dependencies) {
-  const { store, settlement, brake, currentOffer, minimumMinor, now, nextSweep } = dependencies;
+  const { store, settlement, brake, currentOffer, publicUrl, minimumMinor, now, nextSweep } = dependencies;
   // A double tap waits here for the first tap, so that it gets the result and not "pending". It is safe without this.
   const enqueue = createKeyedQueue();
 
@@ -62,7 +63,9 @@ export function createCheckoutService(dependencies: Dependencies) {
 
   function describeSale({ orderNumber, totalMinor, buyerEmail }: Order, { visitDate }: OrderRequest): Sale {
     const day = PLAIN_FORMAT.date(visitDate);
-    const description = `${currentOffer()?.parkInfo.name ?? "Park"} tickets for ${day}, order ${orderNumber}`;
+    const description =
+      `${currentOffer()?.parkInfo.name ?? "Park"} tickets for ${day}, order ${orderNumber}. ` +
+      `To get them on any phone, enter this number under "Find my tickets": ${publicUrl()}/my-tickets/find`;
     return { orderNumber, amountMinor: totalMinor, description, visitDate, receiptEmail: buyerEmail };
   }
 

@@ -13,6 +13,7 @@ import {
 import { ApiError } from "../http/api-error";
 import { toAnswer, toAnswers } from "./order-answers";
 import type { OrderServices } from "./order-services";
+import { ticketRoutes } from "./ticket-routes";
 
 export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = async (app, { orders }) => {
   const { checkout, store } = orders;
@@ -88,6 +89,7 @@ export const orderRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = asy
   );
 
   await app.register(cancelRoute, { orders });
+  await app.register(ticketRoutes, { orders });
 };
 
 /** It takes no body, so it accepts whatever content type a client names for an empty one. */

@@ -7,6 +7,7 @@ import { waitForBulkTurn } from "../payments/bulk-pace";
 import type { CardProcessor } from "../payments/card-processor";
 import { createCheckoutService } from "./checkout-service";
 import { createDeclineBrake } from "./decline-brake";
+import { createGuessLimit } from "./guess-limit";
 import { createMove } from "./move-service";
 import { createOrderStore } from "./order-store";
 import { createSettlementService } from "./settlement-service";
@@ -26,6 +27,7 @@ interface Dependencies extends OrderSettings {
   log: Logger;
   now(): number;
   currentOffer(): Offer | undefined;
+  publicUrl(): string;
 }
 
 export type OrderServices = ReturnType<typeof createOrderServices>;
@@ -37,6 +39,7 @@ export function createOrderServices(dependencies: Dependencies) {
     ...dependencies,
     store: createOrderStore(db),
     brake: createDeclineBrake(db, now),
+    guessLimit: createGuessLimit(db, now),
     closedAmong: (dates: ParkDate[]) => findClosedDays(db, currentOffer()?.parkInfo.openDays ?? [], dates),
     nextSweep: () => new Date(now() + firstWaitMs),
   };
@@ -45,6 +48,7 @@ export function createOrderServices(dependencies: Dependencies) {
     store: shared.store,
     processor,
     settlement,
+    guessLimit: shared.guessLimit,
     closedAmong: shared.closedAmong,
     move: createMove(shared),
     checkout: createCheckoutService({ ...shared, settlement, minimumMinor: processor.minimumMinor }),

@@ -95,7 +95,7 @@ export function createOrderStore(db: Database) {
     .returning()
     .prepare("change_order");
 
-  async function findOne(condition: SQL): Promise<Order | undefined> {
+  async function findOne(condition: SQL | undefined): Promise<Order | undefined> {
     const [order] = await db.select().from(orders).where(condition);
     return order;
   }
@@ -112,6 +112,10 @@ export function createOrderStore(db: Database) {
     findAll: (ids: string[]) => db.select().from(orders).where(inArray(orders.id, ids)),
     findByNumber: (orderNumber: string) => findOne(eq(orders.orderNumber, orderNumber)),
     findByCode: (ticketCode: string) => findOne(eq(orders.ticketCode, ticketCode)),
+    findSold: (orderNumber: string, email: string) =>
+      findOne(
+        and(eq(orders.orderNumber, orderNumber), hasBuyerEmail(email), inArray(orders.status, ["paid", "refunded"])),
+      ),
     findByPayment: (paymentId: string) => findOne(eq(orders.paymentId, paymentId)),
 
     /** Stores the draft, unless its id is taken, and returns the order that has the id. Throws `sold_out`. */

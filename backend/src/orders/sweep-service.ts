@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 import type { DeclineBrake } from "./decline-brake";
+import type { GuessLimit } from "./guess-limit";
 import type { OrderStore } from "./order-store";
 import type { Order } from "./order-tables";
 import type { SettlementService } from "./settlement-service";
@@ -12,6 +13,7 @@ interface Dependencies {
   store: OrderStore;
   settlement: SettlementService;
   brake: DeclineBrake;
+  guessLimit: GuessLimit;
   authenticationTimeoutMs: number;
   /** How long an order stays open before the sweep first looks at it. */
   firstWaitMs: number;
@@ -22,7 +24,8 @@ interface Dependencies {
 
 /** Returns the job that ends what a crash, an outage or an abandoned 3-D Secure left open. */
 export function createSweep(dependencies: Dependencies) {
-  const { store, settlement, brake, authenticationTimeoutMs, firstWaitMs, now, nextSweep, waitForTurn } = dependencies;
+  const { store, settlement, brake, guessLimit, authenticationTimeoutMs, firstWaitMs, now, nextSweep, waitForTurn } =
+    dependencies;
   const waits = { firstMs: firstWaitMs, longestMs: LONGEST_WAIT_MS };
 
   async function settle(order: Order): Promise<unknown> {
@@ -37,6 +40,7 @@ export function createSweep(dependencies: Dependencies) {
   async function sweep(signal?: AbortSignal): Promise<void> {
     while (!signal?.aborted) {
       await brake.forgetOld();
+      await guessLimit.forgetOld();
       const batch = await store.claimDue(new Date(now()), waits, BATCH_SIZE);
       if (batch.length === 0) return;
       await waitForTurn(batch.length);

@@ -13,6 +13,7 @@ import { type AccessSettings, guardRoutes } from "../http/route-access";
 import type { AppLinks } from "../links/app-link-routes";
 import { linkRoutes } from "../links/link-routes";
 import { officeRoutes } from "../office/office-routes";
+import { availabilityRoutes } from "../orders/availability";
 import { orderRoutes } from "../orders/order-routes";
 import type { OrderServices } from "../orders/order-services";
 import { webhookRoutes } from "../orders/webhook-routes";
@@ -44,6 +45,7 @@ const GUARDED_ROUTES: FastifyPluginAsyncZod<ServerContext>[] = [
   contentRoutes,
   publishingRoutes,
   orderRoutes,
+  availabilityRoutes,
   webhookRoutes,
   gateRoutes,
   officeRoutes,

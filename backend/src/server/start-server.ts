@@ -42,15 +42,16 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
   const { db, log, now, host, port, processor, standIn, appLinks, webBuildDir = WEB_BUILD_DIR } = settings;
   const payment = processor.setup;
   const content = await startContentService({ db, log, now, payment });
+  let url = "";
+  const publicUrl = () => settings.publicUrl ?? url;
   const orders = createOrderServices({
     ...settings,
+    publicUrl,
     currentOffer() {
       const offer = content.offer();
       return offer && standIn ? { ...offer, ticketTypes: standIn.adjustPrices(offer.ticketTypes) } : offer;
     },
   });
-  let url = "";
-  const publicUrl = () => settings.publicUrl ?? url;
   const context = { db, log, now, payment, content, orders, webBuildDir, appLinks, publicUrl };
 
   try {

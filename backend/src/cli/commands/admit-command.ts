@@ -4,7 +4,8 @@ import { randomUUID } from "node:crypto";
 import { createInterface } from "node:readline";
 import { styleText } from "node:util";
 import { Command } from "commander";
-import { type Scan, scanSchema, type Verdict, verdictSchema } from "@park/domain/orders/gate-schema";
+import { standingLines } from "@park/domain/orders/ticket-rules";
+import { type NotYet, type Scan, scanSchema, type Verdict, verdictSchema } from "@park/domain/orders/gate-schema";
 import { count, describeLines, printable } from "../shared/order-text";
 import { createStaffClient, ServerRefusal, ServerUnreachable, serverOption } from "../shared/staff-client";
 
@@ -50,13 +51,25 @@ function readScan(line: string, id: string): Scan | undefined {
 function describeVerdict(verdict: Verdict): string {
   if (verdict.result === "unknown") return "UNKNOWN: not one of this park's tickets";
   const buyer = verdict.buyerName ? ` | check the name: ${printable(verdict.buyerName)}` : "";
-  return `${headline(verdict)} | ${describeLines(verdict.lines)} | order ${verdict.orderNumber}${buyer}`;
+  return `${headline(verdict)} | ${describeLines(standingLines(verdict.lines))} | order ${verdict.orderNumber}${buyer}`;
 }
+
+const describeNotYet = (notYet: NotYet[]) =>
+  notYet.map(({ qty, name, from }) => `${qty} ${name} from ${PLAIN_FORMAT.time(from)}`).join(", ");
 
 function headline(verdict: Exclude<Verdict, { result: "unknown" }>): string {
   switch (verdict.result) {
-    case "admit":
-      return `ADMIT ${count(verdict.people, "person", "people")}${verdict.remaining > 0 ? `, ${verdict.remaining} still to come` : ""}`;
+    case "admit": {
+      const toCome = verdict.remaining > 0 ? `, ${verdict.remaining} still to come` : "";
+      const later = verdict.notYet ? ` (${describeNotYet(verdict.notYet)})` : "";
+      return `ADMIT ${count(verdict.people, "person", "people")}${toCome}${later}`;
+    }
+    case "too_early": {
+      const others = verdict.mayEnter > 0 ? `. Only ${verdict.mayEnter} may enter now, and nobody was counted` : "";
+      return `TOO EARLY: ${describeNotYet(verdict.notYet)}${others}`;
+    }
+    case "day_closed":
+      return "PARK CLOSED: nobody enters today. The buyer can choose another day";
     case "too_many":
       return `TOO MANY: only ${verdict.remaining} left on this ticket, and nobody was counted`;
     case "already_used":

@@ -84,7 +84,7 @@ describe("paying", () => {
       {
         amount: 7500,
         receipt_email: "ada@example.org",
-        description: `Ticket Park tickets for Tuesday, June 15, 2027, order ${order.orderNumber}`,
+        description: `Ticket Park tickets for Tuesday, June 15, 2027, order ${order.orderNumber}. To get them on any phone, enter this number under "Find my tickets": ${server.url}/my-tickets/find`,
       },
     ]);
     expect(JSON.stringify(intentOf(order))).not.toContain(order.id);
