@@ -10,3 +10,8 @@ export const apiClient = create({ baseURL: SERVER_URL, timeout: REQUEST_TIMEOUT_
 export function errorCodeOf(error: unknown): string | undefined {
   return isAxiosError(error) ? apiErrorSchema.safeParse(error.response?.data).data?.code : undefined;
 }
+
+/** The error's code if it is one that the caller has words for. */
+export function knownErrorCode<Code extends string>(error: unknown, codes: readonly Code[]): Code | undefined {
+  return codes.find((code) => code === errorCodeOf(error));
+}

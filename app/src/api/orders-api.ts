@@ -1,4 +1,8 @@
+import { type Availability, availabilitySchema } from "@park/domain/orders/availability-schema";
 import {
+  type FindRequest,
+  type FoundOrder,
+  foundOrderSchema,
   MAX_ORDERS_PER_READ,
   type OrderAnswer,
   type OrderRequest,
@@ -7,6 +11,7 @@ import {
 } from "@park/domain/orders/order-schema";
 import type { Refusal } from "@park/domain/tickets/purchase-machine";
 import { refusalCodeSchema } from "@park/domain/tickets/purchase-schema";
+import type { ParkDate } from "@park/domain/time/time-schema";
 import { isAxiosError } from "axios";
 import { z } from "zod";
 import { bankReturnUrl } from "@/services/payments/stripe";
@@ -48,4 +53,17 @@ export async function fetchOrders(ids: string[]): Promise<OrderAnswer[]> {
 
 export async function cancelOrder(id: string): Promise<OrderAnswer> {
   return tolerantOrderAnswerSchema.parse((await apiClient.post(`/orders/${id}/cancel`, {})).data);
+}
+
+export async function moveOrder(id: string, visitDate: ParkDate): Promise<OrderAnswer> {
+  return tolerantOrderAnswerSchema.parse((await apiClient.post(`/orders/${id}/move`, { visitDate })).data);
+}
+
+export async function findOrder(request: FindRequest): Promise<FoundOrder> {
+  const { reason, nextAction } = tolerantOrderAnswerSchema.shape;
+  return foundOrderSchema.extend({ reason, nextAction }).parse((await apiClient.post("/tickets/find", request)).data);
+}
+
+export async function fetchAvailability(): Promise<Availability> {
+  return availabilitySchema.parse((await apiClient.get("/availability")).data);
 }

@@ -1,6 +1,7 @@
 import type { TicketType } from "../content/content-schema";
-import { type Buyer, MAX_TICKETS_PER_TYPE, type OrderAnswer, type OrderStatus } from "../orders/order-schema";
+import { type Buyer, type FoundOrder, MAX_TICKETS_PER_TYPE, type OrderAnswer, type OrderStatus } from "../orders/order-schema";
 import { totalMinor } from "../orders/pricing";
+import { isOldNews, standingLines } from "../orders/ticket-rules";
 import type { ParkDate } from "../time/time-schema";
 import {
   type Basket,
@@ -33,6 +34,9 @@ export type PurchaseEvent =
   | { type: "wantedAgain"; id: string }
   | { type: "tappedPay"; id: string; shown: Quote; buyer: Buyer; at: number }
   | { type: "answered"; answers: OrderAnswer[] }
+  | { type: "found"; order: FoundOrder; email: string }
+  /** The buyer has carried their plan over to the order's new day, or has chosen not to. */
+  | { type: "settledPlan"; id: string }
   | { type: "unanswered"; id: string }
   | { type: "refused"; id: string; refusal: Refusal; listed: readonly TicketType[] }
   /** The buyer has come to this window, so it is the one to announce outcomes. */
@@ -51,7 +55,7 @@ export function advance(purchase: Purchase, event: PurchaseEvent, window: AppWin
       return { orders, basket: { ...fillWith(event.quote, basket), eventId: event.eventId ?? basket.eventId } };
     case "wantedAgain": {
       const emptiedBy = orders.find(({ id }) => id === event.id && id === basket.emptiedBy);
-      const filled = emptiedBy ? fillWith(emptiedBy, basket) : basket;
+      const filled = emptiedBy ? fillWith({ ...emptiedBy, lines: standingLines(emptiedBy.lines) }, basket) : basket;
       return filled.agreed ? { orders, basket: { ...filled, buyingAgain: true } } : purchase;
     }
     case "tappedPay":
@@ -59,6 +63,13 @@ export function advance(purchase: Purchase, event: PurchaseEvent, window: AppWin
       return { basket: { ...basket, failure: undefined }, orders: [...orders, pendingOrder(event, window.id)] };
     case "answered":
       return event.answers.reduce((current, answer) => takeAnswer(current, answer, window), purchase);
+    case "found": {
+      const { order, email } = event;
+      if (!orders.some(({ id }) => id === order.id)) return { basket, orders: [...orders, { ...order, buyerEmail: email }] };
+      return changeOrder(takeAnswer(purchase, order, window), order.id, (known) => ({ ...known, hidden: undefined }));
+    }
+    case "settledPlan":
+      return changeOrder(purchase, event.id, (order) => ({ ...order, movedFrom: undefined }));
     case "unanswered":
       return changeOrder(purchase, event.id, (order) =>
         order.waitingFor === "answer" ? { ...order, waitingFor: undefined } : order,
@@ -114,20 +125,25 @@ function pendingOrder({ id, shown, buyer, at }: EventOf<"tappedPay">, windowId: 
 }
 
 function takeAnswer(purchase: Purchase, answer: OrderAnswer, window: AppWindow): Purchase {
-  const { id, orderNumber, status, codePayload, reason } = answer;
+  const { id, orderNumber, status, codePayload, reason, revision, dayClosed } = answer;
   return changeOrder(purchase, id, (order) => {
-    // An id that was cancelled before its order arrived has no lines on the backend.
+    if (isOldNews(answer, order)) return order;
+    // An id that was cancelled before its order arrived has no day and no lines on the backend.
+    const visitDate = answer.visitDate ?? order.visitDate;
     const lines = answer.lines.length > 0 ? answer.lines : order.lines;
-    const answered = { ...order, orderNumber, status, codePayload, reason, lines };
-    if (order.status === "pending") {
-      const waitingFor = answer.nextAction && "bank";
-      const hidden = order.hidden && status !== "paid";
-      // The window that paid may have been closed since, so one that the buyer can see takes over.
-      const announceIn = window.inFront ? window.id : (order.announceIn ?? window.id);
-      return { ...answered, waitingFor, hidden, announceIn };
-    }
-    // Answers can arrive out of order, and only a refund follows a settled order.
-    return order.status === "paid" && (status === "paid" || status === "refunded") ? answered : order;
+    const answered = {
+      ...order,
+      ...{ orderNumber, status, codePayload, reason, revision, dayClosed, visitDate, lines },
+      entered: order.entered || answer.entered,
+      movedFrom: visitDate === order.visitDate ? order.movedFrom : [...(order.movedFrom ?? []), order.visitDate],
+    };
+    if (order.status !== "pending") return answered;
+
+    const waitingFor = answer.nextAction && "bank";
+    const hidden = order.hidden && status !== "paid";
+    // The window that paid may have been closed since, so one that the buyer can see takes over.
+    const announceIn = window.inFront ? window.id : (order.announceIn ?? window.id);
+    return { ...answered, waitingFor, hidden, announceIn };
   });
 }
 

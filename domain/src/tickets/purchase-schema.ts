@@ -9,6 +9,8 @@ export const refusalCodeSchema = z.enum([
   "order_conflict",
   "date_closed",
   "ticket_unavailable",
+  "ticket_requires",
+  "sold_out",
   "rate_limited",
 ]);
 export type RefusalCode = z.infer<typeof refusalCodeSchema>;
@@ -53,6 +55,8 @@ export const ticketOrderSchema = orderAnswerSchema.omit({ nextAction: true }).ex
   refusal: refusalCodeSchema.optional(),
   /** The window that has yet to tell the buyer how the payment ended. */
   announceIn: z.string().optional(),
+  /** The days that the order was for, oldest first, until the buyer has been asked about their plan. */
+  movedFrom: z.array(parkDateSchema).optional(),
 });
 export type TicketOrder = z.infer<typeof ticketOrderSchema>;
 

@@ -16,8 +16,9 @@ export function MyTicketsScreen() {
   useAllOrderRechecks();
   const groups = (["upcoming", "earlier"] as const).filter((group) => orders[group].length > 0);
 
+
   return (
-    <Screen>
+    <Screen footer={<Button kind="tonal" icon="magnify" label={t("tickets.find.title")} onPress={() => navigation.navigate("FindTickets")} />}>
       {groups.map((group) => (
         <Section key={group} title={t(`tickets.${group}`)}>
           {orders[group].map((order) => (

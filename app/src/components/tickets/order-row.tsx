@@ -21,7 +21,7 @@ export function OrderRow({ order, title }: { order: TicketOrder; title?: string 
   const navigation = useNavigation();
   const isClosedOn = useIsClosedOn();
   const { status, visitDate, lines, orderNumber } = order;
-  const dayClosed = status === "paid" && isClosedOn(visitDate);
+  const dayClosed = status === "paid" && isClosedOn(visitDate, order.dayClosed);
 
   return (
     <RowCard

@@ -1,29 +1,43 @@
 import type { TicketType } from "@park/domain/content/content-schema";
+import type { Scarcity } from "@park/domain/orders/availability-schema";
 import { MAX_TICKETS_PER_TYPE } from "@park/domain/orders/order-schema";
 import { formatMoney } from "@park/domain/orders/pricing";
+import { entryTime } from "@park/domain/orders/ticket-rules";
+import type { ClockTime } from "@park/domain/time/time-schema";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
+import { useParkContent } from "@/hooks/content/use-content";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useLargeText } from "@/hooks/ui/use-large-text";
 import { Card } from "../ui/card";
 import { IconButton } from "../ui/icon-button";
 import { LiveText } from "../ui/live-text";
 import { MutedText } from "../ui/muted-text";
+import { Tag } from "../ui/tag";
 
 interface Props {
   type: TicketType;
   qty: number;
+  closeTime: ClockTime;
+  scarcity: Scarcity | undefined;
   onCount: (ticketTypeId: string, by: 1 | -1) => void;
 }
 
-export const QuantityRow = memo(function QuantityRow({ type, qty, onCount }: Props) {
+export const QuantityRow = memo(function QuantityRow({ type, qty, closeTime, scarcity, onCount }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useLargeText();
-  const { id, name, description, priceMinor } = type;
+  const format = useFormat();
+  const describeRequirement = useDescribeRequirement();
+  const { id, name, description, priceMinor, entryFrom, requires } = type;
+  const terms = [
+    entryFrom && t("tickets.entryFrom", { time: format.time(entryTime(entryFrom, closeTime)) }),
+    requires?.length && describeRequirement(type),
+  ].filter(Boolean);
   const step = {
     repeatable: true,
     color: colors.onPrimaryContainer,
@@ -35,9 +49,11 @@ export const QuantityRow = memo(function QuantityRow({ type, qty, onCount }: Pro
       <View style={[styles.words, isLargeText && styles.ownLine]}>
         <Text variant="titleSmall">{name}</Text>
         {description && <MutedText variant="bodySmall">{description}</MutedText>}
+        {terms.length > 0 && <Text variant="bodySmall">{terms.join(" · ")}</Text>}
         <Text variant="labelLarge" style={{ color: colors.primary }}>
           {priceMinor === 0 ? t("tickets.free") : formatMoney(priceMinor)}
         </Text>
+        {scarcity && <Tag label={t(`tickets.scarcity.${scarcity}.label`)} tone={scarcity === "sold_out" ? "error" : "accent"} />}
       </View>
       <IconButton
         icon="minus"
@@ -52,13 +68,23 @@ export const QuantityRow = memo(function QuantityRow({ type, qty, onCount }: Pro
       <IconButton
         icon="plus"
         label={t("tickets.addOne", { name })}
-        disabled={qty >= MAX_TICKETS_PER_TYPE}
+        disabled={qty >= MAX_TICKETS_PER_TYPE || scarcity === "sold_out"}
         onPress={() => onCount(id, 1)}
         {...step}
       />
     </Card>
   );
 });
+
+/** "Needs at least one Adult or Senior" */
+export function useDescribeRequirement(): (type: TicketType) => string {
+  const { t } = useTranslation();
+  const { ticketTypes } = useParkContent();
+  return ({ requires = [] }) => {
+    const names = ticketTypes.filter(({ id }) => requires.includes(id)).map(({ name }) => name);
+    return t("tickets.requires", { names: names.join(t("tickets.or")) });
+  };
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", alignItems: "center", gap: GAP.tiny },

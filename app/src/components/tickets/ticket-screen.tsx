@@ -14,6 +14,7 @@ import { Button } from "../ui/button";
 import { EmptyView } from "../ui/empty-view";
 import { Notice } from "../ui/notice";
 import { Screen } from "../ui/screen";
+import { CarryPlanOffer, ChangeDateButton } from "./change-date-offers";
 import { ClosedDayNotice } from "./closed-day-notice";
 import { TicketCard } from "./ticket-card";
 import { UnconfirmedNotice } from "./unconfirmed-payment";
@@ -46,7 +47,7 @@ function Ticket({ order, isUpcoming, isNew }: { order: TicketOrder; isUpcoming: 
   useOrderRecheck(order.id);
 
   const { id, status, orderNumber, codePayload, visitDate, lines } = order;
-  const dayClosed = status === "paid" && isClosedOn(visitDate);
+  const dayClosed = status === "paid" && isClosedOn(visitDate, order.dayClosed);
   const admits = status === "paid" && isUpcoming && !dayClosed;
 
   async function remove() {
@@ -74,7 +75,9 @@ function Ticket({ order, isUpcoming, isNew }: { order: TicketOrder; isUpcoming: 
           text={t(`tickets.explained.${status}`)}
         />
       )}
+      {dayClosed && <ChangeDateButton order={order} dayClosed />}
       {dayClosed && <ClosedDayNotice date={visitDate} />}
+      <CarryPlanOffer order={order} />
       {status === "paid" && !isUpcoming && <Notice tone="neutral" icon="history" text={t("tickets.dayPassed")} />}
       {admits && (
         <Notice
@@ -89,6 +92,7 @@ function Ticket({ order, isUpcoming, isNew }: { order: TicketOrder; isUpcoming: 
       {admits && orderNumber && codePayload && (
         <ShareTicketButton ticket={{ orderNumber, codePayload, visitDate, lines }} />
       )}
+      {!dayClosed && <ChangeDateButton order={order} dayClosed={false} />}
       <Button kind="text" icon="trash-can-outline" label={t("tickets.delete")} onPress={remove} />
     </Screen>
   );

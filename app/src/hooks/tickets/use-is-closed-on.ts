@@ -1,8 +1,14 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useContent } from "../content/use-content";
 
-/** True only for a day that the park lists as closed: one that the phone knows nothing about raises no alarm. */
-export function useIsClosedOn(): (date: ParkDate) => boolean {
+/**
+ * The content decides for the days that it lists. It forgets past days, so for those a ticket passes what the backend
+ * said of it. A day that nobody has called closed raises no alarm.
+ */
+export function useIsClosedOn(): (date: ParkDate, saidByBackend?: boolean) => boolean {
   const days = useContent()?.parkInfo.openDays ?? [];
-  return (date) => days.some((day) => day.date === date && !day.open);
+  return (date, saidByBackend = false) => {
+    const day = days.find((candidate) => candidate.date === date);
+    return day ? !day.open : saidByBackend;
+  };
 }

@@ -1,12 +1,12 @@
 import { createPaymentFlow, type PaymentFlow } from "@park/domain/tickets/payment-flow";
-import { useIsMutating, useQueryClient } from "@tanstack/react-query";
+import { useIsMutating } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { cancelOrder, fetchOrder, postOrder } from "@/api/orders-api";
 import { dispatchPurchaseAtom, purchaseAtom } from "@/atoms/ticket-atoms";
 import { authenticateWithStripe } from "@/services/payments/stripe";
 import { createId } from "@/services/storage/ids";
-import { contentQuery } from "../content/content-query";
 import { useContent } from "../content/use-content";
+import { useRefreshOffer } from "./use-availability";
 
 /** Marks the mutation that Pay starts, which goes on when its screen has closed. */
 export const PAYING = { mutationKey: ["paying"] };
@@ -18,7 +18,7 @@ export function useIsPaying(): boolean {
 /** The payment flow, joined to this phone's storage, the backend and the bank's window. */
 export function usePaymentFlow(): PaymentFlow {
   const store = useStore();
-  const queryClient = useQueryClient();
+  const refreshOffer = useRefreshOffer();
   const setup = useContent()?.parkInfo.payment;
 
   return createPaymentFlow({
@@ -26,8 +26,7 @@ export function usePaymentFlow(): PaymentFlow {
     dispatch: (event) => store.set(dispatchPurchaseAtom, event),
     async postOrder(request) {
       const answer = await postOrder(request);
-      // The usual cause of a refusal is that the park has changed something.
-      if ("refused" in answer) void queryClient.prefetchQuery({ ...contentQuery, staleTime: 0 });
+      if ("refused" in answer) refreshOffer();
       return answer;
     },
     fetchOrder,

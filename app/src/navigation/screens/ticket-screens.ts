@@ -1,8 +1,11 @@
+import type { PropsWithChildren } from "react";
+import { ChangeDateScreen } from "@/components/tickets/change-date-screen";
 import { CheckoutScreen } from "@/components/tickets/checkout-screen";
+import { FindTicketsScreen } from "@/components/tickets/find-tickets-screen";
 import { MyTicketsScreen } from "@/components/tickets/my-tickets-screen";
 import { TicketScreen } from "@/components/tickets/ticket-screen";
 import { TicketsScreen } from "@/components/tickets/tickets-screen";
-import { forBuying } from "../screen-layouts";
+import { forBuying, withConnection, withContent } from "../screen-layouts";
 import { titled } from "../titled";
 
 export const ticketScreens = {
@@ -19,5 +22,12 @@ export const ticketScreens = {
     layout: forBuying,
   },
   MyTickets: { screen: MyTicketsScreen, linking: "my-tickets", options: titled("tickets.myTickets") },
+  FindTickets: { screen: FindTicketsScreen, linking: "my-tickets/find", options: titled("tickets.find.title"), layout: withConnection },
+  ChangeDate: {
+    screen: ChangeDateScreen,
+    linking: "my-tickets/:order/change-date",
+    options: titled("tickets.move.title"),
+    layout: (screen: PropsWithChildren) => withConnection({ children: withContent(screen) }),
+  },
   Ticket: { screen: TicketScreen, linking: "my-tickets/:order", options: titled("tickets.yourTicket") },
 };

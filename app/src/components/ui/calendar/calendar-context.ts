@@ -1,9 +1,11 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
-import { createContext, use } from "react";
+import { createContext, type ReactNode, use } from "react";
 
 export interface DayState {
   disabled?: boolean;
   dotted?: boolean;
+  /** One short word beneath the number. */
+  caption?: string;
   /** Read out after the date: why it is disabled, or what the dot means. */
   note?: string;
 }
@@ -15,6 +17,8 @@ export interface CalendarOptions {
   maxDate: ParkDate;
   describeDay: (date: ParkDate) => DayState;
   onSelect: (date: ParkDate) => void;
+  /** Explains the dots and captions, beneath the month. */
+  legend?: ReactNode;
 }
 
 /** A context, because the library memoizes its day cells and would not pass them new props. */

@@ -19,9 +19,10 @@ export function CalendarDay({
   const format = useFormat();
   const colors = useColors();
   const inRange = minDate <= date && date <= maxDate;
-  const { disabled, dotted, note } = inRange ? describeDay(date) : { disabled: true };
+  const { disabled, dotted, caption, note } = inRange ? describeDay(date) : { disabled: true };
   const isSelected = date === selected;
   const ink = isSelected ? colors.onPrimary : colors.onSurface;
+  const mark = isSelected ? ink : colors.tertiary;
 
   return (
     <Tappable
@@ -43,7 +44,12 @@ export function CalendarDay({
       >
         {Number(date.slice(-2))}
       </Text>
-      {dotted && <View style={[styles.dot, { backgroundColor: isSelected ? ink : colors.tertiary }]} />}
+      {caption && (
+        <Text variant="labelSmall" allowFontScaling={false} numberOfLines={1} style={[styles.caption, { color: mark }]}>
+          {caption}
+        </Text>
+      )}
+      {dotted && <View style={[styles.dot, caption ? styles.inCorner : styles.beneath, { backgroundColor: mark }]} />}
     </Tappable>
   );
 }
@@ -59,5 +65,8 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
   },
   struck: { textDecorationLine: "line-through" },
-  dot: { position: "absolute", bottom: 4, width: 5, height: 5, borderRadius: 3 },
+  caption: { marginTop: -4 },
+  dot: { position: "absolute", width: 5, height: 5, borderRadius: 3 },
+  beneath: { bottom: 4 },
+  inCorner: { top: 4, right: 4 },
 });

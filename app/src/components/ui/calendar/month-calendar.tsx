@@ -17,10 +17,11 @@ function Day({ date }: { date?: DateData }) {
 
 /** A month of park dates. Days and header are our own, because the library's know only the phone's "today". */
 export function MonthCalendar({
+  opensOn,
   onMonthChange,
   ...options
-}: CalendarOptions & { onMonthChange?: (firstDay: ParkDate) => void }) {
-  const [month, setMonth] = useState(() => firstOfMonth(options.selected ?? options.today, 0));
+}: CalendarOptions & { opensOn?: ParkDate; onMonthChange?: (firstDay: ParkDate) => void }) {
+  const [month, setMonth] = useState(() => firstOfMonth(opensOn ?? options.selected ?? options.today, 0));
   // Deferred, so that the month's name changes at once while its days are still being drawn.
   const drawnMonth = useDeferredValue(month);
 
@@ -46,6 +47,7 @@ export function MonthCalendar({
         theme={THEME}
         style={FLUSH}
       />
+      {options.legend}
     </CalendarContext>
   );
 }
