@@ -46,7 +46,11 @@ export async function openThenGoOffline(page) {
 
 /** Reads the QR code on the screen as a camera would, from pixels. */
 export async function scanScreen(page) {
-  const { data, info } = await sharp(await page.screenshot())
+  return scan(await page.screenshot());
+}
+
+export async function scan(picture) {
+  const { data, info } = await sharp(picture)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });

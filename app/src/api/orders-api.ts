@@ -7,6 +7,8 @@ import {
   type OrderAnswer,
   type OrderRequest,
   priceChangedSchema,
+  type TicketStatus,
+  ticketStatusSchema,
   tolerantOrderAnswerSchema,
 } from "@park/domain/orders/order-schema";
 import type { Refusal } from "@park/domain/tickets/purchase-machine";
@@ -62,6 +64,10 @@ export async function moveOrder(id: string, visitDate: ParkDate): Promise<OrderA
 export async function findOrder(request: FindRequest): Promise<FoundOrder> {
   const { reason, nextAction } = tolerantOrderAnswerSchema.shape;
   return foundOrderSchema.extend({ reason, nextAction }).parse((await apiClient.post("/tickets/find", request)).data);
+}
+
+export async function fetchTicketStatus(code: string): Promise<TicketStatus> {
+  return ticketStatusSchema.parse((await apiClient.get(`/tickets/${encodeURIComponent(code)}`)).data);
 }
 
 export async function fetchAvailability(): Promise<Availability> {

@@ -1,5 +1,5 @@
 import type { DecodedShare } from "@park/domain/sharing/share-codec";
-import { shareSchema, ticketShareSchema, type Share } from "@park/domain/sharing/share-schema";
+import { shareSchema, type Share } from "@park/domain/sharing/share-schema";
 import { atom } from "jotai";
 import { z } from "zod";
 import { storedCollection } from "./stored-records";
@@ -18,13 +18,6 @@ export const waitingShares = storedCollection({
 export const newestWaitingFirstAtom = atom((get) =>
   [...get(waitingShares.allAtom)].sort((a, b) => b.receivedAt - a.receivedAt).map(({ share }) => share),
 );
-
-export const sharedTickets = storedCollection({
-  name: "shared-ticket",
-  version: 1,
-  schema: ticketShareSchema,
-  idOf: ({ codePayload }) => codePayload,
-});
 
 /** The share that the Shared screen shows. A route parameter would expose it in the browser's address. */
 export const openedShareAtom = atom<DecodedShare>();

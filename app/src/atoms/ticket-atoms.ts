@@ -1,4 +1,6 @@
 import type { Buyer } from "@park/domain/orders/order-schema";
+import type { TicketShare } from "@park/domain/sharing/share-schema";
+import { friendTicketSchema, type HeldTicket, toHeldTicket } from "@park/domain/tickets/held-ticket";
 import { advance, type PurchaseEvent } from "@park/domain/tickets/purchase-machine";
 import { basketSchema, EMPTY_BASKET, type Purchase, ticketOrderSchema } from "@park/domain/tickets/purchase-schema";
 import { findNews } from "@park/domain/tickets/purchase-view";
@@ -50,3 +52,27 @@ export const paymentNewsAtom = atom(
 
 /** Outlives Checkout, so that going back loses nothing typed. It is stored only as part of an order. */
 export const buyerDraftAtom = atom<Buyer>({ name: "", email: "" });
+
+export const sharedTickets = storedCollection({
+  name: "shared-ticket",
+  version: 1,
+  schema: friendTicketSchema,
+  idOf: ({ codePayload }) => codePayload,
+});
+
+/** Opening an old link again must not undo what the backend has said since. */
+export const keepSharedTicketAtom = atom(null, (get, set, share: TicketShare) => {
+  const kept = get(sharedTickets.allAtom).find(({ codePayload }) => codePayload === share.codePayload);
+  return set(sharedTickets.saveAtom, { ...share, latest: kept?.latest });
+});
+
+export const friendTicketsAtom = atom((get) => get(sharedTickets.allAtom).map(toHeldTicket));
+
+/** The buyer's paid orders and friends' copies, soonest first, with each code once. */
+export const paidTicketsAtom = atom((get): HeldTicket[] => {
+  const own = get(ordersAtom);
+  const friends = get(friendTicketsAtom).filter((copy) => !own.some((order) => order.codePayload === copy.codePayload));
+  return [...own, ...friends]
+    .filter(({ status }) => status === "paid")
+    .sort((a, b) => a.visitDate.localeCompare(b.visitDate));
+});

@@ -52,7 +52,7 @@ export interface Point {
 export interface Rect extends Point, Size {}
 
 /** Something to draw. Two pieces of art with the same key look the same, so the key can be used for caching. */
-export type Art = PictureArt | TextArt;
+export type Art = PictureArt | TextArt | CodeArt;
 
 export interface PictureArt {
   kind: "picture";
@@ -70,6 +70,13 @@ export interface TextArt {
   background?: string;
 }
 
+/** A QR code, black on white, with the margin that scanners need. */
+export interface CodeArt {
+  kind: "code";
+  key: string;
+  text: string;
+}
+
 export interface TextLine {
   text: string;
   /** Relative to the other lines. */
@@ -82,6 +89,24 @@ export function pictureArt(source: PictureArt["source"]): PictureArt {
 
 export function textArt(text: Omit<TextArt, "kind" | "key">): TextArt {
   return { kind: "text", key: JSON.stringify(text), ...text };
+}
+
+export function codeArt(text: string): CodeArt {
+  return { kind: "code", key: JSON.stringify({ code: text }), text };
+}
+
+/** A layer that fits its art inside a box given in the frame's pixels. */
+export function layerIn(box: Rect, frame: Size, layer: Pick<Layer, "id" | "art"> & { rotation?: number }): Layer {
+  const shortEdge = Math.min(frame.width, frame.height);
+  return {
+    rotation: 0,
+    ...layer,
+    x: (box.x + box.width / 2) / frame.width,
+    y: (box.y + box.height / 2) / frame.height,
+    width: box.width / shortEdge,
+    height: box.height / shortEdge,
+    flipped: false,
+  };
 }
 
 export function newShot({ uri, width, height }: Size & { uri: string }): Shot {

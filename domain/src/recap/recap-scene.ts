@@ -1,5 +1,5 @@
 import { layOutGrid, toFractions } from "../booth/grid";
-import { newShot, pictureArt, textArt, type Art, type Layer, type Rect, type Scene } from "../booth/scene";
+import { layerIn, newShot, pictureArt, textArt, type Art, type Layer, type Rect, type Scene } from "../booth/scene";
 import type { Size } from "../booth/size";
 
 export type RecapShape = "story" | "square";
@@ -60,16 +60,7 @@ export function composeRecap(card: RecapCard<MeasuredPicture>, shape: RecapShape
   const layers: Layer[] = [];
 
   const place = (art: Art, box: Rect, rotation = 0) =>
-    layers.push({
-      id: layers.length,
-      art,
-      x: (box.x + box.width / 2) / WIDTH,
-      y: (box.y + box.height / 2) / height,
-      width: box.width / WIDTH,
-      height: box.height / WIDTH,
-      rotation,
-      flipped: false,
-    });
+    layers.push(layerIn(box, { width: WIDTH, height }, { id: layers.length, art, rotation }));
   const band = (y: number, bandHeight: number) => ({ x: MARGIN, y, width: WIDTH - 2 * MARGIN, height: bandHeight });
   const write = (text: string, color: string, box: Rect) =>
     place(textArt({ lines: [{ text, scale: 0.8 }], color }), box);

@@ -3,7 +3,7 @@ import { formatMoney } from "@park/domain/orders/pricing";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useAddToCalendar } from "@/hooks/events/use-add-to-calendar";
+import { useAddToCalendar } from "@/hooks/ui/use-add-to-calendar";
 import { useFormat } from "@/hooks/ui/use-format";
 import { StripAction } from "../ui/action-strip";
 import { Button } from "../ui/button";

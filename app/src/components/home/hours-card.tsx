@@ -1,13 +1,14 @@
 import { findOpenDay, type OpeningStatus } from "@park/domain/time/opening-hours";
 import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { paidTicketsAtom } from "@/atoms/ticket-atoms";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
-import { useMyOrders } from "@/hooks/tickets/use-my-orders";
-import { useColors } from "@/hooks/ui/use-colors";
 import { useParkNow } from "@/hooks/shell/use-park-now";
+import { useColors } from "@/hooks/ui/use-colors";
 import { useFormat } from "@/hooks/ui/use-format";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
@@ -21,7 +22,7 @@ export function HoursCard({ status }: { status: OpeningStatus }) {
   const { parkInfo, about } = useParkContent();
   const today = useParkNow().date;
   const hours = findOpenDay(parkInfo.openDays, today);
-  const hasTicket = useMyOrders().upcoming.some(({ status, visitDate }) => status === "paid" && visitDate === today);
+  const hasTicket = useAtomValue(paidTicketsAtom).some(({ visitDate }) => visitDate === today);
   // During a visit the banner picture is left out, to make room for the ticket and the day's plan.
   const banner = hasTicket && "today" in status ? undefined : about.imageUrls[0];
   const ink = { color: colors.onSecondaryContainer };

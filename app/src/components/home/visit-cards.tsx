@@ -1,17 +1,18 @@
 import type { ParkDate } from "@park/domain/time/time-schema";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { paidTicketsAtom } from "@/atoms/ticket-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
 import { usePlanEntries } from "@/hooks/schedule/use-plan-entries";
+import { useParkNow } from "@/hooks/shell/use-park-now";
 import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
-import { useMyOrders } from "@/hooks/tickets/use-my-orders";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
-import { useParkNow } from "@/hooks/shell/use-park-now";
 import { entryImage, entryPlace, entryTitle } from "@/utils/schedule-text";
 import { ItineraryNextCard } from "../planner/itinerary-next-card";
+import { TicketRow } from "../tickets/ticket-row";
 import { Thumbnail } from "../ui/park-image";
 import { RowCard } from "../ui/row-card";
-import { OrderRow } from "../tickets/order-row";
 
 /**
  * Shows the next visit's tickets, tickets for days that the park has closed, and during a visit the next planned item.
@@ -23,7 +24,7 @@ export function VisitCards() {
   const content = useParkContent();
   const now = useParkNow();
   const isClosedOn = useIsClosedOn();
-  const upcoming = useMyOrders().upcoming.filter(({ status, visitDate }) => status === "paid" && visitDate >= now.date);
+  const upcoming = useAtomValue(paidTicketsAtom).filter(({ visitDate }) => visitDate >= now.date);
   const nextVisit = upcoming.find(({ visitDate }) => !isClosedOn(visitDate))?.visitDate;
   const tickets = upcoming.filter(({ visitDate }) => visitDate === nextVisit || isClosedOn(visitDate));
   const titleFor = (date: ParkDate) =>
@@ -34,8 +35,8 @@ export function VisitCards() {
 
   return (
     <>
-      {tickets.map((order) => (
-        <OrderRow key={order.id} order={order} title={titleFor(order.visitDate)} />
+      {tickets.map((ticket) => (
+        <TicketRow key={ticket.codePayload} ticket={ticket} title={titleFor(ticket.visitDate)} />
       ))}
       <ItineraryNextCard
         fallback={

@@ -1,23 +1,24 @@
 import type { TicketShare } from "@park/domain/sharing/share-schema";
+import { toHeldTicket } from "@park/domain/tickets/held-ticket";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { sharedTickets } from "@/atoms/sharing-atoms";
+import { friendTicketsAtom, keepSharedTicketAtom } from "@/atoms/ticket-atoms";
 import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
 import { useReportedSave } from "@/hooks/ui/use-feedback";
-import { useFullBrightness } from "@/hooks/ui/use-full-brightness";
+import { StandingNotice } from "../tickets/standing-notice";
+import { TicketCard } from "../tickets/ticket-card";
 import { Button } from "../ui/button";
-import { Card } from "../ui/card";
 import { OfferLayout } from "./offer-layout";
-import { SharedTicketCode } from "./shared-ticket-code";
 
 export function TicketOffer({ share }: { share: TicketShare }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reportSave = useReportedSave();
-  const saveTicket = useSetAtom(sharedTickets.saveAtom);
+  const saveTicket = useSetAtom(keepSharedTicketAtom);
   const { accept, decline, isSaving } = useAnswerShare(share);
-  useFullBrightness();
+  const kept = useAtomValue(friendTicketsAtom).find(({ codePayload }) => codePayload === share.codePayload);
+  const ticket = kept ?? toHeldTicket(share);
   const keep = () =>
     accept(reportSave(saveTicket(share)), () => navigation.dispatch(StackActions.replace("MyTickets")));
 
@@ -27,9 +28,8 @@ export function TicketOffer({ share }: { share: TicketShare }) {
       acceptButton={<Button icon="ticket-outline" label={t("sharing.ticket.accept")} busy={isSaving} onPress={keep} />}
       onDecline={decline}
     >
-      <Card>
-        <SharedTicketCode ticket={share} />
-      </Card>
+      <StandingNotice ticket={ticket} />
+      <TicketCard ticket={ticket} />
     </OfferLayout>
   );
 }

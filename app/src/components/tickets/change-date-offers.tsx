@@ -11,7 +11,7 @@ import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 
 /** For a ticket whose day the park has closed, this is the screen's main button. */
-export function ChangeDateButton({ order, dayClosed }: { order: TicketOrder; dayClosed: boolean }) {
+export function ChangeDateButton({ order, dayClosed }: { order: TicketOrder; dayClosed?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useTicketToday();

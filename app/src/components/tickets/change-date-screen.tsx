@@ -23,13 +23,14 @@ import { MutedText } from "../ui/muted-text";
 import { FooterProblem } from "../ui/notice";
 import { Screen } from "../ui/screen";
 import { DayDetails, useSaleCalendar } from "./sale-calendar";
+import { TicketNotHere } from "./ticket-screen";
 
 export function ChangeDateScreen({ route }: StaticScreenProps<{ order: string }>) {
   const { t } = useTranslation();
   const today = useParkNow().date;
   const order = useAtomValue(ordersAtom).find((candidate) => orderKey(candidate) === route.params.order);
 
-  if (!order) return <EmptyView icon="ticket-outline" title={t("tickets.notHere")} />;
+  if (!order) return <TicketNotHere />;
   if (canChangeDate(order, today)) return <NewDayChoice order={order} />;
   const reason = order.entered ? "order_used" : "not_movable";
   return <EmptyView announced icon="calendar-lock-outline" title={t(`tickets.move.problems.${reason}`)} />;

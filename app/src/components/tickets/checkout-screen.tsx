@@ -93,7 +93,7 @@ export function CheckoutScreen() {
     <Screen footer={footer}>
       <Card>
         <Text variant="titleMedium">{format.date(quote.visitDate, "full")}</Text>
-        <OrderSummary lines={quote.lines} />
+        <OrderSummary lines={quote.lines} visitDate={quote.visitDate} />
       </Card>
       <FormField
         control={control}

@@ -1,43 +1,56 @@
-import type { OrderLine } from "@park/domain/orders/order-schema";
-import { formatMoney, totalMinor } from "@park/domain/orders/pricing";
+import { formatMoney } from "@park/domain/orders/pricing";
+import type { HeldTicket } from "@park/domain/tickets/held-ticket";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
+import { useDescribeEntry } from "@/hooks/tickets/use-ticket-words";
 import { describeParty } from "@/utils/order-text";
+import { MutedText } from "../ui/muted-text";
 
-function AmountRow({
-  label,
-  amount,
-  variant,
-}: {
-  label: string;
-  amount: number;
-  variant: "bodyLarge" | "titleMedium";
-}) {
+/** The party, with what each line cost unless it is a friend's copy. */
+export function OrderSummary({ lines, visitDate }: Pick<HeldTicket, "lines" | "visitDate">) {
+  const { t } = useTranslation();
+  const describeEntry = useDescribeEntry(visitDate);
+  const hasPrices = lines.every(({ priceMinor }) => priceMinor !== undefined);
+  const total = lines.reduce((sum, { qty, priceMinor = 0 }) => sum + qty * priceMinor, 0);
+  const refunded = lines.reduce((sum, { refundedQty = 0, priceMinor = 0 }) => sum + refundedQty * priceMinor, 0);
+
   return (
-    <View accessible style={styles.row}>
-      <Text variant={variant} style={styles.label}>
-        {label}
-      </Text>
-      <Text variant={variant}>{formatMoney(amount)}</Text>
+    <View style={styles.lines}>
+      {lines.map((line, index) => (
+        <Row
+          key={index}
+          label={describeParty([line])}
+          amount={line.priceMinor === undefined ? undefined : line.qty * line.priceMinor}
+          notes={[
+            line.entryFrom && describeEntry(line.entryFrom),
+            line.refundedQty ? t("tickets.refundedCount", { count: line.refundedQty }) : undefined,
+          ]}
+        />
+      ))}
+      {hasPrices && <Row variant="titleMedium" label={t("tickets.total")} amount={total} />}
+      {refunded > 0 && <Row label={t("tickets.status.refunded")} amount={refunded} />}
     </View>
   );
 }
 
-export function OrderSummary({ lines }: { lines: OrderLine[] }) {
-  const { t } = useTranslation();
+interface RowProps {
+  label: string;
+  amount: number | undefined;
+  notes?: (string | undefined)[];
+  variant?: "bodyLarge" | "titleMedium";
+}
+
+function Row({ label, amount, notes = [], variant = "bodyLarge" }: RowProps) {
+  const note = notes.filter(Boolean).join(" · ");
   return (
-    <View style={styles.lines}>
-      {lines.map((line) => (
-        <AmountRow
-          key={line.ticketTypeId}
-          variant="bodyLarge"
-          label={describeParty([line])}
-          amount={totalMinor([line])}
-        />
-      ))}
-      <AmountRow variant="titleMedium" label={t("tickets.total")} amount={totalMinor(lines)} />
+    <View accessible style={styles.row}>
+      <View style={styles.label}>
+        <Text variant={variant}>{label}</Text>
+        {note !== "" && <MutedText>{note}</MutedText>}
+      </View>
+      {amount !== undefined && <Text variant={variant}>{formatMoney(amount)}</Text>}
     </View>
   );
 }

@@ -2,16 +2,15 @@ import type { TicketType } from "@park/domain/content/content-schema";
 import type { Scarcity } from "@park/domain/orders/availability-schema";
 import { MAX_TICKETS_PER_TYPE } from "@park/domain/orders/order-schema";
 import { formatMoney } from "@park/domain/orders/pricing";
-import { entryTime } from "@park/domain/orders/ticket-rules";
-import type { ClockTime } from "@park/domain/time/time-schema";
+import type { ParkDate } from "@park/domain/time/time-schema";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { GAP } from "@/constants/layout";
 import { useParkContent } from "@/hooks/content/use-content";
+import { useDescribeEntry } from "@/hooks/tickets/use-ticket-words";
 import { useColors } from "@/hooks/ui/use-colors";
-import { useFormat } from "@/hooks/ui/use-format";
 import { useLargeText } from "@/hooks/ui/use-large-text";
 import { Card } from "../ui/card";
 import { IconButton } from "../ui/icon-button";
@@ -22,20 +21,20 @@ import { Tag } from "../ui/tag";
 interface Props {
   type: TicketType;
   qty: number;
-  closeTime: ClockTime;
+  date: ParkDate;
   scarcity: Scarcity | undefined;
   onCount: (ticketTypeId: string, by: 1 | -1) => void;
 }
 
-export const QuantityRow = memo(function QuantityRow({ type, qty, closeTime, scarcity, onCount }: Props) {
+export const QuantityRow = memo(function QuantityRow({ type, qty, date, scarcity, onCount }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useLargeText();
-  const format = useFormat();
+  const describeEntry = useDescribeEntry(date);
   const describeRequirement = useDescribeRequirement();
   const { id, name, description, priceMinor, entryFrom, requires } = type;
   const terms = [
-    entryFrom && t("tickets.entryFrom", { time: format.time(entryTime(entryFrom, closeTime)) }),
+    entryFrom && describeEntry(entryFrom),
     requires?.length && describeRequirement(type),
   ].filter(Boolean);
   const step = {

@@ -1,46 +1,58 @@
-import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
-import { findOpenDay } from "@park/domain/time/opening-hours";
+import type { HeldTicket } from "@park/domain/tickets/held-ticket";
+import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
+import logo from "@/assets/images/logo.png";
 import { GAP } from "@/constants/layout";
 import { toneColors } from "@/constants/theme";
-import { useContent } from "@/hooks/content/use-content";
+import { useTicketStanding } from "@/hooks/tickets/use-ticket-standing";
+import { useTicketWords } from "@/hooks/tickets/use-ticket-words";
 import { useColors } from "@/hooks/ui/use-colors";
-import { useFormat } from "@/hooks/ui/use-format";
-import { describeParty } from "@/utils/order-text";
 import { Card } from "../ui/card";
 import { MutedText } from "../ui/muted-text";
 import { QrCode } from "../ui/qr-code";
 import { OrderSummary } from "./order-summary";
 
 const NOTCH = 20;
+/** A third of the window leaves the whole code in view on a small phone, beneath a notice and above the footer. */
+const CODE = { shareOfHeight: 1 / 3, smallest: 180, largest: 320 };
 
-/** An order drawn as a paper ticket: the day, the code, and the receipt as its stub. */
-export function TicketCard({ order, admits }: { order: TicketOrder; admits: boolean }) {
+/** Drawn as a paper ticket: the park, the day and the guests, then the code, and the party as its stub. */
+export function TicketCard({ ticket }: { ticket: HeldTicket }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const colors = useColors();
-  const { status, visitDate, lines, orderNumber, codePayload, buyerName } = order;
-  const day = findOpenDay(useContent()?.parkInfo.openDays ?? [], visitDate);
-  const hours = admits && day && t("tickets.openHours", { hours: format.timeRange(day.openTime, day.closeTime) });
+  const { status, visitDate, lines, orderNumber, codePayload, buyerName } = ticket;
+  const admits = useTicketStanding(ticket) === "admits";
+  const { parkName, date, guests, hours } = useTicketWords(ticket);
+  const codeSize = Math.min(Math.max(useWindowDimensions().height * CODE.shareOfHeight, CODE.smallest), CODE.largest);
   const { fill, ink } = admits ? { fill: colors.primary, ink: colors.onPrimary } : toneColors(colors, "neutral");
   const notch = [styles.notch, { backgroundColor: colors.background }];
 
   return (
     <Card style={styles.card}>
       <View style={[styles.part, { backgroundColor: fill }]}>
+        <View style={styles.park}>
+          <Image source={logo} style={styles.mark} alt="" aria-hidden />
+          <Text variant="labelLarge" style={[styles.parkName, { color: ink }]}>
+            {parkName}
+          </Text>
+        </View>
         <Text variant="titleLarge" role="heading" aria-level={2} style={[styles.centered, { color: ink }]}>
-          {format.date(visitDate, "full")}
+          {date}
         </Text>
-        <Text variant="bodyMedium" style={[styles.centered, { color: ink }]}>
-          {[describeParty(lines), hours].filter(Boolean).join(" · ")}
-        </Text>
+        {status !== "refunded" && (
+          <Text variant="titleMedium" style={[styles.centered, { color: ink }]}>
+            {guests}
+          </Text>
+        )}
       </View>
       {orderNumber && (
         <>
           <View style={[styles.part, styles.code]}>
-            {status === "paid" && codePayload && <QrCode value={codePayload} label={t("tickets.code")} />}
+            {status === "paid" && codePayload && (
+              <QrCode value={codePayload} label={t("tickets.code")} maxSize={Math.floor(codeSize)} />
+            )}
             <View>
               <MutedText variant="labelSmall" style={[styles.centered, styles.label]}>
                 {t("tickets.orderNumber")}
@@ -48,7 +60,7 @@ export function TicketCard({ order, admits }: { order: TicketOrder; admits: bool
               <Text variant="headlineSmall" selectable style={styles.centered}>
                 {orderNumber}
               </Text>
-              <MutedText style={styles.centered}>{buyerName}</MutedText>
+              <MutedText style={styles.centered}>{[buyerName, admits && hours].filter(Boolean).join(" · ")}</MutedText>
             </View>
           </View>
           <View style={styles.tear}>
@@ -59,7 +71,7 @@ export function TicketCard({ order, admits }: { order: TicketOrder; admits: bool
         </>
       )}
       <View style={styles.part}>
-        <OrderSummary lines={lines} />
+        <OrderSummary lines={lines} visitDate={visitDate} />
       </View>
     </Card>
   );
@@ -68,6 +80,9 @@ export function TicketCard({ order, admits }: { order: TicketOrder; admits: bool
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
   part: { padding: GAP.medium },
+  park: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: GAP.small, marginBottom: GAP.tiny },
+  mark: { width: 24, height: 24 },
+  parkName: { flexShrink: 1 },
   code: { gap: GAP.small, paddingBottom: 0 },
   centered: { textAlign: "center" },
   label: { textTransform: "uppercase" },

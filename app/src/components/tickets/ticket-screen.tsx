@@ -1,61 +1,68 @@
+import { standingLines } from "@park/domain/orders/ticket-rules";
 import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { dispatchPurchaseAtom } from "@/atoms/ticket-atoms";
-import { useIsClosedOn } from "@/hooks/tickets/use-is-closed-on";
-import { useMyOrders } from "@/hooks/tickets/use-my-orders";
+import { dispatchPurchaseAtom, ordersAtom } from "@/atoms/ticket-atoms";
 import { useOrderRecheck } from "@/hooks/tickets/use-order-rechecks";
+import { type TicketStanding, useTicketStanding } from "@/hooks/tickets/use-ticket-standing";
 import { useConfirm, useReportedSave } from "@/hooks/ui/use-feedback";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { orderKey } from "@/utils/order-text";
 import { ShareTicketButton } from "../sharing/share-ticket-button";
 import { Button } from "../ui/button";
 import { EmptyView } from "../ui/empty-view";
-import { Notice } from "../ui/notice";
+import { MutedText } from "../ui/muted-text";
 import { Screen } from "../ui/screen";
 import { CarryPlanOffer, ChangeDateButton } from "./change-date-offers";
-import { ClosedDayNotice } from "./closed-day-notice";
+import { BookedNotice, KeepCopyButtons } from "./keep-copy";
+import { StandingNotice } from "./standing-notice";
 import { TicketCard } from "./ticket-card";
 import { UnconfirmedNotice } from "./unconfirmed-payment";
 
+const DELETE_WARNINGS = {
+  admits: "deleteUpcoming",
+  dayClosed: "deleteClosed",
+  pending: "deletePending",
+  dayPassed: "deleteEarlier",
+  failed: "deleteEarlier",
+  refunded: "deleteEarlier",
+} as const satisfies Record<TicketStanding, string>;
+
 /** `booked` is set when checkout leads here, which makes this the confirmation. */
 export function TicketScreen({ route }: StaticScreenProps<{ order: string; booked?: "yes" }>) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { upcoming, earlier } = useMyOrders();
-  const order = [...upcoming, ...earlier].find((candidate) => orderKey(candidate) === route.params.order);
-
-  if (!order) {
-    return (
-      <EmptyView icon="ticket-outline" title={t("tickets.notHere")}>
-        <Button kind="tonal" label={t("tickets.myTickets")} onPress={() => navigation.navigate("MyTickets")} />
-      </EmptyView>
-    );
-  }
-  return <Ticket order={order} isUpcoming={upcoming.includes(order)} isNew={route.params.booked !== undefined} />;
+  const order = useAtomValue(ordersAtom).find((each) => !each.hidden && orderKey(each) === route.params.order);
+  return order ? <Ticket order={order} isNew={route.params.booked !== undefined} /> : <TicketNotHere />;
 }
 
-function Ticket({ order, isUpcoming, isNew }: { order: TicketOrder; isUpcoming: boolean; isNew: boolean }) {
+export function TicketNotHere() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyView icon="ticket-outline" title={t("tickets.notHere")}>
+      <Button label={t("tickets.find.title")} onPress={() => navigation.navigate("FindTickets")} />
+      <Button kind="tonal" label={t("tickets.myTickets")} onPress={() => navigation.navigate("MyTickets")} />
+    </EmptyView>
+  );
+}
+
+function Ticket({ order, isNew }: { order: TicketOrder; isNew: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const confirm = useConfirm();
   const report = useReportedSave();
-  const isClosedOn = useIsClosedOn();
   const dispatch = useSetAtom(dispatchPurchaseAtom);
   useOrderRecheck(order.id);
 
   const { id, status, orderNumber, codePayload, visitDate, lines } = order;
-  const dayClosed = status === "paid" && isClosedOn(visitDate, order.dayClosed);
-  const admits = status === "paid" && isUpcoming && !dayClosed;
+  const standing = useTicketStanding(order);
+  const admits = standing === "admits";
 
   async function remove() {
-    const warning =
-      status === "pending" ? "deletePending" : dayClosed ? "deleteClosed" : admits ? "deleteUpcoming" : "deleteEarlier";
     const question = {
       title: t("tickets.deleteTitle"),
-      message: t(`tickets.${warning}`),
+      message: t(`tickets.${DELETE_WARNINGS[standing]}`),
       confirmLabel: t("common.delete"),
       destructive: true,
     };
@@ -66,33 +73,19 @@ function Ticket({ order, isUpcoming, isNew }: { order: TicketOrder; isUpcoming: 
 
   return (
     <Screen footer={admits && <Button icon="calendar-star" label={t("tickets.planDay")} onPress={planThatDay} />}>
-      {status === "pending" && <UnconfirmedNotice order={order} />}
-      {(status === "failed" || status === "refunded") && (
-        <Notice
-          announced
-          tone={status === "failed" ? "error" : "sand"}
-          title={t(`tickets.status.${status}`)}
-          text={t(`tickets.explained.${status}`)}
-        />
-      )}
-      {dayClosed && <ChangeDateButton order={order} dayClosed />}
-      {dayClosed && <ClosedDayNotice date={visitDate} />}
-      <CarryPlanOffer order={order} />
-      {status === "paid" && !isUpcoming && <Notice tone="neutral" icon="history" text={t("tickets.dayPassed")} />}
-      {admits && (
-        <Notice
-          tone="primary"
-          icon="check-circle-outline"
-          announced={isNew}
-          title={isNew ? t("tickets.booked") : undefined}
-          text={t(isNew ? "tickets.bookedHint" : "tickets.showAtGate")}
-        />
-      )}
-      <TicketCard order={order} admits={admits} />
+      {standing === "pending" && <UnconfirmedNotice order={order} />}
+      {standing === "dayClosed" && <ChangeDateButton order={order} dayClosed />}
+      <StandingNotice ticket={order} />
+      {admits && (isNew ? <BookedNotice ticket={order} /> : <CarryPlanOffer order={order} />)}
+      <TicketCard ticket={order} />
       {admits && orderNumber && codePayload && (
-        <ShareTicketButton ticket={{ orderNumber, codePayload, visitDate, lines }} />
+        <>
+          <MutedText>{t("tickets.showAtGate")}</MutedText>
+          <KeepCopyButtons ticket={order} />
+          <ShareTicketButton ticket={{ orderNumber, codePayload, visitDate, lines: standingLines(lines) }} />
+          <ChangeDateButton order={order} />
+        </>
       )}
-      {!dayClosed && <ChangeDateButton order={order} dayClosed={false} />}
       <Button kind="text" icon="trash-can-outline" label={t("tickets.delete")} onPress={remove} />
     </Screen>
   );

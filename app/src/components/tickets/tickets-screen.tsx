@@ -90,7 +90,7 @@ function Choices({ basket }: { basket: Basket }) {
             key={type.id}
             type={type}
             qty={quantities[type.id] ?? 0}
-            closeTime={day.closeTime}
+            date={day.date}
             scarcity={scarcityOf(type.id)}
             onCount={basket.count}
           />

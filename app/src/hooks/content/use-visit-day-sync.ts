@@ -4,7 +4,7 @@ import { useAtomValue } from "jotai";
 import { useEffect, useEffectEvent } from "react";
 import { nowAtom } from "@/atoms/clock-atoms";
 import { itineraries } from "@/atoms/planner-atoms";
-import { ordersAtom } from "@/atoms/ticket-atoms";
+import { paidTicketsAtom } from "@/atoms/ticket-atoms";
 import { VISIT_DAY_STALE_MS } from "@/constants/timing";
 import { usePlanEntries } from "../schedule/use-plan-entries";
 import { useOnForeground } from "../shell/use-on-foreground";
@@ -19,7 +19,7 @@ export function useVisitDaySync(): void {
   const timeZone = useContent()?.parkInfo.timeZone;
   const now = useAtomValue(nowAtom);
   const planned = [...usePlanEntries(), ...useAtomValue(itineraries.allAtom)].map(({ date }) => date);
-  const booked = useAtomValue(ordersAtom).flatMap(({ status, visitDate }) => (status === "paid" ? visitDate : []));
+  const booked = useAtomValue(paidTicketsAtom).map(({ visitDate }) => visitDate);
   const isVisitDay = timeZone !== undefined && [...planned, ...booked].includes(toParkMoment(now, timeZone).date);
 
   const sync = () => {

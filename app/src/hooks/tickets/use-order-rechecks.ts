@@ -1,9 +1,10 @@
+import { followTicket } from "@park/domain/tickets/held-ticket";
 import { addDays, toParkMoment } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useQuery } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
-import { fetchOrders } from "@/api/orders-api";
-import { dispatchPurchaseAtom, ordersAtom } from "@/atoms/ticket-atoms";
+import { fetchOrders, fetchTicketStatus } from "@/api/orders-api";
+import { dispatchPurchaseAtom, ordersAtom, paidTicketsAtom, sharedTickets } from "@/atoms/ticket-atoms";
 import { usePaymentFlow } from "./use-payment-flow";
 
 const WHILE_PENDING_MS = 20_000;
@@ -13,13 +14,27 @@ function useRecheck(name: string, recheck: () => Promise<unknown>, refetchInterv
   useQuery({ queryKey: ["recheck", name], queryFn: () => recheck().then(() => null), gcTime: 0, refetchInterval });
 }
 
-/** Asks about all paid orders from a day on at once, in case one has been refunded. */
+function useRecheckFriendTicket() {
+  const store = useStore();
+  return async (code: string) => {
+    const latest = await fetchTicketStatus(code);
+    await store.set(sharedTickets.updateAtom, code, (ticket) => followTicket(ticket, latest));
+  };
+}
+
+/** Asks whether the paid tickets from a day on have been moved or refunded. The buyer's own share one request. */
 function useRecheckPaid() {
   const store = useStore();
-  return async (since: ParkDate) => {
-    const paid = store.get(ordersAtom).filter(({ status, visitDate }) => status === "paid" && visitDate >= since);
-    const answers = await fetchOrders(paid.map(({ id }) => id));
-    await store.set(dispatchPurchaseAtom, { type: "answered", answers });
+  const recheckFriendTicket = useRecheckFriendTicket();
+
+  async function recheckOrders(ids: string[]) {
+    await store.set(dispatchPurchaseAtom, { type: "answered", answers: await fetchOrders(ids) });
+  }
+
+  return (since: ParkDate) => {
+    const tickets = store.get(paidTicketsAtom).filter(({ visitDate, dayClosed }) => visitDate >= since || dayClosed);
+    const friendCodes = tickets.flatMap(({ id, codePayload }) => (id || !codePayload ? [] : codePayload));
+    return Promise.allSettled([recheckOrders(tickets.flatMap(({ id }) => id ?? [])), ...friendCodes.map(recheckFriendTicket)]);
   };
 }
 
@@ -47,4 +62,9 @@ export function useAllOrderRechecks(): void {
 export function useOrderRecheck(id: string): void {
   const { recheck } = usePaymentFlow();
   useRecheck(id, () => recheck(id));
+}
+
+export function useFriendTicketRecheck(code: string): void {
+  const recheck = useRecheckFriendTicket();
+  useRecheck(code, () => recheck(code));
 }

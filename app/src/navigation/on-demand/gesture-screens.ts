@@ -8,3 +8,4 @@ export { ParkingScreen } from "@/components/parking/parking-screen";
 export { RecapScreen } from "@/components/recap/recap-screen";
 export { ScanScreen } from "@/components/sharing/scan-screen";
 export { SharedScreen } from "@/components/sharing/shared-screen";
+export { TicketPictureScreen } from "@/components/tickets/ticket-picture-screen";

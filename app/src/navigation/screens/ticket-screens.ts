@@ -2,9 +2,11 @@ import type { PropsWithChildren } from "react";
 import { ChangeDateScreen } from "@/components/tickets/change-date-screen";
 import { CheckoutScreen } from "@/components/tickets/checkout-screen";
 import { FindTicketsScreen } from "@/components/tickets/find-tickets-screen";
+import { FriendTicketScreen } from "@/components/tickets/friend-ticket-screen";
 import { MyTicketsScreen } from "@/components/tickets/my-tickets-screen";
 import { TicketScreen } from "@/components/tickets/ticket-screen";
 import { TicketsScreen } from "@/components/tickets/tickets-screen";
+import { gestureScreen } from "../on-demand/on-demand";
 import { forBuying, withConnection, withContent } from "../screen-layouts";
 import { titled } from "../titled";
 
@@ -29,5 +31,7 @@ export const ticketScreens = {
     options: titled("tickets.move.title"),
     layout: (screen: PropsWithChildren) => withConnection({ children: withContent(screen) }),
   },
+  FriendTicket: { screen: FriendTicketScreen, linking: "my-tickets/from-a-friend/:ticket", options: titled("sharing.ticket.offer") },
+  TicketPicture: { screen: gestureScreen("TicketPictureScreen"), linking: "my-tickets/picture/:ticket", options: titled("tickets.copy.title") },
   Ticket: { screen: TicketScreen, linking: "my-tickets/:order", options: titled("tickets.yourTicket") },
 };

@@ -1,12 +1,14 @@
 import { addDays } from "@park/domain/time/park-time";
 import type { ParkDate } from "@park/domain/time/time-schema";
-import { createEvent, type DateArray } from "ics";
+import type { DateArray } from "ics";
 import type { CalendarEntry, CalendarOutcome } from "./calendar-entry";
 import { download } from "../sharing/download";
 
 const toDay = (date: ParkDate) => date.split("-").map(Number) as DateArray;
 
 export async function addToCalendar({ id, startDate, endDate, ...words }: CalendarEntry): Promise<CalendarOutcome> {
+  // Fetched when first needed, since the ticket screen would otherwise put it into every start.
+  const { createEvent } = await import("ics");
   const { error, value } = createEvent({
     ...words,
     // The same each time, so that a second import updates the first.

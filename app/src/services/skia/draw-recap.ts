@@ -1,7 +1,6 @@
-import { listArt, pictureArt, type Art } from "@park/domain/booth/scene";
+import { pictureArt, type Art } from "@park/domain/booth/scene";
 import { composeRecap, type RecapCard, type RecapShape } from "@park/domain/recap/recap-scene";
-import type { SceneImages } from "./draw-scene";
-import { exportScene } from "./export-scene";
+import { exportSceneOnce } from "./export-scene";
 import { loadAllArt } from "./load-art";
 
 /** Draws the card as a temporary JPEG and returns its uri. */
@@ -12,11 +11,5 @@ export async function drawRecap(card: RecapCard<string>, shape: RecapShape, orna
     return image ? [{ name, picture: { uri, width: image.width(), height: image.height() } }] : [];
   });
 
-  const scene = composeRecap({ ...card, animals }, shape, ornament);
-  const images: SceneImages = { ...pictures, ...(await loadAllArt(listArt({ ...scene, shots: [] }))) };
-  try {
-    return await exportScene(scene, images);
-  } finally {
-    Object.values(images).forEach((image) => image.dispose());
-  }
+  return exportSceneOnce(composeRecap({ ...card, animals }, shape, ornament), pictures);
 }

@@ -1,5 +1,6 @@
 import { loadData, Skia, type SkImage } from "@shopify/react-native-skia";
-import type { Art, PictureArt, TextArt } from "@park/domain/booth/scene";
+import { create as createQrCode } from "qrcode";
+import type { Art, CodeArt, PictureArt, TextArt } from "@park/domain/booth/scene";
 import type { SceneImages } from "./draw-scene";
 import { paintImage } from "./paint-image";
 import { typesetLine } from "./typeset-line";
@@ -7,6 +8,7 @@ import { typesetLine } from "./typeset-line";
 /** Large enough that a full-width caption is not enlarged in the export. */
 const FONT_SIZE = 140;
 const LABEL = { padX: 70, padY: 30, radius: 48 };
+const CODE = { modulePixels: 24, marginModules: 4 };
 
 async function decodePicture({ source }: PictureArt): Promise<SkImage> {
   const image = await loadData(source, (data) => Skia.Image.MakeImageFromEncoded(data));
@@ -36,9 +38,27 @@ async function paintText({ lines, color, background }: TextArt): Promise<SkImage
   });
 }
 
-/** Text becomes an image too, so that a scene has only one kind of thing to place and draw. */
+async function paintCode({ text }: CodeArt): Promise<SkImage> {
+  const { modules } = createQrCode(text);
+  const edge = (modules.size + 2 * CODE.marginModules) * CODE.modulePixels;
+
+  return paintImage({ width: edge, height: edge }, (canvas) => {
+    const black = Skia.Paint();
+    canvas.drawColor(Skia.Color("white"));
+    canvas.scale(CODE.modulePixels, CODE.modulePixels);
+    canvas.translate(CODE.marginModules, CODE.marginModules);
+    modules.data.forEach((isDark, index) => {
+      const cell = { x: index % modules.size, y: Math.floor(index / modules.size), width: 1, height: 1 };
+      if (isDark) canvas.drawRect(cell, black);
+    });
+    black.dispose();
+  });
+}
+
+/** Text and codes become images too, so that a scene has only one kind of thing to place and draw. */
 export function loadArt(art: Art): Promise<SkImage> {
-  return art.kind === "picture" ? decodePicture(art) : paintText(art);
+  if (art.kind === "picture") return decodePicture(art);
+  return art.kind === "code" ? paintCode(art) : paintText(art);
 }
 
 export async function loadAllArt(art: Art[]): Promise<SceneImages> {

@@ -45,3 +45,8 @@ export async function changeValues(
 export function watchOtherWindows(_onChange: () => void): () => void {
   return () => undefined;
 }
+
+/** A phone keeps an app's storage for as long as the app is installed. */
+export const STORAGE_MAY_BE_ERASED: boolean = false;
+
+export function askToKeepStorage(): void {}

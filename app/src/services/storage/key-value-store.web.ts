@@ -59,3 +59,11 @@ export function watchOtherWindows(onChange: () => void): () => void {
   otherWindows.addEventListener("message", onChange);
   return () => otherWindows.removeEventListener("message", onChange);
 }
+
+/** Safari erases a site's storage after seven days without a visit, and any browser may when it runs short of room. */
+export const STORAGE_MAY_BE_ERASED = true;
+
+export function askToKeepStorage(): void {
+  // `storage` is absent on plain HTTP.
+  navigator.storage?.persist().catch(() => undefined);
+}

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
+import { followTicket, toHeldTicket } from "../held-ticket";
 import { advance } from "../purchase-machine";
 import { EMPTY_BASKET } from "../purchase-schema";
 import { canChangeDate } from "../visit-days";
@@ -31,6 +32,15 @@ it("ends on the newest answer, in whatever order and by whichever route the answ
     expect(purchase.orders[0].announceIn).toBeUndefined();
   });
   fc.assert(property, { seed: 20270311, numRuns: 300 });
+});
+
+it("has a friend's copy end on the newest answer too", () => {
+  const shared = { kind: "ticket", ...HISTORY[0] };
+  const property = fc.property(fc.array(fc.nat(HISTORY.length - 1), { minLength: 1 }), (indexes) => {
+    const followed = indexes.reduce((ticket, index) => followTicket(ticket, HISTORY[index]), shared);
+    expect(toHeldTicket(followed)).toEqual(HISTORY[Math.max(...indexes)]);
+  });
+  fc.assert(property, { seed: 20270311 });
 });
 
 it.each([

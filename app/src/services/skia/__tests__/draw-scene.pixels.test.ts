@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import jsQR from "jsqr";
 import sharp from "sharp";
 import { overlayFrame, stripFrame } from "@park/domain/booth/frames";
 import { captionArt } from "@park/domain/booth/labels";
@@ -7,9 +8,10 @@ import { listArt, newShot, pictureArt, type Scene } from "@park/domain/booth/sce
 import { addLayer, applyLook, flipLayer, SPOTS } from "@park/domain/booth/scene-edits";
 import { applyMove } from "@park/domain/booth/scene-moves";
 import type { Size } from "@park/domain/booth/size";
+import { composeTicket } from "@park/domain/tickets/ticket-scene";
 import { drawRecap } from "../draw-recap";
 import { drawScene } from "../draw-scene";
-import { exportScene } from "../export-scene";
+import { exportScene, exportSceneOnce } from "../export-scene";
 import { loadAllArt } from "../load-art";
 import { paintImage } from "../paint-image";
 
@@ -160,4 +162,15 @@ describe("the recap", () => {
     const colorAt = await sampler(file);
     expect([colorAt(...photoSpot), colorAt(...animalSpot)]).toEqual([about(RED), about(BLUE)]);
   });
+});
+
+test("the code in a ticket's picture scans, even at a third of its size", async () => {
+  const codePayload = "54V6V3FMWW5P88TWHCDQMT25JD86";
+  const words = { parkName: "Park", date: "March 10", guests: "3 guests", orderNumber: "ABCD-2345", footnote: "Keep" };
+  const mark = pictureArt((await picture({ width: 64, height: 64 }, filled("green"))).uri);
+  const uri = await exportSceneOnce(composeTicket({ ...words, codePayload, party: ["2 × Adult", "1 × Child"] }, mark));
+
+  const small = sharp(readFileSync(new URL(uri))).resize(360);
+  const { data, info } = await small.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe(codePayload);
 });
