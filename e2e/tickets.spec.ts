@@ -114,7 +114,10 @@ test.describe("on a small phone, in the dark", () => {
 
     const headers = { authorization: `Bearer ${TEST_STAFF_TOKEN}` };
     const data = { id: randomUUID(), ticket: await scanScreen(page) };
-    expect(await (await request.post("/gate/scans", { headers, data })).json()).toMatchObject({ result: "admit", people: 3 });
+    expect(await (await request.post("/gate/scans", { headers, data })).json()).toMatchObject({
+      result: "admit",
+      people: 3,
+    });
     await page.reload();
     await expect(button(page, "Share ticket")).toBeVisible();
     await expect(button(page, "Change date")).toHaveCount(0);

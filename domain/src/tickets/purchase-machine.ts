@@ -1,5 +1,11 @@
 import type { TicketType } from "../content/content-schema";
-import { type Buyer, type FoundOrder, MAX_TICKETS_PER_TYPE, type OrderAnswer, type OrderStatus } from "../orders/order-schema";
+import {
+  type Buyer,
+  type FoundOrder,
+  MAX_TICKETS_PER_TYPE,
+  type OrderAnswer,
+  type OrderStatus,
+} from "../orders/order-schema";
 import { totalMinor } from "../orders/pricing";
 import { isOldNews, standingLines } from "../orders/ticket-rules";
 import type { ParkDate } from "../time/time-schema";
@@ -65,7 +71,8 @@ export function advance(purchase: Purchase, event: PurchaseEvent, window: AppWin
       return event.answers.reduce((current, answer) => takeAnswer(current, answer, window), purchase);
     case "found": {
       const { order, email } = event;
-      if (!orders.some(({ id }) => id === order.id)) return { basket, orders: [...orders, { ...order, buyerEmail: email }] };
+      if (!orders.some(({ id }) => id === order.id))
+        return { basket, orders: [...orders, { ...order, buyerEmail: email }] };
       return changeOrder(takeAnswer(purchase, order, window), order.id, (known) => ({ ...known, hidden: undefined }));
     }
     case "settledPlan":

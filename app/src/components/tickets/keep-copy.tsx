@@ -13,7 +13,7 @@ import { Notice } from "../ui/notice";
 /** The ways to keep a ticket outside the app. */
 export function KeepCopyButtons({ ticket }: { ticket: HeldTicket }) {
   const { t } = useTranslation();
-  const { parkName, guests, hours, party } = useTicketWords(ticket);
+  const { parkName, orderNumber, guests, hours, party } = useTicketWords(ticket);
   const { mutate: addToCalendar, isPending } = useAddToCalendar();
   useEffect(askToKeepStorage, []);
 
@@ -21,9 +21,7 @@ export function KeepCopyButtons({ ticket }: { ticket: HeldTicket }) {
   const entry = {
     id: `visit-${ticket.orderNumber}`,
     title: t("tickets.copy.calendarTitle", { park: parkName }),
-    description: [t("tickets.copy.order", { number: ticket.orderNumber }), guests, ...party, hours]
-      .filter(Boolean)
-      .join("\n"),
+    description: [orderNumber, guests, ...party, hours].filter(Boolean).join("\n"),
     startDate: ticket.visitDate,
     endDate: ticket.visitDate,
   };

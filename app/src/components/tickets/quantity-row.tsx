@@ -33,10 +33,7 @@ export const QuantityRow = memo(function QuantityRow({ type, qty, date, scarcity
   const describeEntry = useDescribeEntry(date);
   const describeRequirement = useDescribeRequirement();
   const { id, name, description, priceMinor, entryFrom, requires } = type;
-  const terms = [
-    entryFrom && describeEntry(entryFrom),
-    requires?.length && describeRequirement(type),
-  ].filter(Boolean);
+  const terms = [entryFrom && describeEntry(entryFrom), requires?.length && describeRequirement(type)].filter(Boolean);
   const step = {
     repeatable: true,
     color: colors.onPrimaryContainer,
@@ -52,7 +49,9 @@ export const QuantityRow = memo(function QuantityRow({ type, qty, date, scarcity
         <Text variant="labelLarge" style={{ color: colors.primary }}>
           {priceMinor === 0 ? t("tickets.free") : formatMoney(priceMinor)}
         </Text>
-        {scarcity && <Tag label={t(`tickets.scarcity.${scarcity}.label`)} tone={scarcity === "sold_out" ? "error" : "accent"} />}
+        {scarcity && (
+          <Tag label={t(`tickets.scarcity.${scarcity}.label`)} tone={scarcity === "sold_out" ? "error" : "accent"} />
+        )}
       </View>
       <IconButton
         icon="minus"

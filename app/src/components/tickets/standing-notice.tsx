@@ -40,12 +40,12 @@ export function StandingNotice({ ticket }: { ticket: HeldTicket }) {
           text={t(ticket.id ? "tickets.closedAdvice" : "sharing.ticket.closedAdvice")}
           actions={
             phone && (
-                <Button
-                  kind="text"
-                  label={t("tickets.call", { phone })}
-                  onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, "")}`)}
-                />
-              )
+              <Button
+                kind="text"
+                label={t("tickets.call", { phone })}
+                onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, "")}`)}
+              />
+            )
           }
         />
       );

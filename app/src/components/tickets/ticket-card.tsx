@@ -80,7 +80,13 @@ export function TicketCard({ ticket }: { ticket: HeldTicket }) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
   part: { padding: GAP.medium },
-  park: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: GAP.small, marginBottom: GAP.tiny },
+  park: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: GAP.small,
+    marginBottom: GAP.tiny,
+  },
   mark: { width: 24, height: 24 },
   parkName: { flexShrink: 1 },
   code: { gap: GAP.small, paddingBottom: 0 },

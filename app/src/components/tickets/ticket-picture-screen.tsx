@@ -25,7 +25,6 @@ function TicketPicture({ ticket }: { ticket: HeldTicket }) {
   const words = {
     ...useTicketWords(ticket),
     codePayload: ticket.codePayload ?? "",
-    orderNumber: t("tickets.copy.order", { number: ticket.orderNumber }),
     footnote: t("sharing.ticket.offerHint"),
   };
   const drawing = useStudio(words, ({ exportSceneOnce }) => exportSceneOnce(composeTicket(words, pictureArt(logo))));

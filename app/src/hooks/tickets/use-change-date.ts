@@ -11,7 +11,14 @@ import { useFormat } from "../ui/use-format";
 import { useRefreshOffer } from "./use-availability";
 import { usePaymentFlow } from "./use-payment-flow";
 
-const REFUSALS = ["date_closed", "ticket_unavailable", "sold_out", "order_used", "not_movable", "rate_limited"] as const;
+const REFUSALS = [
+  "date_closed",
+  "ticket_unavailable",
+  "sold_out",
+  "order_used",
+  "not_movable",
+  "rate_limited",
+] as const;
 
 export function useChangeDate(id: string) {
   const { t } = useTranslation();

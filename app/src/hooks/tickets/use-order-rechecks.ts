@@ -34,7 +34,10 @@ function useRecheckPaid() {
   return (since: ParkDate) => {
     const tickets = store.get(paidTicketsAtom).filter(({ visitDate, dayClosed }) => visitDate >= since || dayClosed);
     const friendCodes = tickets.flatMap(({ id, codePayload }) => (id || !codePayload ? [] : codePayload));
-    return Promise.allSettled([recheckOrders(tickets.flatMap(({ id }) => id ?? [])), ...friendCodes.map(recheckFriendTicket)]);
+    return Promise.allSettled([
+      recheckOrders(tickets.flatMap(({ id }) => id ?? [])),
+      ...friendCodes.map(recheckFriendTicket),
+    ]);
   };
 }
 

@@ -24,7 +24,7 @@ export function useDescribeEntry(date: ParkDate): (entryFrom: EntryFrom) => stri
 }
 
 /** What a ticket says, on the screen, in its picture and in the calendar. Needs no content. */
-export function useTicketWords({ visitDate, lines }: HeldTicket) {
+export function useTicketWords({ visitDate, lines, orderNumber = "" }: HeldTicket) {
   const { t } = useTranslation();
   const format = useFormat();
   const describeEntry = useDescribeEntry(visitDate);
@@ -35,6 +35,7 @@ export function useTicketWords({ visitDate, lines }: HeldTicket) {
   return {
     parkName: parkInfo?.name ?? APP_NAME,
     date: format.date(visitDate, "full"),
+    orderNumber: t("tickets.copy.order", { number: orderNumber }),
     guests: t("tickets.guests", { count: countTickets(standing) }),
     hours: day && t("tickets.openHours", { hours: format.timeRange(day.openTime, day.closeTime) }),
     party: standing.map((line) =>

@@ -153,7 +153,8 @@ export const tickets = {
   },
   dayClosed: "The park is closed on this day",
   closedOn: "The park is closed on {{date}}",
-  closedAdvice: "This changed after you bought your tickets. They can move to another day for free, or the park can refund them.",
+  closedAdvice:
+    "This changed after you bought your tickets. They can move to another day for free, or the park can refund them.",
   call: "Call {{phone}}",
   upcoming: "Upcoming",
   earlier: "Past and other orders",
@@ -170,7 +171,8 @@ export const tickets = {
   delete: "Delete from this device",
   deleteTitle: "Delete this order?",
   deletePending: "Its payment is not confirmed yet. If it turns out to be paid, it will come back.",
-  deleteUpcoming: "You need this code to get in, and deleting it is not a refund. Its order number and your e-mail bring it back.",
+  deleteUpcoming:
+    "You need this code to get in, and deleting it is not a refund. Its order number and your e-mail bring it back.",
   deleteClosed: "You need its order number to change its day or to ask for a refund.",
   deleteEarlier: "It disappears from this device only.",
 } as const;

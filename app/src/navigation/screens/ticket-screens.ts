@@ -24,14 +24,27 @@ export const ticketScreens = {
     layout: forBuying,
   },
   MyTickets: { screen: MyTicketsScreen, linking: "my-tickets", options: titled("tickets.myTickets") },
-  FindTickets: { screen: FindTicketsScreen, linking: "my-tickets/find", options: titled("tickets.find.title"), layout: withConnection },
+  FindTickets: {
+    screen: FindTicketsScreen,
+    linking: "my-tickets/find",
+    options: titled("tickets.find.title"),
+    layout: withConnection,
+  },
   ChangeDate: {
     screen: ChangeDateScreen,
     linking: "my-tickets/:order/change-date",
     options: titled("tickets.move.title"),
     layout: (screen: PropsWithChildren) => withConnection({ children: withContent(screen) }),
   },
-  FriendTicket: { screen: FriendTicketScreen, linking: "my-tickets/from-a-friend/:ticket", options: titled("sharing.ticket.offer") },
-  TicketPicture: { screen: gestureScreen("TicketPictureScreen"), linking: "my-tickets/picture/:ticket", options: titled("tickets.copy.title") },
+  FriendTicket: {
+    screen: FriendTicketScreen,
+    linking: "my-tickets/from-a-friend/:ticket",
+    options: titled("sharing.ticket.offer"),
+  },
+  TicketPicture: {
+    screen: gestureScreen("TicketPictureScreen"),
+    linking: "my-tickets/picture/:ticket",
+    options: titled("tickets.copy.title"),
+  },
   Ticket: { screen: TicketScreen, linking: "my-tickets/:order", options: titled("tickets.yourTicket") },
 };

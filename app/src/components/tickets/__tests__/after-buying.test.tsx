@@ -29,7 +29,9 @@ test("a move whose answer is lost still arrives, and the plan and its reminder c
 
   await tap("Change date");
   await tap(/^Thursday, March 11/, "radio");
-  network.intercept((request, send) => send().then((answer) => (request.url.endsWith("/move") ? loginPage(request) : answer)));
+  network.intercept((request, send) =>
+    send().then((answer) => (request.url.endsWith("/move") ? loginPage(request) : answer)),
+  );
   await tap("Move to Thu, Mar 11");
   await screen.findByText("Thursday, March 11, 2027");
 

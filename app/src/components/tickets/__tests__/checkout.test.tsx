@@ -98,7 +98,6 @@ describe("when the park changes something", () => {
     await screen.findByText("Wednesday, March 10 is no longer on sale. These tickets are now for Thursday, March 11.");
     expect(screen.queryByText(/The park closes in/)).toBeNull();
   });
-
 });
 
 describe("when no answer comes", () => {

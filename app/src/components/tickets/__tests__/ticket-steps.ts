@@ -24,4 +24,3 @@ export async function startCheckout(...types) {
   await launchApp("/tickets");
   await checkOut(...types);
 }
-
