@@ -12,7 +12,7 @@ const noAnswer = () => Promise.reject(new ProcessorUnavailable());
 /** Leaves an order in every state, admissions and subscribers. Returns the orders that have come to an end. */
 export async function liveThroughBusyDay({ app, db }: TestServer): Promise<OrderAnswer[]> {
   const post = (url: string, payload: object) => app.inject({ method: "POST", url, payload, headers: asStaff });
-  const { buy, cancel } = ordersApi(app);
+  const { buy, cancel, move } = ordersApi(app);
   const local = createLocalProcessor(db);
 
   async function withProcessor<Result>(
@@ -37,6 +37,10 @@ export async function liveThroughBusyDay({ app, db }: TestServer): Promise<Order
   await post("/gate/scans", { id: randomUUID(), ticket: entered.codePayload });
   await post("/gate/scans", { id: randomUUID(), ticket: partlyEntered.codePayload, people: 1 });
 
+  const moved = await buy();
+  await move(moved.id, "2027-06-16");
+  await post("/tickets/find", { orderNumber: moved.orderNumber, email: "eve@example.org" });
+
   await post("/subscriptions", { email: "ada@example.org", firstName: "Ada", consent: true });
   await post("/subscriptions", { email: "Zoe@Example.org", consent: true });
 
@@ -56,6 +60,7 @@ export async function liveThroughBusyDay({ app, db }: TestServer): Promise<Order
   return [
     entered,
     partlyEntered,
+    moved,
     await buy({ visitDate: "2027-07-10", lines: [{ ticketTypeId: "night", qty: 2 }], expectedTotalMinor: 9100 }),
     await buy({ lines: [{ ticketTypeId: "infant", qty: 1 }], expectedTotalMinor: 0, paymentToken: undefined }),
     await buy({ paymentToken: "decline" }),

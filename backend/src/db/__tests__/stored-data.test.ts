@@ -5,6 +5,7 @@ import { COLLECTION_NAMES, syncAnswerSchema } from "@park/domain/content/sync-sc
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { openTestDatabase } from "../../__tests__/support/test-database";
 import { startTestServer, type TestServer } from "../../__tests__/support/test-server";
+import { readPlacesSold } from "../../orders/places";
 import type { DatabaseConnection } from "../database";
 import { claimDatabase } from "../mode-store";
 import { ask, FIXTURES_DIR, PUBLIC_URL } from "./support/database-fixture";
@@ -51,6 +52,15 @@ describe.each(FIXTURES)("a database from migration %s", (name) => {
       expect(content).toMatchObject({ about: newest.about, parkInfo: newest.parkInfo });
       for (const each of COLLECTION_NAMES) expect(new Set(content[each])).toEqual(new Set(newest[each]));
     }
+  });
+
+  it("counts what was sold against any capacity, and does not move an order that was used", async () => {
+    const night = { visitDate: "2027-07-10", ticketTypeId: "night", places: 2 };
+    expect(await readPlacesSold(server.db, night.visitDate)).toEqual([night]);
+
+    const used = readLines("exchanges.jsonl").find(({ question }) => question.url.startsWith("/orders/"));
+    const move = ask(server.app, { url: `${used.question.url}/move`, payload: { visitDate: "2027-06-16" } });
+    await expect(move).rejects.toThrow("order_used");
   });
 
   it("answers about pictures, orders, admissions, subscribers and charges as it did", async () => {
