@@ -3,7 +3,8 @@ import { and, count, inArray } from "drizzle-orm";
 import { readPublishedSource } from "../content/content-store";
 import type { Database } from "../db/database";
 import { orders } from "../orders/order-tables";
-import { expandHours, todayIn } from "../content/park-calendar";
+import { type PlacesSold, readPlacesSold } from "../orders/places";
+import { expandCapacities, expandHours, todayIn } from "../content/park-calendar";
 import type { ParkSource } from "../content/park-source";
 import type { Preview } from "./publishing-schema";
 import { compareSources } from "./compare-sources";
@@ -30,7 +31,31 @@ export async function previewPublish(db: Database, source: ParkSource, now: numb
       }),
     ),
     soldDaysClosed: await countOrdersOn(db, closing),
+    overCapacity: previous ? findOverCapacity(previous.source, source, today, await readPlacesSold(db, today)) : [],
   };
+}
+
+function findOverCapacity(previous: ParkSource, next: ParkSource, today: ParkDate, sales: PlacesSold[]) {
+  const [before, after] = [expandCapacities(previous, today), expandCapacities(next, today)];
+  const soldByDate = new Map<ParkDate, number>();
+  for (const { visitDate, places } of sales) soldByDate.set(visitDate, (soldByDate.get(visitDate) ?? 0) + places);
+
+  const days = [...soldByDate].map(([date, sold]) => ({
+    date,
+    sold,
+    was: before.days[date],
+    capacity: after.days[date],
+  }));
+  const tickets = sales.map(({ visitDate, ticketTypeId, places }) => ({
+    date: visitDate,
+    ticketType: next.ticketTypes.find(({ id }) => id === ticketTypeId)?.name,
+    sold: places,
+    was: before.ticketTypes[ticketTypeId],
+    capacity: after.ticketTypes[ticketTypeId],
+  }));
+  return [...days, ...tickets].flatMap(({ was = Infinity, capacity = Infinity, ...row }) =>
+    capacity < was && capacity < row.sold ? { ...row, capacity } : [],
+  );
 }
 
 /** A pending order counts too, since it may be paid at any moment. */

@@ -19,6 +19,10 @@ export const previewSchema = z.object({
   undoing: z.array(changeSchema.extend({ publisher: z.string().nullable(), publishedAt: timestampSchema })),
   /** The days that would close although tickets have been sold for them. */
   soldDaysClosed: z.array(z.object({ date: parkDateSchema, orders: z.int() })),
+  /** Where a capacity would be lowered below what is sold or held. With no ticket type's name, it is the day's own. */
+  overCapacity: z.array(
+    z.object({ date: parkDateSchema, ticketType: z.string().optional(), capacity: z.int(), sold: z.int() }),
+  ),
 });
 export type Preview = z.infer<typeof previewSchema>;
 

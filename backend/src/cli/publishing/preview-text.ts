@@ -16,7 +16,10 @@ const withAction = (wanted: PreviewedChange["action"], changes: PreviewedChange[
 const quoted = (text: string) => printable(JSON.stringify(text));
 
 /** The preview for a person to read, with what matters most at the end, beside the question. */
-export function describePreview({ changes, undoing, soldDaysClosed }: Preview, timeZone: string): string[] {
+export function describePreview(
+  { changes, undoing, soldDaysClosed, overCapacity }: Preview,
+  timeZone: string,
+): string[] {
   return [
     ...ACTIONS.flatMap(({ action, heading }) => {
       const byKind = groupBy(withAction(action, changes), ({ kind }) => kind);
@@ -28,6 +31,13 @@ export function describePreview({ changes, undoing, soldDaysClosed }: Preview, t
         `Is this an old copy? It would UNDO ${publication}`,
         ACTIONS.flatMap(({ action, undo }) => describeAll(withAction(action, undone)).map((line) => `${undo} ${line}`)),
       ),
+    ),
+    ...section(
+      "Lowering a capacity below what is already sold. This stops sales and voids nothing, so sold tickets stay valid",
+      overCapacity.map(({ date, ticketType, sold, capacity }) => {
+        const what = ticketType === undefined ? "" : `, ${quoted(ticketType)}`;
+        return `${PLAIN_FORMAT.date(date, "monthDay")}${what}: ${sold} sold, capacity ${capacity}`;
+      }),
     ),
     ...section(
       "Closing days that have tickets sold, which this does not refund",

@@ -126,6 +126,25 @@ it("shows a change of capacity alone, and gives it to every server but to no pho
   });
 });
 
+it("says that a capacity below what is sold voids nothing, once, and needs no answer", async () => {
+  const lines = [
+    { ticketTypeId: "adult", qty: 2 },
+    { ticketTypeId: "child", qty: 3 },
+  ];
+  await ordersApi(server.app).buy({ visitDate: "2027-08-02", lines, expectedTotalMinor: 10_500 });
+  const lowered = {
+    "hours.csv": "from,to,openTime,closeTime,capacity\n,,09:00,17:00,4",
+    "tickets.csv": "id,name,price,capacity\nadult,Adult,30,2\nchild,Child,15,2",
+  };
+
+  const { stdout, exitCode } = await publish(lowered);
+  expect(exitCode).toBe(0);
+  expect(stdout).toContain(
+    'sold tickets stay valid:\n  Aug 2, 2027: 5 sold, capacity 4\n  Aug 2, 2027, "Child": 3 sold, capacity 2\n\n',
+  );
+  expect((await publish({ ...lowered, ...CANCELLATION })).stdout).not.toContain("Lowering");
+});
+
 it("says whose work an old copy would undo, even in a row that it edits itself, for 90 days", async () => {
   await publish({ ...CANCELLATION, "tickets.csv": TICKETS.replace("30", "35") });
   const oldCopy = { "tickets.csv": TICKETS.replace("Adult", "Grown-up").replace("15", "16") };
