@@ -78,6 +78,9 @@ test("check 12: subscribing needs consent, and then succeeds", async ({ page }) 
   await subscribe.click();
   await expect(text(page, /^Enter an e-mail address/)).toBeVisible();
   await email.fill("ada@example.com");
+  await button(page, "Privacy policy").click();
+  await expect(text(page, "When you subscribe")).toBeVisible();
+  await button(page, "Back").click();
   await subscribe.click();
   await expect(text(page, "You're subscribed")).toBeVisible();
 

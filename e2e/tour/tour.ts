@@ -126,6 +126,7 @@ async function readingAbout(page: Page, stop: Stop) {
     ["guide", "/guide", button(page, /^Hours/)],
     ["guide-section", "/guide/hours", text(page, "When we are closed")],
     ["about", "/about", text(page, "Our mission")],
+    ["privacy", "/privacy", text(page, "When you buy tickets")],
     ["gone", "/animals/dodo", text(page, "This is no longer listed")],
   ] as const) {
     await go(page, path);

@@ -1,16 +1,40 @@
-import { type SubscriptionRequest, subscriptionAnswerSchema } from "@park/domain/subscriptions/subscription-schema";
+import {
+  alreadySubscribedSchema,
+  type SubscriptionRequest,
+  subscriptionAnswerSchema,
+  type UnsubscribeAnswer,
+  unsubscribeAnswerSchema,
+} from "@park/domain/subscriptions/subscription-schema";
+import { isAxiosError } from "axios";
 import { apiClient, errorCodeOf } from "./api-client";
 
-export type SubscriptionOutcome = "subscribed" | "alreadySubscribed" | "rateLimited" | "unconfirmed";
+/** `unconfirmed` means that no answer came from the backend, which may still have done what was asked. */
+type Failure = "rateLimited" | "unconfirmed";
+export type SubscriptionOutcome = "subscribed" | "alreadySubscribed" | Failure;
+export type UnsubscribeOutcome = UnsubscribeAnswer["status"] | Failure;
 
-/** `unconfirmed` means that no answer came from the backend, which may still have added the address. */
-export async function postSubscription(request: SubscriptionRequest): Promise<SubscriptionOutcome> {
+const failureOf = (error: unknown): Failure => (errorCodeOf(error) === "rate_limited" ? "rateLimited" : "unconfirmed");
+
+/** `tokenHolds` tells whether the request's token can unsubscribe the address, if the answer says. */
+export async function postSubscription(
+  request: SubscriptionRequest,
+): Promise<{ outcome: SubscriptionOutcome; tokenHolds?: boolean }> {
   try {
     const { data } = await apiClient.post<unknown>("/subscriptions", request);
-    return subscriptionAnswerSchema.parse(data).status;
+    return { outcome: subscriptionAnswerSchema.parse(data).status, tokenHolds: true };
   } catch (error) {
-    const code = errorCodeOf(error);
-    if (code === "already_subscribed") return "alreadySubscribed";
-    return code === "rate_limited" ? "rateLimited" : "unconfirmed";
+    const refusal = isAxiosError(error) ? alreadySubscribedSchema.safeParse(error.response?.data).data : undefined;
+    return refusal?.code === "already_subscribed"
+      ? { outcome: "alreadySubscribed", tokenHolds: refusal.tokenHolds ?? false }
+      : { outcome: failureOf(error) };
+  }
+}
+
+export async function postUnsubscribe(unsubscribeToken: string): Promise<UnsubscribeOutcome> {
+  try {
+    const { data } = await apiClient.post<unknown>("/subscriptions/unsubscribe", { unsubscribeToken });
+    return unsubscribeAnswerSchema.parse(data).status;
+  } catch (error) {
+    return failureOf(error);
   }
 }

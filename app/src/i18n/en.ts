@@ -9,6 +9,7 @@ import { more } from "./en/more";
 import { parking } from "./en/parking";
 import { payments } from "./en/payments";
 import { planner } from "./en/planner";
+import { policies } from "./en/policies";
 import { recap } from "./en/recap";
 import { schedule } from "./en/schedule";
 import { sharing } from "./en/sharing";
@@ -28,6 +29,7 @@ export const en = {
   parking,
   payments,
   planner,
+  policies,
   recap,
   schedule,
   sharing,

@@ -18,7 +18,7 @@ export interface ParkItem {
 
 /** Everything in a source that still matters on `today`. */
 export function listItems(source: ParkSource, today: ParkDate): ParkItem[] {
-  const { boundary, boundaryAnnexes, paths, areas, notice, ...settings } = source.info;
+  const { boundary, boundaryAnnexes, paths, areas, notice, policies = {}, ...settings } = source.info;
   // A show that runs twice a day has the same title on both of its rows.
   const names = new Map(source.timetable.map(({ id, title, start }) => [id, `${title} at ${start}`]));
   const comingChanges = source.changes.filter(({ date }) => isYearly(date) || date >= today);
@@ -28,6 +28,7 @@ export function listItems(source: ParkSource, today: ParkDate): ParkItem[] {
     item("file", "park.yaml", { ...settings, notice: notice?.text, "notice until": notice?.until }),
     item("file", "map.geojson", { boundary: [boundary, boundaryAnnexes], paths, areas }),
     item("file", "about.md", { text: source.about.body, images: source.about.imageUrls }),
+    ...Object.entries(policies).map(([name, text]) => item("file", `${name}.md`, { text })),
     // Rows of hours have no ids and overrule each other, so what counts is their effect on each day.
     ...expandHours(source.hours, today).map(({ date, open, openTime, closeTime }) =>
       item("day", date, {

@@ -1,8 +1,10 @@
-import { apiErrorSchema } from "@park/domain/http/api-error-schema";
 import {
+  alreadySubscribedSchema,
   subscriberListSchema,
   subscriptionAnswerSchema,
   subscriptionRequestSchema,
+  unsubscribeAnswerSchema,
+  unsubscribeRequestSchema,
 } from "@park/domain/subscriptions/subscription-schema";
 import type { FastifyReply } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
@@ -23,12 +25,27 @@ export const subscriptionRoutes: Routes = async (app, context) => {
       schema: {
         summary: "Join the park's mailing list",
         body: subscriptionRequestSchema,
-        response: { 201: subscriptionAnswerSchema, 409: apiErrorSchema },
+        response: { 201: subscriptionAnswerSchema, 409: alreadySubscribedSchema },
       },
     },
     async ({ body }, reply) => {
       await subscriptions.subscribe(body);
       return reply.code(201).header("cache-control", "no-store").send({ status: "subscribed" });
+    },
+  );
+
+  app.post(
+    UNSUBSCRIBE_PATH,
+    {
+      schema: {
+        summary: "Leave the mailing list, from the app that joined it. Safe to repeat.",
+        body: unsubscribeRequestSchema,
+        response: { 200: unsubscribeAnswerSchema },
+      },
+    },
+    async ({ body }, reply) => {
+      const removed = await subscriptions.unsubscribe(body.unsubscribeToken);
+      return reply.header("cache-control", "no-store").send({ status: removed ? "unsubscribed" : "already_ended" });
     },
   );
 

@@ -4,7 +4,7 @@ import { ApiError } from "../http/api-error";
 import {
   asSubscriberKey,
   deleteSubscriber,
-  hasSubscriber,
+  findSubscriber,
   insertSubscriber,
   readSubscriberPages,
 } from "./subscription-store";
@@ -19,12 +19,24 @@ export interface SubscriptionContext {
 
 export function createSubscriptionService({ db, now, publicUrl }: SubscriptionContext) {
   return {
-    async subscribe({ email, firstName }: SubscriptionRequest): Promise<void> {
+    async subscribe({ email, firstName, unsubscribeToken }: SubscriptionRequest): Promise<void> {
       const mailbox = asSubscriberKey(email);
-      const subscriber = { email: mailbox, firstName: firstName || null, consentedAt: new Date(now()) };
-      if (!(await insertSubscriber(db, subscriber))) {
-        throw new ApiError(409, "already_subscribed", "You're already on the list.");
+      const subscriber = {
+        email: mailbox,
+        firstName: firstName || null,
+        consentedAt: new Date(now()),
+        unsubscribeToken,
+      };
+      if (await insertSubscriber(db, subscriber)) return;
+
+      // The token on the list is never replaced, or knowing an address would be enough to unsubscribe it.
+      const holder = unsubscribeToken ? await findSubscriber(db, unsubscribeToken) : undefined;
+      if (holder && holder.email !== mailbox) {
+        throw new ApiError(400, "invalid", "Make a new unsubscribeToken for each address.");
       }
+      throw new ApiError(409, "already_subscribed", "You're already on the list.", {
+        tokenHolds: holder !== undefined,
+      });
     },
 
     async *listInPages(): AsyncGenerator<Subscriber[]> {
@@ -38,7 +50,7 @@ export function createSubscriptionService({ db, now, publicUrl }: SubscriptionCo
       }
     },
 
-    isSubscribed: (token: string) => hasSubscriber(db, token),
+    isSubscribed: async (token: string) => (await findSubscriber(db, token)) !== undefined,
 
     /** Forgets the person altogether, so signing up again records a new consent. */
     unsubscribe: (token: string) => deleteSubscriber(db, token),

@@ -23,12 +23,14 @@ export function readSubscriberPages(db: Database) {
   );
 }
 
-export async function hasSubscriber(db: Database, token: string): Promise<boolean> {
-  return (await db.$count(subscribers, eq(subscribers.unsubscribeToken, token))) > 0;
+export async function findSubscriber(db: Database, token: string) {
+  return (await db.select().from(subscribers).where(eq(subscribers.unsubscribeToken, token))).at(0);
 }
 
-export async function deleteSubscriber(db: Database, token: string): Promise<void> {
-  await db.delete(subscribers).where(eq(subscribers.unsubscribeToken, token));
+/** False if nobody had that token. */
+export async function deleteSubscriber(db: Database, token: string): Promise<boolean> {
+  const deleted = await db.delete(subscribers).where(eq(subscribers.unsubscribeToken, token)).returning();
+  return deleted.length > 0;
 }
 
 /** Returns how many were deleted: one or none. */

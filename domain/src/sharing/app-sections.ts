@@ -17,10 +17,12 @@ export const APP_SECTIONS = [
   "parking",
   "plan-my-day",
   "my-day",
+  "privacy",
   "scan",
   "schedule",
   "social",
   "subscribe",
+  "terms",
   "tickets",
 ];
 

@@ -3,6 +3,7 @@ import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { themeChoiceAtom, themeChoiceSchema } from "@/atoms/theme-atoms";
 import { useReportedSave } from "@/hooks/ui/use-feedback";
+import { PolicyLinks } from "../policies/policy-links";
 import { IconTile } from "../ui/icon-tile";
 import { RowCard } from "../ui/row-card";
 import { Screen } from "../ui/screen";
@@ -70,6 +71,7 @@ export function MoreScreen() {
           onChange={(choice) => void report(setTheme(choice))}
         />
       </Section>
+      <PolicyLinks />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type SubscriptionRequest, subscriptionRequestSchema } from "@park/domain/subscriptions/subscription-schema";
+import type { PropsWithChildren } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
+import { PolicyLinks } from "../policies/policy-links";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { CheckRow } from "../ui/check-row";
@@ -18,7 +20,7 @@ interface Props {
   onSubmit: (request: SubscriptionRequest) => void;
 }
 
-export function SubscribeForm({ email, sending, problem, onSubmit }: Props) {
+export function SubscribeForm({ email, sending, problem, onSubmit, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(subscriptionRequestSchema),
@@ -51,6 +53,8 @@ export function SubscribeForm({ email, sending, problem, onSubmit }: Props) {
           onChange={setConsent}
         />
       </Card>
+      {children}
+      <PolicyLinks />
     </Screen>
   );
 }

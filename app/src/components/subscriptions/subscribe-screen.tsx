@@ -4,12 +4,18 @@ import { Button } from "../ui/button";
 import { EmptyView } from "../ui/empty-view";
 import { Screen } from "../ui/screen";
 import { SubscribeForm } from "./subscribe-form";
+import { UnsubscribeCard } from "./unsubscribe-card";
 
 export function SubscribeScreen() {
   const { t } = useTranslation();
-  const { sending, email, outcome, subscribe, startOver } = useSubscription();
+  const { sending, email, outcome, subscribe, startOver, ...unsubscribing } = useSubscription();
+  const unsubscribeCard = <UnsubscribeCard {...unsubscribing} />;
   if (outcome !== "subscribed" && outcome !== "alreadySubscribed") {
-    return <SubscribeForm email={email} sending={sending} problem={outcome} onSubmit={subscribe} />;
+    return (
+      <SubscribeForm email={email} sending={sending} problem={outcome} onSubmit={subscribe}>
+        {unsubscribeCard}
+      </SubscribeForm>
+    );
   }
 
   return (
@@ -22,6 +28,7 @@ export function SubscribeScreen() {
       >
         <Button kind="text" label={t("subscriptions.another")} onPress={startOver} />
       </EmptyView>
+      {unsubscribeCard}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { useIsPaying } from "@/hooks/tickets/use-payment-flow";
 import { useFormat } from "@/hooks/ui/use-format";
 import { PaymentForm } from "../payments/payment-form";
 import type { PaymentFormHandle } from "../payments/payment-form-handle";
+import { PolicyLinks } from "../policies/policy-links";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { EmptyView } from "../ui/empty-view";
@@ -106,6 +107,7 @@ export function CheckoutScreen() {
       />
       <EmailField control={control} name="email" label={t("tickets.email")} />
       {total > 0 && <PaymentForm ref={cardForm} setup={payment} disabled={isPaying} />}
+      <PolicyLinks />
     </Screen>
   );
 }

@@ -51,6 +51,18 @@ export const guideScreens = {
     options: titled("guide.about"),
     layout: withContent,
   },
+  Privacy: {
+    screen: documentScreen("PrivacyScreen"),
+    linking: "privacy",
+    options: titled("policies.privacy"),
+    layout: withContent,
+  },
+  Terms: {
+    screen: documentScreen("TermsScreen"),
+    linking: "terms",
+    options: titled("policies.terms"),
+    layout: withContent,
+  },
   Subscribe: {
     screen: SubscribeScreen,
     linking: "subscribe",

@@ -1,5 +1,6 @@
 import { unescape } from "node:querystring";
 import type { AboutPage, GuideSection } from "@park/domain/content/content-schema";
+import { type Policies, POLICY_NAMES } from "@park/domain/content/park-info-schema";
 import { marked } from "marked";
 import { replacePictures } from "../../content/rich-text";
 import { MAX_PAGE_LENGTH, type ParkFolder } from "./park-folder";
@@ -17,6 +18,30 @@ export async function readAbout(folder: ParkFolder, pictures: Pictures): Promise
   const markdown = (folder.names.includes(file) && (await folder.readText(file, MAX_PAGE_LENGTH))) || "";
   const { html, urls } = await render(markdown, file, folder, pictures);
   return { body: replacePictures(html, () => undefined), imageUrls: [...urls.values()] };
+}
+
+const WHY_A_POLICY_MATTERS = {
+  privacy: "Both app stores require a privacy policy inside the app.",
+  terms: "Buyers should be able to read your terms before they pay.",
+};
+
+export async function readPolicies(folder: ParkFolder): Promise<Policies> {
+  const { names, problems } = folder;
+  const policies: Policies = {};
+  for (const name of POLICY_NAMES) {
+    const file = `${name}.md`;
+    const markdown = names.includes(file) ? await folder.readText(file, MAX_PAGE_LENGTH) : "";
+    if (markdown === undefined) continue;
+
+    const html = (await folder.orReport(file, () => marked.parse(markdown))) ?? "";
+    const body = replacePictures(
+      html,
+      (value) => void problems.warn({ file, value }, "is left out. This page is text only."),
+    );
+    if (body) policies[name] = body;
+    else problems.warn({ file }, `is ${names.includes(file) ? "empty" : "missing"}. ${WHY_A_POLICY_MATTERS[name]}`);
+  }
+  return policies;
 }
 
 export async function readGuide(folder: ParkFolder, pictures: Pictures): Promise<GuideSection[]> {

@@ -8,7 +8,7 @@ import { openPictures, type PictureDestination, type Pictures } from "./pictures
 import { readChanges, readHours, readTimetable } from "./read-calendar-tables";
 import { readAttractions, readEvents, readFrames, readShows, readSpecies } from "./read-catalog-tables";
 import { readMapFile } from "./read-map-file";
-import { readAbout, readGuide } from "./read-pages";
+import { readAbout, readGuide, readPolicies } from "./read-pages";
 import { readSettings } from "./read-settings";
 import { readTickets } from "./read-tickets";
 
@@ -82,12 +82,13 @@ async function readSource(folder: ParkFolder, pictures: Pictures, now: number): 
     ticketTypes: tickets.rows,
     boothFrames: (await readFrames(catalog)).rows,
   };
+  const policies = await readPolicies(folder);
   if (!settings || !map) return undefined;
 
   const { boundary, boundaryAnnexes, paths, areas } = map;
   return {
     ...rest,
-    info: { ...settings, boundary, boundaryAnnexes, paths, areas },
+    info: { ...settings, boundary, boundaryAnnexes, paths, areas, policies },
     mapPoints: describePlaces(map.places, rest),
   };
 }

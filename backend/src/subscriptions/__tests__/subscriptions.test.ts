@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import Papa from "papaparse";
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { runCommand } from "../../__tests__/support/run-command";
@@ -57,4 +58,24 @@ it("unsubscribes only after the confirming click, and lets the person come back"
   expect(await exported("di@example.org")).toBeUndefined();
   expect((await server.app.inject(url)).body).toContain("You're unsubscribed");
   expect((await subscribe({ email: "di@example.org" })).statusCode).toBe(201);
+});
+
+it("lets only the sender who added an address unsubscribe it", async () => {
+  const [mine, strangers] = [randomUUID(), randomUUID()];
+  const join = async (email: string, unsubscribeToken: string) => (await subscribe({ email, unsubscribeToken })).json();
+  const leave = async (payload: object) =>
+    (await server.app.inject({ method: "POST", url: "/subscriptions/unsubscribe", payload })).json();
+
+  expect(await join("eve@example.org", mine)).toEqual({ status: "subscribed" });
+  expect(await join("Eve@example.org", mine)).toMatchObject({ code: "already_subscribed", tokenHolds: true });
+  expect(await join("fay@example.org", mine)).toMatchObject({ code: "invalid" });
+
+  expect(await join("eve@example.org", strangers)).toMatchObject({ code: "already_subscribed", tokenHolds: false });
+  expect(await leave({ email: "eve@example.org" })).toMatchObject({ code: "invalid" });
+  expect(await leave({ unsubscribeToken: strangers })).toEqual({ status: "already_ended" });
+  expect(await exported("eve@example.org")).toBeDefined();
+
+  expect(await leave({ unsubscribeToken: mine })).toEqual({ status: "unsubscribed" });
+  expect(await leave({ unsubscribeToken: mine })).toEqual({ status: "already_ended" });
+  expect(await exported("eve@example.org")).toBeUndefined();
 });

@@ -32,6 +32,51 @@ async function subscribe() {
   await tap("Subscribe");
 }
 
+async function unsubscribe() {
+  await tap("Unsubscribe");
+  await tap("Yes, unsubscribe");
+}
+
+const isListed = async () => JSON.stringify((await office.get("/staff/subscribers")).data).includes(email);
+const loseAnswers = () =>
+  answerWith((request, send) => send().then(() => Promise.reject(new AxiosError("", "ECONNABORTED", request))));
+
+test("the phone that subscribed can unsubscribe, after a question, even once it has moved on to another address", async () => {
+  await subscribe();
+  await tap("Use another address");
+  await launchApp("/subscribe");
+  await tap("Unsubscribe");
+  await tap("Cancel");
+  expect(await isListed()).toBe(true);
+
+  await unsubscribe();
+  await screen.findByText(`${email} is off our list.`);
+  expect(await isListed()).toBe(false);
+  expect(screen.queryByRole("button", { name: "Unsubscribe" })).toBeNull();
+});
+
+test("lost answers leave the phone able to unsubscribe, and claim nothing", async () => {
+  loseAnswers();
+  await subscribe();
+  await screen.findByText(UNCONFIRMED);
+  await unsubscribe();
+  await screen.findByText(/^We could not confirm that .* is off our list/);
+
+  answerWith((_request, send) => send());
+  await unsubscribe();
+  await screen.findByText(/^This phone's sign-up for .* has ended/);
+  expect(screen.queryByText(UNCONFIRMED)).toBeNull();
+  expect(await isListed()).toBe(false);
+});
+
+test("typing an address that somebody else subscribed gives no way to unsubscribe it", async () => {
+  await office.post("/subscriptions", { email, consent: true });
+  await subscribe();
+  await screen.findByText("You're already on the list");
+  expect(screen.getByText(/use the link in any of our e-mails/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Unsubscribe" })).toBeNull();
+});
+
 test("someone who unsubscribed by the link gets the form, and can subscribe again", async () => {
   await subscribe();
   await screen.findByText(`News and offers will go to ${email}.`);
@@ -50,6 +95,7 @@ test("the record of 0.2.0 fills in the form's address, and claims nothing", asyn
 
   expect(await screen.findByLabelText("E-mail")).toHaveDisplayValue("ada@example.com");
   expect(screen.queryByText(/You're subscribed|could not confirm/)).toBeNull();
+  expect(screen.getByText("To unsubscribe ada@example.com, use the link in any of our e-mails.")).toBeOnTheScreen();
 });
 
 test("too many requests ask for a wait, and leave no doubt behind", async () => {
@@ -64,7 +110,7 @@ test("too many requests ask for a wait, and leave no doubt behind", async () => 
 });
 
 test("a retry after a hang that did subscribe is a success, and only a later one is already on the list", async () => {
-  answerWith((request, send) => send().then(() => Promise.reject(new AxiosError("", "ECONNABORTED", request))));
+  loseAnswers();
   await subscribe();
   await screen.findByText(UNCONFIRMED);
 
@@ -73,6 +119,7 @@ test("a retry after a hang that did subscribe is a success, and only a later one
   await screen.findByText("You're subscribed");
   await subscribe();
   expect(await screen.findByText("You're already on the list")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Unsubscribe" })).toBeOnTheScreen();
 });
 
 test("a kill while waiting keeps the address to retry, and a login page is no success", async () => {

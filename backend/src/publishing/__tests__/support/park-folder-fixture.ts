@@ -32,6 +32,8 @@ export const BOUNDARY = feature("Polygon", [square(0, 0, 200)], { tourism: "zoo"
 
 const SMALLEST_PARK: ParkFiles = {
   "park.yaml": "name: Test Park\ntimeZone: America/Los_Angeles\n",
+  "privacy.md": "We keep your name.",
+  "terms.md": "Be kind.",
   "map.geojson": JSON.stringify(
     mapOf(
       BOUNDARY,
@@ -46,7 +48,7 @@ const SMALLEST_PARK: ParkFiles = {
 const root = mkdtempSync(join(tmpdir(), "park-folders-"));
 afterAll(() => rmSync(root, { recursive: true }));
 
-/** A new folder with a park.yaml, a map with the places gate, lion-rock and stage, and these files. */
+/** A new folder with a park.yaml, its policies, a map with the places gate, lion-rock and stage, and these files. */
 export function writeParkFolder(files: ParkFiles = {}): string {
   const folder = mkdtempSync(join(root, "park-"));
   for (const [name, content] of Object.entries({ ...SMALLEST_PARK, ...files })) {

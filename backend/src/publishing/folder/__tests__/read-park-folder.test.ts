@@ -24,8 +24,25 @@ it("accepts the sample park without a remark", async () => {
 });
 
 it("needs only park.yaml and map.geojson", async () => {
-  const { source } = await read({});
+  const { source, warnings } = await read({ "privacy.md": undefined, "terms.md": undefined });
+  expect(warnings).toEqual([
+    "Warning: privacy.md is missing. Both app stores require a privacy policy inside the app.",
+    "Warning: terms.md is missing. Buyers should be able to read your terms before they pay.",
+  ]);
   expect(source).toMatchObject({ info: { name: "Test Park" }, species: [], about: { body: "", imageUrls: [] } });
+});
+
+it("publishes a policy as safe text, and none that is empty or in another format", async () => {
+  const { source, warnings } = await read({
+    "privacy.md":
+      "# Privacy\n\n![seal](https://example.org/seal.png)\n\n<script>alert(1)</script>\n\nWe keep **little**.",
+    "terms.md": " \n",
+    "terms.pdf": "%PDF",
+  });
+  expect(source.info.policies).toEqual({
+    privacy: expect.stringMatching(/^<h1>Privacy<\/h1>\s*<p>We keep <strong>little<\/strong>.<\/p>$/),
+  });
+  expect(warnings.join()).toMatch(/seal.png" is left out.*terms.md is empty.*"terms.pdf" is not a file that we read/);
 });
 
 it("lends a place the text and picture of the species that lives there", async () => {

@@ -1,0 +1,4 @@
+export const policies = {
+  privacy: "Privacy policy",
+  terms: "Terms",
+} as const;
