@@ -53,13 +53,18 @@ const nativeBundle =
 
 const start = performance.now();
 
-// The longest steps go first. Each suite has one worker, since a second would compile the same files again.
-const screenTests = runStep("Screen tests", command("jest --runInBand", { cwd: APP }));
+// The longest steps go first. Each suite has one worker, since a second would compile and load the same files again.
+const webBuild = runStep("Web build", buildWeb);
+const suites = Promise.all([
+  runStep("Screen tests", command("jest --runInBand", { cwd: APP })),
+  runStep("Unit and API tests", command("vitest run --maxWorkers 1", { env: { TEST_DATABASE_URL: undefined } })),
+]);
+
+// The journeys take every core, so they wait for all of these. They do not wait for the end of the suites.
 const [webBuilt, demoPrepared, browserFound] = await Promise.all([
-  runStep("Web build", buildWeb),
+  webBuild,
   runStep("Backend build and demo data", prepareDemoData),
   runStep("Chromium", ensureChromium),
-  runStep("Unit and API tests", command("vitest run --maxWorkers 1", { env: { TEST_DATABASE_URL: undefined } })),
   runStep("ESLint", command("eslint . --max-warnings 0")),
   runStep("Types: app", command("tsc -p app")),
   runStep("Types: backend and scripts", command("tsc -p .")),
@@ -70,7 +75,7 @@ const [webBuilt, demoPrepared, browserFound] = await Promise.all([
 if (webBuilt && demoPrepared && browserFound) {
   await runStep("Browser journeys", command(`playwright test --workers ${Math.min(cores, 4)}`));
 }
-await screenTests;
+await suites;
 
 if (all) {
   await runStep("API tests on PostgreSQL", command("scripts/with-postgres.sh vitest run backend --maxWorkers 2"));
