@@ -2,7 +2,6 @@ import { extname } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { syncAnswerSchema } from "@park/domain/content/sync-schema";
 import { apiErrorSchema } from "@park/domain/http/api-error-schema";
-import type { FastifyReply } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { ApiError } from "../http/api-error";
@@ -25,14 +24,15 @@ export const syncRoutes: FastifyPluginAsyncZod<{ content: ContentService }> = as
         response: { 200: syncAnswerSchema, 503: apiErrorSchema },
       },
     },
-    async ({ query: { since }, headers }, reply: FastifyReply) => {
+    async ({ query: { since }, headers }, reply) => {
       // The phone may have its version from a server that saw a publish first, and must not be sent back in time.
       const held = content.answers()?.syncedAt;
       if (!held || (since ?? "") > held) await Promise.race([content.refresh(), setTimeout(CATCH_UP_WAIT_MS)]);
 
       const answer = content.answers()?.since(since, headers["accept-encoding"]);
       if (!answer) throw new ApiError(503, "not_published", "The park has not published its guide yet.");
-      return reply.headers(answer.headers).send(answer.body);
+      // The answer is complete, headers and all. Passing it through `reply.send` would only slow it down.
+      reply.hijack().raw.writeHead(200, answer.headers).end(answer.body);
     },
   );
 };

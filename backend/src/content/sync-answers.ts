@@ -50,6 +50,7 @@ function encode(answer: SyncAnswer, encoding: Encoding): ReadyAnswer {
     ...PUBLIC_DATA_HEADERS,
     "cache-control": "no-store",
     "content-type": "application/json; charset=utf-8",
+    "content-length": String(body.length),
     ...(encoding !== "identity" && { "content-encoding": encoding }),
   };
   return { headers, body };
