@@ -46,8 +46,12 @@ async function ticketsAndPlan(page: Page, stop: Stop) {
   await button(page, "Share ticket").click();
   await stop("share-dialog", dialog(page, "Our ticket"));
   await answer(page, "Close");
+  await button(page, "Change date").click();
+  await stop("change-date", button(page, "Choose a day"));
   await go(page, "/my-tickets");
   await stop("my-tickets", text(page, "Upcoming"));
+  await button(page, "Find my tickets").click();
+  await stop("find-tickets", button(page, "Find tickets"));
 
   await go(page, "/schedule");
   await checkbox(page, "Star Seal Splash at 12:30 PM").click();

@@ -13,8 +13,9 @@ import { useParkContent } from "@/hooks/content/use-content";
 import { useParkNow } from "@/hooks/shell/use-park-now";
 import { useAvailability } from "@/hooks/tickets/use-availability";
 import { useChangeDate } from "@/hooks/tickets/use-change-date";
+import { useTicketWords } from "@/hooks/tickets/use-ticket-words";
 import { useFormat } from "@/hooks/ui/use-format";
-import { describeParty, orderKey } from "@/utils/order-text";
+import { orderKey } from "@/utils/order-text";
 import { Button } from "../ui/button";
 import { MonthCalendar } from "../ui/calendar/month-calendar";
 import { Card } from "../ui/card";
@@ -42,6 +43,7 @@ function NewDayChoice({ order }: { order: TicketOrder }) {
   const navigation = useNavigation();
   const days = visitableDays(useParkContent().parkInfo.openDays, useParkNow());
   const party = standingLines(order.lines);
+  const { guests } = useTicketWords(order);
   const calendar = useSaleCalendar(days, useAvailability(), party);
   const { move, isMoving, problem, clearProblem } = useChangeDate(order.id);
   const [chosen, setChosen] = useState<ParkDate>();
@@ -80,9 +82,7 @@ function NewDayChoice({ order }: { order: TicketOrder }) {
       }
     >
       <Card>
-        <Text variant="titleMedium">
-          {t("tickets.move.current", { party: describeParty(party), date: format.date(order.visitDate) })}
-        </Text>
+        <Text variant="titleMedium">{t("tickets.move.current", { guests, date: format.date(order.visitDate) })}</Text>
         <MutedText>{t("tickets.move.terms")}</MutedText>
       </Card>
       <Card>

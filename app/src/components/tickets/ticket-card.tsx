@@ -24,7 +24,7 @@ export function TicketCard({ ticket }: { ticket: HeldTicket }) {
   const colors = useColors();
   const { status, visitDate, lines, orderNumber, codePayload, buyerName } = ticket;
   const admits = useTicketStanding(ticket) === "admits";
-  const { parkName, date, guests, hours } = useTicketWords(ticket);
+  const words = useTicketWords(ticket);
   const codeSize = Math.min(Math.max(useWindowDimensions().height * CODE.shareOfHeight, CODE.smallest), CODE.largest);
   const { fill, ink } = admits ? { fill: colors.primary, ink: colors.onPrimary } : toneColors(colors, "neutral");
   const notch = [styles.notch, { backgroundColor: colors.background }];
@@ -35,15 +35,15 @@ export function TicketCard({ ticket }: { ticket: HeldTicket }) {
         <View style={styles.park}>
           <Image source={logo} style={styles.mark} alt="" aria-hidden />
           <Text variant="labelLarge" style={[styles.parkName, { color: ink }]}>
-            {parkName}
+            {words.parkName}
           </Text>
         </View>
         <Text variant="titleLarge" role="heading" aria-level={2} style={[styles.centered, { color: ink }]}>
-          {date}
+          {words.date}
         </Text>
         {status !== "refunded" && (
           <Text variant="titleMedium" style={[styles.centered, { color: ink }]}>
-            {guests}
+            {words.guests}
           </Text>
         )}
       </View>
@@ -54,13 +54,12 @@ export function TicketCard({ ticket }: { ticket: HeldTicket }) {
               <QrCode value={codePayload} label={t("tickets.code")} maxSize={Math.floor(codeSize)} />
             )}
             <View>
-              <MutedText variant="labelSmall" style={[styles.centered, styles.label]}>
-                {t("tickets.orderNumber")}
-              </MutedText>
-              <Text variant="headlineSmall" selectable style={styles.centered}>
-                {orderNumber}
+              <Text variant="titleLarge" selectable style={styles.centered}>
+                {words.orderNumber}
               </Text>
-              <MutedText style={styles.centered}>{[buyerName, admits && hours].filter(Boolean).join(" · ")}</MutedText>
+              <MutedText style={styles.centered}>
+                {[buyerName, admits && words.hours].filter(Boolean).join(" · ")}
+              </MutedText>
             </View>
           </View>
           <View style={styles.tear}>
@@ -91,7 +90,6 @@ const styles = StyleSheet.create({
   parkName: { flexShrink: 1 },
   code: { gap: GAP.small, paddingBottom: 0 },
   centered: { textAlign: "center" },
-  label: { textTransform: "uppercase" },
   tear: { flexDirection: "row", alignItems: "center", gap: GAP.small, marginHorizontal: -NOTCH / 2 },
   notch: { width: NOTCH, height: NOTCH, borderRadius: NOTCH / 2 },
   rule: { flex: 1, height: 1 },

@@ -72,11 +72,16 @@ function Ticket({ order, isNew }: { order: TicketOrder; isNew: boolean }) {
   const planThatDay = () => openTab({ screen: "Schedule", params: { date: visitDate } });
 
   return (
-    <Screen footer={admits && <Button icon="calendar-star" label={t("tickets.planDay")} onPress={planThatDay} />}>
+    // A move starts the page afresh, so that the new day is in view.
+    <Screen
+      key={visitDate}
+      footer={admits && <Button icon="calendar-star" label={t("tickets.planDay")} onPress={planThatDay} />}
+    >
       {standing === "pending" && <UnconfirmedNotice order={order} />}
       {standing === "dayClosed" && <ChangeDateButton order={order} dayClosed />}
       <StandingNotice ticket={order} />
-      {admits && (isNew ? <BookedNotice ticket={order} /> : <CarryPlanOffer order={order} />)}
+      {admits && isNew && <BookedNotice ticket={order} />}
+      {admits && <CarryPlanOffer order={order} />}
       <TicketCard ticket={order} />
       {admits && orderNumber && codePayload && (
         <>

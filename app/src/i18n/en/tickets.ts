@@ -96,7 +96,7 @@ export const tickets = {
   move: {
     title: "Change date",
     another: "Choose another day",
-    current: "{{party}} for {{date}}",
+    current: "{{guests}} on {{date}}",
     terms: "Changing is free. Your code and order number stay the same.",
     yours: "Yours",
     yourDay: "your ticket's day",
@@ -166,7 +166,6 @@ export const tickets = {
   showAtGate: "Show this at the gate. It needs no signal.",
   dayPassed: "The day of this ticket has passed.",
   code: "Ticket code",
-  orderNumber: "Order number",
   planDay: "Plan your day",
   delete: "Delete from this device",
   deleteTitle: "Delete this order?",

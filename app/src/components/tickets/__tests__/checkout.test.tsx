@@ -224,7 +224,7 @@ test("with 200 orders stored, My tickets asks about them together and one ticket
   const asked = () => network.requests.filter((request) => request.startsWith("GET /orders"));
 
   await launchApp(`/my-tickets/${ids[7].slice(0, 8)}`);
-  await screen.findByText("ORDER-7");
+  await screen.findByText("Order ORDER-7");
   expect(asked()).toEqual([`GET /orders/${ids[7]}`]);
 
   network.requests = [];

@@ -25,38 +25,41 @@ export function CalendarDay({
   const mark = isSelected ? ink : colors.tertiary;
 
   return (
-    <Tappable
-      role="radio"
-      label={[format.date(date), note].filter(Boolean).join(", ")}
-      aria-checked={isSelected}
-      disabled={disabled}
-      onPress={() => onSelect(date)}
-      style={[
-        styles.day,
-        date === today && { borderColor: colors.primary },
-        isSelected && { backgroundColor: colors.primary },
-      ]}
-    >
-      <Text
-        variant={isSelected ? "labelLarge" : "bodyLarge"}
-        maxFontSizeMultiplier={1.4}
-        style={[{ color: ink }, inRange && disabled && styles.struck]}
+    <View style={styles.cell}>
+      <Tappable
+        role="radio"
+        label={[format.date(date), note].filter(Boolean).join(", ")}
+        aria-checked={isSelected}
+        disabled={disabled}
+        onPress={() => onSelect(date)}
+        style={[
+          styles.day,
+          date === today && { borderColor: colors.primary },
+          isSelected && { backgroundColor: colors.primary },
+        ]}
       >
-        {Number(date.slice(-2))}
-      </Text>
+        <Text
+          variant={isSelected ? "labelLarge" : "bodyLarge"}
+          maxFontSizeMultiplier={1.4}
+          style={[{ color: ink }, inRange && disabled && styles.struck]}
+        >
+          {Number(date.slice(-2))}
+        </Text>
+        {dotted && <View style={[styles.dot, caption ? styles.inCorner : styles.beneath, { backgroundColor: mark }]} />}
+      </Tappable>
+      {/* Outside the control, so that it stays readable on a day that is dimmed. */}
       {caption && (
-        <Text variant="labelSmall" allowFontScaling={false} numberOfLines={1} style={[styles.caption, { color: mark }]}>
+        <Text aria-hidden variant="labelSmall" allowFontScaling={false} style={[styles.caption, { color: mark }]}>
           {caption}
         </Text>
       )}
-      {dotted && <View style={[styles.dot, caption ? styles.inCorner : styles.beneath, { backgroundColor: mark }]} />}
-    </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  cell: { width: "100%" },
   day: {
-    width: "100%",
     height: TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
   },
   struck: { textDecorationLine: "line-through" },
-  caption: { marginTop: -4 },
+  caption: { position: "absolute", left: 0, right: 0, bottom: -1, textAlign: "center", pointerEvents: "none" },
   dot: { position: "absolute", width: 5, height: 5, borderRadius: 3 },
   beneath: { bottom: 4 },
   inCorner: { top: 4, right: 4 },
