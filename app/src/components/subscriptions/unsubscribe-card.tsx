@@ -44,6 +44,7 @@ export function UnsubscribeCard({ keys, keylessEmail, unsubscribe, leaving }: Pr
             label={t("subscriptions.leave")}
             busy={leaving?.email === key.email && !leaving.outcome}
             onPress={() => askAndUnsubscribe(key)}
+            style={styles.button}
           />
         </View>
       ))}
@@ -61,6 +62,14 @@ export function UnsubscribeCard({ keys, keylessEmail, unsubscribe, leaving }: Pr
 
 const styles = StyleSheet.create({
   card: { gap: GAP.small },
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: GAP.large,
+  },
   address: { maxWidth: "100%" },
+  // Its label lines up with the card's text, beside the address or beneath a long one.
+  button: { marginHorizontal: -GAP.small },
 });

@@ -65,6 +65,8 @@ const MAX_CAPACITY = 9_999_999;
 /** A count, or null for "unlimited". "None" is refused, since it could mean no limit or no tickets. */
 export const capacity = text.transform((written, context) => {
   if (/^(unlimited|no limit)$/i.test(written)) return null;
+  if (/^\d+(\.\d{3})+$/.test(written))
+    return refuse(context, written, "has a point in it. Write it like 1200 or 1,200.");
   const digits = /^(\d+|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.00?)?$/.exec(written)?.[1];
   const count = Number(digits?.replace(/\D/g, ""));
   if (count <= MAX_CAPACITY) return count;

@@ -73,7 +73,7 @@ it.each([
   ["price", "-5", "is not a price"],
   ["price", "€30", "is not a price"],
   ["yesOrNo", "maybe", "true or false"],
-  ["capacity", "1.200", "is not a whole number"],
+  ["capacity", "1.200", "has a point in it"],
   ["capacity", "12,50", "is not a whole number"],
   ["capacity", "-1", "is not a whole number"],
   ["capacity", "none", '0 to sell none, or "unlimited"'],
