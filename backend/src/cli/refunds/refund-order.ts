@@ -5,9 +5,9 @@ import { standingLines } from "@park/domain/orders/ticket-rules";
 import { OperatorError } from "../../operator-error";
 import { findOrder } from "../shared/order-search";
 import { count, describeLines, keptMinor, ordersAsTable } from "../shared/order-text";
-import { ServerUnreachable, type StaffClient } from "../shared/staff-client";
+import type { StaffClient } from "../shared/staff-client";
 import { confirmOrStop } from "../shared/terminal";
-import { NOTHING_REFUNDED, OUTCOMES, requestRefund } from "./refund-request";
+import { mayHaveHappened, NOTHING_REFUNDED, OUTCOMES, requestRefund } from "./refund-request";
 
 /** Asks only a person at a terminal, so that a script can refund one order without --yes. */
 export async function refundOrder(client: StaffClient, number: string, tickets?: string[], yes?: true): Promise<void> {
@@ -56,7 +56,7 @@ async function refundPart(client: StaffClient, order: OfficeOrder, chosen: Order
     refundedQty: isRetry ? refundedQty || qty : refundedQty + qty,
   }));
   const refunded = await requestRefund(client, { orderNumber, tickets }).catch((error: unknown) => {
-    if (!(error instanceof ServerUnreachable)) throw error;
+    if (!mayHaveHappened(error)) throw error;
     const advice = `The refund may have been made. Look with "orders ${orderNumber}" before you run this again.`;
     throw new OperatorError(`${error.message}\n${advice}`);
   });

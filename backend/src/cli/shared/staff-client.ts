@@ -27,7 +27,10 @@ export interface StaffClient {
 
 /** The server answered with an error. `body` is that whole answer. */
 export class ServerRefusal extends OperatorError {
-  constructor(readonly body: { code: string; message: string }) {
+  constructor(
+    readonly body: { code: string; message: string },
+    readonly statusCode: number,
+  ) {
     super(body.message);
   }
 }
@@ -67,7 +70,7 @@ export function createStaffClient(
     if (response.ok) return response;
     if (response.status === 401) throw new OperatorError(`The server refused ${tokenName} (401 unauthorized).`);
     const refusal = apiErrorSchema.loose().safeParse(await jsonOf(response));
-    throw refusal.success ? new ServerRefusal(refusal.data) : notAParkServer(response);
+    throw refusal.success ? new ServerRefusal(refusal.data, response.status) : notAParkServer(response);
   }
 
   return {

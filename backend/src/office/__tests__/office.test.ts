@@ -108,6 +108,16 @@ describe("a part refund", () => {
     expect(amountsOf(order)).toEqual([3000]);
   });
 
+  it("is made once when the command's answer is lost", async () => {
+    const order = await buy();
+    const send = fetch;
+    vi.spyOn(globalThis, "fetch")
+      .mockImplementationOnce(send)
+      .mockImplementationOnce((...request) => send(...request).then(() => Promise.reject()));
+    expect((await refundPart(order, "adult=1")).stdout).toContain("Still valid: 1 Adult, 1 Child");
+    expect(amountsOf(order)).toEqual([3000]);
+  });
+
   it("can be tried again after a refusal and after the bank sends it back, and voids no more", async () => {
     const order = await buy();
     stripe.account.refundOutcome = "disputed";
