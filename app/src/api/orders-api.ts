@@ -57,8 +57,12 @@ export async function cancelOrder(id: string): Promise<OrderAnswer> {
   return tolerantOrderAnswerSchema.parse((await apiClient.post(`/orders/${id}/cancel`, {})).data);
 }
 
-export async function moveOrder(id: string, visitDate: ParkDate): Promise<OrderAnswer> {
-  return tolerantOrderAnswerSchema.parse((await apiClient.post(`/orders/${id}/move`, { visitDate })).data);
+/** With the revision, a request that arrives late cannot undo a later move. */
+export async function moveOrder(
+  { id, revision }: Pick<OrderAnswer, "id" | "revision">,
+  visitDate: ParkDate,
+): Promise<OrderAnswer> {
+  return tolerantOrderAnswerSchema.parse((await apiClient.post(`/orders/${id}/move`, { visitDate, revision })).data);
 }
 
 export async function findOrder(request: FindRequest): Promise<FoundOrder> {

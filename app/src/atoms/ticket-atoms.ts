@@ -1,5 +1,4 @@
 import type { Buyer } from "@park/domain/orders/order-schema";
-import type { TicketShare } from "@park/domain/sharing/share-schema";
 import { friendTicketSchema, type HeldTicket, toHeldTicket } from "@park/domain/tickets/held-ticket";
 import { advance, type PurchaseEvent } from "@park/domain/tickets/purchase-machine";
 import { basketSchema, EMPTY_BASKET, type Purchase, ticketOrderSchema } from "@park/domain/tickets/purchase-schema";
@@ -58,12 +57,6 @@ export const sharedTickets = storedCollection({
   version: 1,
   schema: friendTicketSchema,
   idOf: ({ codePayload }) => codePayload,
-});
-
-/** Opening an old link again must not undo what the backend has said since. */
-export const keepSharedTicketAtom = atom(null, (get, set, share: TicketShare) => {
-  const kept = get(sharedTickets.allAtom).find(({ codePayload }) => codePayload === share.codePayload);
-  return set(sharedTickets.saveAtom, { ...share, latest: kept?.latest });
 });
 
 export const friendTicketsAtom = atom((get) => get(sharedTickets.allAtom).map(toHeldTicket));

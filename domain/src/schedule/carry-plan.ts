@@ -19,13 +19,18 @@ export function carryPlan(
   now: ParkMoment,
 ): DayPlan & { lost: string[] } {
   const open = scheduleOn(schedule, date).filter((item) => !item.cancelled && slotTiming(item, now) === "ahead");
-  const matches = plan.items.map((star) => ({ star, match: findMatch(star, open) }));
+  const matches: { star: PlanItem; match?: ScheduleItem }[] = [];
+  for (const star of plan.items) {
+    const free = open.filter((item) => !matches.some(({ match }) => match === item));
+    matches.push({ star, match: findMatch(star, free) });
+  }
+  const meetings = plan.meetings.filter(({ time }) => date > now.date || time > now.time);
 
   return {
     items: matches.flatMap(({ star, match }) =>
       match ? { ...toPlanItem(match, star.addedAt), reminderId: star.reminderId && match.id } : [],
     ),
-    meetings: plan.meetings.map((meeting) => {
+    meetings: meetings.map((meeting) => {
       const moved = toMeeting({ ...toMeetingShare(meeting), date }, meeting.addedAt);
       return { ...moved, reminderId: meeting.reminderId && moved.id };
     }),

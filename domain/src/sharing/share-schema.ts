@@ -44,6 +44,8 @@ export const ticketShareSchema = z.object({
   visitDate: parkDateSchema,
   codePayload: label,
   lines: z.array(z.object({ name: label, qty: z.int().positive() })).min(1),
+  /** Tells the newer of two links to one ticket. Links from 0.2.0 have none. */
+  revision: z.int().optional(),
 });
 export type TicketShare = z.infer<typeof ticketShareSchema>;
 

@@ -1,6 +1,7 @@
 import type { TicketType } from "../content/content-schema";
 import type { OrderLine } from "../orders/order-schema";
 import { priceLines } from "../orders/pricing";
+import { standingLines } from "../orders/ticket-rules";
 import type { ParkDate } from "../time/time-schema";
 import type { Basket, Failure, Purchase, Quote, TicketOrder } from "./purchase-schema";
 
@@ -31,7 +32,7 @@ export function checkoutStage(purchase: Purchase, offer: Offer): CheckoutStage {
   if (!offer.days.some(({ date }) => date === quote.visitDate)) return { name: "dayLapsed", quote };
 
   const changedTo = quoteBasket(basket, offer.ticketTypes, quote.visitDate);
-  return isSameQuote(quote, changedTo) ? { name: "ready", quote } : { name: "review", quote, changedTo };
+  return isSameQuote(quote, changedTo) ? { name: "ready", quote: changedTo } : { name: "review", quote, changedTo };
 }
 
 export function correctPrices({ corrections }: Basket, listed: readonly TicketType[]): TicketType[] {
@@ -63,7 +64,11 @@ export function failureOf({ refusal, reason }: TicketOrder): Failure {
 /** A paid order for the agreed day and party, which the buyer must hear of before paying for them again. */
 export function findTwin({ basket: { agreed, buyingAgain }, orders }: Purchase): TicketOrder | undefined {
   if (!agreed || buyingAgain) return undefined;
-  return orders.find((order) => order.status === "paid" && matches(order, agreed, ["ticketTypeId", "qty"]));
+  return orders.find(
+    (order) =>
+      order.status === "paid" &&
+      matches({ ...order, lines: standingLines(order.lines) }, agreed, ["ticketTypeId", "qty"]),
+  );
 }
 
 /** `shown` is what stood on the screen when Pay was tapped. */

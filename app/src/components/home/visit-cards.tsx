@@ -1,3 +1,4 @@
+import type { HeldTicket } from "@park/domain/tickets/held-ticket";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
@@ -24,9 +25,12 @@ export function VisitCards() {
   const content = useParkContent();
   const now = useParkNow();
   const isClosedOn = useIsClosedOn();
-  const upcoming = useAtomValue(paidTicketsAtom).filter(({ visitDate }) => visitDate >= now.date);
-  const nextVisit = upcoming.find(({ visitDate }) => !isClosedOn(visitDate))?.visitDate;
-  const tickets = upcoming.filter(({ visitDate }) => visitDate === nextVisit || isClosedOn(visitDate));
+  const paid = useAtomValue(paidTicketsAtom);
+  // A ticket for a closed day can still be moved after that day, unless somebody got in first.
+  const needsAnotherDay = ({ visitDate, dayClosed, entered }: HeldTicket) =>
+    isClosedOn(visitDate, dayClosed) && !entered;
+  const nextVisit = paid.find((ticket) => ticket.visitDate >= now.date && !needsAnotherDay(ticket))?.visitDate;
+  const tickets = paid.filter((ticket) => ticket.visitDate === nextVisit || needsAnotherDay(ticket));
   const titleFor = (date: ParkDate) =>
     date === now.date ? t("home.todaysTicket") : t("home.nextVisit", { day: format.day(date, "short") });
   const next = usePlanEntries().find(

@@ -9,7 +9,7 @@ interface Props {
   ticket: Omit<TicketShare, "kind">;
 }
 
-export function ShareTicketButton({ ticket: { orderNumber, visitDate, codePayload, lines } }: Props) {
+export function ShareTicketButton({ ticket }: Props) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -23,7 +23,7 @@ export function ShareTicketButton({ ticket: { orderNumber, visitDate, codePayloa
       />
       {isOpen && (
         <ShareDialog
-          share={{ kind: "ticket", orderNumber, visitDate, codePayload, lines: lines.filter(({ qty }) => qty > 0) }}
+          share={{ kind: "ticket", ...ticket }}
           message={t("sharing.ticket.message")}
           onDismiss={() => setIsOpen(false)}
         >

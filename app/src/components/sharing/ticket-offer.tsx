@@ -1,9 +1,9 @@
 import type { TicketShare } from "@park/domain/sharing/share-schema";
-import { toHeldTicket } from "@park/domain/tickets/held-ticket";
+import { takeShare, toHeldTicket } from "@park/domain/tickets/held-ticket";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { friendTicketsAtom, keepSharedTicketAtom } from "@/atoms/ticket-atoms";
+import { sharedTickets } from "@/atoms/ticket-atoms";
 import { useAnswerShare } from "@/hooks/sharing/use-answer-share";
 import { useReportedSave } from "@/hooks/ui/use-feedback";
 import { StandingNotice } from "../tickets/standing-notice";
@@ -15,12 +15,12 @@ export function TicketOffer({ share }: { share: TicketShare }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reportSave = useReportedSave();
-  const saveTicket = useSetAtom(keepSharedTicketAtom);
+  const saveTicket = useSetAtom(sharedTickets.saveAtom);
   const { accept, decline, isSaving } = useAnswerShare(share);
-  const kept = useAtomValue(friendTicketsAtom).find(({ codePayload }) => codePayload === share.codePayload);
-  const ticket = kept ?? toHeldTicket(share);
-  const keep = () =>
-    accept(reportSave(saveTicket(share)), () => navigation.dispatch(StackActions.replace("MyTickets")));
+  const kept = useAtomValue(sharedTickets.allAtom).find(({ codePayload }) => codePayload === share.codePayload);
+  const copy = takeShare(kept, share);
+  const ticket = toHeldTicket(copy);
+  const keep = () => accept(reportSave(saveTicket(copy)), () => navigation.dispatch(StackActions.replace("MyTickets")));
 
   return (
     <OfferLayout

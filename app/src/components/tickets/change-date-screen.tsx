@@ -45,7 +45,7 @@ function NewDayChoice({ order }: { order: TicketOrder }) {
   const party = standingLines(order.lines);
   const { guests } = useTicketWords(order);
   const calendar = useSaleCalendar(days, useAvailability(), party);
-  const { move, isMoving, problem, clearProblem } = useChangeDate(order.id);
+  const { move, isMoving, problem, clearProblem } = useChangeDate(order);
   const [chosen, setChosen] = useState<ParkDate>();
 
   // The stored order decides, since a re-check may bring the move after its own answer was lost.

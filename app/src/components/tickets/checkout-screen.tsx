@@ -74,6 +74,7 @@ export function CheckoutScreen() {
       <PriceReview
         before={quote}
         now={stage.changedTo}
+        problem={problem}
         onAccept={() => accept(stage.changedTo)}
         onChangeTickets={chooseTickets}
       />

@@ -12,18 +12,21 @@ import { useLargeText } from "@/hooks/ui/use-large-text";
 import { describeParty } from "@/utils/order-text";
 import { Button } from "../ui/button";
 import { Dialog } from "../ui/dialog";
+import { ErrorText } from "../ui/error-text";
 import { MutedText } from "../ui/muted-text";
 import { FooterProblem } from "../ui/notice";
 
 interface Props {
   before: Quote;
   now: Quote;
+  /** Why an earlier payment failed, if not for this change. */
+  problem: string | undefined;
   onAccept: () => unknown;
   onChangeTickets: () => void;
 }
 
 /** Takes Pay's place in the footer until the buyer has accepted what changed. */
-export function PriceReview({ before, now, onAccept, onChangeTickets }: Props) {
+export function PriceReview({ before, now, problem, onAccept, onChangeTickets }: Props) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(true);
@@ -70,7 +73,7 @@ export function PriceReview({ before, now, onAccept, onChangeTickets }: Props) {
             <Divider />
             <Row label={t("tickets.total")} before={formatMoney(totalMinor(before.lines))} now={total} />
           </View>
-          <MutedText>{t("tickets.review.notCharged")}</MutedText>
+          {problem ? <ErrorText>{problem}</ErrorText> : <MutedText>{t("tickets.review.notCharged")}</MutedText>}
         </Dialog>
       )}
     </>

@@ -37,7 +37,11 @@ export function StandingNotice({ ticket }: { ticket: HeldTicket }) {
           tone="error"
           icon="calendar-remove-outline"
           title={t("tickets.closedOn", { date: format.date(ticket.visitDate) })}
-          text={t(ticket.id ? "tickets.closedAdvice" : "sharing.ticket.closedAdvice")}
+          text={t(
+            ticket.id
+              ? `tickets.${ticket.entered ? "closedAfterEntry" : "closedAdvice"}`
+              : "sharing.ticket.closedAdvice",
+          )}
           actions={
             phone && (
               <Button

@@ -55,7 +55,7 @@ function Ticket({ order, isNew }: { order: TicketOrder; isNew: boolean }) {
   const dispatch = useSetAtom(dispatchPurchaseAtom);
   useOrderRecheck(order.id);
 
-  const { id, status, orderNumber, codePayload, visitDate, lines } = order;
+  const { id, status, orderNumber, codePayload, visitDate, revision, lines } = order;
   const standing = useTicketStanding(order);
   const admits = standing === "admits";
 
@@ -87,7 +87,7 @@ function Ticket({ order, isNew }: { order: TicketOrder; isNew: boolean }) {
         <>
           <MutedText>{t("tickets.showAtGate")}</MutedText>
           <KeepCopyButtons ticket={order} />
-          <ShareTicketButton ticket={{ orderNumber, codePayload, visitDate, lines: standingLines(lines) }} />
+          <ShareTicketButton ticket={{ orderNumber, codePayload, visitDate, revision, lines: standingLines(lines) }} />
           <ChangeDateButton order={order} />
         </>
       )}

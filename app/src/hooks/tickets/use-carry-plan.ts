@@ -6,10 +6,11 @@ import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import { visitableDays } from "@park/domain/time/opening-hours";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useAtomValue, useStore } from "jotai";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { itineraries } from "@/atoms/planner-atoms";
 import { meetings, planItems } from "@/atoms/schedule-atoms";
-import { dispatchPurchaseAtom, ordersAtom } from "@/atoms/ticket-atoms";
+import { dispatchPurchaseAtom, paidTicketsAtom } from "@/atoms/ticket-atoms";
 import { runInSlices } from "@/utils/run-in-slices";
 import { useParkContent } from "../content/use-content";
 import { readDayChoices } from "../planner/use-day-choices";
@@ -34,6 +35,11 @@ export function useCarryPlan({ id, visitDate, movedFrom = [] }: TicketOrder) {
   const planned = [...allItems, ...allMeetings, ...allItineraries];
   const from = movedFrom.filter((date) => date !== visitDate && planned.some(on(date))).at(-1);
   const day = visitableDays(content.parkInfo.openDays, now).find(on(visitDate));
+
+  // With no plan left behind, one that is made for the old day later has nothing to do with this move.
+  useEffect(() => {
+    if (!from) store.set(dispatchPurchaseAtom, { type: "settledPlan", id }).catch(() => undefined);
+  }, [from, id, store]);
   if (!from || !day) return undefined;
 
   const old = { items: allItems.filter(on(from)), meetings: allMeetings.filter(on(from)) };
@@ -54,7 +60,7 @@ export function useCarryPlan({ id, visitDate, movedFrom = [] }: TicketOrder) {
     }
 
     // Another ticket may still be for the old day. Otherwise its reminders would ring at home.
-    if (!store.get(ordersAtom).some((order) => order.status === "paid" && order.visitDate === from)) {
+    if (!store.get(paidTicketsAtom).some((ticket) => ticket.visitDate === from)) {
       for (const item of old.items) await store.set(planItems.removeAtom, item.scheduleItemId);
       for (const meeting of old.meetings) await store.set(meetings.removeAtom, meeting.id);
       await store.set(itineraries.removeAtom, from);

@@ -1,3 +1,4 @@
+import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import type { ParkDate } from "@park/domain/time/time-schema";
 import { useMutation } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
@@ -16,11 +17,12 @@ const REFUSALS = [
   "ticket_unavailable",
   "sold_out",
   "order_used",
+  "order_changed",
   "not_movable",
   "rate_limited",
 ] as const;
 
-export function useChangeDate(id: string) {
+export function useChangeDate(order: TicketOrder) {
   const { t } = useTranslation();
   const format = useFormat();
   const showSnackbar = useSnackbar();
@@ -29,7 +31,7 @@ export function useChangeDate(id: string) {
   const { recheck } = usePaymentFlow();
 
   const { mutate, reset, isPending, error } = useMutation({
-    mutationFn: async (date: ParkDate) => dispatch({ type: "answered", answers: [await moveOrder(id, date)] }),
+    mutationFn: async (date: ParkDate) => dispatch({ type: "answered", answers: [await moveOrder(order, date)] }),
     onSuccess(_purchase, date) {
       feelSuccess();
       showSnackbar(t("tickets.move.done", { date: format.date(date) }));
@@ -37,7 +39,7 @@ export function useChangeDate(id: string) {
     onError() {
       refreshOffer();
       // The order may have moved although the answer was lost, or may have changed in some other way.
-      recheck(id).catch(() => undefined);
+      recheck(order.id).catch(() => undefined);
     },
   });
 

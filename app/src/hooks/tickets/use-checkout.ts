@@ -40,9 +40,11 @@ export function useCheckout() {
   }
 
   const failure = payment.isError ? "not_stored" : purchase.basket.failure;
+  const stage = checkoutStage(purchase, { days, ticketTypes });
+  const reviewExplainsIt = stage.name === "review" && (failure === "price_changed" || failure === "ticket_unavailable");
   return {
-    stage: checkoutStage(purchase, { days, ticketTypes }),
-    problem: failure && t(`tickets.problems.${failure}`),
+    stage,
+    problem: failure && !reviewExplainsIt ? t(`tickets.problems.${failure}`) : undefined,
     showTicket,
     buyAgain,
     accept: (quote: Quote) => report(dispatch({ type: "agreed", quote })),

@@ -8,6 +8,8 @@ import { dispatchPurchaseAtom, ordersAtom, paidTicketsAtom, sharedTickets } from
 import { usePaymentFlow } from "./use-payment-flow";
 
 const WHILE_PENDING_MS = 20_000;
+/** A recent ticket may be for a day that a storm closed, or may have been moved by the office since. */
+const RECENT_DAYS = 30;
 
 /** Runs on mount, foreground and reconnect. The result goes into the stored orders, and a failure changes nothing. */
 function useRecheck(name: string, recheck: () => Promise<unknown>, refetchInterval: number | false = false): void {
@@ -41,7 +43,7 @@ function useRecheckPaid() {
   };
 }
 
-/** Follows pending and upcoming orders, whichever screen is open. */
+/** Follows pending, upcoming and recent tickets, whichever screen is open. */
 export function useOpenOrderRechecks(): void {
   const { recheck } = usePaymentFlow();
   const recheckPaid = useRecheckPaid();
@@ -52,8 +54,7 @@ export function useOpenOrderRechecks(): void {
     () => Promise.all(pending.map(({ id }) => recheck(id))),
     pending.length > 0 && WHILE_PENDING_MS,
   );
-  // A day's margin covers any time zone, so this works with no content.
-  useRecheck("upcoming", () => recheckPaid(addDays(toParkMoment(Date.now(), "UTC").date, -1)));
+  useRecheck("upcoming", () => recheckPaid(addDays(toParkMoment(Date.now(), "UTC").date, -RECENT_DAYS)));
 }
 
 /** Past visits pile up, so only the list that shows them asks about those. */

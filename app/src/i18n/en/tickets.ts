@@ -109,6 +109,7 @@ export const tickets = {
       ticket_unavailable: "One of your tickets is not sold for that day. Choose another.",
       sold_out: "That day has no room for your whole party. Choose another.",
       order_used: "Somebody has entered on this order, so its date cannot change",
+      order_changed: "These tickets have just changed. Check their day above, then try again.",
       not_movable: "This order's date can no longer change",
       rate_limited: "Too many requests have come from this network. Try again in a minute.",
       unanswered: "The park did not answer, so the date may not have changed. Trying again is safe.",
@@ -155,6 +156,7 @@ export const tickets = {
   closedOn: "The park is closed on {{date}}",
   closedAdvice:
     "This changed after you bought your tickets. They can move to another day for free, or the park can refund them.",
+  closedAfterEntry: "This changed after you came in. Give the park your order number to ask about a refund.",
   call: "Call {{phone}}",
   upcoming: "Upcoming",
   earlier: "Past and other orders",

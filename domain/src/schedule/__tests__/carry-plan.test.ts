@@ -20,6 +20,12 @@ it("takes each star to the nearest time of the same thing, and names those that 
   expect(carried.lost).toEqual(["Owls"]);
 });
 
+it("names the second of two stars when the new day has that thing only once", () => {
+  const twice = [stars[0], toPlanItem(item("Seals", FROM, "16:00"), ADDED)];
+  const carried = carryPlan({ items: twice, meetings: [] }, TO, schedule, { date: TO, time: "12:00" });
+  expect([carried.items.length, carried.lost]).toEqual([1, ["Seals"]]);
+});
+
 it("stars nothing that has already begun", () => {
   expect(carryPlan({ items: stars, meetings: [] }, TO, schedule, { date: TO, time: "15:00" }).items).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { followTicket, toHeldTicket } from "../held-ticket";
+import { followTicket, takeShare, toHeldTicket } from "../held-ticket";
 import { advance } from "../purchase-machine";
 import { EMPTY_BASKET } from "../purchase-schema";
 import { canChangeDate } from "../visit-days";
@@ -41,6 +41,14 @@ it("has a friend's copy end on the newest answer too", () => {
     expect(toHeldTicket(followed)).toEqual(HISTORY[Math.max(...indexes)]);
   });
   fc.assert(property, { seed: 20270311 });
+});
+
+it("takes a newer link to a friend's ticket, and never an older one", () => {
+  const link = (index) => ({ kind: "ticket", ...HISTORY[index] });
+  const moved = followTicket(link(0), HISTORY[1]);
+  expect(toHeldTicket(takeShare(moved, link(0))).visitDate).toBe("2027-03-11");
+  expect(toHeldTicket(takeShare(moved, { ...link(0), revision: undefined })).visitDate).toBe("2027-03-11");
+  expect(toHeldTicket(takeShare(moved, link(3))).visitDate).toBe("2027-03-10");
 });
 
 it.each([

@@ -165,6 +165,15 @@ describe("when no answer comes", () => {
     expect(await findButton("Pay $30.00")).toBeEnabled();
   });
 
+  test("a payment that fails while the price changes says both", async () => {
+    await startCheckout("Adult");
+    await payUnsent();
+    const raised = await changedTypes({ adult: { priceMinor: 3500 } });
+    await syncChange(LATE_AFTERNOON, (answer) => (answer.ticketTypes = raised));
+    await screen.findByLabelText("Total: before $30.00, now $35.00");
+    await screen.findByText(/could not be completed, and nothing was charged/);
+  });
+
   test("a deleted pending order comes back once it is known to be paid", async () => {
     await startCheckout("Adult");
     await payUnanswered();
