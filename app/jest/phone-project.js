@@ -35,7 +35,7 @@ function phoneProject(platform, testFiles) {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join("|")})`,
       "/@react-native/babel-preset/",
-      "/lib/commonjs/",
+      "/lib/commonjs/.*\\.js$",
     ],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
