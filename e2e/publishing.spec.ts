@@ -48,7 +48,8 @@ test("a new price, a cancellation, a removed species and a closed day each reach
     expect(await publish(folder, demo)).toContain('ticket type "Adult": price from "$30.00" to "$32.50"');
 
     await button(page, "Pay $75.00").click();
-    await expect(page.getByRole("alert")).toContainText("Prices changed, please review");
+    await expect(page.getByRole("dialog", { name: "Prices changed, please review" })).toBeVisible();
+    await button(page, "Accept $80.00").click();
     await button(page, "Pay $80.00").click();
     await expectTicket(page);
   });
