@@ -3,11 +3,9 @@ import type { Database } from "../db/database";
 import { ApiError } from "../http/api-error";
 import { guesses } from "./guess-tables";
 
-/** One address uses up its guesses in two of an order's windows, so it can keep a buyer out for two minutes in ten. */
-const LIMITS = {
-  address: { most: 10, windowMs: 10 * 60_000, advice: "Try again in ten minutes." },
-  order: { most: 5, windowMs: 60_000, advice: "Try again in a minute." },
-};
+/** The wait is short because a whole park shares one address. No one address can use up the guesses at an order. */
+const MOST_MISSES = { address: 10, order: 25 };
+const WINDOW_MS = 60_000;
 
 export type GuessLimit = ReturnType<typeof createGuessLimit>;
 
@@ -19,14 +17,13 @@ export function createGuessLimit(db: Database, now: () => number) {
      * takes the count back unless the guess found nothing.
      */
     async attempt<Found>(
-      kind: keyof typeof LIMITS,
+      kind: keyof typeof MOST_MISSES,
       name: string,
       guess: () => Promise<Found | undefined>,
     ): Promise<Found | undefined> {
-      const { most, windowMs, advice } = LIMITS[kind];
       const subject = `${kind} ${name}`;
       // In either direction, because a demo's clock can be set back.
-      const isOver = sql`abs(extract(epoch from excluded.since - ${guesses.since})) * 1000 >= ${windowMs}`;
+      const isOver = sql`abs(extract(epoch from excluded.since - ${guesses.since})) * 1000 >= ${WINDOW_MS}`;
       const [counted] = await db
         .insert(guesses)
         .values({ subject, count: 1, since: new Date(now()) })
@@ -36,10 +33,10 @@ export function createGuessLimit(db: Database, now: () => number) {
             count: sql`case when ${isOver} then 1 else ${guesses.count} + 1 end`,
             since: sql`case when ${isOver} then excluded.since else ${guesses.since} end`,
           },
-          setWhere: sql`${isOver} or ${guesses.count} < ${most}`,
+          setWhere: sql`${isOver} or ${guesses.count} < ${MOST_MISSES[kind]}`,
         })
         .returning();
-      if (!counted) throw new ApiError(429, "rate_limited", `Too many tries. ${advice}`);
+      if (!counted) throw new ApiError(429, "rate_limited", "Too many tries. Try again in a minute.");
 
       let missed = false;
       try {
@@ -57,7 +54,7 @@ export function createGuessLimit(db: Database, now: () => number) {
     },
 
     async forgetOld(): Promise<void> {
-      await db.delete(guesses).where(lte(guesses.since, new Date(now() - LIMITS.address.windowMs)));
+      await db.delete(guesses).where(lte(guesses.since, new Date(now() - WINDOW_MS)));
     },
   };
 }

@@ -134,7 +134,9 @@ export function createSettlementService({ store, processor, log, nextSweep }: De
      * on its way back. `vet` sees the order as it is just before that, and throws to leave it alone.
      */
     async refund(seen: Order, tickets?: RefundedTickets[], vet?: (order: Order) => void): Promise<SettledOrder> {
-      let order = seen;
+      // A part is added to what has gone back already, which may include a dashboard refund that no webhook told of.
+      const isSettled = seen.refundStatus === null || seen.refundStatus === "succeeded";
+      let order: Order = tickets && seen.status === "paid" && isSettled ? await refresh(seen) : seen;
       for (;;) {
         vet?.(order);
         const change = changeForRefund(order, tickets, nextSweep());

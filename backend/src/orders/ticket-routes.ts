@@ -25,11 +25,13 @@ export const ticketRoutes: FastifyPluginAsyncZod<{ orders: OrderServices }> = as
     async ({ body, ip }) => {
       const orderNumber = readOrderNumber(body.orderNumber);
       const email = emailSchema.safeParse(body.email.replace(/\s/g, "")).data;
-      const order = await guessLimit.attempt("address", normalizeIP(ip), async () =>
+      // What cannot be a number and an address is a slip, and not a guess.
+      const order =
         orderNumber && email
-          ? guessLimit.attempt("order", orderNumber, () => store.findSold(orderNumber, email))
-          : undefined,
-      );
+          ? await guessLimit.attempt("address", normalizeIP(ip), () =>
+              guessLimit.attempt("order", orderNumber, () => store.findSold(orderNumber, email)),
+            )
+          : undefined;
       if (!order?.visitDate) throw new ApiError(404, "not_found", "No order has that number and e-mail address.");
       const { visitDate, buyerName, createdAt } = order;
       return { ...(await toAnswer(order, orders)), visitDate, buyerName, createdAt: createdAt.toISOString() };

@@ -17,7 +17,7 @@ export function KeepCopyButtons({ ticket }: { ticket: HeldTicket }) {
   const { mutate: addToCalendar, isPending } = useAddToCalendar();
   useEffect(askToKeepStorage, []);
 
-  // Calendars are often shared, so the entry has the order's number and not the code that admits.
+  // The order's number is enough to find the ticket again, so the code stays out of a calendar that may be shared.
   const entry = {
     id: `visit-${ticket.orderNumber}`,
     title: t("tickets.copy.calendarTitle", { park: parkName }),

@@ -142,7 +142,7 @@ export const tickets = {
     help: "The number is on your card receipt, and on any copy of the ticket that you kept.",
     problems: {
       not_found: "No order has that number and e-mail. Check both and try again.",
-      rate_limited: "There have been too many tries. Wait a few minutes, then try again.",
+      rate_limited: "There have been too many tries. Wait a minute, then try again.",
       unanswered: "The park could not be reached. Try again when you have a signal.",
     },
   },

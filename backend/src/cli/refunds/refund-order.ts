@@ -45,7 +45,8 @@ async function refundPart(client: StaffClient, order: OfficeOrder, chosen: Order
   const isRetry =
     (refundStatus === "requested" || refundStatus === "failed") &&
     (order.status === "refunded" || chosen.every(({ qty, refundedQty = 0 }) => qty <= refundedQty));
-  if (isRetry) console.log("Those tickets are void already, so this only asks for their money again.");
+  if (isRetry)
+    console.log("An earlier refund is still owed, so this only asks for that money again and voids nothing more.");
   else checkTicketsLeft(order, chosen);
 
   const amountMinor = isRetry ? order.owedMinor : Math.min(totalMinor(chosen), keptMinor(order));
@@ -60,9 +61,8 @@ async function refundPart(client: StaffClient, order: OfficeOrder, chosen: Order
     const advice = `The refund may have been made. Look with "orders ${orderNumber}" before you run this again.`;
     throw new OperatorError(`${error.message}\n${advice}`);
   });
-  console.log(
-    `Order ${orderNumber}: ${describeLines(chosen)} (${formatMoney(amountMinor)}) ${describeOutcome(refunded)}.`,
-  );
+  const what = isRetry ? "the money still owed" : describeLines(chosen);
+  console.log(`Order ${orderNumber}: ${what} (${formatMoney(amountMinor)}) ${describeOutcome(refunded)}.`);
   const left = refunded.status === "paid" && describeLines(standingLines(refunded.lines));
   console.log(left ? `Still valid: ${left}.` : "No ticket is left on it.");
   return refunded;
