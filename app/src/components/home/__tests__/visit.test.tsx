@@ -7,7 +7,7 @@ import { readCachedContent, writeCachedContent } from "@/services/storage/conten
 import { setNow } from "../../../../jest/fakes/fake-clock";
 import { loginPage, network } from "../../../../jest/fakes/fake-network";
 import { notifications } from "../../../../jest/fakes/fake-notifications";
-import { launchApp, syncChange, tap } from "../../../../jest/launch-app";
+import { launchApp, returnToApp, syncChange, tap } from "../../../../jest/launch-app";
 
 const SHOW = "wings-morning-2027-03-10";
 const reminderTimes = () =>

@@ -62,7 +62,7 @@ describe("a record that cannot be written", () => {
     ],
   ])("for lack of room takes the content's, on %s", async (_, message) => {
     AsyncStorage.setItem.mockRejectedValueOnce(new Error(message));
-    await writeMakingRoom("record/order/1", "saved");
+    await writeMakingRoom(() => AsyncStorage.setItem("record/order/1", "saved"));
     expect(await AsyncStorage.getAllKeys()).toEqual(["record/order/1"]);
   });
 
@@ -71,7 +71,7 @@ describe("a record that cannot be written", () => {
     'Failed to write value.Error Domain=NSCocoaErrorDomain Code=513 "No permission"',
   ])("for another reason leaves the content alone: %s", async (message) => {
     AsyncStorage.setItem.mockRejectedValueOnce(new Error(message));
-    await expect(writeMakingRoom("record/order/1", "lost")).rejects.toThrow(message);
+    await expect(writeMakingRoom(() => AsyncStorage.setItem("record/order/1", "lost"))).rejects.toThrow(message);
     expect((await readCachedContent()).cursor).toBe("first");
   });
 });
