@@ -11,6 +11,8 @@ module.exports = {
   globalTeardown: "<rootDir>/jest/stop-backend.js",
   // With an empty cache, the first screen test also waits for Babel to compile the app.
   testTimeout: 300_000,
+  // Each file that launches the app leaves some memory behind, so a worker that has grown this large is replaced.
+  workerIdleMemoryLimit: "1.5GB",
   projects: [
     phoneProject("ios", testFiles),
     // `npm test -- --all` sets TEST_ALL.

@@ -56,7 +56,7 @@ const start = performance.now();
 // The longest steps go first. Each suite has one worker, since a second would compile and load the same files again.
 const webBuild = runStep("Web build", buildWeb);
 const suites = Promise.all([
-  runStep("Screen tests", command("jest --runInBand", { cwd: APP })),
+  runStep("Screen tests", command("jest --maxWorkers 1", { cwd: APP })),
   runStep("Unit and API tests", command("vitest run --maxWorkers 1", { env: { TEST_DATABASE_URL: undefined } })),
 ]);
 
