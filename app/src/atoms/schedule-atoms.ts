@@ -1,4 +1,4 @@
-import { planItemSchema , meetingSchema } from "@park/domain/schedule/plan-schema";
+import { planItemSchema, meetingSchema } from "@park/domain/schedule/plan-schema";
 import { atom } from "jotai";
 import { storedCollection } from "./stored-records";
 

@@ -87,7 +87,7 @@ test("a record that is damaged or from a newer app is left untouched, and loses 
   await AsyncStorage.multiSet(unreadable);
 
   await launchApp("/my-tickets");
-  await tap(/Paid/);
+  await tap(/Paid, WMR7-P949/);
   await tap("Delete from this device");
   await tap("Delete");
   await waitFor(async () => expect(await AsyncStorage.getItem(paid)).toBeNull());

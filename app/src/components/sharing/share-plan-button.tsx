@@ -2,7 +2,7 @@ import { toMeetingShare } from "@park/domain/sharing/shared-meeting";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { meetings as storedMeetings , planItems } from "@/atoms/schedule-atoms";
+import { meetings as storedMeetings, planItems } from "@/atoms/schedule-atoms";
 import { useParkContent } from "@/hooks/content/use-content";
 import { Button } from "../ui/button";
 import { MutedText } from "../ui/muted-text";

@@ -1,6 +1,6 @@
 import { listPlanEntries, type PlanEntry } from "@park/domain/schedule/plan-entries";
 import { useAtomValue } from "jotai";
-import { meetings , planItems } from "@/atoms/schedule-atoms";
+import { meetings, planItems } from "@/atoms/schedule-atoms";
 import { useContent } from "../content/use-content";
 
 /** The whole plan in time order. Empty before the first sync. */

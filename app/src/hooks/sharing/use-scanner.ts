@@ -4,7 +4,7 @@ import { StackActions, useLinkTo, useNavigation } from "@react-navigation/native
 import { useSetAtom } from "jotai";
 import { useEffect, useRef, useState } from "react";
 import { receiveShareAtom } from "@/atoms/sharing-atoms";
-import { askForCamera , readCodes } from "@/services/camera/camera";
+import { askForCamera, readCodes } from "@/services/camera/camera";
 import { readClipboard } from "@/services/sharing/clipboard";
 import { feelSuccess } from "@/services/screen/haptics";
 import { pickPhoto } from "@/services/photos/photo-picker";

@@ -1,7 +1,7 @@
 import { getWalkingNetwork } from "@park/domain/paths/walking-network";
 import { earliestArrival, keepToHours } from "@park/domain/planner/day-options";
 import { planDay } from "@park/domain/planner/plan-day";
-import { carryPlan } from "@park/domain/schedule/carry-plan";
+import { carryPlan } from "@park/domain/tickets/carry-plan";
 import type { TicketOrder } from "@park/domain/tickets/purchase-schema";
 import { visitableDays } from "@park/domain/time/opening-hours";
 import type { ParkDate } from "@park/domain/time/time-schema";

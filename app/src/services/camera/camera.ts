@@ -1,4 +1,4 @@
-import { Camera , scanFromURLAsync } from "expo-camera";
+import { Camera, scanFromURLAsync } from "expo-camera";
 import { prepareZXing } from "./zxing";
 
 /** Prompts on first use only. */

@@ -3,8 +3,8 @@ import type { ScheduleItem } from "../content/content-schema";
 import { toMeeting, toMeetingShare } from "../sharing/shared-meeting";
 import { type ParkMoment, toMinutesOfDay } from "../time/park-time";
 import type { ParkDate } from "../time/time-schema";
-import { slotTiming, toPlanItem } from "./plan-entries";
-import type { Meeting, PlanItem } from "./plan-schema";
+import { slotTiming, toPlanItem } from "../schedule/plan-entries";
+import type { Meeting, PlanItem } from "../schedule/plan-schema";
 
 export interface DayPlan {
   items: PlanItem[];

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { carryPlan } from "../carry-plan";
-import { toPlanItem } from "../plan-entries";
+import { toPlanItem } from "../../schedule/plan-entries";
 
 const [FROM, TO] = ["2027-03-10", "2027-03-11"];
 const ADDED = "2027-03-01T00:00:00.000Z";
