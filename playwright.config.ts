@@ -31,7 +31,8 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      args: [...CHROMIUM_FLAGS, `--disable-features=${UNWANTED_FEATURES.join()}`],
+      // Without a graphics card, drawing directly costs less than emulating one.
+      args: [...CHROMIUM_FLAGS, "--disable-gpu", `--disable-features=${UNWANTED_FEATURES.join()}`],
     },
   },
 });

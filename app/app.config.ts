@@ -100,7 +100,7 @@ const config: ExpoConfig = {
     [
       "expo-media-library",
       {
-        savePhotosPermission: "Booth photos and cards of your day are saved to your gallery.",
+        savePhotosPermission: "Booth photos, tickets and cards of your day are saved to your gallery.",
         granularPermissions: [],
       },
     ],
@@ -108,7 +108,7 @@ const config: ExpoConfig = {
       "expo-calendar",
       {
         // Asked for only before iOS 17. Since then, the system's own form needs no permission of either kind.
-        calendarPermission: "Park events that you choose are added to your calendar.",
+        calendarPermission: "Park events and visits that you choose are added to your calendar.",
         writeOnlyAccess: true,
         writeOnlyCalendarPermission: false,
         remindersPermission: false,

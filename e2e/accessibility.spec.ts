@@ -76,12 +76,25 @@ test("the keyboard reaches only the screen in front, and the one beneath comes b
   await button(page, "Back").click();
   await expect.poll(() => farDown.boundingBox()).toEqual(left);
 
+  // The list reports the end of a scroll a moment later. The clock waits until its screen is covered.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await farDown.evaluate((row) => {
+    let list = row;
+    while (list.scrollTop === 0) list = list.parentElement;
+    list.dispatchEvent(new Event("scroll"));
+  });
   await openTab(page, "Map");
+  await expect(farDown).toBeHidden();
+  await page.clock.runFor(200);
+  await page.clock.resume();
   const pin = button(page, /^Lion Rock/);
   await button(page, "Zoom in").click();
   await settle(page);
   const pinLeft = await pin.boundingBox();
   await openTab(page, "Animals");
+  await settle(page);
+  // By now the list has chosen again which rows to draw.
+  await page.clock.runFor(500);
   await settle(page);
   expect(await farDown.boundingBox()).toEqual(left);
   await expect(page.getByRole("searchbox")).toHaveValue("e");

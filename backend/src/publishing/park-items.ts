@@ -1,3 +1,4 @@
+import { PLAIN_FORMAT } from "@park/domain/text/format";
 import type { EntryFrom } from "@park/domain/content/content-schema";
 import { formatMoney } from "@park/domain/orders/pricing";
 import type { ParkDate } from "@park/domain/time/time-schema";
@@ -32,7 +33,7 @@ export function listItems(source: ParkSource, today: ParkDate): ParkItem[] {
     // Rows of hours have no ids and overrule each other, so what counts is their effect on each day.
     ...expandHours(source.hours, today).map(({ date, open, openTime, closeTime }) =>
       item("day", date, {
-        hours: open ? `${openTime}–${closeTime}` : "closed",
+        hours: open ? PLAIN_FORMAT.timeRange(openTime, closeTime) : "closed",
         capacity: capacities.days[date] ?? NO_LIMIT,
       }),
     ),

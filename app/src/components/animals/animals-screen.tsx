@@ -58,23 +58,22 @@ export function AnimalsScreen() {
         </ChipRow>
         <LiveText variant="bodySmall">{t("animals.matches", { count: matches.length })}</LiveText>
       </View>
-      <SpeciesList key={listedGroup} matches={matches} query={listedQuery} filtered={filtered} onShowAll={showAll} />
+      {/* Each search gets a new list, since a browser does not measure rows again that have only moved. */}
+      <SpeciesList key={`${listedGroup} ${listedQuery}`} matches={matches} filtered={filtered} onShowAll={showAll} />
     </>
   );
 }
 
 interface ListProps {
   matches: Species[];
-  query: string;
   filtered: boolean;
   onShowAll: () => void;
 }
 
-function SpeciesList({ matches, query, filtered, onShowAll }: ListProps) {
+function SpeciesList({ matches, filtered, onShowAll }: ListProps) {
   const { t } = useTranslation();
   return (
     <RowList
-      resetKey={query}
       rows={matches}
       renderRow={(species) => <SpeciesRow species={species} />}
       header={filtered ? undefined : <SeenCount />}

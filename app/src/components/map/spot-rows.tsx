@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 import type { MapState } from "@/hooks/map/map-state";
 import { passesFilters } from "@/hooks/map/use-map-content";
 import { useSpotMatches, type SpotMatch } from "@/hooks/map/use-spot-matches";
@@ -9,6 +8,7 @@ import { useFormat } from "@/hooks/ui/use-format";
 import { formatWalk } from "@/utils/format-walk";
 import { EmptyView } from "../ui/empty-view";
 import { IconTile } from "../ui/icon-tile";
+import { List } from "../ui/list";
 import { MutedText } from "../ui/muted-text";
 import { RowCard } from "../ui/row-card";
 import { useListStyle } from "../ui/screen";
@@ -50,7 +50,7 @@ export function SpotRows({
   }
 
   return (
-    <FlatList
+    <List
       data={rows}
       keyExtractor={({ spot }) => spot.id}
       keyboardShouldPersistTaps="handled"

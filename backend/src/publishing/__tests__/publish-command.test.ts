@@ -61,8 +61,8 @@ it("shows what is added and changed, uploads only the new picture, and needs no 
       cancellation "Owls at 14:00 on 2027-06-20"
 
     Will be changed:
-      opening on 31 days between Jul 1, 2027 and Jul 31, 2027: hours from "09:00–17:00" to "09:00–19:00"
-      opening on Dec 25, 2027: hours from "09:00–17:00" to "closed"
+      opening on 31 days between Jul 1, 2027 and Jul 31, 2027: hours from "9:00 AM–5:00 PM" to "9:00 AM–7:00 PM"
+      opening on Dec 25, 2027: hours from "9:00 AM–5:00 PM" to "closed"
       ticket type "Adult": price from "$30.00" to "$32.50"
       species "Emu": images
 

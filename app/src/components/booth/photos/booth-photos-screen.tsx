@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { boothPhotosAtom } from "@/atoms/booth-atoms";
 import { GAP, GUTTER } from "@/constants/layout";
 import { useFormat } from "@/hooks/ui/use-format";
 import { EmptyView } from "../../ui/empty-view";
+import { List } from "../../ui/list";
 import { PhotoTile } from "./photo-tile";
 
 const COLUMNS = 3;
@@ -22,7 +23,7 @@ export function BoothPhotosScreen() {
     return <EmptyView icon="camera-outline" title={t("booth.photos.empty")} hint={t("booth.photos.emptyHint")} />;
   }
   return (
-    <FlatList
+    <List
       data={photos}
       numColumns={COLUMNS}
       contentContainerStyle={[styles.grid, { paddingBottom: GUTTER + bottom }]}
