@@ -12,11 +12,14 @@ type Step = (options: RunOptions) => Promise<void>;
 
 const { all } = new Command("npm test --")
   .description("Check formatting, lint and types, and run every test.")
-  .option("--all", "add the phone bundles, every screen test on Android, the dark and 200% tours, and PostgreSQL")
+  .option(
+    "--all",
+    "add the phone projects and bundles, the package, every screen test on Android, the dark and 200% tours, and PostgreSQL",
+  )
   .parse()
   .opts<{ all?: true }>();
 
-// Jest's configuration and the accessibility tour read this.
+// Jest's and Vitest's configurations and the accessibility tour read this.
 if (all) process.env.TEST_ALL = "1";
 
 const cores = availableParallelism();
