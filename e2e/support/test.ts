@@ -24,6 +24,8 @@ export const test = base.extend({
     context.on("weberror", (event) => errors.push(event.error()));
     await context.clock.install({ time: NOW });
     await provide(context);
+    // The app asks for things by itself, so a route may still be answering when its journey ends.
+    await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: "ignoreErrors" })));
     expect(errors).toEqual([]);
   },
 });
