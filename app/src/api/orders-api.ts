@@ -17,7 +17,7 @@ import type { ParkDate } from "@park/domain/time/time-schema";
 import { isAxiosError } from "axios";
 import { z } from "zod";
 import { bankReturnUrl } from "@/services/payments/stripe";
-import { apiClient, errorCodeOf } from "./api-client";
+import { apiClient, errorCodeOf, knownErrorCode } from "./api-client";
 
 /** Rejects when it is unknown what became of the order. */
 export async function postOrder(request: OrderRequest): Promise<OrderAnswer | Refusal> {
@@ -26,7 +26,7 @@ export async function postOrder(request: OrderRequest): Promise<OrderAnswer | Re
       (await apiClient.post("/orders", { ...request, returnUrl: bankReturnUrl })).data,
     );
   } catch (error) {
-    const refused = refusalCodeSchema.safeParse(errorCodeOf(error)).data;
+    const refused = knownErrorCode(error, refusalCodeSchema.options);
     if (!refused || !isAxiosError(error)) throw error;
     return { refused, ticketTypes: priceChangedSchema.safeParse(error.response?.data).data?.ticketTypes };
   }

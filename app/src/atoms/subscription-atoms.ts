@@ -7,7 +7,6 @@ const subscriptionSchema = z.object({
   subscribedAt: timestampSchema,
   status: z.enum(["pending", "done", "failed"]),
 });
-export type Subscription = z.infer<typeof subscriptionSchema>;
 
 /** The latest attempt to subscribe. */
 export const subscriptionAtom = storedValue({ name: "subscription", version: 1, schema: subscriptionSchema });

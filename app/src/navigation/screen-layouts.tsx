@@ -9,12 +9,16 @@ export const withContent = ({ children }: PropsWithChildren) => <ContentGate>{ch
 /** For a screen that is no use without a connection. */
 export const withConnection = ({ children }: PropsWithChildren) => <OnlineGate>{children}</OnlineGate>;
 
+export const withContentAndConnection = ({ children }: PropsWithChildren) => (
+  <OnlineGate>
+    <ContentGate>{children}</ContentGate>
+  </OnlineGate>
+);
+
 /** For buying. An unconfirmed payment shows even with no content or connection. */
 export const forBuying = ({ children }: PropsWithChildren) => (
   <>
     <UnconfirmedPayment />
-    <OnlineGate>
-      <ContentGate>{children}</ContentGate>
-    </OnlineGate>
+    {withContentAndConnection({ children })}
   </>
 );

@@ -14,8 +14,6 @@ import { asFailed, asPaid } from "./order-transitions";
 import { limitsOn } from "./places";
 import type { SettledOrder, SettlementService } from "./settlement-service";
 
-export type CheckoutService = ReturnType<typeof createCheckoutService>;
-
 interface Dependencies {
   store: OrderStore;
   settlement: SettlementService;

@@ -30,6 +30,7 @@ function useRecheckPaid() {
   const recheckFriendTicket = useRecheckFriendTicket();
 
   async function recheckOrders(ids: string[]) {
+    if (ids.length === 0) return;
     await store.set(dispatchPurchaseAtom, { type: "answered", answers: await fetchOrders(ids) });
   }
 

@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from "react";
 import { ChangeDateScreen } from "@/components/tickets/change-date-screen";
 import { CheckoutScreen } from "@/components/tickets/checkout-screen";
 import { FindTicketsScreen } from "@/components/tickets/find-tickets-screen";
@@ -7,7 +6,7 @@ import { MyTicketsScreen } from "@/components/tickets/my-tickets-screen";
 import { TicketScreen } from "@/components/tickets/ticket-screen";
 import { TicketsScreen } from "@/components/tickets/tickets-screen";
 import { gestureScreen } from "../on-demand/on-demand";
-import { forBuying, withConnection, withContent } from "../screen-layouts";
+import { forBuying, withConnection, withContentAndConnection } from "../screen-layouts";
 import { titled } from "../titled";
 
 export const ticketScreens = {
@@ -34,7 +33,7 @@ export const ticketScreens = {
     screen: ChangeDateScreen,
     linking: "my-tickets/:order/change-date",
     options: titled("tickets.move.title"),
-    layout: (screen: PropsWithChildren) => withConnection({ children: withContent(screen) }),
+    layout: withContentAndConnection,
   },
   FriendTicket: {
     screen: FriendTicketScreen,
